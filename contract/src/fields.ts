@@ -1,0 +1,85 @@
+import { z } from 'zod';
+
+export const MAX_AMOUNT_CENTS = 100_000_000;
+export const PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 200;
+
+const FIRST_YEAR = 2000;
+const LAST_YEAR = 2100;
+const YEAR_MESSAGE = `Use a year from ${FIRST_YEAR} to ${LAST_YEAR}`;
+
+function hasUsableYear(isoText: string): boolean {
+  const year = Number(isoText.slice(0, 4));
+  return year >= FIRST_YEAR && year <= LAST_YEAR;
+}
+
+export const id = z.guid('That is not a valid id').toLowerCase();
+export const byId = z.object({ id });
+
+/** Any ISO 8601 instant goes in; UTC with milliseconds comes out, so instants compare as text. */
+export const instant = z.iso
+  .datetime({ offset: true, error: 'Give an instant such as 2027-03-10T18:00:00Z' })
+  .refine(hasUsableYear, YEAR_MESSAGE)
+  .overwrite((value) => new Date(value).toJSON() ?? value);
+
+export const localDate = z.iso.date('Give a date such as 2027-03-10').refine(hasUsableYear, YEAR_MESSAGE);
+
+/** "9:00", "09:00:00" and "24:00" are all taken; "HH:MM" comes out. */
+export const localTime = z
+  .string('Give a time such as 18:00')
+  .trim()
+  .regex(/^(([01]?\d|2[0-3]):[0-5]\d|24:00)(:00)?$/, 'Give a time such as 18:00')
+  .overwrite((value) =>
+    value
+      .replace(/^(\d):/, '0$1:')
+      .slice(0, 5)
+      .replace('24:', '00:'),
+  );
+
+export const cents = z
+  .int('Give an amount such as 40 or 40.50')
+  .min(0, "The amount can't be negative")
+  .max(MAX_AMOUNT_CENTS, 'That amount is too large');
+
+/** Free text, which may be empty. PostgreSQL can store neither NUL nor half a surrogate pair. */
+export function text(label: string, maxLength: number): z.ZodString {
+  return z
+    .string(`${label} is required`)
+    .trim()
+    .max(maxLength, `${label} can have at most ${maxLength} characters`)
+    .refine((value) => !/[\0\p{Cs}]/u.test(value), `${label} has a character that can't be saved`);
+}
+
+/** One required line, such as a name. */
+export function line(label: string, maxLength: number): z.ZodString {
+  return text(label, maxLength)
+    .overwrite((value) => value.replace(/\s+/g, ' ').normalize())
+    .min(1, `${label} is required`);
+}
+
+export const queryFlag = z.enum(['true', 'false']).optional();
+
+export const pageQuery = z.object({
+  cursor: z.string().max(300).optional(),
+  limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(PAGE_SIZE),
+});
+export type PageQuery = z.output<typeof pageQuery>;
+
+export type Page<T> = { items: T[]; next_cursor: string | null };
+
+export function pageOf<T extends z.ZodType>(
+  item: T,
+): z.ZodObject<{ items: z.ZodArray<T>; next_cursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), next_cursor: z.string().nullable() });
+}
+
+export const done = z.object({ ok: z.literal(true) });
+export const DONE: z.output<typeof done> = { ok: true };
+
+/** `field` is the dotted path of the input at fault, so that a form can show the message beside it. */
+export const errorBody = z.looseObject({
+  code: z.string(),
+  message: z.string(),
+  field: z.string().optional(),
+});
+export type ErrorBody = z.output<typeof errorBody>;

@@ -1,0 +1,51 @@
+import { toInstant } from '@sports-complex/contract';
+import type { Expression } from 'kysely';
+import type { Db } from '../db/schema';
+import type { Services } from './services';
+import { type Write, write } from './write';
+
+/** Something that happens at a time stored in a row. */
+export type Deadline = {
+  /** An indexed query with a row while anything is due. It runs every second. */
+  due(db: Db, now: string): Expression<unknown>;
+  /** Applies what is due by `tx.now`, which may by then be nothing. */
+  apply(tx: Write): Promise<void>;
+};
+
+const SWEEP_INTERVAL = 1000;
+/** One deadline can make another due, as when an invite that expires promotes a pair. */
+const MAX_PASSES = 20;
+
+export async function applyDueDeadlines(services: Services, deadlines: Deadline[]): Promise<void> {
+  for (let pass = 0; pass < MAX_PASSES; pass++) {
+    const now = toInstant(services.clock.now());
+    const flags = await services.db
+      .selectNoFrom((eb) =>
+        deadlines.map(({ due }, index) => eb.exists(due(services.db, now)).as(`d${index}`)),
+      )
+      .executeTakeFirstOrThrow();
+    let applied = false;
+    for (const { apply } of deadlines.filter((_, index) => flags[`d${index}`])) {
+      // One deadline's fault must not hold up the others.
+      await write(services, apply).then(
+        () => (applied = true),
+        (err: unknown) => services.log.error({ err }, 'A deadline failed'),
+      );
+    }
+    if (!applied) return;
+  }
+}
+
+/** Returns a function that stops the sweep and waits for a run in progress. */
+export function startSweeping(services: Services, deadlines: Deadline[]): () => Promise<void> {
+  let running: Promise<void> | undefined;
+  const timer = setInterval(() => {
+    running ??= applyDueDeadlines(services, deadlines)
+      .catch((err: unknown) => services.log.warn({ err }, 'Deadlines could not be checked'))
+      .finally(() => (running = undefined));
+  }, SWEEP_INTERVAL);
+  return async () => {
+    clearInterval(timer);
+    await running;
+  };
+}

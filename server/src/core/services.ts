@@ -1,0 +1,57 @@
+import type { PaymentOutcome, Role, ServerStatus } from '@sports-complex/contract';
+import type { Logger } from 'pino';
+import type { Db } from '../db/schema';
+import type { Clock } from './clock';
+import type { Mailer } from './mailer';
+import type { Settings } from './settings';
+import type { SignalBus } from './signals';
+import type { Write } from './write';
+
+/** The signed-in user behind a call. */
+export type Actor = { id: string; role: Role; suspended: boolean };
+
+export type Payment = {
+  user_id: string;
+  amount_cents: number;
+  /** The booking or registration. */
+  subject_id: string;
+  /** Shown in the credit history, which outlives a deletion, so it names nobody. */
+  description: string;
+  made_by: string | null;
+};
+
+/** Callers keep each subject's payment status, and so never charge or refund it twice. */
+export type PaymentService = {
+  charge(tx: Write, payment: Payment): Promise<PaymentOutcome>;
+  refund(tx: Write, payment: Payment): Promise<void>;
+};
+
+export type StandIn = NonNullable<ServerStatus['stand_in']> & {
+  /** Who an unknown address signs in as when it gives no name. */
+  samplePlayerEmail: string | null;
+  cannedAssistant: boolean;
+};
+
+export type Services = {
+  /** For reads. Changes go through `write`. */
+  db: Db;
+  clock: Clock;
+  signals: SignalBus;
+  payments: PaymentService;
+  settings: Settings;
+  log: Logger;
+  /** Null with no SMTP set. */
+  mailer: Mailer | null;
+  /** Null except under `npm run demo`. */
+  standIn: StandIn | null;
+};
+
+/** State such as a cache, made on first use, once for each running server. */
+export function perServer<T>(create: (services: Services) => T): (services: Services) => T {
+  const made = new WeakMap<Services, T>();
+  return (services) => {
+    const state = made.get(services) ?? create(services);
+    made.set(services, state);
+    return state;
+  };
+}

@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { type ServerMessage, type Topic, toInstant } from '@sports-complex/contract';
+import { sql } from 'kysely';
+import pLimit from 'p-limit';
+import { SIGNAL_CHANNEL } from '../db/connection';
+import type { Db } from '../db/schema';
+import { type Services, perServer } from './services';
+import { type Audience, type Signal, packSignals } from './signals';
+
+/** One transaction. Query only through its `db`: the embedded database has no second connection. */
+export class Write {
+  /** `now` as an ISO 8601 instant. */
+  readonly instant: string;
+  readonly #signals: Signal[] = [];
+  readonly #outdated = new Map<string, { to: Audience; topics: Set<Topic> }>();
+  readonly afterCommit: (() => void)[] = [];
+
+  constructor(
+    readonly services: Omit<Services, 'db'>,
+    readonly db: Db,
+    readonly now: number,
+    readonly revision: number,
+  ) {
+    this.instant = toInstant(now);
+  }
+
+  /** Sends a socket message once this write commits. It must stay under 7 KB. */
+  send(to: Audience, message: ServerMessage): void {
+    this.#signals.push({ kind: 'message', to, message });
+  }
+
+  /** Tells caches and apps to read these topics again once this write commits. */
+  outdate(to: Audience, ...topics: Topic[]): void {
+    const key = typeof to === 'string' ? to : to.user_id;
+    const entry = this.#outdated.get(key) ?? { to, topics: new Set() };
+    for (const topic of topics) entry.topics.add(topic);
+    this.#outdated.set(key, entry);
+  }
+
+  /** Makes every process check a user's sessions, role and suspension again. */
+  recheckAccess(userId: string): void {
+    this.#signals.push({ kind: 'access', user_id: userId });
+  }
+
+  signals(): Signal[] {
+    const outdated = [...this.#outdated.values()].map(({ to, topics }): Signal => ({
+      kind: 'message',
+      to,
+      message: { type: 'changed', topics: [...topics] },
+    }));
+    return [...this.#signals, ...outdated];
+  }
+}
+
+/** Writers wait here rather than on a pooled connection, which readers need. */
+const writeQueue = perServer(() => pLimit(1));
+
+/**
+ * Runs `change` as a transaction that holds the complex's one write lock, in whichever process.
+ * So a rule checked inside still holds at the commit, and nothing can deadlock. Keep slow work outside.
+ */
+export function write<T>(services: Services, change: (tx: Write) => Promise<T>): Promise<T> {
+  return writeQueue(services)(async () => {
+    const receipt = randomUUID();
+    const { tx, result } = await services.signals.hearing(receipt, () =>
+      services.db.transaction().execute(async (trx) => {
+        const { value: revision } = await trx
+          .updateTable('revision')
+          .set((eb) => ({ value: eb('value', '+', 1) }))
+          .returning('value')
+          .executeTakeFirstOrThrow();
+        const tx = new Write(services, trx, services.clock.now(), revision);
+        const result = await change(tx);
+        const payloads = packSignals(tx.signals(), receipt);
+        await sql`select pg_notify(${SIGNAL_CHANNEL}, unnest(${payloads}::text[]))`.execute(trx);
+        return { tx, result };
+      }),
+    );
+    for (const effect of tx.afterCommit) effect();
+    return result;
+  });
+}

@@ -1,0 +1,32 @@
+import { Migrator, sql } from 'kysely';
+import { StartupError } from '../core/startup-error';
+import { core } from './migrations/001-core';
+import { accounts } from './migrations/002-accounts';
+import { ranking } from './migrations/003-ranking';
+import { events } from './migrations/004-events';
+import { assistant } from './migrations/005-assistant';
+import type { Db } from './schema';
+
+/** A released migration never changes: add the next one. */
+const MIGRATIONS: Record<string, string> = {
+  '001-core': core,
+  '002-accounts': accounts,
+  '003-ranking': ranking,
+  '004-events': events,
+  '005-assistant': assistant,
+};
+
+export async function migrate(db: Db): Promise<void> {
+  const migrations = Object.fromEntries(
+    Object.entries(MIGRATIONS).map(([name, statements]) => [
+      name,
+      { up: async (trx: Db): Promise<void> => void (await sql.raw(statements).execute(trx)) },
+    ]),
+  );
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error instanceof Error && error.message.includes('previously executed migration')) {
+    throw new StartupError('This data was written by a newer version. Install that version or a later one.');
+  }
+  if (error) throw error;
+}

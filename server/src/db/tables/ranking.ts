@@ -1,0 +1,1 @@
+export type RankingTables = Record<never, never>;

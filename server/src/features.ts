@@ -1,0 +1,36 @@
+import { accountsFeature } from './accounts';
+import { assistantFeature } from './assistant';
+import { availabilityFeature } from './availability';
+import { bookingsFeature } from './bookings';
+import { challengesFeature } from './challenges';
+import { checkoutFeature } from './checkout';
+import { deletionFeature } from './deletion';
+import { deskFeature } from './desk';
+import { eventsFeature } from './events';
+import { matchesFeature } from './matches';
+import { membersFeature } from './members';
+import { notificationsFeature } from './notifications';
+import { photosFeature } from './photos';
+import { rankingFeature } from './ranking';
+import { statusFeature } from './status';
+import { watchesFeature } from './watches';
+import type { Feature } from './http/feature';
+
+export const FEATURES: Feature[] = [
+  statusFeature,
+  accountsFeature,
+  membersFeature,
+  availabilityFeature,
+  bookingsFeature,
+  watchesFeature,
+  deskFeature,
+  checkoutFeature,
+  notificationsFeature,
+  assistantFeature,
+  rankingFeature,
+  matchesFeature,
+  challengesFeature,
+  eventsFeature,
+  photosFeature,
+  deletionFeature,
+];

@@ -1,0 +1,45 @@
+import { expect, test } from 'vitest';
+import { useServer } from '../../test/server';
+import { write } from '../core/write';
+import { notify } from './notify';
+
+const server = useServer();
+
+const noticeFor = (user, text) => ({ user_id: user.id, kind: 'account', text, link: { type: 'credit' } });
+
+test('a notice reaches only its member, by socket and in a paged inbox, newest first', async () => {
+  const [ana, bo] = [await server.addUser('Ana'), await server.addUser('Bo')];
+  const socket = await ana.connect();
+  await write(server.services, (tx) =>
+    notify(
+      tx,
+      ['one', 'two', 'three'].map((text) => noticeFor(ana, text)),
+    ),
+  );
+
+  expect((await socket.next({ type: 'notification' })).notification.text).toBe('one');
+  const first = (await ana.get('/notifications?limit=2')).body;
+  const second = (await ana.get(`/notifications?limit=2&cursor=${first.next_cursor}`)).body;
+  expect([...first.items, ...second.items].map(({ text }) => text)).toEqual(['three', 'two', 'one']);
+  expect(second.next_cursor).toBeNull();
+  expect((await bo.get('/notifications')).body.items).toEqual([]);
+});
+
+test('reading lowers the unread count', async () => {
+  const ana = await server.addUser('Ana');
+  await write(server.services, (tx) => notify(tx, [noticeFor(ana, 'one'), noticeFor(ana, 'two')]));
+  const [newest] = (await ana.get('/notifications')).body.items;
+
+  await ana.post('/notifications/read', { id: newest.id });
+  expect((await ana.get('/notifications/unread')).body).toEqual({ count: 1 });
+  await ana.post('/notifications/read');
+  expect((await ana.get('/notifications/unread')).body).toEqual({ count: 0 });
+});
+
+test('a cursor that the list never gave out is a 400', async () => {
+  const ana = await server.addUser('Ana');
+  expect(await ana.get('/notifications?cursor=nonsense')).toMatchObject({
+    status: 400,
+    body: { field: 'cursor' },
+  });
+});

@@ -1,0 +1,2 @@
+export { type Notice, notify } from './notify';
+export { notificationsFeature } from './routes';

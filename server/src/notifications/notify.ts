@@ -1,0 +1,53 @@
+import type { NotificationKind, NotificationLink } from '@sports-complex/contract';
+import { sql } from 'kysely';
+import { catalogIn } from '../complex';
+import type { Write } from '../core/write';
+
+export type Notice = {
+  user_id: string;
+  kind: NotificationKind;
+  text: string;
+  link: NotificationLink;
+  /** Members whose names the text holds; the notice goes when one of them is deleted. */
+  named_user_ids?: string[];
+  /** It can't wait, so it also goes by e-mail. */
+  urgent?: boolean;
+};
+
+/** Stores each notice in its member's inbox and, once the write commits, delivers it. */
+export async function notify(tx: Write, notices: Notice[]): Promise<void> {
+  if (notices.length === 0) return;
+  const recipients = await tx.db
+    .selectFrom('users')
+    .select(['id', 'email', 'muted_kinds'])
+    .where('id', '=', sql<string>`any(${notices.map(({ user_id }) => user_id)}::uuid[])`)
+    .where('deleted', '=', false)
+    .execute();
+  const recipientOf = new Map(recipients.map((recipient) => [recipient.id, recipient]));
+  const rows = notices
+    .filter(({ user_id }) => recipientOf.has(user_id))
+    .map((notice) => ({ named_user_ids: [], ...notice, id: crypto.randomUUID() }));
+  await sql`
+    insert into notifications (id, user_id, named_user_ids, kind, text, link, created_at)
+    select id, user_id, named_user_ids, kind, text, link, ${tx.instant}
+    from json_populate_recordset(null::notifications, ${JSON.stringify(rows)})`.execute(tx.db);
+
+  for (const { id, user_id, kind, text, link, urgent } of rows) {
+    const recipient = recipientOf.get(user_id);
+    const muted = recipient?.muted_kinds.includes(kind) ?? false;
+    const notification = { id, kind, text, link, read: false, created_at: tx.instant };
+    tx.send({ user_id }, { type: 'notification', notification, muted });
+    if (urgent && !muted && recipient?.email) await emailAfterCommit(tx, recipient.email, text);
+  }
+}
+
+async function emailAfterCommit(tx: Write, to: string, text: string): Promise<void> {
+  const { mailer, log } = tx.services;
+  if (!mailer) return;
+  const { name } = await catalogIn(tx);
+  tx.afterCommit.push(() => {
+    mailer
+      .send({ senderName: name, to, subject: text.split('. ')[0] ?? name, text })
+      .catch((err: unknown) => log.warn({ err }, 'A notice could not be e-mailed'));
+  });
+}

@@ -1,0 +1,2 @@
+export { creditPayments } from './credit-payments';
+export { listLedger, postToLedger } from './ledger';

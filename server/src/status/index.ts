@@ -1,0 +1,23 @@
+import { statusRoutes, toInstant } from '@sports-complex/contract';
+import { readCatalog } from '../complex';
+import { ApiError } from '../core/errors';
+import type { Feature } from '../http/feature';
+
+export const statusFeature: Feature = {
+  name: 'status',
+  routes(route, services) {
+    route(statusRoutes.health, async () => {
+      if (!services.signals.live) throw new ApiError(503, 'not_ready', "The database can't be reached.");
+      return { status: 'ok' as const };
+    });
+    route(statusRoutes.read, async () => {
+      const { isSetUp, name } = await readCatalog(services);
+      return {
+        now: toInstant(services.clock.now()),
+        complex_name: isSetUp ? name : null,
+        sends_email: services.mailer !== null,
+        stand_in: services.standIn,
+      };
+    });
+  },
+};

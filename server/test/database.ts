@@ -1,0 +1,29 @@
+import { readFileSync } from 'node:fs';
+import pg from 'pg';
+import { inject } from 'vitest';
+import { openInMemory } from '../src/db/embedded';
+import { openPostgres } from '../src/db/postgres';
+
+/** With TEST_DATABASE_URL set, every test runs on PostgreSQL, where races are real. */
+export const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
+
+async function administer(statement) {
+  const client = new pg.Client(process.env.TEST_DATABASE_URL);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+export async function createPostgresDatabase() {
+  const name = `test_${crypto.randomUUID().replaceAll('-', '')}`;
+  await administer(`create database ${name}`);
+  const url = new URL(process.env.TEST_DATABASE_URL);
+  url.pathname = name;
+  return { url: url.href, drop: () => administer(`drop database ${name} with (force)`) };
+}
+
+export async function openTestDatabase() {
+  if (!onPostgres) return openInMemory(new Blob([readFileSync(inject('emptySnapshot'))]));
+  const { url, drop } = await createPostgresDatabase();
+  const database = openPostgres(url);
+  return { ...database, close: () => database.close().then(drop) };
+}

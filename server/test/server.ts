@@ -1,0 +1,101 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { API_PREFIX } from '@sports-complex/contract';
+import { sql } from 'kysely';
+import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { buildApp } from '../src/app';
+import { SettableClock } from '../src/core/clock';
+import { openSession } from '../src/core/sessions';
+import { readSettings } from '../src/core/settings';
+import { write } from '../src/core/write';
+import { searchKey } from '../src/db/search-key';
+import { postToLedger } from '../src/payments';
+import { openTestDatabase } from './database';
+import { connect } from './socket';
+
+/** Wednesday 10 March 2027, 09:00 in São Paulo, the test complex's zone. */
+export const START = '2027-03-10T12:00:00.000Z';
+
+/** The real app on a real database, listening on loopback, with its clock frozen at `START`. */
+export async function startServer({ env = {}, database = undefined, standIn = undefined } = {}) {
+  const dataDir = mkdtempSync(join(tmpdir(), 'sports-complex-test-'));
+  const clock = new SettableClock();
+  clock.set(Date.parse(START), { frozen: true });
+  const settings = readSettings({ DATA_DIR: dataDir, RATE_LIMITS: 'off', SETUP_CODE: '123456', ...env });
+  const { app, services } = await buildApp({
+    settings,
+    database: database ?? (await openTestDatabase()),
+    settableClock: clock,
+    standIn,
+  });
+  const origin = await app.listen({ port: 0, host: '127.0.0.1' });
+
+  /** Each method answers `{status, body}`. */
+  function client(token = undefined) {
+    async function call(method, path, payload = undefined, headers = {}) {
+      const auth = token ? { authorization: `Bearer ${token}` } : {};
+      const reply = await app.inject({
+        method,
+        url: API_PREFIX + path,
+        payload,
+        headers: { ...auth, ...headers },
+      });
+      return { status: reply.statusCode, body: reply.json() };
+    }
+    const methods = ['get', 'post', 'put', 'patch', 'delete'].map((name) => [
+      name,
+      (...args) => call(name.toUpperCase(), ...args),
+    ]);
+    return { token, call, connect: () => connect(origin, token), ...Object.fromEntries(methods) };
+  }
+
+  /** A signed-in account, made without the cost of hashing a password. */
+  function addUser(name, { role = 'player', credit = 0 } = {}) {
+    return write(services, async (tx) => {
+      const email = `${searchKey(name).replace(/\W/g, '')}@example.com`;
+      const { id } = await tx.db
+        .insertInto('users')
+        .values({ name, search_name: searchKey(name), email, role, created_at: tx.instant })
+        .returning('id')
+        .executeTakeFirstOrThrow();
+      const topUp = { kind: 'top_up', amount_cents: credit, description: 'Credit added' };
+      await postToLedger(tx, { ...topUp, user_id: id, made_by: null, subject_id: null });
+      return { id, name, email, ...client(await openSession(tx, id)) };
+    });
+  }
+
+  async function wipe() {
+    clock.set(Date.parse(START), { frozen: true });
+    const { rows } = await sql`select tablename from pg_tables where schemaname = 'public'
+      and tablename <> 'revision' and tablename not like 'kysely%'`.execute(services.db);
+    await write(services, (tx) =>
+      sql`truncate ${sql.join(rows.map((row) => sql.id(row.tablename)))}`.execute(tx.db),
+    );
+    services.signals.onUp();
+  }
+
+  return {
+    app,
+    services,
+    origin,
+    dataDir,
+    clock,
+    client,
+    addUser,
+    wipe,
+    nobody: client(),
+    /** Freezes the clock at an instant and applies the deadlines due by then. */
+    setClock: (now) => client().post('/stand-in/clock', { now: new Date(now).toISOString(), frozen: true }),
+    close: () => app.close().then(() => rmSync(dataDir, { recursive: true, force: true })),
+  };
+}
+
+/** One server for the file, emptied before each test. */
+export function useServer(options = undefined) {
+  const server = {};
+  beforeAll(async () => void Object.assign(server, await startServer(options)));
+  beforeEach(() => server.wipe());
+  afterAll(() => server.close());
+  return server;
+}
