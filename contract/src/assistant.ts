@@ -1,5 +1,170 @@
+import { z } from 'zod';
+import { place, spanFields } from './availability';
+import { byId, cents, done, id, instant, line, localDate, pageOf, pageQuery, text } from './fields';
 import { defineRoutes } from './route';
+import { sport } from './sports';
 
-export type ChatServerMessage = { type: 'chat.reply'; reply_to: string; text: string };
+export const MAX_CHAT_LENGTH = 500;
+export const MAX_FACTS = 200;
+export const ASSISTANT_TIMEOUT = 20_000;
+export const ASSISTANT_UNAVAILABLE_MESSAGE = 'Assistant unavailable, try again';
 
-export const assistantRoutes = defineRoutes({});
+export const chatScreen = z.enum([
+  'courts',
+  'kiosks',
+  'bookings',
+  'events',
+  'ranking',
+  'players',
+  'friends',
+  'record_result',
+  'challenge',
+  'credit',
+  'inbox',
+  'settings',
+]);
+export type ChatScreen = z.output<typeof chatScreen>;
+
+/** `detail` is a second line. The app works out its own for a card that has a time. */
+const caption = { label: z.string(), detail: z.string().optional() };
+
+/** A card only opens a screen, where the member confirms. */
+export const chatCard = z.discriminatedUnion('type', [
+  place.extend({ type: z.literal('book_court'), ...caption, price_cents: cents }),
+  place.extend({ type: z.literal('reserve_kiosk'), ...caption, price_cents: cents }),
+  place.extend({ type: z.literal('move_booking'), ...caption, booking_id: id }),
+  z.object({ type: z.literal('cancel_booking'), ...caption, booking_id: id }),
+  z.object({ type: z.literal('watch_slot'), ...caption, sport, ...spanFields }),
+  z.object({ type: z.literal('open_event'), ...caption, event_id: id }),
+  z.object({ type: z.literal('open_screen'), ...caption, screen: chatScreen }),
+]);
+export type ChatCard = z.output<typeof chatCard>;
+
+/** What a search was taken to mean. `from` is a stated time (then `to` is null) or the start of a range. */
+export const understood = z.object({
+  sport: sport.nullable(),
+  dates: z.array(localDate).nullable(),
+  from: z.string().nullable(),
+  to: z.string().nullable(),
+  minutes: z.int().nullable(),
+});
+export type Understood = z.output<typeof understood>;
+
+const chatAction = z.object({
+  cards: z.array(chatCard),
+  understood: understood.nullable(),
+  /** What the member might say next; tapping one sends it as it is. */
+  prompts: z.array(z.string()),
+});
+export type ChatAction = z.output<typeof chatAction>;
+
+export type AssistantReply = ChatAction & { text: string };
+
+export const chatText = text('A message', MAX_CHAT_LENGTH).min(1, 'Type a message first');
+
+/** Sending an `id` again repeats its reply and stores nothing more. */
+export const chatSend = z.object({ type: z.literal('chat.message'), id, text: chatText });
+export type ChatSend = z.output<typeof chatSend>;
+
+export type ChatServerMessage = AssistantReply & {
+  type: 'chat.reply';
+  id: string;
+  reply_to: string;
+  created_at: string;
+};
+
+export const chatMessage = z.object({
+  id,
+  role: z.enum(['user', 'assistant']),
+  text: z.string(),
+  /** Both null on the member's own messages. */
+  reply_to: id.nullable(),
+  action: chatAction.nullable(),
+  created_at: instant,
+});
+export type ChatMessage = z.output<typeof chatMessage>;
+
+export const factFields = z.object({
+  topic: line('The topic', 80),
+  text: text('The answer', 1000).min(1, 'The answer is required'),
+});
+export type FactFields = z.output<typeof factFields>;
+
+export const fact = factFields.extend({
+  id,
+  /** The member's question that it was written to answer, if any. */
+  question: z.string().nullable(),
+});
+export type Fact = z.output<typeof fact>;
+
+export const unansweredQuestion = z.object({
+  id,
+  text: z.string(),
+  times_asked: z.int(),
+  last_asked_at: instant,
+});
+export type UnansweredQuestion = z.output<typeof unansweredQuestion>;
+
+export const assistantRoutes = defineRoutes({
+  thread: {
+    method: 'GET',
+    path: '/chat',
+    summary: 'Your thread with the assistant, newest first',
+    query: pageQuery,
+    reply: pageOf(chatMessage),
+  },
+  clear: {
+    method: 'DELETE',
+    path: '/chat',
+    summary: 'Clear the thread and what the assistant remembers',
+    reply: done,
+  },
+  facts: {
+    method: 'GET',
+    path: '/admin/facts',
+    summary: 'What the assistant knows about the complex',
+    access: 'staff',
+    reply: pageOf(fact),
+  },
+  createFact: {
+    method: 'POST',
+    path: '/admin/facts',
+    summary: 'Add a fact; `question_id` names an unanswered question that it settles',
+    access: 'staff',
+    body: factFields.extend({ question_id: id.optional() }),
+    reply: fact,
+  },
+  updateFact: {
+    method: 'PATCH',
+    path: '/admin/facts/:id',
+    summary: 'Change a fact',
+    access: 'staff',
+    params: byId,
+    body: factFields.partial(),
+    reply: fact,
+  },
+  removeFact: {
+    method: 'DELETE',
+    path: '/admin/facts/:id',
+    summary: 'Remove a fact',
+    access: 'staff',
+    params: byId,
+    reply: done,
+  },
+  unanswered: {
+    method: 'GET',
+    path: '/admin/unanswered-questions',
+    summary: 'Questions that the assistant could not answer, latest first and without names',
+    access: 'staff',
+    query: pageQuery,
+    reply: pageOf(unansweredQuestion),
+  },
+  dismissQuestion: {
+    method: 'DELETE',
+    path: '/admin/unanswered-questions/:id',
+    summary: 'Dismiss an unanswered question',
+    access: 'staff',
+    params: byId,
+    reply: done,
+  },
+});

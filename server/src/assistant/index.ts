@@ -1,3 +1,3 @@
-import type { Feature } from '../http/feature';
-
-export const assistantFeature: Feature = { name: 'assistant' };
+export { createFact } from './facts';
+export { assistantFeature } from './routes';
+export { forgetChatOf } from './thread';

@@ -1,0 +1,80 @@
+import { createHash } from 'node:crypto';
+import type { Page, PageQuery, UnansweredQuestion } from '@sports-complex/contract';
+import { sql } from 'kysely';
+import type { Write } from '../../core/write';
+import { positionKey, readCursor, toPage } from '../../db/paging';
+import type { Db } from '../../db/schema';
+import { searchKey } from '../../db/search-key';
+
+const WORD = /[\p{L}\p{M}\p{N}]+/gu;
+const CONTACT_DETAILS = /[^\s@]+@[^\s@]+\.\w+|\+?\(?\d(?:[ ().-]{0,2}\d){8,}/g;
+const SHORTEST_NAME = 3;
+const REMOVED = '…';
+
+/** Members sign their messages, and staff are not to see who asked. */
+function withoutIdentity(text: string, askerName: string): string {
+  const names = searchKey(askerName)
+    .match(WORD)
+    ?.filter((name) => name.length >= SHORTEST_NAME);
+  return text
+    .replace(CONTACT_DETAILS, REMOVED)
+    .replace(WORD, (word) => (names?.includes(searchKey(word)) ? REMOVED : word));
+}
+
+export async function recordUnanswered(
+  tx: Write,
+  asker: { id: string; name: string },
+  asked: string,
+): Promise<void> {
+  const text = withoutIdentity(asked, asker.name);
+  const words = searchKey(text).match(WORD);
+  if (!words) return;
+  const wording_hash = createHash('sha256').update(words.join(' ')).digest('base64url');
+  await tx.db
+    .insertInto('unanswered_questions')
+    .values({ text, wording_hash, asker_ids: [asker.id], last_asked_at: tx.instant })
+    .onConflict((conflict) =>
+      conflict.column('wording_hash').doUpdateSet((eb) => ({
+        position: eb.ref('excluded.position'),
+        last_asked_at: tx.instant,
+        times_asked: eb('unanswered_questions.times_asked', '+', 1),
+        asker_ids: sql`array_remove(unanswered_questions.asker_ids, ${asker.id}) || excluded.asker_ids`,
+      })),
+    )
+    .execute();
+  tx.outdate('staff', 'facts');
+}
+
+export async function listUnanswered(
+  db: Db,
+  { cursor, limit }: PageQuery,
+): Promise<Page<UnansweredQuestion>> {
+  const rows = await db
+    .selectFrom('unanswered_questions')
+    .select(['id', 'text', 'times_asked', 'last_asked_at', 'position'])
+    .where('position', '<', readCursor(cursor, positionKey) ?? Number.MAX_SAFE_INTEGER)
+    .orderBy('position', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return toPage(rows, limit, (row) => row.position);
+}
+
+/** Takes a question off the list. Undefined when a colleague already has. */
+export function takeQuestion(
+  tx: Write,
+  id: string,
+): Promise<{ text: string; asker_ids: string[] } | undefined> {
+  tx.outdate('staff', 'facts');
+  return tx.db
+    .deleteFrom('unanswered_questions')
+    .where('id', '=', id)
+    .returning(['text', 'asker_ids'])
+    .executeTakeFirst();
+}
+
+export async function forgetQuestionsOf(tx: Write, userId: string): Promise<void> {
+  const askedByUser = sql<boolean>`${userId} = any(asker_ids)`;
+  await tx.db.deleteFrom('unanswered_questions').where(askedByUser).execute();
+  await tx.db.updateTable('facts').set({ question: null, asker_ids: [] }).where(askedByUser).execute();
+  tx.outdate('staff', 'facts');
+}

@@ -1,0 +1,2 @@
+export { clearThread, forgetChatOf, listThread } from './messages';
+export { inTurn } from './turns';
