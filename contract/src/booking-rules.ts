@@ -36,7 +36,7 @@ export function reminderTime(startsAt: string): string {
 
 /** Players can book a slot until it starts; staff until it ends. */
 export function isTooLateToBook(slot: Span, now: number, asStaff: boolean): boolean {
-  return asStaff ? Date.parse(slot.ends_at) <= now : Date.parse(slot.starts_at) < now;
+  return Date.parse(asStaff ? slot.ends_at : slot.starts_at) <= now;
 }
 
 export function priceOf(

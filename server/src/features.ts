@@ -4,6 +4,8 @@ import { availabilityFeature } from './availability';
 import { bookingsFeature } from './bookings';
 import { challengesFeature } from './challenges';
 import { checkoutFeature } from './checkout';
+import { complexFeature } from './complex';
+import { complexAdminFeature } from './complex-admin';
 import { deletionFeature } from './deletion';
 import { deskFeature } from './desk';
 import { eventsFeature } from './events';
@@ -20,6 +22,8 @@ export const FEATURES: Feature[] = [
   statusFeature,
   accountsFeature,
   membersFeature,
+  complexFeature,
+  complexAdminFeature,
   availabilityFeature,
   bookingsFeature,
   watchesFeature,

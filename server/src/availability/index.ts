@@ -1,3 +1,5 @@
-import type { Feature } from '../http/feature';
-
-export const availabilityFeature: Feature = { name: 'availability' };
+export { announceCells, announceEffectOf, announceVacated } from './announce';
+export { type FreePlace, findFreePlaces, nearestFreePlaces } from './free-places';
+export { readCourtGrid, readKioskGrid } from './grids';
+export { type Occupancy, loadOccupancy } from './occupancy';
+export { availabilityFeature } from './routes';

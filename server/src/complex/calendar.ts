@@ -1,4 +1,4 @@
-import { tzOffset, tzScan } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 import {
   type Calendar,
   DAY,
@@ -8,11 +8,12 @@ import {
   toInstant,
 } from '@sports-complex/contract';
 import { LRUCache } from 'lru-cache';
-import { malformed } from '../core/errors';
 
 /** Clocks change only on a quarter hour, so one slow `Intl` look-up serves all of it. */
 const QUARTER_HOUR = 15 * MINUTE;
-const OFFSET_YEARS = 3;
+const OFFSET_REACH = 3 * 365 * DAY;
+/** No zone changes its clocks twice in this time. */
+const SCAN_STEP = 7 * DAY;
 
 const calendars = new LRUCache<string, Calendar>({
   max: 20,
@@ -29,40 +30,27 @@ export function calendarOf(zone: string): Calendar {
   return calendars.memo(zone);
 }
 
-/** `tzScan` looks once an hour, so a change on a half or quarter hour is found by stepping back. */
-function exactChange(zone: string, found: Date, minutes: number): number {
-  let change = found.getTime();
-  while (tzOffset(zone, new Date(change - QUARTER_HOUR)) === minutes) change -= QUARTER_HOUR;
-  return change;
+function scanOffsets(zone: string, around: number): UtcOffset[] {
+  const offsetAt = (millis: number): number => tzOffset(zone, new Date(millis));
+  const start = around - OFFSET_REACH;
+  const offsets = [{ from: toInstant(start), minutes: offsetAt(start) }];
+  for (let moment = start; moment < around + OFFSET_REACH; moment += SCAN_STEP) {
+    const minutes = offsetAt(moment);
+    if (minutes === offsets.at(-1)?.minutes) continue;
+    // The library's own scan finds only the hour, and some zones change on the half hour.
+    let change = moment;
+    for (const step of [DAY, QUARTER_HOUR]) while (offsetAt(change - step) === minutes) change -= step;
+    offsets.push({ from: toInstant(change), minutes });
+  }
+  return offsets;
 }
+
+const offsetTables = new LRUCache<string, UtcOffset[]>({ max: 4 });
 
 /** The zone's offsets for some years either side of `now`. */
 export function utcOffsetsAround(zone: string, now: number): UtcOffset[] {
   const today = Math.floor(now / DAY) * DAY;
-  const start = new Date(today - OFFSET_YEARS * 365 * DAY);
-  const end = new Date(today + OFFSET_YEARS * 365 * DAY);
-  return [
-    { from: start.toISOString(), minutes: tzOffset(zone, start) },
-    ...tzScan(zone, { start, end }).map(({ date, offset }) => ({
-      from: toInstant(exactChange(zone, date, offset)),
-      minutes: offset,
-    })),
-  ];
-}
-
-/** The IANA name for a zone typed in any letter case, with spaces or underscores. */
-export function knownTimeZone(typed: string, field: string): string {
-  const name = typed.replaceAll(' ', '_');
-  try {
-    const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions();
-    // Intl answers some current names with older ones, such as Asia/Calcutta.
-    return timeZone.toLowerCase() === name.toLowerCase() ? timeZone : name;
-  } catch {
-    throw malformed(`"${typed}" is not a time zone. Use a name such as Europe/Lisbon.`, field);
-  }
-}
-
-export function knownCurrency(code: string, field: string): string {
-  if (Intl.supportedValuesOf('currency').includes(code)) return code;
-  throw malformed(`"${code}" is not a currency code. Use one such as USD, EUR or BRL.`, field);
+  const offsets = offsetTables.get(zone + today) ?? scanOffsets(zone, today);
+  offsetTables.set(zone + today, offsets);
+  return offsets;
 }

@@ -1,3 +1,2 @@
-import type { Feature } from '../http/feature';
-
-export const deskFeature: Feature = { name: 'desk' };
+export { type Consent, consentOf, reshape } from './reshape';
+export { deskFeature } from './routes';

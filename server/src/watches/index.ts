@@ -1,3 +1,2 @@
-import type { Feature } from '../http/feature';
-
-export const watchesFeature: Feature = { name: 'watches' };
+export { watchesFeature } from './routes';
+export { fireWatches, removeWatchesOf } from './watches';

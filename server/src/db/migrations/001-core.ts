@@ -81,7 +81,7 @@ create table bookings (
   constraint bookings_never_overlap exclude using gist (resource_id with =, tstzrange(starts_at, ends_at) with &&)
     where (status in ('held', 'confirmed'))
 );
-create index bookings_by_start on bookings (starts_at) where status <> 'cancelled';
+create index bookings_by_place on bookings (resource_id, starts_at) where status <> 'cancelled';
 create index bookings_by_user on bookings (user_id, starts_at);
 create index bookings_by_opponent on bookings (opponent_id, starts_at) where opponent_id is not null;
 create index bookings_to_complete on bookings (ends_at) where status = 'confirmed';

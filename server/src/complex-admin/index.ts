@@ -1,0 +1,46 @@
+import { DONE, complexRoutes } from '@sports-complex/contract';
+import { write } from '../core/write';
+import { onePage } from '../db/paging';
+import { consentOf } from '../desk';
+import type { Feature } from '../http/feature';
+import { addResource, changeResource } from './resources';
+import { changeDetails, setHours } from './timetable';
+
+export const complexAdminFeature: Feature = {
+  name: 'complex-admin',
+  routes(route, services) {
+    route(complexRoutes.update, (call) =>
+      write(services, (tx) => changeDetails(tx, consentOf(call), call.body)),
+    );
+    route(complexRoutes.setHours, async (call) =>
+      onePage(await write(services, (tx) => setHours(tx, consentOf(call), call.body.items))),
+    );
+    route(complexRoutes.createCourt, (call) =>
+      write(services, (tx) => addResource(tx, consentOf(call), 'court', call.body)),
+    );
+    route(complexRoutes.createKiosk, (call) =>
+      write(services, (tx) => addResource(tx, consentOf(call), 'kiosk', call.body)),
+    );
+    route(complexRoutes.updateCourt, (call) =>
+      write(services, (tx) =>
+        changeResource(tx, consentOf(call), { type: 'court', ...call.params }, call.body),
+      ),
+    );
+    route(complexRoutes.updateKiosk, (call) =>
+      write(services, (tx) =>
+        changeResource(tx, consentOf(call), { type: 'kiosk', ...call.params }, call.body),
+      ),
+    );
+    for (const [type, remove] of [
+      ['court', complexRoutes.removeCourt],
+      ['kiosk', complexRoutes.removeKiosk],
+    ] as const) {
+      route(remove, async (call) => {
+        await write(services, (tx) =>
+          changeResource(tx, consentOf(call), { type, ...call.params }, { retired: true }),
+        );
+        return DONE;
+      });
+    }
+  },
+};

@@ -1,0 +1,34 @@
+import { type DeskBooking, type DeskDay, openingDateOf, shiftDate } from '@sports-complex/contract';
+import { sql } from 'kysely';
+import { selectBookings } from '../bookings';
+import { readCatalog } from '../complex';
+import type { Services } from '../core/services';
+
+export async function readDeskDay(services: Services, date: string): Promise<DeskDay> {
+  const catalog = await readCatalog(services);
+  const around = await selectBookings(services.db)
+    .where('resource_id', '=', sql<string>`any(array(select id from resources))`)
+    .where('starts_at', '>=', catalog.calendar.instantOf(date, '00:00'))
+    .where('starts_at', '<', catalog.calendar.instantOf(shiftDate(date, 2), '00:00'))
+    .where('status', '<>', 'cancelled')
+    .orderBy('starts_at')
+    .orderBy('resource_name')
+    .execute();
+  const bookings = around.filter((booking) => openingDateOf(catalog, booking.starts_at) === date);
+  const total = (counts: (booking: DeskBooking) => boolean): number =>
+    bookings.filter(counts).reduce((sum, booking) => sum + booking.price_cents, 0);
+  return {
+    date,
+    bookings,
+    refunds_owed: await selectBookings(services.db)
+      .where('status', '=', 'cancelled')
+      .where('payment_status', '=', 'paid')
+      .orderBy('starts_at')
+      .execute(),
+    paid_at_desk_cents: total(
+      (booking) => booking.payment_status === 'paid' && booking.pay_method === 'desk',
+    ),
+    paid_in_app_cents: total((booking) => booking.payment_status === 'paid' && booking.pay_method === 'app'),
+    unpaid_cents: total((booking) => booking.payment_status === 'none'),
+  };
+}
