@@ -1,3 +1,1 @@
-import type { Feature } from '../http/feature';
-
-export const checkoutFeature: Feature = { name: 'checkout' };
+export { checkoutFeature } from './routes';

@@ -1,3 +1,7 @@
-import type { Feature } from '../http/feature';
-
-export const eventsFeature: Feature = { name: 'events' };
+export { payForRegistration } from './fees';
+export { forgetEventsOf } from './forgetting';
+export { listUpcomingEvents } from './listing';
+export { createEvent } from './organising';
+export { acceptInvite } from './partners';
+export { register } from './registering';
+export { eventsFeature } from './routes';

@@ -1,0 +1,128 @@
+import {
+  HOUR,
+  INVITE_HOLD_HOURS,
+  type Page,
+  type PageQuery,
+  type PaymentStatus,
+  type Registration,
+  holdsPlace,
+  toInstant,
+} from '@sports-complex/contract';
+import type { Expression, ExpressionBuilder, Selectable, SqlBool } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { missing } from '../core/errors';
+import { positionKey, readCursor, toPage } from '../db/paging';
+import type { Db, Tables } from '../db/schema';
+
+export const INVITE_HOLD = INVITE_HOLD_HOURS * HOUR;
+
+export type EventRow = Selectable<Tables['events']>;
+
+/** A registration with what the rules need of its event. */
+export type Entry = Registration &
+  Pick<EventRow, 'title' | 'format' | 'starts_at' | 'ends_at' | 'registration_closes'> & { position: number };
+
+type Filter = (eb: ExpressionBuilder<Tables, 'registrations' | 'events'>) => Expression<SqlBool>;
+
+export function requireEvent(db: Db, id: string): Promise<EventRow> {
+  return db
+    .selectFrom('events')
+    .selectAll()
+    .where('id', '=', id)
+    .where('removed', '=', false)
+    .executeTakeFirstOrThrow(() => missing('event'));
+}
+
+function paymentStatusOf(row: Selectable<Tables['registrations']>, feeCents: number): PaymentStatus {
+  if (row.paid_cents !== null) return row.refunded ? 'refunded' : 'paid';
+  return feeCents > 0 && holdsPlace(row) ? 'pending' : 'none';
+}
+
+/** In the order of arrival. */
+export async function findEntries(db: Db, filter: Filter, limit?: number): Promise<Entry[]> {
+  const rows = await db
+    .selectFrom('registrations')
+    .innerJoin('events', 'events.id', 'registrations.event_id')
+    .selectAll('registrations')
+    .select(['title', 'format', 'starts_at', 'ends_at', 'registration_closes', 'fee_cents'])
+    .select((eb) => {
+      const players = eb.selectFrom('users').select(['users.id', 'name', 'photo_url']);
+      const inLine = eb
+        .selectFrom('registrations as ahead')
+        .select((ahead) => ahead.fn.countAll<number>().as('count'))
+        .whereRef('ahead.event_id', '=', 'registrations.event_id')
+        .where('ahead.status', '=', 'waitlisted')
+        .whereRef('ahead.position', '<=', 'registrations.position');
+      return [
+        jsonObjectFrom(players.whereRef('users.id', '=', 'registrations.user_id'))
+          .$notNull()
+          .as('user'),
+        jsonObjectFrom(players.whereRef('users.id', '=', 'registrations.partner_id')).as('partner'),
+        eb.case().when('status', '=', 'waitlisted').then(inLine).end().as('waitlist_position'),
+      ];
+    })
+    .where(filter)
+    .orderBy('position')
+    .limit(limit ?? null)
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    fee_cents: row.paid_cents ?? row.fee_cents,
+    payment_status: paymentStatusOf(row, row.fee_cents),
+    hold_expires_at:
+      row.status === 'invited' && row.held_since
+        ? toInstant(Math.min(Date.parse(row.held_since) + INVITE_HOLD, Date.parse(row.starts_at)))
+        : null,
+  }));
+}
+
+export async function requireEntry(db: Db, id: string): Promise<Entry> {
+  const [entry] = await findEntries(db, (eb) => eb('registrations.id', '=', id));
+  if (!entry) throw missing('registration');
+  return entry;
+}
+
+/** For the player who registered and the partner whom they named. */
+export async function requireOwnEntry(db: Db, userId: string, id: string): Promise<Entry> {
+  const entry = await requireEntry(db, id);
+  if (entry.user_id !== userId && entry.partner_id !== userId) throw missing('registration');
+  return entry;
+}
+
+export const isLive: Filter = (eb) => eb('status', '!=', 'cancelled');
+
+export function naming(userId: string): Filter {
+  return (eb) => eb.or([eb('user_id', '=', userId), eb('partner_id', '=', userId)]);
+}
+
+/** Who is in the event through it. A partner is only once they accept, and never in a single event. */
+export function membersOf(entry: Entry): string[] {
+  const isPair = entry.format === 'pair' && entry.partner_accepted;
+  return isPair && entry.partner_id ? [entry.user_id, entry.partner_id] : [entry.user_id];
+}
+
+export function liveEntriesOf(db: Db, eventId: string): Promise<Entry[]> {
+  return findEntries(db, (eb) => eb.and([eb('event_id', '=', eventId), isLive(eb)]));
+}
+
+export async function findEntryOf(db: Db, eventId: string, userId: string): Promise<Entry | undefined> {
+  const named = await findEntries(db, (eb) =>
+    eb.and([eb('event_id', '=', eventId), isLive(eb), naming(userId)(eb)]),
+  );
+  return named.find((entry) => membersOf(entry).includes(userId));
+}
+
+export async function listEntries(
+  db: Db,
+  eventId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Entry>> {
+  const after = readCursor(cursor, positionKey) ?? 0;
+  await requireEvent(db, eventId);
+  const entries = await findEntries(
+    db,
+    (eb) => eb.and([eb('event_id', '=', eventId), isLive(eb), eb('position', '>', after)]),
+    limit + 1,
+  );
+  return toPage(entries, limit, (entry) => entry.position);
+}
