@@ -10,6 +10,7 @@ export * from './deletion';
 export * from './desk';
 export * from './events';
 export * from './fields';
+export * from './grid-changes';
 export * from './matches';
 export * from './members';
 export * from './money';
