@@ -1,0 +1,83 @@
+import { expect, test } from 'vitest';
+import { at, openComplex, slot } from '../../test/complex';
+import { useServer } from '../../test/server';
+
+const server = useServer();
+const DAY = '2027-03-12';
+
+test.each([
+  [
+    'a block',
+    ({ padel1 }) => [
+      'POST',
+      '/admin/blocks',
+      { resource_ids: [padel1.id], starts_at: at(DAY, '18:30'), ends_at: at(DAY, '22:00'), reason: 'Rain' },
+    ],
+  ],
+  [
+    'shorter hours',
+    () => ['PUT', '/admin/hours', { items: [{ weekday: 5, opens: '06:00', closes: '18:00' }] }],
+  ],
+  ['retiring the court', ({ padel1 }) => ['DELETE', `/admin/courts/${padel1.id}`]],
+  ['switching it off', ({ padel1 }) => ['PATCH', `/admin/courts/${padel1.id}`, { active: false }]],
+])('%s lists stranded bookings first, then cancels, refunds and notifies', async (_change, request) => {
+  const complex = await openComplex(server);
+  const ana = await server.addUser('Ana', { credit: 4000 });
+  const { body: booking } = await ana.post('/bookings', slot(complex.padel1, DAY, '18:00', '19:00'));
+  await ana.post('/payments', { booking_id: booking.id });
+  const [method, path, body] = request(complex);
+  const gridBefore = await ana.get(`/availability?date=${DAY}`);
+
+  expect(await complex.staff.call(method, path, body)).toMatchObject({
+    status: 409,
+    body: { code: 'bookings_affected', bookings: [{ id: booking.id, player_name: 'Ana' }] },
+  });
+  expect(await ana.get(`/availability?date=${DAY}`)).toEqual(gridBefore);
+  expect((await complex.staff.call(method, `${path}?cancel_affected=true`, body)).status).toBe(200);
+  expect((await ana.get(`/bookings/${booking.id}`)).body).toMatchObject({
+    status: 'cancelled',
+    payment_status: 'refunded',
+    resource_name: 'Padel 1',
+  });
+  expect((await ana.get('/notifications')).body.items).toMatchObject([{ kind: 'booking_cancelled' }]);
+});
+
+test('a weekly block keeps its hour across a clock change, and lifts as a series', async () => {
+  const { staff, padel1 } = await openComplex(server, { zone: 'America/New_York' });
+  const { body: series } = await staff.post('/admin/blocks', {
+    resource_ids: [padel1.id],
+    starts_at: '2027-03-11T23:00:00Z',
+    ends_at: '2027-03-12T00:00:00Z',
+    reason: 'Class',
+    repeat_weekly_until: '2027-03-18',
+  });
+  const starts = async () => (await staff.get('/admin/blocks')).body.items.map(({ starts_at }) => starts_at);
+  expect(await starts()).toEqual(['2027-03-11T23:00:00.000Z', '2027-03-18T22:00:00.000Z']);
+  expect((await staff.get('/availability?date=2027-03-18')).body.blocks).toMatchObject([{ reason: 'Class' }]);
+  await staff.delete(`/admin/blocks/${series.id}`);
+  expect(await starts()).toEqual([]);
+});
+
+test("the day's takings and debts follow the desk's marks, and a cancelled walk-in is owed", async () => {
+  const { staff, padel1, tennis1 } = await openComplex(server);
+  const { body: walkIn } = await staff.post(
+    '/bookings',
+    slot(padel1, DAY, '18:00', '19:00', { walk_in_name: 'Zed' }),
+  );
+  await (await server.addUser('Ana')).post('/bookings', slot(tennis1, DAY, '18:00', '19:00'));
+  const day = async () => (await staff.get(`/admin/desk?date=${DAY}`)).body;
+
+  await staff.post(`/admin/bookings/${walkIn.id}/paid`, { paid: true });
+  expect(await day()).toMatchObject({
+    paid_at_desk_cents: 4000,
+    unpaid_cents: 3000,
+    bookings: [{ player_name: 'Zed' }, { player_name: 'Ana' }],
+  });
+  expect((await staff.post(`/admin/bookings/${walkIn.id}/no-show`, { no_show: true })).body.code).toBe(
+    'not_started',
+  );
+  await staff.post(`/bookings/${walkIn.id}/cancel`);
+  expect((await day()).refunds_owed).toMatchObject([{ id: walkIn.id }]);
+  await staff.post(`/admin/bookings/${walkIn.id}/paid-back`);
+  expect((await day()).refunds_owed).toEqual([]);
+});
