@@ -6,6 +6,7 @@ export * from './bookings';
 export * from './calendar';
 export * from './challenges';
 export * from './complex';
+export * from './day-summary';
 export * from './deletion';
 export * from './desk';
 export * from './events';
