@@ -1,0 +1,58 @@
+import { type CSSProperties, type ReactElement, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { colors } from '@/theme';
+import { END_PADDING, TIME_COLUMN_WIDTH } from '../grid-window';
+import type { GridScrollerProps } from './scroller-props';
+
+const HEADING_ROOM = 52;
+const PINNED: CSSProperties = { position: 'sticky', zIndex: 1, background: colors.white };
+const PINNED_COLUMN: CSSProperties = { ...PINNED, left: 0, flex: `0 0 ${TIME_COLUMN_WIDTH}px` };
+const SCROLLER: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  overflow: 'auto',
+  overscrollBehavior: 'contain',
+  // A cell that takes the keyboard's focus stays clear of the pinned edges.
+  scrollPadding: `${HEADING_ROOM}px 0 0 ${TIME_COLUMN_WIDTH}px`,
+};
+
+/** A browser scrolls one box both ways and pins its edges by itself. */
+export function GridScroller({
+  label,
+  content,
+  heading,
+  times,
+  footer,
+  opening,
+  onScroll,
+  children,
+}: GridScrollerProps): ReactElement {
+  const box = useRef<HTMLDivElement>(null);
+  const open = useEffectEvent(() => box.current?.scrollTo({ top: opening.y }));
+  useLayoutEffect(() => {
+    open();
+  }, [opening.key]);
+
+  return (
+    <div
+      ref={box}
+      role="group"
+      aria-label={label}
+      tabIndex={0}
+      style={SCROLLER}
+      onScroll={({ currentTarget }) => onScroll({ x: currentTarget.scrollLeft, y: currentTarget.scrollTop })}
+    >
+      <div style={{ width: TIME_COLUMN_WIDTH + content.width + END_PADDING, minWidth: '100%' }}>
+        <div style={{ ...PINNED, top: 0, zIndex: 2, display: 'flex' }}>
+          <div style={PINNED_COLUMN} />
+          {heading}
+        </div>
+        <div style={{ display: 'flex' }}>
+          <div style={PINNED_COLUMN}>{times}</div>
+          <View style={content}>{children}</View>
+        </div>
+        <div style={{ position: 'sticky', left: 0, width: 'fit-content' }}>{footer}</div>
+      </div>
+    </div>
+  );
+}

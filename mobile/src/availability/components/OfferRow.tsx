@@ -1,0 +1,44 @@
+import { type Offer, formatWeekday } from '@sports-complex/contract';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Text } from '@/components/ui';
+import { useCalendar, useMoney, useToday } from '@/complex';
+
+type Props = {
+  offers: Offer[];
+  /** Offers on this day show only their time. */
+  impliedDate?: string;
+  onPick: (offer: Offer) => void;
+};
+
+/** A few free places side by side, one tap each. */
+export function OfferRow({ offers, impliedDate, onPick }: Props): ReactElement {
+  const calendar = useCalendar();
+  const today = useToday();
+  const money = useMoney();
+  return (
+    <View className="flex-row gap-2">
+      {offers.map((offer) => {
+        const date = calendar.dateOf(offer.starts_at);
+        const day = date === today ? 'Today' : formatWeekday(date);
+        const when = `${date === impliedDate ? '' : `${day} `}${calendar.timeOf(offer.starts_at)}`;
+        return (
+          <Pressable
+            key={offer.resource_id + offer.starts_at}
+            role="button"
+            aria-label={`${when}, ${offer.resource_name}, free, ${money(offer.price_cents)}`}
+            onPress={() => onPick(offer)}
+            className="min-h-14 flex-1 items-center justify-center rounded-control border border-primary-outline bg-white px-1 py-2 active:bg-primary-tint"
+          >
+            <Text variant="small" weight="bold" tone="primary" tabular className="text-center">
+              {when}
+            </Text>
+            <Text variant="caption" tone="muted" numberOfLines={2} className="text-center">
+              {offer.resource_name}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,118 @@
+import {
+  type CourtGrid,
+  type DaySummary,
+  type KioskGrid,
+  type Offer,
+  type Place,
+  type ResourceType,
+  type Sport,
+  type Timetable,
+  bookableDates,
+  isTooLateToBook,
+  slotsOn,
+  summariseDay,
+} from '@sports-complex/contract';
+import { type UseQueryResult, useQueries, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import { useNow } from '@/api';
+import { useCalendar, useComplex } from '@/complex';
+import { onServerMessage } from '@/realtime';
+import { type GridOf, fetchNearby, gridQuery } from './api';
+import { keepGridsLive } from './live-grids';
+import { sharesSlot } from './slot-state';
+
+keepGridsLive();
+
+export function useTimetable(): Timetable {
+  const calendar = useCalendar();
+  const { hours } = useComplex();
+  return useMemo(() => ({ calendar, hours }), [calendar, hours]);
+}
+
+export function useGrid<T extends ResourceType>(type: T, date: string): UseQueryResult<GridOf<T>> {
+  return useQuery(gridQuery(type, date));
+}
+
+export function useCourtGrid(date: string): UseQueryResult<CourtGrid> {
+  return useGrid('court', date);
+}
+
+export function useKioskGrid(date: string): UseQueryResult<KioskGrid> {
+  return useGrid('kiosk', date);
+}
+
+export function useBookableDates(): string[] {
+  return bookableDates(useTimetable(), useNow());
+}
+
+/** The day on show. Until one is picked, or once it has passed, it is the first with a slot still to come. */
+export function useShownDate(type: ResourceType, linked?: string): [string, (date: string) => void] {
+  const timetable = useTimetable();
+  const now = useNow();
+  const dates = bookableDates(timetable, now);
+  const [picked, setPicked] = useState(linked);
+  const [lastLinked, setLastLinked] = useState(linked);
+  if (linked !== lastLinked) {
+    setLastLinked(linked);
+    if (linked) setPicked(linked);
+  }
+  const date =
+    dates.find((date) => date === picked) ??
+    dates.find((date) => slotsOn(timetable, type, date).some((slot) => !isTooLateToBook(slot, now, false))) ??
+    timetable.calendar.dateOf(now);
+  return [date, setPicked];
+}
+
+type DayStates = Record<string, DaySummary['state']>;
+
+/**
+ * Loads every day's grid once the shown one is in, its neighbours first, and keeps them live.
+ * That makes a change of day instant, and tells which days are full.
+ */
+export function useDayStates(type: ResourceType, shown: string, sport?: Sport | null): DayStates {
+  const now = useNow();
+  const distance = (date: string): number => Math.abs(Date.parse(date) - Date.parse(shown));
+  const nearestFirst = [...useBookableDates()].sort((a, b) => distance(a) - distance(b));
+  const { isSuccess } = useGrid(type, shown);
+  return useQueries({
+    queries: nearestFirst.map((date) => ({ ...gridQuery(type, date), enabled: isSuccess })),
+    combine: (grids): DayStates =>
+      Object.fromEntries(
+        grids.flatMap(({ data }) => (data ? [[data.date, summariseDay(data, now, sport).state]] : [])),
+      ),
+  });
+}
+
+/** Looks offers up again when one of them is taken or starts, or when staff change courts or hours. */
+export function useFreshOffers(offers: Offer[] | undefined, refetch: () => unknown): Offer[] {
+  const now = useNow();
+  const toCome = (offers ?? []).filter((offer) => !isTooLateToBook(offer, now, false));
+  const someStarted = toCome.length < (offers?.length ?? 0);
+  useEffect(() => {
+    if (someStarted) refetch();
+  }, [someStarted, refetch]);
+  useEffect(() => {
+    if (!offers) return;
+    return onServerMessage((message) => {
+      if (message.type === 'changed' && message.topics.includes('availability')) refetch();
+      if (message.type !== 'slot.changed') return;
+      const matters =
+        message.status === 'free' ? offers.length === 0 : offers.some((offer) => sharesSlot(offer, message));
+      if (matters) refetch();
+    });
+  }, [offers, refetch]);
+  return toCome;
+}
+
+/** The free places nearest to a wanted one, or undefined until they are known. */
+export function useNearbyOffers(place: Place, enabled: boolean): Offer[] | undefined {
+  const { data, refetch, isFetchedAfterMount, isPaused } = useQuery({
+    queryKey: ['availability', 'nearby', place],
+    queryFn: () => fetchNearby(place),
+    enabled,
+    staleTime: 0,
+    gcTime: 0,
+  });
+  const offers = useFreshOffers(enabled ? data : undefined, refetch);
+  return enabled && (isFetchedAfterMount || isPaused) ? offers : undefined;
+}
