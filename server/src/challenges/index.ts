@@ -1,3 +1,4 @@
-import type { Feature } from '../http/feature';
-
-export const challengesFeature: Feature = { name: 'challenges' };
+export { forgetChallengesOf } from './forget';
+export { findChallengeOfBooking, readChallenge } from './queries';
+export { challengesFeature } from './routes';
+export { sendChallenge } from './send';

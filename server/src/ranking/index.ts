@@ -1,3 +1,7 @@
-import type { Feature } from '../http/feature';
-
-export const rankingFeature: Feature = { name: 'ranking' };
+export { forgetRankingOf } from './forget';
+export { addFriend } from './friends';
+export { readPlayer } from './players';
+export { awardPoints, reversePoints } from './points-log';
+export { rankingFeature } from './routes';
+export { openFirstSeason } from './seasons';
+export { standingsOf } from './standings';
