@@ -1,0 +1,1 @@
+export { ComplexDetailsScreen as default } from '@/complex-admin';

@@ -1,0 +1,1 @@
+export { CourtsAdminScreen as default } from '@/complex-admin';

@@ -1,0 +1,1 @@
+export { KiosksAdminScreen as default } from '@/complex-admin';

@@ -1,0 +1,37 @@
+import { WEEKDAY_NAMES } from '@sports-complex/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { invalidate } from '@/api';
+import { useComplex } from '@/complex';
+import { ListRow, Notice, Screen, Text } from '@/components/ui';
+import { useEditor } from '@/lib/useEditor';
+import { WEEK_FROM_MONDAY, describeHours } from '../week';
+import { HoursSheet } from './HoursSheet';
+
+export function HoursScreen(): ReactElement {
+  const { hours, time_zone } = useComplex();
+  const editor = useEditor<number>();
+  return (
+    <Screen title="Opening hours" backTo="/admin" onRefresh={() => invalidate('complex')}>
+      {hours.length === 0 && (
+        <Notice tone="warning" title="Nothing can be booked yet" message="Tap a day to set its hours." />
+      )}
+      <View className="gap-2.5">
+        {WEEK_FROM_MONDAY.map((weekday) => (
+          <ListRow
+            key={weekday}
+            title={WEEKDAY_NAMES[weekday] ?? ''}
+            subtitle={describeHours(hours.find((day) => day.weekday === weekday))}
+            onPress={() => editor.edit(weekday)}
+          />
+        ))}
+      </View>
+      <Text variant="small" tone="muted">
+        Times are in {time_zone}. To close for a single date, block the courts instead.
+      </Text>
+      {editor.item !== undefined && (
+        <HoursSheet key={editor.key} open={editor.open} weekday={editor.item} onClose={editor.close} />
+      )}
+    </Screen>
+  );
+}
