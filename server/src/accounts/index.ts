@@ -1,3 +1,8 @@
-import type { Feature } from '../http/feature';
-
-export const accountsFeature: Feature = { name: 'accounts' };
+export { createAccount, selectUsers } from './account';
+export { storeCode } from './codes';
+export { forgetAccountOf } from './forgetting';
+export { restoreOwnerAccess } from './owner-access';
+export { hashPassword } from './passwords';
+export { profileChanged, replacePhoto } from './profile';
+export { accountsFeature } from './routes';
+export { setupCodeOf } from './set-up';

@@ -29,6 +29,8 @@ export type PaymentService = {
 export type StandIn = NonNullable<ServerStatus['stand_in']> & {
   /** Who an unknown address signs in as when it gives no name. */
   samplePlayerEmail: string | null;
+  /** The credit that a new account starts with. */
+  welcomeCreditCents: number;
   cannedAssistant: boolean;
 };
 

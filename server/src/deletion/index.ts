@@ -1,3 +1,1 @@
-import type { Feature } from '../http/feature';
-
-export const deletionFeature: Feature = { name: 'deletion' };
+export { deletionFeature } from './routes';

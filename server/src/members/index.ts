@@ -1,3 +1,2 @@
-import type { Feature } from '../http/feature';
-
-export const membersFeature: Feature = { name: 'members' };
+export { membersFeature } from './routes';
+export { checkNotLastStaff } from './standing';

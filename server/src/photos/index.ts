@@ -1,3 +1,2 @@
-import type { Feature } from '../http/feature';
-
-export const photosFeature: Feature = { name: 'photos' };
+export { forgetPhotosOf, removePhoto, requireOwnPhoto, storePhoto } from './library';
+export { photosFeature } from './routes';

@@ -1,0 +1,60 @@
+import type { DeletionRequest } from '@sports-complex/contract';
+import { sql } from 'kysely';
+import { forgetAccountOf } from '../accounts';
+import { forgetChatOf } from '../assistant';
+import { forgetBookingsOf } from '../bookings';
+import { forgetChallengesOf } from '../challenges';
+import type { Write } from '../core/write';
+import { forgetEventsOf } from '../events';
+import { forgetMatchesOf } from '../matches';
+import { checkNotLastStaff } from '../members';
+import { postToLedger } from '../payments';
+import { forgetPhotosOf } from '../photos';
+import { forgetRankingOf } from '../ranking';
+import { readRequest } from './requests';
+
+/** Their inbox, and other members' notices that name them. */
+async function forgetNoticesOf(tx: Write, userId: string): Promise<void> {
+  await tx.db
+    .deleteFrom('notifications')
+    .where((eb) => eb('user_id', '=', userId).or(sql<boolean>`${userId} = any(named_user_ids)`))
+    .execute();
+  tx.outdate('everyone', 'notifications');
+}
+
+/** Those that point at a booking come before bookings; notices come after all that can send one. */
+const FORGETTING_STEPS = [
+  forgetChatOf,
+  forgetMatchesOf,
+  forgetChallengesOf,
+  forgetRankingOf,
+  forgetEventsOf,
+  forgetBookingsOf,
+  forgetPhotosOf,
+  forgetNoticesOf,
+  forgetAccountOf,
+];
+
+export async function completeDeletion(
+  tx: Write,
+  staffId: string,
+  requestId: string,
+): Promise<DeletionRequest> {
+  const request = await readRequest(tx, requestId);
+  if (request.status === 'done') return request;
+  await checkNotLastStaff(tx, request.user_id);
+  for (const forget of FORGETTING_STEPS) await forget(tx, request.user_id);
+
+  // Read again, since cancelling refunded what was prepaid.
+  const { credit_cents } = await readRequest(tx, requestId);
+  await postToLedger(tx, {
+    user_id: request.user_id,
+    kind: 'adjustment',
+    amount_cents: -credit_cents,
+    description: 'Balance closed when the account was deleted',
+    made_by: staffId,
+    subject_id: null,
+  });
+  await tx.db.updateTable('deletion_requests').set({ status: 'done' }).where('id', '=', requestId).execute();
+  return readRequest(tx, requestId);
+}

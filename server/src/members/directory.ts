@@ -1,0 +1,47 @@
+import { type Member, type MemberDetail, type MemberQuery, type Page, id } from '@sports-complex/contract';
+import { sql } from 'kysely';
+import { selectUsers } from '../accounts';
+import { missing } from '../core/errors';
+import { readCursor, toPage } from '../db/paging';
+import type { Db } from '../db/schema';
+import { containing } from '../db/search-key';
+
+const SHOWN_CODES = 5;
+
+export async function listMembers(db: Db, { q, filter, cursor, limit }: MemberQuery): Promise<Page<Member>> {
+  const after = readCursor(cursor, id);
+  let query = selectUsers(db);
+  if (q)
+    query = query.where((eb) => eb('search_name', 'like', containing(q)).or('email', 'like', containing(q)));
+  if (filter === 'staff') query = query.where('role', '=', 'staff');
+  if (filter === 'suspended') query = query.where('suspended', '=', true);
+  if (after)
+    query = query.where(
+      sql<boolean>`(search_name, id) > (select search_name, id from users where id = ${after})`,
+    );
+  const rows = await query
+    .orderBy('search_name')
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  return toPage(rows, limit, (row) => row.id);
+}
+
+export function readMember(db: Db, userId: string): Promise<Member> {
+  return selectUsers(db)
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => missing('member'));
+}
+
+export async function readMemberDetail(db: Db, userId: string): Promise<MemberDetail> {
+  const member = await readMember(db, userId);
+  const issued_codes = await db
+    .selectFrom('issued_codes')
+    .innerJoin('users as issuer', 'issuer.id', 'issued_by')
+    .select(['issuer.name as issued_by_name', 'issued_codes.created_at'])
+    .where('user_id', '=', userId)
+    .orderBy('position', 'desc')
+    .limit(SHOWN_CODES)
+    .execute();
+  return { ...member, issued_codes };
+}
