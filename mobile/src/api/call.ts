@@ -1,0 +1,96 @@
+import {
+  API_PREFIX,
+  type Route,
+  type RouteInput,
+  type RouteReply,
+  errorBody,
+} from '@sports-complex/contract';
+import { onlineManager } from '@tanstack/react-query';
+import { Platform } from 'react-native';
+import { authHeaders, currentToken, serverUrl, setToken } from './device';
+import { ApiError } from './errors';
+
+const TIMEOUT_MS = 10_000;
+const UPLOAD_TIMEOUT_MS = 60_000;
+const UNEXPECTED = { code: 'unexpected', message: 'Something went wrong. Try again.' };
+
+type Values = Record<string, unknown>;
+type Input = { params?: Values; query?: Values; headers?: Values; body?: unknown };
+type Request = { path: string; headers?: Record<string, string>; body?: string | FormData; timeout: number };
+
+/** A part may be left out when all of its fields may. */
+type Loosened<T> = { [K in keyof T as object extends T[K] ? K : never]?: T[K] } & {
+  [K in keyof T as object extends T[K] ? never : K]: T[K];
+};
+type CallArguments<R extends Route> =
+  object extends Loosened<RouteInput<R>>
+    ? [input?: Loosened<RouteInput<R>>]
+    : [input: Loosened<RouteInput<R>>];
+
+function given(values: Values = {}): [string, string][] {
+  return Object.entries(values).flatMap(([name, value]) => (value == null ? [] : [[name, String(value)]]));
+}
+
+function pathOf(route: Route, { params, query }: Input): string {
+  const path = route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(params?.[name])));
+  const search = new URLSearchParams(given(query)).toString();
+  return search ? `${path}?${search}` : path;
+}
+
+async function exchange(route: Route, request: Request): Promise<{ status: number; json: unknown }> {
+  const abort = new AbortController();
+  const timer = setTimeout(() => abort.abort(), request.timeout);
+  try {
+    const response = await fetch(serverUrl(API_PREFIX + request.path), {
+      method: route.method,
+      headers: { ...authHeaders(), ...request.headers },
+      body: request.body,
+      signal: abort.signal,
+    });
+    // Anything but JSON comes from a proxy or a captive portal, so the server was not reached.
+    const json: unknown = await response.json();
+    onlineManager.setOnline(true);
+    return { status: response.status, json };
+  } catch {
+    if (abort.signal.aborted)
+      throw new ApiError(0, { code: 'timeout', message: 'That took too long. Try again.' });
+    onlineManager.setOnline(false);
+    throw new ApiError(0, { code: 'offline', message: "Can't reach the server. Check your connection." });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+async function send<R extends Route>(route: R, request: Request): Promise<RouteReply<R>> {
+  const token = currentToken();
+  const { status, json } = await exchange(route, request);
+  if (status < 300) return json as RouteReply<R>;
+  const error = new ApiError(status, errorBody.safeParse(json).data ?? UNEXPECTED);
+  // A wrong password is a 401 too, but one that its form shows.
+  if (error.code === 'not_signed_in' && token && token === currentToken()) setToken(null);
+  throw error;
+}
+
+export function call<R extends Route>(route: R, ...[input]: CallArguments<R>): Promise<RouteReply<R>> {
+  const parts = (input ?? {}) as Input;
+  const headers = Object.fromEntries(given(parts.headers));
+  return send(route, {
+    path: pathOf(route, parts),
+    timeout: TIMEOUT_MS,
+    ...(route.body
+      ? {
+          headers: { ...headers, 'content-type': 'application/json' },
+          body: JSON.stringify(parts.body ?? {}),
+        }
+      : { headers }),
+  });
+}
+
+/** Sends a picked photo as the multipart field `file`. */
+export async function upload<R extends Route>(route: R, uri: string): Promise<RouteReply<R>> {
+  const body = new FormData();
+  if (Platform.OS === 'web') body.append('file', await (await fetch(uri)).blob(), 'photo');
+  // React Native's FormData streams a file from its address.
+  else body.append('file', { uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob);
+  return send(route, { path: route.path, body, timeout: UPLOAD_TIMEOUT_MS });
+}

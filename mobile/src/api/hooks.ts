@@ -1,0 +1,78 @@
+import { type Page, type ServerStatus, type Topic, statusRoutes } from '@sports-complex/contract';
+import {
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
+import { toast } from '@/lib/toast';
+import { call } from './call';
+import { syncClock } from './clock';
+import { useServerAddress } from './device';
+import { type AppQueryKey, invalidate } from './query-client';
+
+export function useServerStatus(): UseQueryResult<ServerStatus> {
+  const address = useServerAddress();
+  return useQuery({
+    queryKey: ['status', address],
+    enabled: address !== '',
+    refetchOnMount: 'always',
+    async queryFn() {
+      const status = await call(statusRoutes.read);
+      syncClock(status.now);
+      return status;
+    },
+  });
+}
+
+export type PagedQuery<T> = UseInfiniteQueryResult<T[]>;
+
+function itemsOf<T>({ pages }: InfiniteData<Page<T>, string | undefined>): T[] {
+  return pages.flatMap((page) => page.items);
+}
+
+export function usePagedQuery<T>(
+  queryKey: AppQueryKey,
+  readPage: (cursor: string | undefined) => Promise<Page<T>>,
+  { enabled, keepPrevious }: { enabled?: boolean; keepPrevious?: boolean } = {},
+): PagedQuery<T> {
+  return useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => readPage(pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.next_cursor,
+    select: itemsOf<T>,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    enabled,
+  });
+}
+
+type WriteOptions<Reply, Variables> = {
+  outdates?: Topic[];
+  success?: string;
+  /** For when a form or a notice shows the error. */
+  silent?: boolean;
+  onSuccess?: (reply: Reply, variables: Variables) => unknown;
+};
+
+export function useWrite<Reply, Variables = void>(
+  write: (variables: Variables) => Promise<Reply>,
+  { outdates = [], success, silent, onSuccess }: WriteOptions<Reply, Variables> = {},
+): UseMutationResult<Reply, Error, Variables> {
+  return useMutation({
+    mutationFn: (variables: Variables) => write(variables),
+    onSuccess(reply, variables) {
+      if (success) toast.success(success);
+      onSuccess?.(reply, variables);
+    },
+    onError(error) {
+      if (!silent) toast.error(error);
+    },
+    // A refusal often means that the screen was out of date, and a call that timed out may have worked.
+    onSettled: () => void invalidate(...outdates),
+  });
+}

@@ -1,0 +1,19 @@
+export { errorMessage } from '@/lib/error-message';
+export { call, upload } from './call';
+export { now, syncClock, useNow } from './clock';
+export { checkServer, useIsOnline, watchConnectivity } from './connectivity';
+export {
+  authHeaders,
+  canChooseServer,
+  currentToken,
+  serverUrl,
+  setServerAddress,
+  setToken,
+  useIsDeviceLoaded,
+  useServerAddress,
+  useToken,
+} from './device';
+export { ApiError, isApiError } from './errors';
+export { type PagedQuery, usePagedQuery, useServerStatus, useWrite } from './hooks';
+export { newId } from './ids';
+export { invalidate, invalidateAll, persistOptions, queryClient } from './query-client';

@@ -1,0 +1,67 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DAY, type Topic } from '@sports-complex/contract';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { type Query, QueryClient } from '@tanstack/react-query';
+import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+import { isApiError } from './errors';
+
+export type AppQueryKey = readonly [Topic | 'status', ...unknown[]];
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryKey: AppQueryKey;
+  }
+}
+
+const KEPT_FOR = 7 * DAY;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      // The socket says when data changes. This only bounds its age while the socket is down.
+      staleTime: 30_000,
+      gcTime: KEPT_FOR,
+      // A retry waits for the server to be back. Any other failure is shown with a retry button.
+      retry: (failures, error) => isApiError(error, 'offline') && failures < 3,
+    },
+    // A write is never queued for later: its slot or place may be gone by then.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'replies' });
+
+export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
+  persister,
+  maxAge: KEPT_FOR,
+  buster: Constants.expoConfig?.version,
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ state }) =>
+      state.data !== undefined && state.dataUpdatedAt > Date.now() - KEPT_FOR,
+    shouldDehydrateMutation: () => false,
+  },
+};
+
+async function refetch(predicate: (query: Query) => boolean): Promise<void> {
+  // Invalidating leaves a first load running, though its answer may predate the change.
+  await queryClient.cancelQueries({
+    type: 'active',
+    predicate: (query) => predicate(query) && query.state.data === undefined,
+  });
+  await queryClient.invalidateQueries({ predicate });
+}
+
+export function invalidate(...topics: Topic[]): Promise<void> {
+  return refetch(({ queryKey }) => topics.some((topic) => topic === queryKey[0]));
+}
+
+export function invalidateAll(): Promise<void> {
+  return refetch(() => true);
+}
+
+export function forgetAccountData(): void {
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'status' });
+  queryClient.getMutationCache().clear();
+  void persister.removeClient();
+}

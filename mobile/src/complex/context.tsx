@@ -1,0 +1,52 @@
+import {
+  type Calendar,
+  type Complex,
+  calendarFromOffsets,
+  complexRoutes,
+  formatMoney,
+} from '@sports-complex/contract';
+import { type UseQueryResult, useQuery } from '@tanstack/react-query';
+import { type ReactNode, createContext, use, useMemo } from 'react';
+import { call, useNow } from '@/api';
+
+type Loaded = { complex: Complex; calendar: Calendar; money: (cents: number) => string };
+
+const ComplexContext = createContext<Loaded | null>(null);
+
+export function useComplexQuery(): UseQueryResult<Complex> {
+  return useQuery({ queryKey: ['complex'], queryFn: () => call(complexRoutes.read) });
+}
+
+export function ComplexProvider({ complex, children }: { complex: Complex; children: ReactNode }): ReactNode {
+  const loaded = useMemo(
+    () => ({
+      complex,
+      calendar: calendarFromOffsets(complex.utc_offsets),
+      money: (cents: number) => formatMoney(cents, complex.currency),
+    }),
+    [complex],
+  );
+  return <ComplexContext value={loaded}>{children}</ComplexContext>;
+}
+
+function useLoaded(): Loaded {
+  const loaded = use(ComplexContext);
+  if (!loaded) throw new Error('The complex is known only to signed-in screens');
+  return loaded;
+}
+
+export function useComplex(): Complex {
+  return useLoaded().complex;
+}
+
+export function useCalendar(): Calendar {
+  return useLoaded().calendar;
+}
+
+export function useMoney(): (cents: number) => string {
+  return useLoaded().money;
+}
+
+export function useToday(): string {
+  return useCalendar().dateOf(useNow());
+}

@@ -1,0 +1,1 @@
+export { ComplexProvider, useCalendar, useComplex, useComplexQuery, useMoney, useToday } from './context';

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { classes } from '@/lib/classes';
+import { Icon, type IconName, IconTile } from './Icon';
+import { Surface, useIsDark } from './Surface';
+import { Text } from './Text';
+
+const VARIANTS = {
+  plain: { light: 'border-line bg-white', dark: 'border-white/10 bg-white/5' },
+  outline: { light: 'border-primary-outline bg-white', dark: 'border-gold/40 bg-white/5' },
+  primary: { light: 'border-primary bg-primary', dark: 'border-primary bg-primary' },
+  highlight: { light: 'border-gold-outline bg-gold-tint', dark: 'border-gold/40 bg-gold/15' },
+};
+
+type CardProps = {
+  onPress?: () => unknown;
+  accessibilityLabel?: string;
+  variant?: keyof typeof VARIANTS;
+  className?: string;
+  children?: ReactNode;
+};
+
+export function Card({
+  onPress,
+  accessibilityLabel,
+  variant = 'plain',
+  className,
+  children,
+}: CardProps): ReactNode {
+  const dark = useIsDark();
+  const look = classes(
+    'gap-3 rounded-card border p-4',
+    VARIANTS[variant][dark ? 'dark' : 'light'],
+    className,
+  );
+  const content = <Surface dark={dark || variant === 'primary'}>{children}</Surface>;
+  if (!onPress) {
+    return (
+      <View role={accessibilityLabel ? 'group' : undefined} aria-label={accessibilityLabel} className={look}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={() => void onPress()}
+      className={classes(look, 'active:opacity-70')}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+type RowProps = CardProps & {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+};
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  children,
+  ...card
+}: RowProps): ReactNode {
+  return (
+    <Card {...card}>
+      <View className="flex-row items-center gap-3">
+        {icon ? <IconTile name={icon} /> : leading}
+        <View className="flex-1">
+          <Text weight="bold">{title}</Text>
+          {subtitle ? (
+            <Text variant="small" tone="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+          {children ? <View className="mt-1.5 gap-1.5">{children}</View> : null}
+        </View>
+        {trailing}
+        {card.onPress && (
+          <Icon name="chevron-forward" size={18} tone={card.variant === 'outline' ? 'primary' : 'muted'} />
+        )}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { classes } from '@/lib/classes';
+import { Chip } from './Chip';
+import { Field } from './Field';
+import { useIsDark } from './Surface';
+import { Text } from './Text';
+
+export type ChoiceProps<T> = {
+  label: string;
+  options: readonly { value: T; label: string; disabled?: boolean }[];
+  value: T | null | undefined;
+  onChange: (value: T) => void;
+};
+
+export function Segmented<T>({ label, options, value, onChange }: ChoiceProps<T>): ReactNode {
+  const dark = useIsDark();
+  const chosenTone = dark ? 'ink' : 'inverse';
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={classes('flex-row rounded-2xl p-1', dark ? 'bg-chrome-raised' : 'bg-primary-tint')}
+    >
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Pressable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={chosen}
+            disabled={option.disabled}
+            onPress={() => onChange(option.value)}
+            className={classes(
+              'min-h-11 flex-1 items-center justify-center rounded-control px-2 py-1 active:opacity-70',
+              chosen && (dark ? 'bg-gold' : 'bg-primary'),
+              option.disabled && 'opacity-50',
+            )}
+          >
+            <Text
+              variant="small"
+              weight="semibold"
+              tone={chosen ? chosenTone : 'muted'}
+              className="text-center"
+            >
+              {option.label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function ChoiceField<T>({
+  label,
+  options,
+  value,
+  onChange,
+  error,
+}: ChoiceProps<T> & { error?: string }): ReactNode {
+  return (
+    <Field label={label} error={error}>
+      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+        {options.map((option) => (
+          <Chip
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            disabled={option.disabled}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}

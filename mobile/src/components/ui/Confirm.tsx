@@ -1,0 +1,74 @@
+import { type ReactNode, useEffect, useId } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { create } from 'zustand';
+import { Button } from './Button';
+import { Surface } from './Surface';
+import { Text } from './Text';
+
+type Question = {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+};
+type Prompts = { asked: (Question & { resolve: (confirmed: boolean) => void }) | null; hosts: string[] };
+
+const usePrompts = create<Prompts>(() => ({ asked: null, hosts: [] }));
+
+function answer(confirmed: boolean): void {
+  const { asked } = usePrompts.getState();
+  usePrompts.setState({ asked: null });
+  asked?.resolve(confirmed);
+}
+
+export function confirm(question: Question): Promise<boolean> {
+  answer(false);
+  return new Promise((resolve) => usePrompts.setState({ asked: { ...question, resolve } }));
+}
+
+/** iOS shows a modal over another only from inside it, so each sheet has a host and the latest one asks. */
+export function ConfirmHost(): ReactNode {
+  const id = useId();
+  const asked = usePrompts((state) => (state.hosts.at(-1) === id ? state.asked : null));
+
+  useEffect(() => {
+    usePrompts.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+    return () => {
+      usePrompts.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
+      if (usePrompts.getState().hosts.length === 0) answer(false);
+    };
+  }, [id]);
+
+  if (!asked) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={asked.title}
+      onRequestClose={() => answer(false)}
+    >
+      <Surface>
+        <View className="flex-1 items-center justify-center bg-black/60 p-5">
+          <View className="max-h-[85%] w-full max-w-[400px] gap-2 rounded-sheet bg-white p-6">
+            <ScrollView className="mb-3 grow-0" contentContainerClassName="gap-2">
+              <Text role="heading" aria-level={2} variant="title">
+                {asked.title}
+              </Text>
+              {asked.message ? <Text tone="muted">{asked.message}</Text> : null}
+            </ScrollView>
+            <Button
+              writes
+              label={asked.confirmLabel}
+              variant={asked.destructive ? 'danger' : 'primary'}
+              onPress={() => answer(true)}
+            />
+            <Button label={asked.cancelLabel ?? 'Not now'} variant="ghost" onPress={() => answer(false)} />
+          </View>
+        </View>
+      </Surface>
+    </Modal>
+  );
+}

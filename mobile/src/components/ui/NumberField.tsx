@@ -1,0 +1,51 @@
+import { parseMoney } from '@sports-complex/contract';
+import { type ReactNode, useState } from 'react';
+import { TextField, type TextFieldProps } from './TextField';
+
+/** The value is null while the text is empty or not a number. */
+export type NumberFieldProps = Omit<TextFieldProps, 'value' | 'onChange'> & {
+  value: number | null | undefined;
+  onChange: (value: number | null) => void;
+};
+
+type Notation = { parse: (typed: string) => number | null; format: (value: number) => string };
+
+function ParsedField({
+  value = null,
+  onChange,
+  parse,
+  format,
+  ...field
+}: NumberFieldProps & Notation): ReactNode {
+  const [typed, setTyped] = useState('');
+  // What was typed stays as it is ("40,5") unless the value has been changed from outside.
+  const formatted = value === null ? '' : format(value);
+  return (
+    <TextField
+      {...field}
+      value={parse(typed) === value ? typed : formatted}
+      onChangeText={(text) => {
+        setTyped(text);
+        onChange(parse(text));
+      }}
+    />
+  );
+}
+
+function formatAmount(cents: number): string {
+  return (cents / 100).toFixed(cents % 100 === 0 ? 0 : 2);
+}
+
+function parseWhole(typed: string): number | null {
+  return /^\s*\d{1,9}\s*$/.test(typed) ? Number(typed) : null;
+}
+
+export function MoneyField({ signed, ...field }: NumberFieldProps & { signed?: boolean }): ReactNode {
+  // The decimal keypad has no minus sign.
+  const keyboardType = signed ? 'numbers-and-punctuation' : 'decimal-pad';
+  return <ParsedField keyboardType={keyboardType} {...field} parse={parseMoney} format={formatAmount} />;
+}
+
+export function NumberField(field: NumberFieldProps): ReactNode {
+  return <ParsedField keyboardType="number-pad" {...field} parse={parseWhole} format={String} />;
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { errorMessage, isApiError, useIsOnline } from '@/api';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { SkeletonList } from './Skeleton';
+
+type Props<T> = {
+  query: { data: T | undefined; error: unknown; isFetching: boolean; refetch: () => unknown };
+  skeleton?: ReactNode;
+  children: (data: T) => ReactNode;
+};
+
+/** Cached data is shown whatever went wrong since, unless the server says that the thing is gone. */
+export function QueryState<T>({ query, skeleton = <SkeletonList />, children }: Props<T>): ReactNode {
+  const online = useIsOnline();
+  const { data, error } = query;
+  if (isApiError(error) && error.status === 404) {
+    return <EmptyState icon="search-outline" title="Not found" message={error.message} />;
+  }
+  if (data !== undefined) return children(data);
+  if (!online) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="Not loaded yet"
+        message="This will appear once you are connected again."
+      />
+    );
+  }
+  if (!error || query.isFetching) return skeleton;
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      title="Couldn't load this"
+      message={errorMessage(error)}
+      action={{ label: 'Try again', onPress: () => query.refetch() }}
+    />
+  );
+}
+
+type Pages = {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage: () => unknown;
+};
+
+export function LoadMore({ query }: { query: Pages }): ReactNode {
+  const online = useIsOnline();
+  if (!query.hasNextPage) return null;
+  return (
+    <Button
+      label={query.isFetchNextPageError ? "Couldn't load more. Try again" : 'Show more'}
+      variant="secondary"
+      size="small"
+      disabled={!online}
+      loading={query.isFetchingNextPage}
+      onPress={() => query.fetchNextPage()}
+    />
+  );
+}

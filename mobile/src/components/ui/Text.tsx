@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { classes } from '@/lib/classes';
+import { type Tone, useToneColor } from './Surface';
+
+const WEIGHTS = { regular: 'font-body', semibold: 'font-body-semibold', bold: 'font-body-bold' };
+
+const VARIANTS = {
+  display: { size: 'text-[28px] leading-[36px]', font: 'font-display' },
+  brand: { size: 'text-[24px] leading-[42px]', font: 'font-brand' },
+  title: { size: 'text-[20px] leading-[28px]', font: WEIGHTS.bold },
+  heading: { size: 'text-[16px] leading-[22px]', font: WEIGHTS.bold },
+  body: { size: 'text-[15px] leading-[22px]', font: WEIGHTS.regular },
+  small: { size: 'text-[13px] leading-[19px]', font: WEIGHTS.regular },
+  caption: { size: 'text-[12px] leading-[16px]', font: WEIGHTS.regular },
+  label: { size: 'text-[11px] uppercase leading-[16px] tracking-[1.4px]', font: WEIGHTS.bold },
+};
+
+const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
+
+type Props = TextProps & {
+  variant?: keyof typeof VARIANTS;
+  tone?: Tone;
+  weight?: keyof typeof WEIGHTS;
+  tabular?: boolean;
+};
+
+export function Text({
+  variant = 'body',
+  tone,
+  weight,
+  tabular,
+  className,
+  style,
+  ...props
+}: Props): ReactNode {
+  const color = useToneColor(tone ?? (variant === 'label' ? 'muted' : 'default'));
+  const { size, font } = VARIANTS[variant];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      className={classes(size, weight ? WEIGHTS[weight] : font, className)}
+      style={[{ color }, tabular && TABULAR, style]}
+      {...props}
+    />
+  );
+}

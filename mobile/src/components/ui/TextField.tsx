@@ -1,0 +1,86 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { type ReactNode, type Ref, use, useState } from 'react';
+import { Platform, TextInput, type TextInputProps, type TextStyle, View } from 'react-native';
+import { fonts } from '@/theme';
+import { Field, type FieldProps, boxClasses } from './Field';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { InSheetContext } from './Sheet';
+import { useIsDark, useToneColor } from './Surface';
+
+// The sheet's own input lifts the sheet above the keyboard, but throws in a browser.
+const SheetInput = Platform.OS === 'web' ? TextInput : (BottomSheetTextInput as unknown as typeof TextInput);
+
+const INPUT: TextStyle = {
+  flex: 1,
+  minWidth: 0,
+  minHeight: 50,
+  paddingHorizontal: 14,
+  paddingVertical: 12,
+  fontFamily: fonts.body,
+  // Any smaller, and Safari zooms in on focus.
+  fontSize: 16,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+};
+const MULTILINE: TextStyle = { minHeight: 104, textAlignVertical: 'top' };
+
+export type TextFieldProps = FieldProps & TextInputProps & { icon?: IconName; ref?: Ref<TextInput> };
+
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  hint,
+  icon,
+  className,
+  style,
+  secureTextEntry,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps): ReactNode {
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  const dark = useIsDark();
+  const color = useToneColor('default');
+  const placeholderColor = useToneColor('muted');
+  const Input = use(InSheetContext) ? SheetInput : TextInput;
+  return (
+    <Field label={label} hideLabel={hideLabel} error={error} hint={hint} className={className}>
+      <View className={boxClasses({ dark, error, focused })}>
+        {icon && (
+          <View className="-mr-1 pl-3.5">
+            <Icon name={icon} tone="muted" />
+          </View>
+        )}
+        <Input
+          accessibilityLabel={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={placeholderColor}
+          secureTextEntry={secureTextEntry && !revealed}
+          style={[INPUT, input.multiline && MULTILINE, { color }, style]}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          {...input}
+        />
+        {secureTextEntry && (
+          <View className="pr-1">
+            <IconButton
+              icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+              label={revealed ? 'Hide what you typed' : 'Show what you typed'}
+              tone="muted"
+              onPress={() => setRevealed(!revealed)}
+            />
+          </View>
+        )}
+      </View>
+    </Field>
+  );
+}

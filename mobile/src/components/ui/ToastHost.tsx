@@ -1,0 +1,42 @@
+import { type ReactNode, useEffect } from 'react';
+import { Pressable } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { type ToastKind, resumeToast } from '@/lib/toast';
+import { Icon, type IconName } from './Icon';
+import type { Tone } from './Surface';
+import { Surface } from './Surface';
+import { Text } from './Text';
+
+const KINDS: Record<ToastKind, { name: IconName; tone: Tone }> = {
+  success: { name: 'checkmark-circle', tone: 'success' },
+  info: { name: 'notifications', tone: 'primary' },
+  error: { name: 'alert-circle', tone: 'danger' },
+};
+
+function renderToast({ type, text1, isVisible, onPress }: ToastConfigParams<unknown>): ReactNode {
+  if (!isVisible) return null;
+  return (
+    <Surface>
+      <Pressable
+        role="alert"
+        onPress={onPress}
+        className="min-h-14 w-[92%] max-w-[480px] flex-row items-center gap-3 rounded-2xl border border-line bg-white px-4 py-3 shadow-lg"
+      >
+        <Icon {...KINDS[type as ToastKind]} size={22} />
+        <Text variant="small" weight="semibold" className="flex-1">
+          {text1}
+        </Text>
+      </Pressable>
+    </Surface>
+  );
+}
+
+const CONFIG = { success: renderToast, info: renderToast, error: renderToast };
+
+/** A sheet covers the app's own host, so it has one too, and hands its toast back when it closes. */
+export function ToastHost(): ReactNode {
+  const { top } = useSafeAreaInsets();
+  useEffect(() => resumeToast, []);
+  return <Toast config={CONFIG} topOffset={top + 68} />;
+}

@@ -1,0 +1,42 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+  get,
+  useForm,
+  useFormState,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { errorMessage, isApiError } from '@/api';
+
+export function useZodForm<Input extends FieldValues, Output extends FieldValues>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: NoInfer<DefaultValues<Input>>,
+): UseFormReturn<Input, unknown, Output> {
+  return useForm({ resolver: zodResolver(schema), defaultValues });
+}
+
+/** Validates, then saves. A refusal lands beside the field that it names, or else in `FormError`. */
+export function submitForm<Input extends FieldValues, Output>(
+  form: UseFormReturn<Input, unknown, Output>,
+  save: (values: Output) => unknown,
+): () => Promise<void> {
+  return () =>
+    form.handleSubmit(async (values) => {
+      try {
+        await save(values);
+      } catch (error) {
+        const field = isApiError(error) ? error.field : undefined;
+        const isShown = field !== undefined && get(form.getValues(), field) !== undefined;
+        form.setError(isShown ? (field as Path<Input>) : 'root.server', { message: errorMessage(error) });
+      }
+    })();
+}
+
+export function useIsSubmitting<Input extends FieldValues, Output>(
+  form: UseFormReturn<Input, unknown, Output>,
+): boolean {
+  return useFormState({ control: form.control }).isSubmitting;
+}

@@ -1,0 +1,24 @@
+import { Tabs } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useIsStaff } from '@/session';
+import { TabBar } from './TabBar';
+
+export function TabsLayout(): ReactNode {
+  const isStaff = useIsStaff();
+  return (
+    <Tabs
+      detachInactiveScreens
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="index" />
+      <Tabs.Screen name="courts" />
+      <Tabs.Screen name="ranking" />
+      <Tabs.Screen name="events" />
+      <Tabs.Protected guard={isStaff}>
+        <Tabs.Screen name="admin" />
+      </Tabs.Protected>
+    </Tabs>
+  );
+}

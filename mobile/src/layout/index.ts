@@ -1,0 +1,5 @@
+export { AdminLayout } from './AdminLayout';
+export { AppLayout } from './AppLayout';
+export { CrashScreen, NotFoundScreen } from './DeadEnds';
+export { RootLayout } from './RootLayout';
+export { TabsLayout } from './TabsLayout';

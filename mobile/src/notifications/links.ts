@@ -1,0 +1,29 @@
+import { type NotificationLink, notificationRoutes } from '@sports-complex/contract';
+import { type Href, router } from 'expo-router';
+import { call, invalidate } from '@/api';
+import type { PushMessage } from './types';
+
+const DETAIL_PAGES = {
+  booking: 'bookings',
+  event: 'events',
+  challenge: 'challenges',
+  match: 'matches',
+} as const;
+
+function hrefOf(link: NotificationLink): Href {
+  if (link.type === 'slot') {
+    const { resource_id, starts_at, ends_at } = link;
+    return { pathname: '/book', params: { resource_id, starts_at, ends_at } };
+  }
+  return 'id' in link ? `/${DETAIL_PAGES[link.type]}/${link.id}` : `/${link.type}`;
+}
+
+export function openNotice({ id, link }: Pick<PushMessage, 'id' | 'link'>): void {
+  router.push(hrefOf(link));
+  if (!id) return;
+  // Offline, it simply stays unread.
+  call(notificationRoutes.markRead, { body: { id } }).then(
+    () => invalidate('notifications'),
+    () => undefined,
+  );
+}

@@ -1,0 +1,54 @@
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { invalidate, useIsOnline } from '@/api';
+import { toast } from '@/components/ui';
+import { onServerMessage } from '@/realtime';
+import { useMe, useUpdateMe } from '@/session';
+import { deviceNotifications } from './device-notifications';
+import { rereadPermission, usePushPermission } from './hooks';
+import { openNotice } from './links';
+import { deliverPush, pushService } from './push-service';
+import type { PushMessage } from './types';
+import { useBookingReminders } from './useBookingReminders';
+
+function show(message: PushMessage): void {
+  const open = (): void => openNotice(message);
+  toast.info(message.text, open);
+  deviceNotifications.showInBackground?.(message.text, open);
+}
+
+function useRegistration(): void {
+  const permission = usePushPermission();
+  const online = useIsOnline();
+  // Only when there is none, or two of a member's devices would keep replacing each other's.
+  const needsToken = useMe().push_token === null;
+  const { mutate: save } = useUpdateMe({ silent: true });
+
+  useEffect(() => {
+    // A browser asks only after a tap, which Settings offers.
+    if (Platform.OS !== 'web' && permission === 'undetermined')
+      void pushService.register().then(rereadPermission);
+  }, [permission]);
+
+  useEffect(() => {
+    if (permission !== 'granted' || !needsToken || !online) return;
+    void pushService.register().then((push_token) => push_token && save({ push_token }));
+  }, [permission, needsToken, online, save]);
+}
+
+/** Brings notices from the socket to the screen for as long as a member is signed in. */
+export function useNotificationDelivery(): void {
+  useRegistration();
+  useBookingReminders();
+  useEffect(() => pushService.onReceive(show), []);
+  useEffect(() => deviceNotifications.onReminderOpened?.((link) => openNotice({ link })), []);
+  useEffect(
+    () =>
+      onServerMessage((message) => {
+        if (message.type !== 'notification') return;
+        void invalidate('notifications');
+        if (!message.muted) deliverPush(message.notification);
+      }),
+    [],
+  );
+}

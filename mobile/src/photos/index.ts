@@ -1,0 +1,2 @@
+export { PhotoField, PhotoPicker } from './PhotoField';
+export { uploadPhoto } from './photos';

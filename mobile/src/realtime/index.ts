@@ -1,0 +1,1 @@
+export { connect, onReady, onServerMessage, sendMessage, useIsLive } from './socket';

@@ -1,0 +1,10 @@
+export {
+  MeContext,
+  rememberMe,
+  signIn,
+  signOut,
+  useIsStaff,
+  useMe,
+  useMeQuery,
+  useUpdateMe,
+} from './session';

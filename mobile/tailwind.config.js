@@ -1,0 +1,18 @@
+const { colors, fonts, radii } = require('./src/theme/tokens.json');
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}'],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    extend: {
+      colors,
+      fontFamily: Object.fromEntries(
+        Object.entries(fonts).map(([role, name]) => [role, [name, 'sans-serif']]),
+      ),
+      borderRadius: Object.fromEntries(Object.entries(radii).map(([role, size]) => [role, `${size}px`])),
+      maxWidth: { form: '640px' },
+    },
+  },
+};
