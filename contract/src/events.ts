@@ -52,6 +52,11 @@ export function isRegistrationOpen(event: EventTimes, now: number): boolean {
   return now <= toMillis(event.registration_closes) && now < toMillis(event.starts_at);
 }
 
+/** A pair already has its place in line, so it can be completed until the start. A single invite makes a new entry. */
+export function areInvitesOpen(event: EventTimes & Pick<EventFields, 'format'>, now: number): boolean {
+  return event.format === 'pair' ? now < toMillis(event.starts_at) : isRegistrationOpen(event, now);
+}
+
 export const registrationStatus = z.enum(['invited', 'confirmed', 'waitlisted', 'cancelled']);
 export type RegistrationStatus = z.output<typeof registrationStatus>;
 

@@ -1,15 +1,10 @@
-import { isRegistrationOpen } from '@sports-complex/contract';
-import { missing, refused } from '../core/errors';
+import { type ApiError, missing, refused } from '../core/errors';
 import type { Write } from '../core/write';
 import { fillPlaces } from './places';
 import { type Entry, type EventRow, findEntryOf, requireEntry } from './records';
 
-export function requireOpen(
-  tx: Write,
-  event: Pick<EventRow, 'starts_at' | 'ends_at' | 'registration_closes'>,
-): void {
-  if (!isRegistrationOpen(event, tx.now))
-    throw refused('registration_closed', 'Registration for this event has closed.');
+export function registrationClosed(): ApiError {
+  return refused('registration_closed', 'Registration for this event has closed.');
 }
 
 /** Refuses a player who can't enter, in words meant for `askerId`. */

@@ -4,9 +4,9 @@ import {
   type ListedEvent,
   MAX_PAGE_SIZE,
   type Page,
+  areInvitesOpen,
   id,
   instant,
-  isRegistrationOpen,
   toInstant,
 } from '@sports-complex/contract';
 import { z } from 'zod';
@@ -14,7 +14,7 @@ import { missing } from '../core/errors';
 import type { Services } from '../core/services';
 import { readCursor, toPage } from '../db/paging';
 import type { Db } from '../db/schema';
-import { type Entry, type EventRow, findEntries, isLive, membersOf, naming } from './records';
+import { type EventRow, findEntries, isLive, membersOf, naming } from './records';
 
 const startKey = z.tuple([instant, id]);
 
@@ -35,11 +35,6 @@ function selectEvents(db: Db) {
     .where('removed', '=', false);
 }
 
-function canBeAccepted(invite: Entry, now: number): boolean {
-  if (invite.partner_accepted) return false;
-  return invite.format === 'pair' ? now < Date.parse(invite.starts_at) : isRegistrationOpen(invite, now);
-}
-
 async function asSeenBy(
   { db, clock }: Services,
   userId: string,
@@ -57,7 +52,9 @@ async function asSeenBy(
       ...event,
       spots_left: event.capacity - event.places_held,
       my_registration: mine ?? null,
-      invites: mine ? [] : named.filter((invite) => canBeAccepted(invite, clock.now())),
+      invites: mine
+        ? []
+        : named.filter((invite) => !invite.partner_accepted && areInvitesOpen(event, clock.now())),
     };
   });
 }

@@ -11,6 +11,7 @@ import { malformed, missing, refused } from '../core/errors';
 import type { Actor } from '../core/services';
 import type { Write } from '../core/write';
 import { notify } from '../notifications';
+import { removeAlbum } from './album';
 import { noticeTo, noticesToMembers, refundNote } from './notices';
 import { countPlacesHeld, lapseInvites, promoteWaitlist, releasePlaces } from './places';
 import { liveEntriesOf, requireEvent } from './records';
@@ -114,6 +115,7 @@ export async function removeEvent(tx: Write, staff: Actor, id: string): Promise<
       notices.map((notice) => ({ ...notice, link: { type: 'events' } })),
     );
   }
+  await removeAlbum(tx, id);
   await tx.db.updateTable('events').set({ removed: true, remind_at: null }).where('id', '=', id).execute();
   tx.outdate('everyone', 'events');
 }

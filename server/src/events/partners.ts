@@ -1,20 +1,18 @@
-import { formatInstant } from '@sports-complex/contract';
+import { areInvitesOpen, formatInstant } from '@sports-complex/contract';
 import { catalogIn } from '../complex';
 import { forbidden, refused } from '../core/errors';
 import type { Actor } from '../core/services';
 import type { Write } from '../core/write';
 import { notify } from '../notifications';
-import { enter, requireEligible, requireOpen, requireTwoPlayers } from './entering';
+import { enter, registrationClosed, requireEligible, requireTwoPlayers } from './entering';
 import { answerNotice, noticeTo } from './notices';
 import { lapseInvites } from './places';
 import { type Entry, findEntryOf, requireEntry, requireEvent, requireOwnEntry } from './records';
 
-/** A pair already has its place in line, so it can be completed until the start. A single invite makes a new entry. */
 function requireInviteOpen(tx: Write, entry: Entry): void {
   if (entry.status === 'cancelled')
     throw refused('registration_cancelled', 'That registration was cancelled.');
-  if (entry.format === 'single') requireOpen(tx, entry);
-  if (tx.instant >= entry.starts_at) throw refused('event_started', 'This event has already started.');
+  if (!areInvitesOpen(entry, tx.now)) throw registrationClosed();
 }
 
 export async function invitePartner(tx: Write, actor: Actor, id: string, partnerId: string): Promise<Entry> {

@@ -3,7 +3,7 @@ import { forbidden, refused } from '../core/errors';
 import type { Actor } from '../core/services';
 import type { Write } from '../core/write';
 import { notify } from '../notifications';
-import { enter, requireEligible, requireOpen } from './entering';
+import { enter, registrationClosed, requireEligible } from './entering';
 import { noticesToMembers } from './notices';
 import { invitePartner } from './partners';
 import { lapseInvites, releasePlaces } from './places';
@@ -18,7 +18,7 @@ export async function register(tx: Write, { actor, eventId, partnerId }: Request
   // For half a pair, registering again with a partner means picking that partner.
   if (partnerId && event.format === 'pair' && earlier?.partner_id === null)
     return invitePartner(tx, actor, earlier.id, partnerId);
-  requireOpen(tx, event);
+  if (!isRegistrationOpen(event, tx.now)) throw registrationClosed();
   await requireEligible(tx, eventId, actor.id, actor.id);
   const entry = await enter(tx, event, actor.id);
   return partnerId ? invitePartner(tx, actor, entry.id, partnerId) : entry;

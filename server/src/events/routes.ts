@@ -4,6 +4,7 @@ import { defineThrottle } from '../core/throttle';
 import { write } from '../core/write';
 import type { Feature } from '../http/feature';
 import type { Router } from '../http/router';
+import { addToAlbum, listAlbum, removeFromAlbum } from './album';
 import { markFeePaid } from './fees';
 import { listEvents, readEvent } from './listing';
 import { createEvent, removeEvent, updateEvent } from './organising';
@@ -34,6 +35,14 @@ function serveEvents(route: Router, services: Services): void {
   });
   route(eventRoutes.remove, async ({ actor, params }) => {
     await write(services, (tx) => removeEvent(tx, actor, params.id));
+    return DONE;
+  });
+  route(eventRoutes.photos, ({ params, query }) => listAlbum(services.db, params.id, query));
+  route(eventRoutes.addPhoto, ({ actor, params, body }) =>
+    write(services, (tx) => addToAlbum(tx, actor, params.id, body.url)),
+  );
+  route(eventRoutes.removePhoto, async ({ actor, params }) => {
+    await write(services, (tx) => removeFromAlbum(tx, actor, params.id));
     return DONE;
   });
 }

@@ -43,7 +43,7 @@ create table event_photos (
   position bigserial not null,
   event_id uuid not null references events,
   user_id uuid not null references users,
-  url text not null unique
+  url text not null
 );
 create index event_photos_by_event on event_photos (event_id, position);
 create index event_photos_by_user on event_photos (user_id);
