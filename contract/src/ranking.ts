@@ -4,6 +4,9 @@ import { defineRoutes } from './route';
 import { sport } from './sports';
 import { player } from './users';
 
+/** The length that a new season is given, unless staff choose another. */
+export const SEASON_DAYS = 365;
+
 export const season = z.object({
   id,
   name: z.string(),

@@ -1,5 +1,2 @@
-import type { Feature } from '../http/feature';
-
-export const matchesFeature: Feature = { name: 'matches' };
-
 export { forgetMatchesOf } from './forget';
+export { matchesFeature } from './routes';

@@ -1,10 +1,8 @@
-import { type Season, type SeasonDetails, shiftDate } from '@sports-complex/contract';
+import { SEASON_DAYS, type Season, type SeasonDetails, shiftDate } from '@sports-complex/contract';
 import { catalogIn } from '../complex';
 import { missing } from '../core/errors';
 import type { Write } from '../core/write';
 import type { Db } from '../db/schema';
-
-const FIRST_SEASON_DAYS = 365;
 
 export function listSeasons(db: Db): Promise<Season[]> {
   return db.selectFrom('seasons').selectAll().orderBy('position', 'desc').execute();
@@ -40,7 +38,7 @@ export async function openFirstSeason(tx: Write): Promise<Season> {
   return openSeason(tx, {
     name: `Season ${today.slice(0, 4)}`,
     starts_on: today,
-    ends_on: shiftDate(today, FIRST_SEASON_DAYS - 1),
+    ends_on: shiftDate(today, SEASON_DAYS - 1),
   });
 }
 

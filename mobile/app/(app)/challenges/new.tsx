@@ -1,0 +1,9 @@
+import { sport } from '@sports-complex/contract';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ChallengeComposeScreen } from '@/challenges';
+
+export default function ChallengeComposeRoute(): ReactElement {
+  const params = useLocalSearchParams<{ to?: string; sport?: string }>();
+  return <ChallengeComposeScreen to={params.to} sport={sport.safeParse(params.sport).data} />;
+}

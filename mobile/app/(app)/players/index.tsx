@@ -1,0 +1,1 @@
+export { PlayerSearchScreen as default } from '@/ranking';

@@ -1,0 +1,51 @@
+import { CHALLENGE_BONUS_POINTS, type Challenge, SPORT_NAMES, formatInstant } from '@sports-complex/contract';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useCalendar } from '@/complex';
+import { Badge, EmptyState, ListRow, LoadMore, QueryState, Section, SkeletonList } from '@/components/ui';
+import { useMe } from '@/session';
+import { useOpenChallenges } from '../hooks';
+
+function ChallengeRow({ challenge }: { challenge: Challenge }): ReactElement {
+  const calendar = useCalendar();
+  const isMine = useMe().id === challenge.from_id;
+  const played = challenge.status === 'accepted';
+  const nextStep = played ? 'Record the result' : isMine ? 'Waiting for an answer' : 'Your turn to answer';
+  return (
+    <ListRow
+      icon="flash-outline"
+      title={isMine ? `You challenged ${challenge.to.name}` : `${challenge.from.name} challenged you`}
+      subtitle={`${SPORT_NAMES[challenge.sport]} · ${formatInstant(calendar, challenge.proposed_start)}`}
+      onPress={() => router.push(`/challenges/${challenge.id}`)}
+    >
+      <Badge label={nextStep} tone={played || !isMine ? 'gold' : 'neutral'} />
+    </ListRow>
+  );
+}
+
+export function OpenChallenges(): ReactElement {
+  const challenges = useOpenChallenges();
+  return (
+    <Section title="Open challenges">
+      <QueryState query={challenges} skeleton={<SkeletonList rows={1} />}>
+        {(items) =>
+          items.length === 0 ? (
+            <EmptyState
+              icon="flash-outline"
+              title="No open challenges"
+              message={`Winning one earns ${CHALLENGE_BONUS_POINTS} extra points.`}
+              action={{ label: 'Challenge a player', onPress: () => router.push('/challenges/new') }}
+            />
+          ) : (
+            <>
+              {items.map((challenge) => (
+                <ChallengeRow key={challenge.id} challenge={challenge} />
+              ))}
+              <LoadMore query={challenges} />
+            </>
+          )
+        }
+      </QueryState>
+    </Section>
+  );
+}

@@ -1,0 +1,26 @@
+import { type Match, SPORT_NAMES, formatDate, formatSets, otherSide, sideOf } from '@sports-complex/contract';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useCalendar } from '@/complex';
+import { ListRow } from '@/components/ui';
+import { namesOn } from '../sides';
+
+type Props = { match: Match; playerId: string; trailing?: ReactNode; children?: ReactNode };
+
+/** A match as one of its players sees it. */
+export function MatchRow({ match, playerId, trailing, children }: Props): ReactElement {
+  const calendar = useCalendar();
+  const side = sideOf(match, playerId) ?? 'a';
+  const won = side === match.winner;
+  return (
+    <ListRow
+      icon={won ? 'trophy-outline' : 'tennisball-outline'}
+      title={`${won ? 'Beat' : 'Lost to'} ${namesOn(match, otherSide(side))}`}
+      subtitle={`${formatSets(match.sets, side)}\n${SPORT_NAMES[match.sport]} · ${formatDate(calendar.dateOf(match.played_at))}`}
+      trailing={trailing}
+      onPress={() => router.push(`/matches/${match.id}`)}
+    >
+      {children}
+    </ListRow>
+  );
+}

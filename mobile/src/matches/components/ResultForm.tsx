@@ -1,0 +1,80 @@
+import { AUTO_CONFIRM_HOURS, type Booking, type Player, SPORT_NAMES, type Sport, formatSpan } from '@sports-complex/contract';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { useWrite } from '@/api';
+import { useCalendar } from '@/complex';
+import { Button, FormError, ListRow, Screen, Text, submitForm, useIsSubmitting, useZodForm } from '@/components/ui';
+import { PhotoField } from '@/photos';
+import { useMe } from '@/session';
+import { recordMatch } from '../api';
+import { BLANK_SET, resultForm } from '../result-form';
+import { SetsField } from './SetsField';
+import { SideField } from './SideField';
+
+const idsOf = (players: Player[]): string[] => players.map(({ id }) => id);
+
+/** `rival` is the other player of a challenge. */
+type Props = { booking: Booking; sport: Sport; rival?: Player };
+
+export function ResultForm({ booking, sport, rival }: Props): ReactElement {
+  const me = useMe();
+  const calendar = useCalendar();
+  const form = useZodForm(resultForm, {
+    side_a: [me],
+    side_b: rival ? [rival] : [],
+    sets: [BLANK_SET, BLANK_SET],
+    photo_url: null,
+  });
+  const { control } = form;
+  const ours = useController({ control, name: 'side_a' });
+  const theirs = useController({ control, name: 'side_b' });
+  const sets = useController({ control, name: 'sets' });
+  const photo = useController({ control, name: 'photo_url' });
+  const takenIds = idsOf([...ours.field.value, ...theirs.field.value]);
+  const isSubmitting = useIsSubmitting(form);
+  const record = useWrite(recordMatch, {
+    outdates: ['matches', 'bookings', 'challenges'],
+    silent: true,
+    success: 'Result sent to your opponent',
+    onSuccess: ({ id }) => router.replace(`/matches/${id}`),
+  });
+  const submit = submitForm(form, async ({ side_a, side_b, ...result }) => {
+    await record.mutateAsync({ ...result, booking_id: booking.id, sport, side_a: idsOf(side_a), side_b: idsOf(side_b) });
+  });
+
+  return (
+    <Screen
+      title="Record result"
+      backTo="/bookings"
+      footer={
+        <View className="gap-2">
+          <FormError form={form} />
+          <Button label="Submit result" writes loading={isSubmitting} onPress={submit} />
+        </View>
+      }
+    >
+      <ListRow
+        icon="tennisball-outline"
+        title={`${SPORT_NAMES[sport]} ${rival ? 'challenge' : 'match'}`}
+        subtitle={`${booking.resource_name} · ${formatSpan(calendar, booking)}`}
+      />
+      <SideField title="Your side" addLabel="Add a partner" players={ours.field.value} fixedId={me.id} takenIds={takenIds} onChange={ours.field.onChange} />
+      <SideField
+        title="Their side"
+        addLabel="Add an opponent"
+        players={theirs.field.value}
+        fixedId={rival?.id}
+        takenIds={takenIds}
+        error={theirs.fieldState.error?.message}
+        onChange={theirs.field.onChange}
+      />
+      <SetsField sets={sets.field.value} error={sets.fieldState.error?.message} onChange={sets.field.onChange} />
+      <PhotoField label="Photo (optional)" url={photo.field.value} onChange={photo.field.onChange} />
+      <Text variant="small" tone="muted">
+        Points count when the other side confirms, or after {AUTO_CONFIRM_HOURS} hours with no answer.
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { type Match, SPORT_NAMES, type Side, formatInstant, formatSets, otherSide } from '@sports-complex/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useCalendar } from '@/complex';
+import { Avatar, Icon, Text } from '@/components/ui';
+import { namesOn, playersOf } from '../sides';
+
+function SideLine({ match, side }: { match: Match; side: Side }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-2">
+      <View className="flex-1 gap-2">
+        {playersOf(match, side).map(({ id, name, photo_url }) => (
+          <View key={id} className="flex-row items-center gap-2">
+            <Avatar name={name} url={photo_url} size={32} />
+            <Text weight={side === match.winner ? 'bold' : 'regular'} numberOfLines={2} className="flex-1">
+              {name}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {side === match.winner && <Icon name="trophy" size={16} tone="primary" />}
+      {match.sets.map((set, index) => (
+        <Text key={index} variant="title" tabular tone={set[side] > set[otherSide(side)] ? 'primary' : 'muted'} className="min-w-6 text-center">
+          {set[side]}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+export function Scoreboard({ match }: { match: Match }): ReactElement {
+  const calendar = useCalendar();
+  const { winner } = match;
+  const summary = `${namesOn(match, winner)} beat ${namesOn(match, otherSide(winner))} ${formatSets(match.sets, winner)}`;
+  return (
+    <>
+      <Text variant="small" tone="muted">
+        {SPORT_NAMES[match.sport]}
+        {match.challenge_id && ' challenge'} · {formatInstant(calendar, match.played_at)}
+      </Text>
+      <View accessible role="group" aria-label={summary} className="gap-3">
+        <SideLine match={match} side="a" />
+        <View className="h-px bg-muted/25" />
+        <SideLine match={match} side="b" />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import {
+  type Page,
+  type Player,
+  type PlayerProfile,
+  type RankingPage,
+  type RankingQuery,
+  type Season,
+  type SeasonDetails,
+  rankingRoutes,
+} from '@sports-complex/contract';
+import { call } from '@/api';
+
+export type RankingView = Pick<RankingQuery, 'sport' | 'scope' | 'season_id'>;
+
+export function fetchRanking(view: RankingView, cursor?: string): Promise<RankingPage> {
+  return call(rankingRoutes.table, { query: { ...view, cursor } });
+}
+
+export function fetchPlayers(q: string, cursor?: string): Promise<Page<Player>> {
+  return call(rankingRoutes.players, { query: { q, cursor } });
+}
+
+export function fetchProfile(id: string): Promise<PlayerProfile> {
+  return call(rankingRoutes.profile, { params: { id } });
+}
+
+export function fetchFriends(cursor?: string): Promise<Page<Player>> {
+  return call(rankingRoutes.friends, { query: { cursor } });
+}
+
+export async function setFriend({ id, isFriend }: { id: string; isFriend: boolean }): Promise<void> {
+  await call(isFriend ? rankingRoutes.addFriend : rankingRoutes.removeFriend, { params: { id } });
+}
+
+export async function fetchSeasons(): Promise<Season[]> {
+  return (await call(rankingRoutes.seasons)).items;
+}
+
+/** With no `id`, it opens the next season. */
+export function saveSeason({ id, body }: { id?: string; body: SeasonDetails }): Promise<Season> {
+  return id ? call(rankingRoutes.editSeason, { params: { id }, body }) : call(rankingRoutes.openSeason, { body });
+}

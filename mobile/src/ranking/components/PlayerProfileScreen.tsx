@@ -1,0 +1,73 @@
+import type { PlayerProfile, Sport } from '@sports-complex/contract';
+import { router } from 'expo-router';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { invalidate } from '@/api';
+import { Avatar, Button, EmptyState, QueryState, Screen, Text } from '@/components/ui';
+import { useMe } from '@/session';
+import { useProfile, useSetFriend } from '../hooks';
+import { SeasonRecord } from './SeasonRecord';
+
+function Actions({ player, sport }: { player: PlayerProfile; sport?: Sport }): ReactElement {
+  const setFriend = useSetFriend();
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      <Button
+        label="Challenge"
+        variant="gold"
+        icon="flash"
+        writes
+        className="grow"
+        onPress={() => router.push({ pathname: '/challenges/new', params: { to: player.id, ...(sport && { sport }) } })}
+      />
+      <Button
+        label={player.is_friend ? 'Remove friend' : 'Add friend'}
+        variant="secondary"
+        icon={player.is_friend ? 'person-remove-outline' : 'person-add-outline'}
+        writes
+        className="grow"
+        loading={setFriend.isPending}
+        onPress={() => setFriend.mutate({ id: player.id, isFriend: !player.is_friend })}
+      />
+    </View>
+  );
+}
+
+/** `children` go under the player's record. */
+type Props = { id: string; sport?: Sport; children: ReactNode };
+
+export function PlayerProfileScreen({ id, sport: linkedSport, children }: Props): ReactElement {
+  const isMe = useMe().id === id;
+  const profile = useProfile(id);
+  const [sport, setSport] = useState(linkedSport);
+  return (
+    <Screen dark title="Player" backTo="/ranking" onRefresh={() => invalidate('ranking', 'matches')}>
+      <QueryState query={profile}>
+        {(player) => {
+          const shown = player.standings.find((standing) => standing.sport === sport) ?? player.standings[0];
+          return (
+            <>
+              <View className="items-center gap-3">
+                <Avatar name={player.name} url={player.photo_url} size={88} />
+                <Text variant="display" role="heading" className="text-center">
+                  {player.name}
+                </Text>
+              </View>
+              {!isMe && <Actions player={player} sport={shown?.sport} />}
+              {shown ? (
+                <SeasonRecord standings={player.standings} shown={shown} onPickSport={setSport} />
+              ) : (
+                <EmptyState
+                  icon="trophy-outline"
+                  title="Not ranked this season"
+                  message={isMe ? 'Play a match to join the ranking' : 'Challenge them to their first ranked match.'}
+                />
+              )}
+              {children}
+            </>
+          );
+        }}
+      </QueryState>
+    </Screen>
+  );
+}

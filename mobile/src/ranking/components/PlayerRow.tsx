@@ -1,0 +1,9 @@
+import type { Player } from '@sports-complex/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { Avatar, ListRow } from '@/components/ui';
+
+type Props = { player: Player; subtitle?: string; trailing?: ReactNode; onPress?: () => void };
+
+export function PlayerRow({ player, ...row }: Props): ReactElement {
+  return <ListRow title={player.name} leading={<Avatar name={player.name} url={player.photo_url} />} {...row} />;
+}

@@ -1,0 +1,17 @@
+import type { Match } from '@sports-complex/contract';
+import { forbidden } from '../core/errors';
+import type { Actor } from '../core/services';
+import type { Write } from '../core/write';
+import { removePhoto } from '../photos';
+import { readMatch } from './queries';
+
+export async function removeMatchPhoto(tx: Write, actor: Actor, id: string): Promise<Match> {
+  const match = await readMatch(tx.db, id);
+  if (actor.id !== match.recorded_by && actor.role !== 'staff')
+    throw forbidden('Only the player who added a photo, or staff, can remove it.');
+  if (!match.photo_url) return match;
+  await tx.db.updateTable('matches').set({ photo_url: null }).where('id', '=', id).execute();
+  await removePhoto(tx, match.photo_url);
+  tx.outdate('everyone', 'matches');
+  return { ...match, photo_url: null };
+}

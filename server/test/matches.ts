@@ -1,0 +1,56 @@
+import { expect } from 'vitest';
+import { at } from './complex';
+
+export const WIN = [
+  { a: 6, b: 4 },
+  { a: 6, b: 3 },
+];
+
+/** A booking that was played this morning, put straight in the database so that the clock can stay. */
+export async function playedBooking(server, player, court, overrides = {}) {
+  return server.services.db
+    .insertInto('bookings')
+    .values({
+      user_id: player.id,
+      resource_id: court.id,
+      starts_at: at('2027-03-10', '07:00'),
+      ends_at: at('2027-03-10', '08:00'),
+      status: 'completed',
+      pay_method: 'desk',
+      payment_status: 'none',
+      price_cents: 4000,
+      created_at: at('2027-03-09', '07:00'),
+      ...overrides,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** The body of a win for `winners`, each a player or a pair. */
+export function win(winners, losers, extra = {}) {
+  const idsOf = (side) => [side].flat().map(({ id }) => id);
+  return { sport: 'padel', side_a: idsOf(winners), side_b: idsOf(losers), sets: WIN, ...extra };
+}
+
+/** A pending win, recorded by the first winner. */
+export async function recordWin(server, court, winners, losers, extra = {}) {
+  const [recorder] = [winners].flat();
+  const booking = await playedBooking(server, recorder, court);
+  const { status, body } = await recorder.post('/matches', win(winners, losers, { sport: court.sport, booking_id: booking.id, ...extra }));
+  expect(status, body.message).toBe(200);
+  return body;
+}
+
+export async function confirmedWin(server, court, winners, losers) {
+  const { id } = await recordWin(server, court, winners, losers);
+  return (await [losers].flat()[0].post(`/matches/${id}/confirm`)).body;
+}
+
+/** The ranking as "Name points" lines. */
+export async function tableOf(reader, query = 'sport=padel') {
+  return (await reader.get(`/ranking?${query}`)).body.items.map(({ name, points }) => `${name} ${points}`);
+}
+
+export async function latestNotice(player) {
+  return (await player.get('/notifications')).body.items[0];
+}
