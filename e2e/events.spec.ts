@@ -1,0 +1,88 @@
+import { eventRoutes, registrationRoutes } from '@sports-complex/contract';
+import { expect, expectAccessible, test } from './fixtures';
+
+function addEvent(club, fields) {
+  const body = {
+    title: 'Autumn Open',
+    type: 'tournament',
+    starts_at: '2027-03-20T09:00:00Z',
+    ends_at: '2027-03-20T18:00:00Z',
+    registration_closes: '2027-03-19T20:00:00Z',
+    rules: 'Best of three sets.',
+    capacity: 2,
+    format: 'single',
+    fee_cents: 0,
+    ...fields,
+  };
+  return club.staff.call(eventRoutes.create, { body });
+}
+
+const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+const registered = (page) => page.getByRole('list', { name: 'Registered players' }).getByRole('listitem');
+
+test('check 8: a waitlisted player is confirmed and notified when a registrant cancels', async ({ club }) => {
+  const [ana, bo, cy] = await Promise.all(
+    ['Ana Lima', 'Bo Reis', 'Cy Melo'].map((name) => club.player(name)),
+  );
+  const { id } = await addEvent(club, {});
+  for (const player of [ana, bo]) await player.call(registrationRoutes.create, { params: { id }, body: {} });
+
+  const waiting = await club.open(cy, '/events');
+  await expect(button(waiting, /Autumn Open/)).toContainText('Full');
+  await expectAccessible(waiting);
+  await button(waiting, /Autumn Open/).click();
+  await button(waiting, 'Join the waitlist').click();
+  await expect(waiting.getByText('Number 1 in line.')).toBeVisible();
+
+  const leaving = await club.open(ana, `/events/${id}`);
+  await button(leaving, 'Cancel registration').click();
+  await button(leaving, 'Yes, cancel it').click();
+
+  await expect(registered(waiting)).toContainText(['Bo Reis', 'Cy Melo']);
+  await expect(waiting.getByText('Confirmed', { exact: true }).last()).toBeVisible();
+  await waiting.goto(`${club.url}/inbox`);
+  await expect(waiting.getByText('A place opened up in Autumn Open.')).toBeVisible();
+});
+
+test('check 9: a pair is invited until the partner accepts, and then both are listed', async ({ club }) => {
+  const [ana, bo] = [await club.player('Ana Lima', { creditCents: 10_000 }), await club.player('Bo Reis')];
+  const { id } = await addEvent(club, { format: 'pair', fee_cents: 6000 });
+
+  const inviting = await club.open(ana, `/events/${id}`);
+  await button(inviting, 'Pick a partner').click();
+  await button(inviting, /Bo Reis/).click();
+  await button(inviting, 'Register').click();
+  await expect(inviting.getByText('Invited', { exact: true })).toBeVisible();
+  await expect(registered(inviting)).toHaveCount(0);
+
+  const invited = await club.open(bo, `/events/${id}`);
+  await expect(invited.getByText('Ana Lima invited you')).toBeVisible();
+  await expectAccessible(invited);
+  await button(invited, 'Accept').click();
+
+  await expect(inviting.getByText('Confirmed', { exact: true })).toBeVisible();
+  await expect(registered(inviting)).toContainText(['Ana Lima', 'Bo Reis']);
+  await button(inviting, 'Pay $60 in the app').click();
+  await expect(invited.getByText('The $60 fee is paid.')).toBeVisible();
+});
+
+test('staff add an event and a registrant, mark the fee paid and cancel the event', async ({ club }) => {
+  await club.player('Ana Lima');
+  const page = await club.open(club.staff, '/admin/events');
+  await button(page, 'New event').click();
+  await page.getByLabel('Title', { exact: true }).fill('Serve Clinic');
+  await page.getByLabel('Fee', { exact: true }).fill('40,50');
+  await expectAccessible(page);
+  await button(page, 'Save event').click();
+
+  await button(page, 'Add a player').click();
+  await button(page, /Ana Lima/).click();
+  await button(page, 'Add to the event').click();
+  await button(page, 'Mark as paid: Ana Lima').click();
+  await button(page, 'Yes, paid').click();
+  await expect(page.getByText('Paid $40.50', { exact: true })).toBeVisible();
+
+  await button(page, 'Cancel event').click();
+  await button(page, 'Yes, cancel event').click();
+  await expect(page.getByText('No events scheduled')).toBeVisible();
+});

@@ -1,0 +1,46 @@
+import {
+  type Calendar,
+  EVENT_TYPE_NAMES,
+  type ListedEvent,
+  type RegistrationStatus,
+  SPORT_NAMES,
+  type Span,
+  formatInstant,
+  formatSpan,
+  formatSpotsLeft,
+  isRegistrationOpen,
+} from '@sports-complex/contract';
+
+export const STATUS_BADGES = {
+  invited: { label: 'Invited', tone: 'gold' },
+  confirmed: { label: 'Confirmed', tone: 'success' },
+  waitlisted: { label: 'Waitlisted', tone: 'neutral' },
+  cancelled: { label: 'Cancelled', tone: 'danger' },
+} as const satisfies Record<RegistrationStatus, unknown>;
+
+export const STATUS_HEADLINES: Record<RegistrationStatus, string> = {
+  invited: 'Your place is held',
+  confirmed: "You're in",
+  waitlisted: "You're on the waitlist",
+  cancelled: 'Registration cancelled',
+};
+
+/** "Tournament · Padel" */
+export function formatKind({ type, sport }: ListedEvent): string {
+  return sport ? `${EVENT_TYPE_NAMES[type]} · ${SPORT_NAMES[sport]}` : EVENT_TYPE_NAMES[type];
+}
+
+/** Names both days of an event that runs over several. */
+export function formatWhen(calendar: Calendar, span: Span): string {
+  if (calendar.dateOf(span.starts_at) === calendar.dateOf(span.ends_at)) return formatSpan(calendar, span);
+  return `${formatInstant(calendar, span.starts_at)} – ${formatInstant(calendar, span.ends_at)}`;
+}
+
+export function isOver(event: Span, now: number): boolean {
+  return Date.parse(event.ends_at) <= now;
+}
+
+export function formatAvailability(event: ListedEvent, now: number): string {
+  if (isOver(event, now)) return 'Finished';
+  return isRegistrationOpen(event, now) ? formatSpotsLeft(event) : 'Registration closed';
+}
