@@ -1,0 +1,103 @@
+import type { Context } from './context';
+import { type Details, readDetails } from './details';
+import { titleWordsOf } from './facts';
+import { type Guess, type Intent, guessIntent, intentModel } from './intents';
+import { nameWords } from './names';
+import { normalise, wordsOf } from './normalise';
+import { correctSpelling } from './spelling';
+
+/** One question or instruction within a message. */
+export type Clause = Details &
+  Guess & {
+    text: string;
+    /** It holds details and no verb of its own, as "and friday?" does. */
+    isFragment: boolean;
+  };
+
+/** Below this, the best real intent is only the least bad one. */
+const THRESHOLD = 0.2;
+/** A part of a message is answered separately only when it is this clear. */
+const PART_THRESHOLD = 0.5;
+const MAX_CLAUSES = 3;
+
+const FILLER = new Set(
+  `and or but so ok oh hmm um no not yes please thanks sorry actually then instead rather maybe perhaps what how
+  about make it that try lets say do for on at in the a an of to from around only just same again also too bit
+  little slightly even anything something any meant mean i we time hi hey hello sometime either ideally
+  preferably early late later earlier sooner cheaper cheapest asap next one wait`.split(/\s+/),
+);
+const MODIFIER = '[A-Z]+|later|earlier|sooner|cheaper|cheapest';
+const ASIDES: Intent[] = ['greeting', 'thanks', 'help', 'do_it', 'follow_up', 'off_topic'];
+
+function readClause(text: string, context: Context): Clause {
+  const details = readDetails(text, context);
+  const { shape } = details;
+  const isBare = wordsOf(shape.text).every((word) => FILLER.has(word) || /^[A-Z]/.test(word));
+  const isFragment = isBare && shape.has(MODIFIER) && !shape.has('SCORE|EVENT');
+  const guess = guessIntent(shape.text);
+  if (isFragment)
+    return { ...details, ...guess, text, isFragment, intent: 'follow_up', topic: null, confidence: 1 };
+  const namesOurs = shape.has('SPORT|COURT|EVENT|courts?|kiosks?');
+  const isClear =
+    guess.confidence >= THRESHOLD * (namesOurs ? 0.5 : 1) &&
+    guess.confidence * (namesOurs ? 4 : 1.2) > guess.offTopic;
+  return { ...details, ...guess, text, isFragment, ...(isClear ? {} : { intent: 'off_topic', topic: null }) };
+}
+
+function standsAlone(part: Clause): boolean {
+  if (part.isFragment) return part.sports.length > 0 && (part.dates.length > 0 || part.time !== null);
+  return part.confidence >= PART_THRESHOLD && !ASIDES.includes(part.intent);
+}
+
+function isSameQuestion(a: Clause, b: Clause): boolean {
+  const isSearch = ({ intent }: Clause): boolean => intent === 'find_court' || intent === 'follow_up';
+  if (isSearch(a) && isSearch(b)) return !a.sports[0] || !b.sports[0] || a.sports[0] === b.sports[0];
+  // "Can't make friday, move it to saturday" asks for one thing.
+  if (b.intent === 'move_booking')
+    return a.intent === 'cancel_booking' || a.intent === 'my_bookings' || a.intent === b.intent;
+  return (
+    a.intent === b.intent && a.topic === b.topic && (a.eventId ?? b.eventId) === (b.eventId ?? a.eventId)
+  );
+}
+
+/** Gathers a message's parts round those that stand alone, each of which leads a group. */
+function groupParts(text: string, context: Context): { lead: Clause; text: string }[] {
+  const parts = text.split(/ (?=(?:[.,]|and|also|plus|btw|but) )/);
+  const groups: { lead: Clause; text: string }[] = [];
+  let opening = '';
+  for (const part of parts.length > 1 ? parts : []) {
+    const clause = readClause(part.replace(/^(?:[.,]|and|also|plus|btw|but) /, ''), context);
+    const current = groups.at(-1);
+    if (standsAlone(clause) && !(current && isSameQuestion(current.lead, clause))) {
+      groups.push({ lead: clause, text: current ? part.replace(/^[.,] /, '') : opening + part });
+    } else if (current) {
+      current.text += ` ${part}`;
+      if (standsAlone(clause) && clause.intent === 'move_booking') current.lead = clause;
+    } else opening += `${part} `;
+  }
+  return groups;
+}
+
+function spelled(message: string, { resources, events, facts }: Context): string {
+  const names = [...resources.map(({ name }) => name), ...events.map(({ title }) => title)].flatMap(
+    nameWords,
+  );
+  const ownWords = [...new Set([...names, ...titleWordsOf(facts)])].filter((word) => word.length > 4);
+  return correctSpelling(normalise(message), intentModel().vocabulary, ownWords);
+}
+
+/** A message as the one or more things that it asks. */
+export function readClauses(message: string, context: Context): Clause[] {
+  const text = spelled(message, context);
+  const whole = readClause(text, context);
+  if (whole.intent === 'override' && whole.confidence >= PART_THRESHOLD) return [whole];
+  const groups = groupParts(text, context);
+  const led = groups.slice(0, MAX_CLAUSES).map(({ lead, text: groupText }) => {
+    const { intent, topic, confidence } = lead;
+    return { ...readClause(groupText, context), intent, topic, confidence };
+  });
+  if (led.length > 1) return led;
+  // Chatter round one clear question mustn't drown it.
+  const isDrowned = led[0] && !standsAlone(whole) && !whole.isFragment && whole.offTopic < 0.7;
+  return isDrowned ? led : [whole];
+}

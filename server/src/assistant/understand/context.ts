@@ -1,0 +1,12 @@
+import type { Booking, Fact, Timetable } from '@sports-complex/contract';
+import type { Memory } from '../memory';
+import type { Scene } from './details';
+
+/** All that understanding may look at. It makes no look-ups of its own. */
+export type Context = Scene & {
+  timetable: Timetable;
+  facts: readonly Fact[];
+  /** The member's upcoming bookings. */
+  bookings: Booking[];
+  memory: Memory;
+};

@@ -1,0 +1,61 @@
+import type { Calendar } from '@sports-complex/contract';
+import { type NamedEvent, type NamedResource, type Places, takeEvent, takePlaces } from './names';
+import { Phrase } from './phrase';
+import { type When, takeWhen, writeNumbersAsDigits } from './when';
+
+/** What a message is read against: the complex's own names, and its clock. */
+export type Scene = {
+  calendar: Calendar;
+  now: number;
+  resources: readonly NamedResource[];
+  events: readonly NamedEvent[];
+};
+
+export type Details = When &
+  Places & {
+    eventId: string | null;
+    people: number | null;
+    /** A number whose meaning depends on the conversation: "for 8" is an hour for a court, people for a kiosk. */
+    number: number | null;
+    /** "the second one" is 1, and "the last" -1. */
+    choice: number | null;
+    /** The message with each detail replaced by its mark. */
+    shape: Phrase;
+  };
+
+const RULED_OUT =
+  '(?:not|instead of|rather than|except|(?<=(?:day|time|anything) )but) (?:on |at |the |in the )?(?:\\w+day|tomorrow|tonight|beach tennis|padel|tennis|volleyball|morning|afternoon|evening|\\d[\\d:]*(?: ?[ap]m)?)';
+const CHOICES = ['first|1st|top', 'second|2nd|middle', 'third|3rd', 'fourth|4th', 'fifth|5th'];
+
+function readChoice(shape: Phrase): number | null {
+  const isChosen = (words: string): boolean =>
+    shape.has(`(?:${words})(?: one| option| slot| card| please| \\.|$)`);
+  if (isChosen('last|final|bottom')) return -1;
+  const index = CHOICES.findIndex(isChosen);
+  return index < 0 ? null : index;
+}
+
+/** Takes normalised text. Names go first, since "Padel 2" and "Friday Social" hold a number and a day. */
+export function readDetails(text: string, scene: Scene): Details {
+  const shape = new Phrase(text);
+  const eventId = takeEvent(shape, scene.events);
+  writeNumbersAsDigits(shape);
+  shape.rewrite(RULED_OUT, 'instead');
+  shape.rewrite('(?:option|number) ([1-5])', ([place]) =>
+    shape.has('court|kiosk|whos?|am i') ? null : `${CHOICES[Number(place) - 1]?.split('|')[0]} one`,
+  );
+  if (shape.has('won|lost|beat|score|sets?|result|\\d-\\d(?: ,)? \\d-\\d'))
+    shape.take('\\d{1,2}[-/x]\\d{1,2}', 'SCORE', () => true);
+  const places = takePlaces(shape, scene.resources);
+  const [people = null] = shape.take(
+    '(\\d{1,4}) (?:people|guests|players|friends|adults|kids|folks|mates|heads|person|of us)|(?<=(?:party of|group of|family of|we are|were|well be|will be|fits?|seats?|holds?) (?:about |around )?)(\\d{1,4})(?! ?(?:[ap]m|minutes|hour))',
+    'PEOPLE',
+    ([before, after]) => Number(before ?? after),
+  );
+  if (shape.has('kiosks?|barbecue|grill'))
+    shape.rewrite('for (?:about|around|up to|like)(?= \\d+(?! ?[ap]m|:))', 'for');
+  const when = takeWhen(shape, scene.calendar, scene.now);
+  const [number = null] = shape.take('(\\d{1,4})', 'NUMBER', ([digits]) => Number(digits));
+  shape.rewrite('DAY(?: ?(?:or|and|to|-|,)? ?DAY)+', 'DAY');
+  return { ...when, ...places, eventId, people, number, choice: readChoice(shape), shape };
+}

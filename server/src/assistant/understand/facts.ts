@@ -1,0 +1,86 @@
+import type { Fact } from '@sports-complex/contract';
+import { LRUCache } from 'lru-cache';
+import type { Topic } from './intents';
+import { normalise, stem, wordsOf } from './normalise';
+import { isTypoOf } from './spelling';
+import topicWords from './topic-words.json';
+
+/** Words that say nothing about which fact is wanted. */
+const COMMON = new Set(
+  `a an the and or but if so of to in on at by for from with without about as is are was be been am do does did
+  have has had got can could may might will would should i im id ive me my we us our you your it its they them
+  there theres here this that these those what whats when where wheres which who how why much many long any
+  anywhere anything some somewhere something not no yes dont cant please hi hello hey thanks ok also too just
+  still get go come bring take use need want like know tell find make sell buy offer provide allow allowed
+  possible available free open close cost price pay time hour hours rule rules policy info information guys
+  place club complex centre center site court play game book booking padel tennis beach volleyball day today
+  tomorrow weekend own up out one all after before during while around near wondering chance area`
+    .split(/\s+/)
+    .map(stem),
+);
+
+const TOPIC_STEMS = Object.entries(topicWords).map(([topic, words]) => ({
+  topic,
+  stems: wordsOf(words).map(stem),
+}));
+const MAX_FACTS_IN_REPLY = 2;
+
+const stemsOf = (normalised: string): string[] => [...new Set(wordsOf(normalised).map(stem))];
+const isTelling = (word: string): boolean => !COMMON.has(word) && /^[a-z]{2}/.test(word);
+const topicsOf = (stems: string[]): string[] =>
+  TOPIC_STEMS.filter((entry) => entry.stems.some((word) => stems.includes(word))).map(({ topic }) => topic);
+
+type Passage = { words: string[]; stems: string[]; topics: string[] };
+
+const passages = new LRUCache<string, Passage>({
+  max: 2000,
+  memoMethod(text) {
+    const normalised = normalise(text);
+    const stems = stemsOf(normalised);
+    return {
+      words: [...new Set(wordsOf(normalised))],
+      stems: stems.filter(isTelling),
+      topics: topicsOf(stems),
+    };
+  },
+});
+
+/** Staff's words, which spelling correction must leave alone. */
+export function titleWordsOf(facts: readonly Fact[]): string[] {
+  return facts.flatMap(({ topic }) => passages.memo(topic).words);
+}
+
+type Question = { shape: string; topic: Topic | null; isAboutFacility: boolean };
+
+function relevance(fact: Fact, asked: string[], { topic, isAboutFacility }: Question): number {
+  const [title, body] = [passages.memo(fact.topic), passages.memo(fact.text)];
+  const heading = [...title.stems, ...passages.memo(fact.question ?? '').stems];
+  const inHeading = asked.filter((word) =>
+    heading.some((own) => own === word || (own.length > 5 && isTypoOf(word, own))),
+  );
+  const anywhere = asked.filter((word) => inHeading.includes(word) || body.stems.includes(word));
+  const coverage = anywhere.length / (asked.length || 1);
+  const ownWords = inHeading.length * 2 + anywhere.length;
+  if (topic && title.topics.includes(topic)) return 5 + ownWords;
+  if (topic && body.topics.includes(topic) && (anywhere.length > 0 || title.topics.length === 0))
+    return 2 + ownWords;
+  if (!isAboutFacility)
+    return inHeading.length > 0 && (coverage > 0.5 || (coverage === 0.5 && title.topics.length === 0))
+      ? ownWords
+      : 0;
+  // One shared word isn't enough for a fact on another topic: "restring my racket" isn't about renting one.
+  const isEnough =
+    coverage > 0.5 || (title.topics.length === 0 && (inHeading.length > 0 || coverage === 0.5));
+  return isEnough ? ownWords : 0;
+}
+
+/** The facts that answer a question, by its topic ("leave the car" is parking) or by their own words. */
+export function matchFacts(facts: readonly Fact[], question: Question): string[] {
+  const asked = stemsOf(question.shape).filter(isTelling);
+  const scored = facts.map((fact) => ({ id: fact.id, score: relevance(fact, asked, question) }));
+  const best = Math.max(1, ...scored.map(({ score }) => score));
+  return scored
+    .filter(({ score }) => score === best)
+    .slice(0, MAX_FACTS_IN_REPLY)
+    .map(({ id }) => id);
+}

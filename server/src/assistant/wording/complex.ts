@@ -1,0 +1,144 @@
+import {
+  BOOKING_DAYS_AHEAD,
+  CANCEL_NOTICE_HOURS,
+  type Fact,
+  HOLD_MINUTES,
+  KIOSK_PERIODS,
+  MAX_BOOKING_MINUTES,
+  MAX_GUESTS,
+  MAX_UPCOMING_COURT_BOOKINGS,
+  SPORT_NAMES,
+  WEEKDAY_NAMES,
+  countOf,
+  formatDate,
+  formatLength,
+  formatMoney,
+  weekdayOf,
+} from '@sports-complex/contract';
+import type { RequestOf } from '../request';
+import { screenCard } from './cards';
+import { type Voice, type Wording, listOf, sentences, sportName, sportsOnOffer } from './phrases';
+import { missingSport, wordNoSuchCourt } from './searches';
+
+const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+const bullets = (lines: string[]): string => lines.map((line) => `\n• ${line}`).join('');
+
+export function wordHours({ catalog }: Voice, dates: string[]): Wording {
+  const hoursOn = (weekday: number): string => {
+    const day = catalog.hours.find((hours) => hours.weekday === weekday);
+    return day ? `open ${day.opens}–${day.closes}` : 'closed';
+  };
+  const prompts = ['Find a court', 'Prices'];
+  if (dates.length > 0 && dates.length < 4) {
+    const days = dates.map(
+      (date) =>
+        `On ${WEEKDAY_NAMES[weekdayOf(date)]} ${formatDate(date).slice(4)} we're ${hoursOn(weekdayOf(date))}.`,
+    );
+    return { text: sentences(...days), prompts };
+  }
+  const runs: { days: string[]; hours: string }[] = [];
+  for (const weekday of MONDAY_FIRST) {
+    if (runs.at(-1)?.hours !== hoursOn(weekday)) runs.push({ days: [], hours: hoursOn(weekday) });
+    runs.at(-1)?.days.push(WEEKDAY_NAMES[weekday] ?? '');
+  }
+  const lines = runs.map(
+    ({ days, hours }) => `${days.length > 2 ? `${days[0]} to ${days.at(-1)}` : listOf(days)}: ${hours}`,
+  );
+  return { text: `Opening hours:${bullets(lines)}`, prompts };
+}
+
+export function wordPrices(
+  voice: Voice,
+  { sport, type, resource_ids, minutes }: RequestOf<'prices'>,
+): Wording {
+  const { catalog } = voice;
+  const money = (cents: number): string => formatMoney(Math.round(cents), catalog.currency);
+  const isAsked = (resource: { id: string; active: boolean; type: string }): boolean =>
+    resource.active &&
+    (type ?? resource.type) === resource.type &&
+    (!resource_ids?.length || resource_ids.includes(resource.id));
+  const courts = catalog.courts.filter((court) => isAsked(court) && (sport ?? court.sport) === court.sport);
+  if (sport && courts.length === 0) return wordNoSuchCourt(voice, missingSport(sportName(sport)));
+  const courtLines = [...new Set(courts.map((court) => court.sport))].flatMap((each) => {
+    const ofSport = courts.filter((court) => court.sport === each);
+    const rates = [...new Set(ofSport.map((court) => court.price_per_hour_cents))].sort((a, b) => a - b);
+    return rates.map((rate) => {
+      const names = ofSport.filter((court) => court.price_per_hour_cents === rate).map(({ name }) => name);
+      const total =
+        minutes && minutes !== 60 ? `, so ${money((rate * minutes) / 60)} for ${formatLength(minutes)}` : '';
+      return `${SPORT_NAMES[each]}${rates.length > 1 || resource_ids ? ` (${listOf(names)})` : ''}: ${money(rate)} an hour per court${total}`;
+    });
+  });
+  const kioskLines = catalog.kiosks
+    .filter(isAsked)
+    .map((kiosk) => `${kiosk.name}, for up to ${kiosk.capacity}: ${money(kiosk.price_cents)} a period`);
+  const lines = [...courtLines, ...kioskLines];
+  if (lines.length === 0)
+    return { text: 'There is nothing of that kind to book at the moment, so I have no price for it.' };
+  return {
+    text: `Prices, the same at any hour:${bullets(lines)}`,
+    prompts: [type === 'kiosk' ? 'Reserve a kiosk' : 'Find a court', 'How do I pay?'],
+  };
+}
+
+export function wordCourtList(voice: Voice, { sport, unknown_sport }: RequestOf<'courts'>): Wording {
+  const { catalog } = voice;
+  const sports = sportsOnOffer(catalog);
+  if (unknown_sport) return wordNoSuchCourt(voice, missingSport(unknown_sport));
+  if (sport && !sports.includes(sport)) return wordNoSuchCourt(voice, missingSport(sportName(sport)));
+  const lines = (sport ? [sport] : sports).map((each) => {
+    const names = catalog.courts
+      .filter((court) => court.active && court.sport === each)
+      .map(({ name }) => name);
+    return `${countOf(names.length, each === 'other' ? 'other court' : `${sportName(each)} court`)}: ${listOf(names)}`;
+  });
+  const kiosks = catalog.kiosks.filter(({ active }) => active).length;
+  if (!sport && kiosks > 0) lines.push(countOf(kiosks, 'barbecue kiosk'));
+  return {
+    text:
+      lines.length > 0
+        ? `${catalog.name} has:${bullets(lines)}`
+        : `${catalog.name} has no courts to book yet.`,
+    cards: [screenCard('courts')],
+    prompts: ['Find a court', 'Prices'],
+  };
+}
+
+export const CANCEL_POLICY: Wording = {
+  text: `You can cancel or move a booking free of charge until ${CANCEL_NOTICE_HOURS} hours before it starts, and anything you paid is refunded to your account credit. After that it can't be cancelled in the app, so ask the desk.`,
+  cards: [screenCard('bookings')],
+  prompts: ['Cancel a booking', 'My bookings'],
+};
+
+export function wordBookingRules({ catalog }: Voice): Wording {
+  const slots = [...new Set(catalog.hours.map(({ slot_minutes }) => slot_minutes))].map(formatLength);
+  const periods = KIOSK_PERIODS.map(({ name, from, to }) => `${name} (${from}–${to})`);
+  return {
+    text: `The booking rules:${bullets([
+      `Book up to ${BOOKING_DAYS_AHEAD} days ahead, with at most ${MAX_UPCOMING_COURT_BOOKINGS} upcoming court bookings.`,
+      sentences(
+        slots.length > 0 && `A slot is ${slots.join(' or ')}.`,
+        `A booking lasts up to ${formatLength(MAX_BOOKING_MINUTES)}, and you can name up to ${MAX_GUESTS} guests.`,
+      ),
+      `Paying in the app holds the slot for ${HOLD_MINUTES} minutes.`,
+      `Cancel free until ${CANCEL_NOTICE_HOURS} hours before.`,
+      `Kiosks go by period, ${periods.join(' or ')}, one per day.`,
+    ])}`,
+    prompts: ['Find a court', 'Can I get a refund?'],
+  };
+}
+
+export function wordPayment({ catalog }: Voice, creditCents: number): Wording {
+  return {
+    text: `You have ${formatMoney(creditCents, catalog.currency)} of credit. Pay for a booking at the desk, or in the app from your credit. To top up, pay the desk and staff add it to your account.`,
+    cards: [screenCard('credit')],
+  };
+}
+
+export function wordFacts(facts: Fact[]): Wording {
+  if (facts.length === 0)
+    return {
+      text: "I don't know that one, sorry. Please ask at the front desk; I've noted the question for staff.",
+    };
+  return { text: facts.map(({ topic, text }) => `${topic}: ${text}`).join('\n\n') };
+}
