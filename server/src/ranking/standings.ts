@@ -17,29 +17,36 @@ export type Table = { season_id: string; sport: Sport };
 /** The entries that hold a position: a player who asked to be deleted holds none. */
 const listed = sql`(select * from ranking_entries where user_id not in (select id from users where hidden))`;
 
-function positioned({ season_id, sport }: Table): RawBuilder<unknown> {
-  return sql`(
-    select user_id, points, wins, losses, row_number() over (order by merit desc) as position
-    from ${listed} as entry where season_id = ${season_id} and sport = ${sport})`;
+/** The position of the entry named `own`. Counting along the index is quicker than numbering the whole table. */
+const ownPosition = sql`1 + (
+  select count(*) from ${listed} as ahead
+  where ahead.season_id = own.season_id and ahead.sport = own.sport and ahead.merit > own.merit)`;
+
+function entriesIn({ season_id, sport }: Table): RawBuilder<unknown> {
+  return sql`(select * from ${listed} as entry where season_id = ${season_id} and sport = ${sport})`;
+}
+
+async function rowsOf(db: Db, table: Table, userIds: string[]): Promise<RankingRow[]> {
+  const { rows } = await sql<RankingRow>`
+    select user_id, name, photo_url, points, wins, losses, ${ownPosition} as position
+    from ${entriesIn(table)} as own join users on users.id = user_id
+    where user_id = any(${userIds}::uuid[])`.execute(db);
+  return rows;
 }
 
 /** Returns a look-up for these players' positions. Unranked players share last place. */
 export async function positionsIn(db: Db, table: Table, userIds: string[]): Promise<(id: string) => number> {
-  const { rows } = await sql<{ user_id: string; position: number }>`
-    with ranked as ${positioned(table)}
-    select user_id, position from ranked
-    where user_id = any(${userIds}::uuid[]) or position = (select count(*) from ranked)`.execute(db);
-  const lastPlace = Math.max(0, ...rows.map(({ position }) => position)) + 1;
-  return (id) => rows.find(({ user_id }) => user_id === id)?.position ?? lastPlace;
+  const ranked = await rowsOf(db, table, userIds);
+  const { size } = await db
+    .selectNoFrom(sql<number>`(select count(*) from ${entriesIn(table)} as entry)`.as('size'))
+    .executeTakeFirstOrThrow();
+  return (id) => ranked.find(({ user_id }) => user_id === id)?.position ?? size + 1;
 }
 
 /** The sports in which a player is ranked in the active season, the most played first. */
 export async function standingsOf(db: Db, userId: string): Promise<SportStanding[]> {
   const { rows } = await sql<SportStanding>`
-    select sport, points, wins, losses, 1 + (
-      select count(*) from ${listed} as ahead
-      where ahead.season_id = own.season_id and ahead.sport = own.sport and ahead.merit > own.merit
-    ) as position
+    select sport, points, wins, losses, ${ownPosition} as position
     from ${listed} as own
     where user_id = ${userId} and season_id = (select id from seasons where active)
     order by wins + losses desc, sport`.execute(db);
@@ -73,19 +80,14 @@ export async function readRanking(db: Db, userId: string, query: RankingQuery): 
     query.scope === 'all'
       ? sql`true`
       : sql`(user_id = ${userId} or user_id in (select friend_id from friendships where user_id = ${userId}))`;
-  const { rows } = await sql<RankingRow & { on_page: boolean }>`
-    with ranked as ${positioned({ season_id: season.id, sport })}
-    select wanted.*, name, photo_url from (
-      (select *, true as on_page from ranked
-        where position > ${after} and ${inScope} order by position limit ${query.limit + 1})
-      union all
-      select *, false from ranked where user_id = ${userId}
-    ) as wanted join users on users.id = user_id
+  const table = { season_id: season.id, sport };
+  // Ordered by merit throughout, so that the scan of the index stops at the end of the page.
+  const { rows } = await sql<RankingRow>`
+    select user_id, name, photo_url, points, wins, losses, position from (
+      select * from (select *, row_number() over (order by merit desc) as position from ${entriesIn(table)} as entry) as ranked
+      where position > ${after} and ${inScope} order by merit desc limit ${query.limit + 1}
+    ) as page join users on users.id = user_id
     order by position`.execute(db);
-  const page = toPage(
-    rows.filter((row) => row.on_page),
-    query.limit,
-    (row) => row.position,
-  );
-  return { ...page, sport, season, me: rows.find((row) => !row.on_page) ?? null };
+  const [me = null] = await rowsOf(db, table, [userId]);
+  return { ...toPage(rows, query.limit, (row) => row.position), sport, season, me };
 }

@@ -1,9 +1,26 @@
-import { type RankingPage, type RankingScope, SPORTS, SPORT_NAMES, type Sport } from '@sports-complex/contract';
+import {
+  type RankingPage,
+  type RankingScope,
+  SPORTS,
+  SPORT_NAMES,
+  type Sport,
+} from '@sports-complex/contract';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useComplex } from '@/complex';
-import { Button, Chip, ChipRow, EmptyState, IconButton, QueryState, Screen, Segmented, SkeletonList, Text } from '@/components/ui';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  EmptyState,
+  IconButton,
+  QueryState,
+  Screen,
+  Segmented,
+  SkeletonList,
+  Text,
+} from '@/components/ui';
 import { useRanking } from '../hooks';
 import { SeasonPicker } from './SeasonPicker';
 import { StandingsTable } from './StandingsTable';
@@ -17,7 +34,13 @@ const findPlayer = (): void => router.push('/players');
 
 function EmptyRanking({ page, scope }: { page: RankingPage; scope: RankingScope }): ReactElement {
   if (page.season?.active === false)
-    return <EmptyState icon="trophy-outline" title="Nobody was ranked here" message="Try another sport or season." />;
+    return (
+      <EmptyState
+        icon="trophy-outline"
+        title="Nobody was ranked here"
+        message="Try another sport or season."
+      />
+    );
   if (scope === 'friends') {
     return (
       <EmptyState
@@ -68,12 +91,17 @@ export function RankingScreen(): ReactElement {
       header={
         <ChipRow>
           {sports.map((one) => (
-            <Chip key={one} label={SPORT_NAMES[one]} selected={one === sport} onPress={() => setPicked(one)} />
+            <Chip
+              key={one}
+              label={SPORT_NAMES[one]}
+              selected={one === sport}
+              onPress={() => setPicked(one)}
+            />
           ))}
         </ChipRow>
       }
     >
-      <View className="w-full max-w-[640px] flex-1 self-center px-5 pt-4">
+      <View className="flex-1 px-5 pt-4">
         <Segmented label="Players shown" options={SCOPES} value={scope} onChange={setScope} />
         <Text variant="label" className="py-3">
           {season ? `${season.name}${season.active ? '' : ' · ended'}` : ' '}
@@ -89,7 +117,13 @@ export function RankingScreen(): ReactElement {
                 query={ranking}
                 footer={
                   scope === 'friends' ? (
-                    <Button label="Manage friends" variant="secondary" size="small" icon="people-outline" onPress={() => router.push('/friends')} />
+                    <Button
+                      label="Manage friends"
+                      variant="secondary"
+                      size="small"
+                      icon="people-outline"
+                      onPress={() => router.push('/friends')}
+                    />
                   ) : null
                 }
               />
