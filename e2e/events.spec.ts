@@ -73,6 +73,8 @@ test('staff add an event and a registrant, mark the fee paid and cancel the even
   await page.getByLabel('Title', { exact: true }).fill('Serve Clinic');
   await page.getByLabel('Fee', { exact: true }).fill('40,50');
   await expectAccessible(page);
+  await button(page, /back/i).click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Save event').click();
 
   await button(page, 'Add a player').click();

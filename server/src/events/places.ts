@@ -99,4 +99,4 @@ export async function lapseInvites(tx: Write): Promise<void> {
   );
 }
 
-export const invitesLapse: Deadline = { due: lapsedInvites, apply: lapseInvites };
+export const invitesLapse: Deadline = { due: (db, now) => lapsedInvites(db, now), apply: lapseInvites };

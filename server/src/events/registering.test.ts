@@ -4,7 +4,6 @@ import {
   EVENT_START,
   REGISTRATION_CLOSES,
   act,
-  namesIn,
   noticesOf,
   refusal,
   register,

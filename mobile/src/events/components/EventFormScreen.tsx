@@ -9,7 +9,7 @@ import {
 } from '@sports-complex/contract';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { useWrite } from '@/api';
 import { useCalendar, useToday } from '@/complex';
@@ -27,12 +27,12 @@ import {
   Screen,
   goBack,
   submitForm,
-  useIsSubmitting,
   useZodForm,
 } from '@/components/ui';
 import { eventsApi } from '../api';
 import { type EventDraft, NO_SPORT, blankDraft, draftOf, eventDraftSchema, fieldsOf } from '../event-form';
 import { useEvent } from '../hooks';
+import { useDiscardPrompt } from '../useDiscardPrompt';
 
 const TYPE_OPTIONS = EVENT_TYPES.map((value) => ({ value, label: EVENT_TYPE_NAMES[value] }));
 const SPORT_OPTIONS = [
@@ -58,7 +58,8 @@ type FormProps = { title: string; draft: EventDraft; onSave(fields: EventFields)
 function EventForm({ title, draft, onSave }: FormProps): ReactElement {
   const calendar = useCalendar();
   const form = useZodForm(eventDraftSchema(calendar), draft);
-  const saving = useIsSubmitting(form);
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  useDiscardPrompt(isDirty && !isSubmitting);
   const submit = submitForm(form, async (values) => void (await onSave(fieldsOf(values, calendar))));
 
   /** The end and the closing of registration keep their distance from the start. */
@@ -73,7 +74,7 @@ function EventForm({ title, draft, onSave }: FormProps): ReactElement {
     <Screen
       title={title}
       backTo="/admin/events"
-      footer={<Button label="Save event" writes loading={saving} onPress={submit} />}
+      footer={<Button label="Save event" writes loading={isSubmitting} onPress={submit} />}
     >
       <FormText form={form} name="title" label="Title" />
       <FormChoice form={form} name="type" label="Type" options={TYPE_OPTIONS} />
