@@ -1,0 +1,144 @@
+import { bookingRoutes, matchRoutes, rankingRoutes } from '@sports-complex/contract';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { ME, NOW, fakeServer, refusal, renderScreen } from '../../test';
+import { DisputesScreen, MatchScreen, RecordResultScreen, ResultsToConfirm } from '.';
+
+const BIA = { id: '00000000-0000-4000-8000-0000000000b1', name: 'Bia Souza', photo_url: null };
+const BOOKING = {
+  id: '00000000-0000-4000-8000-0000000000d1',
+  user_id: ME.id,
+  opponent_id: null,
+  resource_name: 'Padel 1',
+  sport: 'padel',
+  starts_at: '2027-03-09T18:00:00.000Z',
+  ends_at: '2027-03-09T19:00:00.000Z',
+  status: 'completed',
+  match_id: null,
+};
+const MATCH = {
+  id: '00000000-0000-4000-8000-0000000000e1',
+  challenge_id: null,
+  sport: 'padel',
+  side_a: [BIA.id],
+  side_b: [ME.id],
+  players: [BIA, ME],
+  sets: [{ a: 6, b: 4 }],
+  winner: 'a',
+  status: 'pending',
+  photo_url: null,
+  recorded_by: BIA.id,
+  played_at: BOOKING.starts_at,
+  confirms_at: '2027-03-12T09:00:00.000Z',
+  awards: null,
+  created_at: NOW,
+};
+
+const pageOf = (items: object[]) => ({ items, next_cursor: null });
+const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
+
+function enterFirstSet(ours: string, theirs: string) {
+  fireEvent.changeText(screen.getByLabelText('Set 1, your score'), ours);
+  fireEvent.changeText(screen.getByLabelText('Set 1, their score'), theirs);
+}
+
+describe('Record Result', () => {
+  it('says what is wrong, then sends the sets that were played', async () => {
+    const server = fakeServer();
+    server.on(bookingRoutes.read, BOOKING);
+    server.on(rankingRoutes.players, pageOf([BIA]));
+    server.on(matchRoutes.record, MATCH);
+    await renderScreen(<RecordResultScreen bookingId={BOOKING.id} />);
+    await press('Submit result');
+    await screen.findByText('Add the player or pair that you played against.');
+    enterFirstSet('6', '');
+    await screen.findByText('Give both scores of set 1.');
+    enterFirstSet('6', '6');
+    await screen.findByText('Set 1 is tied. Each set needs a winner.');
+
+    enterFirstSet('7', '6');
+    await press('Add an opponent');
+    await press(/Bia Souza/);
+    await press('Submit result');
+    await waitFor(() => expect(router.replace).toHaveBeenCalledWith(`/matches/${MATCH.id}`));
+    expect(server.calls(matchRoutes.record).map(({ body }) => body)).toEqual([
+      {
+        booking_id: BOOKING.id,
+        sport: 'padel',
+        side_a: [ME.id],
+        side_b: [BIA.id],
+        sets: [{ a: 7, b: 6 }],
+        photo_url: null,
+      },
+    ]);
+  });
+
+  it("fixes a challenge's rival on the other side, and keeps the score when refused", async () => {
+    const server = fakeServer();
+    server.on(bookingRoutes.read, { ...BOOKING, user_id: BIA.id, opponent_id: ME.id });
+    server.on(rankingRoutes.profile, { ...BIA, is_friend: false, standings: [] });
+    server.on(matchRoutes.record, () => refusal(422, 'no_result_possible', 'That booking was cancelled.'));
+    await renderScreen(<RecordResultScreen bookingId={BOOKING.id} />);
+    await screen.findByText('Bia Souza');
+    expect(screen.queryByLabelText('Remove Bia Souza')).toBeNull();
+    enterFirstSet('6', '2');
+    await press('Submit result');
+    await screen.findByText('That booking was cancelled.');
+    expect(screen.getByLabelText('Set 1, your score')).toHaveDisplayValue('6');
+  });
+
+  it('offers no form before the booking starts', async () => {
+    fakeServer().on(bookingRoutes.read, {
+      ...BOOKING,
+      status: 'confirmed',
+      starts_at: '2027-03-10T18:00:00.000Z',
+    });
+    await renderScreen(<RecordResultScreen bookingId={BOOKING.id} />);
+    expect(
+      await screen.findByText('You can record the result once the booking has started.'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('a pending result', () => {
+  it("shows on Home from the reader's side", async () => {
+    fakeServer().on(matchRoutes.unsettled, pageOf([MATCH]));
+    await renderScreen(<ResultsToConfirm />);
+    await press(/Lost to Bia Souza.*4–6.*Confirm or dispute/s);
+    expect(router.push).toHaveBeenCalledWith(`/matches/${MATCH.id}`);
+  });
+
+  it('once confirmed, shows why each player got their points', async () => {
+    const server = fakeServer();
+    const awards = { a: [{ reason: 'upset_win', points: 15 }], b: [{ reason: 'played', points: 2 }] };
+    const confirmed = { ...MATCH, status: 'confirmed', awards };
+    server.on(matchRoutes.read, () => (server.calls(matchRoutes.confirm).length > 0 ? confirmed : MATCH));
+    server.on(matchRoutes.confirm, confirmed);
+    await renderScreen(<MatchScreen id={MATCH.id} />);
+    await press('Confirm');
+    expect(await screen.findByText('15 for beating a higher-ranked side')).toBeOnTheScreen();
+    expect(screen.getByText('2 for playing')).toBeOnTheScreen();
+  });
+
+  it("can't be answered offline", async () => {
+    const server = fakeServer();
+    server.on(matchRoutes.read, MATCH);
+    await renderScreen(<MatchScreen id={MATCH.id} />);
+    await screen.findByText('Is this result right?');
+    await act(async () => server.goOffline());
+    for (const name of ['Confirm', 'Dispute']) expect(screen.getByRole('button', { name })).toBeDisabled();
+  });
+});
+
+it('asks staff before voiding a disputed match', async () => {
+  const server = fakeServer();
+  server.on(matchRoutes.disputes, () =>
+    pageOf(server.calls(matchRoutes.void).length > 0 ? [] : [{ ...MATCH, status: 'disputed' }]),
+  );
+  server.on(matchRoutes.void, { ...MATCH, status: 'voided' });
+  await renderScreen(<DisputesScreen />, { me: { role: 'staff' } });
+  await press('Void');
+  expect(server.calls(matchRoutes.void)).toEqual([]);
+  await press('Void match');
+  expect(await screen.findByText('No disputes')).toBeOnTheScreen();
+});
