@@ -2,11 +2,14 @@ import { DONE, assistantRoutes } from '@sports-complex/contract';
 import { write } from '../core/write';
 import { onePage } from '../db/paging';
 import type { Feature } from '../http/feature';
+import { warmUp } from './built-in';
 import { createFact, listFacts, listUnanswered, removeFact, takeQuestion, updateFact } from './facts';
-import { clearThread, inTurn, listThread } from './thread';
+import { answerChat, clearThread, inTurn, listThread } from './thread';
 
 export const assistantFeature: Feature = {
   name: 'assistant',
+  socketHandlers: [answerChat],
+  extend: async () => warmUp(),
   routes(route, services) {
     route(assistantRoutes.thread, ({ actor, query }) => listThread(services.db, actor.id, query));
     route(assistantRoutes.clear, async ({ actor }) => {

@@ -1,0 +1,1 @@
+export { replyWithModel } from './reply';

@@ -1,0 +1,146 @@
+import { randomUUID } from 'node:crypto';
+import { ASSISTANT_TIMEOUT } from '@sports-complex/contract';
+import { afterAll, beforeEach, expect, it } from 'vitest';
+import { at, openComplex, slot } from '../../../test/complex';
+import { startModelServer } from '../../../test/model-server';
+import { useServer } from '../../../test/server';
+
+const model = await startModelServer();
+const server = useServer({
+  env: {
+    ASSISTANT_MODEL_URL: model.url,
+    ASSISTANT_MODEL: 'small',
+    ASSISTANT_MODEL_KEY: 'key',
+    LOG_LEVEL: 'error',
+  },
+});
+afterAll(() => model.close());
+
+const TOMORROW = '2027-03-11';
+const QUESTION = 'tennis tomorrow at 18:00';
+const SEARCH = {
+  tool: 'find_court',
+  input: { sport: 'tennis', dates: [TOMORROW], time: { kind: 'at', from: '18:00', to: null } },
+};
+
+let complex, ana, bruno, socket;
+beforeEach(async () => {
+  complex = await openComplex(server);
+  [ana, bruno] = [await server.addUser('Ana Lima'), await server.addUser('Bruno Costa')];
+  socket = await ana.connect();
+});
+
+function ask(text, ...script) {
+  Object.assign(model, { script, requests: [] });
+  const id = randomUUID();
+  socket.send({ type: 'chat.message', id, text });
+  return socket.next({ reply_to: id });
+}
+
+/** What the built-in assistant says to a member with an empty thread, asked while the model is down. */
+async function builtInReply(text) {
+  await ana.delete('/chat');
+  const { text: words, cards } = await ask(text);
+  return { text: words, cards };
+}
+
+it("gives the model's words with the cards of its look-up", async () => {
+  const say = 'Tennis 1 is yours for the taking tomorrow at 6 pm, for $30.';
+  const reply = await ask('fancy a hit on the clay at six tomorrow', SEARCH, { say });
+  expect(reply).toMatchObject({
+    text: say,
+    understood: { sport: 'tennis', dates: [TOMORROW], from: '18:00' },
+  });
+  expect(reply.cards[0]).toMatchObject({ resource_id: complex.tennis1.id, starts_at: at(TOMORROW, '18:00') });
+  expect(model.requests[0]).toMatchObject({
+    url: '/v1/chat/completions',
+    headers: { authorization: 'Bearer key' },
+    body: { model: 'small' },
+  });
+  expect(model.requests[1].body.messages.at(-1)).toMatchObject({
+    role: 'tool',
+    content: expect.stringContaining('Tennis 1'),
+  });
+});
+
+it('serves a model that calls no tool with the cards of the first look-up', async () => {
+  const say = '<think>Easy.</think>Yes, **Tennis 1** is free tomorrow at 18:00.';
+  const reply = await ask(QUESTION, { say });
+  expect(reply.text).toBe('Yes, Tennis 1 is free tomorrow at 18:00.');
+  expect(reply.cards[0].starts_at).toBe(at(TOMORROW, '18:00'));
+});
+
+it('sends facts, free slots, events and the thread, and nothing of other members', async () => {
+  await complex.staff.post('/admin/facts', { topic: 'Parking', text: 'There are 60 spaces.' });
+  const event = await complex.staff.post('/admin/events', {
+    ...{ title: 'Spring Open', type: 'tournament', format: 'single', description: '', rules: '' },
+    ...{
+      starts_at: at('2027-03-20', '10:00'),
+      ends_at: at('2027-03-20', '16:00'),
+      capacity: 8,
+      fee_cents: 0,
+    },
+    registration_closes: at('2027-03-19', '10:00'),
+  });
+  await bruno.post(`/events/${event.body.id}/registrations`, {});
+  await bruno.post('/bookings', slot(complex.padel1, TOMORROW, '18:00', '19:00', { guests: ['Carla'] }));
+  expect((await ask('where do I park', { say: 'We have 60 spaces.' })).text).toBe('We have 60 spaces.');
+  await ask(
+    'who is playing?',
+    { tool: 'my_bookings', input: { which: {} } },
+    { tool: 'events', input: { event_id: event.body.id } },
+    { say: "I can't say." },
+  );
+  const sent = JSON.stringify(model.requests.at(-1).body.messages);
+  for (const part of ['There are 60 spaces.', 'Spring Open', 'Card: Book', 'where do I park']) {
+    expect(sent).toContain(part);
+  }
+  expect(sent).not.toMatch(new RegExp(`Bruno|Carla|${bruno.id}`, 'i'));
+});
+
+it.each([
+  ['an error', [{ status: 503 }]],
+  ['a dropped connection', [{ drop: true }]],
+  ['a body that is not JSON', [{ raw: '<html>' }]],
+  ['an empty reply', [{ say: ' ' }]],
+  ['a tool call written as text', [{ say: '{"name": "find_court"}' }]],
+  ['a loop', [{ say: 'court '.repeat(20) }]],
+  ['a character that cannot be stored', [{ say: 'Hello\u0000 there' }]],
+  ['a time that was not offered', [SEARCH, { say: 'Tennis 1 is free at 7:30am.' }]],
+  ['a court that was not offered', [SEARCH, { say: 'Padel 2 is free at 18:00.' }]],
+  ['another day', [SEARCH, { say: 'Tennis 1 is free on Sunday at 18:00.' }]],
+  ['a made-up price', [SEARCH, { say: 'Tennis 1 is free at 18:00 for $17.' }]],
+  ['a claim to have booked', [SEARCH, { say: 'I’ve booked Tennis 1 at 18:00.' }]],
+  ['tool calls without end', [SEARCH, SEARCH, SEARCH, SEARCH, SEARCH]],
+  ['a tool that does not exist', [{ tool: 'book', input: {} }, { say: 'Your booking is confirmed.' }]],
+])('falls back to the built-in reply on %s', async (_name, script) => {
+  const reply = await ask(QUESTION, ...script);
+  expect(reply.cards[0].type).toBe('book_court');
+  expect(reply).toMatchObject(await builtInReply(QUESTION));
+  expect((await ana.get('/bookings')).body.items).toEqual([]);
+});
+
+it('does not offer a slot that was taken while the model was thinking', async () => {
+  const before = () => bruno.post('/bookings', slot(complex.tennis1, TOMORROW, '18:00', '19:00'));
+  const reply = await ask(QUESTION, SEARCH, { before, say: 'Tennis 1 is free tomorrow at 18:00.' });
+  expect(reply.cards).not.toContainEqual(
+    expect.objectContaining({ type: 'book_court', starts_at: at(TOMORROW, '18:00') }),
+  );
+  expect(reply).toMatchObject(await builtInReply(QUESTION));
+});
+
+it(
+  'answers inside 20 s when the model hangs, on a socket opened meanwhile',
+  { timeout: 40_000 },
+  async () => {
+    const started = performance.now();
+    const id = randomUUID();
+    const reached = new Promise((before) => (model.script = [{ before, hang: true }]));
+    socket.send({ type: 'chat.message', id, text: QUESTION });
+    await reached;
+    socket.socket.close();
+    const reply = await (await ana.connect()).next({ reply_to: id });
+    expect(reply.cards[0].type).toBe('book_court');
+    expect(performance.now() - started).toBeLessThan(ASSISTANT_TIMEOUT);
+  },
+);
