@@ -69,6 +69,21 @@ async function mostPlayedSport(db: Db, seasonId: string, userId: string): Promis
   return found?.sport ?? DEFAULT_SPORT;
 }
 
+/** Cut before it is numbered, so that the scan of the index stops at the end of the page. */
+function everyoneAfter(table: Table, after: number, count: number): RawBuilder<unknown> {
+  return sql`
+    select *, ${after}::bigint + row_number() over (order by merit desc) as position
+    from (select * from ${entriesIn(table)} as entry order by merit desc offset ${after} limit ${count}) as cut`;
+}
+
+function friendsAfter(table: Table, userId: string, after: number, count: number): RawBuilder<unknown> {
+  return sql`
+    select * from (select *, row_number() over (order by merit desc) as position from ${entriesIn(table)} as entry) as ranked
+    where position > ${after}
+      and (user_id = ${userId} or user_id in (select friend_id from friendships where user_id = ${userId}))
+    order by position limit ${count}`;
+}
+
 export async function readRanking(db: Db, userId: string, query: RankingQuery): Promise<RankingPage> {
   const after = readCursor(query.cursor, positionKey) ?? 0;
   const season = await (query.season_id ? readSeason(db, query.season_id) : findActiveSeason(db));
@@ -76,18 +91,13 @@ export async function readRanking(db: Db, userId: string, query: RankingQuery): 
     return { items: [], next_cursor: null, sport: query.sport ?? DEFAULT_SPORT, season: null, me: null };
 
   const sport = query.sport ?? (await mostPlayedSport(db, season.id, userId));
-  const inScope =
-    query.scope === 'all'
-      ? sql`true`
-      : sql`(user_id = ${userId} or user_id in (select friend_id from friendships where user_id = ${userId}))`;
   const table = { season_id: season.id, sport };
-  // Ordered by merit throughout, so that the scan of the index stops at the end of the page.
+  const count = query.limit + 1;
+  const page =
+    query.scope === 'all' ? everyoneAfter(table, after, count) : friendsAfter(table, userId, after, count);
   const { rows } = await sql<RankingRow>`
-    select user_id, name, photo_url, points, wins, losses, position from (
-      select * from (select *, row_number() over (order by merit desc) as position from ${entriesIn(table)} as entry) as ranked
-      where position > ${after} and ${inScope} order by merit desc limit ${query.limit + 1}
-    ) as page join users on users.id = user_id
-    order by position`.execute(db);
+    select user_id, name, photo_url, points, wins, losses, position
+    from (${page}) as page join users on users.id = user_id order by position`.execute(db);
   const [me = null] = await rowsOf(db, table, [userId]);
   return { ...toPage(rows, query.limit, (row) => row.position), sport, season, me };
 }
