@@ -33,7 +33,9 @@ export async function loadStandings(db: Db, userIds: string[], now: number): Pro
     from users left join lateral (
       select id, resource_id, starts_at, ends_at, status, cancel_reason, hold_expires_at,
         (select type from resources where resources.id = resource_id) as resource_type
-      from bookings where user_id = users.id and starts_at > ${toInstant(now - DAY)}
+      from bookings
+      where user_id = users.id and starts_at > ${toInstant(now - DAY)}
+        and coalesce(cancel_reason, '') not in ('player', 'staff')
       offset 0
     ) as counted on true
     where users.id = any(${userIds}::uuid[]) and not deleted`.execute(db);
