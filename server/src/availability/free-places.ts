@@ -11,6 +11,7 @@ import {
   openingDateOf,
   priceOf,
   shiftDate,
+  summariseDay,
 } from '@sports-complex/contract';
 import { readCatalog } from '../complex';
 import type { Services } from '../core/services';
@@ -91,15 +92,5 @@ export async function summariseDays(services: Services, sport?: Sport): Promise<
   const now = services.clock.now();
   const dates = bookableDates(await readCatalog(services), now);
   const grids = await Promise.all(dates.map((date) => readCourtGrid(services, date)));
-  return grids.map(({ date, slots, courts }) => {
-    const first = slots.findIndex((slot) => !isTooLateToBook(slot, now, false));
-    if (first < 0) return { date, state: slots.length === 0 ? 'closed' : 'over', free_slots: 0 };
-    const free_slots = courts
-      .filter((court) => !sport || court.sport === sport)
-      .reduce(
-        (sum, { statuses }) => sum + statuses.slice(first).filter((status) => status === 'free').length,
-        0,
-      );
-    return { date, state: free_slots === 0 ? 'full' : 'open', free_slots };
-  });
+  return grids.map((grid) => summariseDay(grid, now, sport));
 }
