@@ -1,0 +1,2 @@
+export { BlocksScreen } from './components/BlocksScreen';
+export { DeskScreen } from './components/DeskScreen';
