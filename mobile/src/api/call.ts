@@ -4,6 +4,7 @@ import {
   type RouteInput,
   type RouteReply,
   errorBody,
+  statusRoutes,
 } from '@sports-complex/contract';
 import { onlineManager } from '@tanstack/react-query';
 import { Platform } from 'react-native';
@@ -16,7 +17,13 @@ const UNEXPECTED = { code: 'unexpected', message: 'Something went wrong. Try aga
 
 type Values = Record<string, unknown>;
 type Input = { params?: Values; query?: Values; headers?: Values; body?: unknown };
-type Request = { path: string; headers?: Record<string, string>; body?: string | FormData; timeout: number };
+type Request = {
+  origin?: string;
+  path: string;
+  headers?: Record<string, string>;
+  body?: string | FormData;
+  timeout: number;
+};
 
 /** A part may be left out when all of its fields may. */
 type Loosened<T> = { [K in keyof T as object extends T[K] ? K : never]?: T[K] } & {
@@ -41,7 +48,7 @@ async function exchange(route: Route, request: Request): Promise<{ status: numbe
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), request.timeout);
   try {
-    const response = await fetch(serverUrl(API_PREFIX + request.path), {
+    const response = await fetch(`${request.origin ?? serverUrl('')}${API_PREFIX}${request.path}`, {
       method: route.method,
       headers: { ...authHeaders(), ...request.headers },
       body: request.body,
@@ -84,6 +91,13 @@ export function call<R extends Route>(route: R, ...[input]: CallArguments<R>): P
         }
       : { headers }),
   });
+}
+
+/** Tries an address before it is kept. */
+export async function isServerAt(origin: string): Promise<boolean> {
+  const { health } = statusRoutes;
+  const answer = await exchange(health, { origin, path: health.path, timeout: TIMEOUT_MS }).catch(() => null);
+  return health.reply.safeParse(answer?.json).success;
 }
 
 /** Sends a picked photo as the multipart field `file`. */

@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { call } from './call';
+import { serverUrl } from './device';
 import { isApiError } from './errors';
 import { onNetworkChange } from './network-changes';
 
@@ -12,6 +13,7 @@ const RECHECK_MS = 3000;
 onlineManager.setEventListener(() => undefined);
 
 export function checkServer(): void {
+  if (!serverUrl('')) return;
   call(statusRoutes.health).catch((error: unknown) => {
     if (isApiError(error, 'timeout')) onlineManager.setOnline(false);
   });

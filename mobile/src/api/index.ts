@@ -1,5 +1,5 @@
 export { errorMessage } from '@/lib/error-message';
-export { call, upload } from './call';
+export { call, isServerAt, upload } from './call';
 export { now, syncClock, useNow } from './clock';
 export { checkServer, useIsOnline, watchConnectivity } from './connectivity';
 export {

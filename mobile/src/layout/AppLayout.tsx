@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { PasswordPrompt } from '@/auth';
 import { useNotificationDelivery } from '@/notifications';
 import { SignedIn } from './SignedIn';
 
@@ -16,6 +17,7 @@ export function AppLayout(): ReactNode {
   return (
     <SignedIn>
       <Screens />
+      <PasswordPrompt />
     </SignedIn>
   );
 }

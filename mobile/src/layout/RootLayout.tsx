@@ -4,10 +4,13 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { useIsDeviceLoaded, useToken } from '@/api';
+import { keepOfflineCopy } from './offline-copy';
 import { Providers } from './Providers';
-import { useAppFonts } from './useAppFonts';
+import { FONT_FILES, useAppFonts } from './useAppFonts';
 
 void preventAutoHideAsync();
+// Without the copy the app still works, as long as it is opened online.
+keepOfflineCopy(Object.values(FONT_FILES)).catch(() => undefined);
 
 function Navigator(): ReactNode {
   const signedIn = useToken() !== null;

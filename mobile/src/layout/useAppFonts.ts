@@ -8,7 +8,7 @@ import { useFonts } from 'expo-font';
 import { Platform } from 'react-native';
 import { fonts } from '@/theme';
 
-const FILES = {
+export const FONT_FILES = {
   [fonts.body]: OpenSans_400Regular,
   [fonts['body-semibold']]: OpenSans_600SemiBold,
   [fonts['body-bold']]: OpenSans_700Bold,
@@ -19,6 +19,6 @@ const FILES = {
 
 /** True once text can be drawn. A browser swaps fonts in as they arrive, so it need not wait. */
 export function useAppFonts(): boolean {
-  const [loaded, error] = useFonts(FILES);
+  const [loaded, error] = useFonts(FONT_FILES);
   return loaded || error !== null || Platform.OS === 'web';
 }

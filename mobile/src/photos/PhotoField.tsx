@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { errorMessage, useWrite } from '@/api';
-import { Avatar, Button, Photo, Text } from '@/components/ui';
+import { Avatar, Button, Field, Photo, Text } from '@/components/ui';
 import { pickPhoto, uploadPhoto } from './photos';
 
 type Props = {
@@ -10,6 +10,7 @@ type Props = {
   onChange: (url: string | null) => unknown;
   /** Shows the photo as this person's round avatar. */
   avatarOf?: string;
+  error?: string;
 };
 
 /** Picks a photo, and reports the address that `keep` gives it. */
@@ -18,6 +19,7 @@ export function PhotoPicker({
   url,
   onChange,
   avatarOf,
+  error,
   keep,
 }: Props & { keep: (uri: string) => Promise<string> }): ReactNode {
   const [denied, setDenied] = useState(false);
@@ -32,8 +34,7 @@ export function PhotoPicker({
   }
 
   return (
-    <View className="gap-2">
-      <Text variant="label">{label}</Text>
+    <Field label={label} error={problem ?? error}>
       {url && avatarOf === undefined ? <Photo url={url} label={label} /> : null}
       <View className="flex-row flex-wrap items-center gap-3">
         {avatarOf !== undefined && <Avatar name={avatarOf} url={url} size={56} />}
@@ -49,7 +50,7 @@ export function PhotoPicker({
             variant="secondary"
             size="small"
             loading={save.isPending}
-            onPress={() => choose().catch((error: unknown) => setProblem(errorMessage(error)))}
+            onPress={() => choose().catch((cause: unknown) => setProblem(errorMessage(cause)))}
           />
         )}
         {url ? (
@@ -63,12 +64,7 @@ export function PhotoPicker({
           />
         ) : null}
       </View>
-      {problem ? (
-        <Text role="alert" variant="small" tone="danger">
-          {problem}
-        </Text>
-      ) : null}
-    </View>
+    </Field>
   );
 }
 

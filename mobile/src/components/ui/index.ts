@@ -8,6 +8,7 @@ export { ChoiceField, Segmented } from './Choice';
 export { ConfirmHost, confirm } from './Confirm';
 export { DateField, TimeField } from './DateField';
 export { EmptyState } from './EmptyState';
+export { Field } from './Field';
 export { submitForm, useIsSubmitting, useZodForm } from './form';
 export {
   FormChoice,

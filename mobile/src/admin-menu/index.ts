@@ -1,0 +1,1 @@
+export { AdminMenuScreen } from './AdminMenuScreen';

@@ -1,0 +1,2 @@
+export { CreditScreen } from './components/CreditScreen';
+export { SettingsScreen } from './components/SettingsScreen';

@@ -1,0 +1,3 @@
+export { fakeServer, refusal } from './fake-server';
+export { COMPLEX, ME, NOW } from './fixtures';
+export { launch, renderScreen } from './render';

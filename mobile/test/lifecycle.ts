@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, cleanup, configure } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
+import { queryClient } from '@/api';
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// Replies arrive between a test's steps, where React would otherwise warn about each one.
+notifyManager.setNotifyFunction((notify) => void act(notify));
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  const granted = { granted: true, status: 'granted' } as Notifications.NotificationPermissionsStatus;
+  jest.mocked(Notifications.getPermissionsAsync).mockResolvedValue(granted);
+  jest.mocked(Notifications.requestPermissionsAsync).mockResolvedValue(granted);
+  // Otherwise the timers that expire the cache keep Jest from ending.
+  const { queries, mutations } = queryClient.getDefaultOptions();
+  queryClient.setDefaultOptions({
+    queries: { ...queries, gcTime: Infinity },
+    mutations: { ...mutations, gcTime: Infinity },
+  });
+  onlineManager.setOnline(true);
+  await AsyncStorage.clear();
+});
+
+afterEach(() => {
+  cleanup();
+  queryClient.clear();
+});
