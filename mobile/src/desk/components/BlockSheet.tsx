@@ -52,48 +52,46 @@ export function BlockSheet({ place, onClose }: { place?: Place; onClose(): void 
     );
 
   return (
-    <>
-      <Sheet
-        open
-        tall
-        title="Block a time"
-        onClose={onClose}
-        footer={<Button label="Block" writes loading={saving} onPress={save} />}
+    <Sheet
+      open
+      tall
+      title="Block a time"
+      onClose={onClose}
+      footer={<Button label="Block" writes loading={saving} onPress={save} />}
+    >
+      <FormText form={form} name="reason" label="Reason" hint="Members see this on the grid." />
+      <ChipRow wrap>
+        {USUAL_REASONS.map((reason) => (
+          <Chip
+            key={reason}
+            label={reason}
+            variant="tint"
+            onPress={() => form.setValue('reason', reason, { shouldValidate: true })}
+          />
+        ))}
+      </ChipRow>
+      <Section
+        title="Where"
+        action={{ label: 'All courts', onPress: () => chosen.onChange(courts.map(({ id }) => id)) }}
       >
-        <FormText form={form} name="reason" label="Reason" hint="Members see this on the grid." />
         <ChipRow wrap>
-          {USUAL_REASONS.map((reason) => (
-            <Chip
-              key={reason}
-              label={reason}
-              variant="tint"
-              onPress={() => form.setValue('reason', reason, { shouldValidate: true })}
-            />
+          {[...courts, ...kiosks].map(({ id, name }) => (
+            <Chip key={id} label={name} selected={chosen.value.includes(id)} onPress={() => toggle(id)} />
           ))}
         </ChipRow>
-        <Section
-          title="Where"
-          action={{ label: 'All courts', onPress: () => chosen.onChange(courts.map(({ id }) => id)) }}
-        >
-          <ChipRow wrap>
-            {[...courts, ...kiosks].map(({ id, name }) => (
-              <Chip key={id} label={name} selected={chosen.value.includes(id)} onPress={() => toggle(id)} />
-            ))}
-          </ChipRow>
-          {fieldState.error && (
-            <Text variant="small" tone="danger">
-              {fieldState.error.message}
-            </Text>
-          )}
-        </Section>
-        <FormChoice form={form} name="repeat" label="How long" options={REPEATS} />
-        <FormDate form={form} name="date" label={repeat === 'once' ? 'Day' : 'First day'} />
-        {repeat !== 'once' && <FormDate form={form} name="last_date" label="Last day" />}
-        <FormTime form={form} name="from" label={repeat === 'through' ? 'From, on the first day' : 'From'} />
-        <FormTime form={form} name="to" label={repeat === 'through' ? 'Until, on the last day' : 'Until'} />
-        <FormError form={form} />
-      </Sheet>
+        {fieldState.error && (
+          <Text variant="small" tone="danger">
+            {fieldState.error.message}
+          </Text>
+        )}
+      </Section>
+      <FormChoice form={form} name="repeat" label="How long" options={REPEATS} />
+      <FormDate form={form} name="date" label={repeat === 'once' ? 'Day' : 'First day'} />
+      {repeat !== 'once' && <FormDate form={form} name="last_date" label="Last day" />}
+      <FormTime form={form} name="from" label={repeat === 'through' ? 'From, on the first day' : 'From'} />
+      <FormTime form={form} name="to" label={repeat === 'through' ? 'Until, on the last day' : 'Until'} />
+      <FormError form={form} />
       {stranding.prompt}
-    </>
+    </Sheet>
   );
 }
