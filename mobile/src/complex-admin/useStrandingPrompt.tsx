@@ -8,7 +8,7 @@ export type Change<T> = (query: { cancel_affected?: 'true' }) => Promise<T>;
 export type StrandingPrompt = {
   /** Sends a change, asking first if it would cancel bookings. Null when staff choose to keep them. */
   guard<T>(change: Change<T>): Promise<T | null>;
-  /** Render this anywhere on the screen. */
+  /** Render this inside the sheet that asks, if one does: iOS stacks modals only when they are nested. */
   prompt: ReactElement;
 };
 
@@ -24,8 +24,7 @@ export function useStrandingPrompt(): StrandingPrompt {
       if (!isApiError(error) || error.code !== 'bookings_affected') throw error;
       const affected = bookingsAffectedDetails.parse(error.body);
       const goAhead = await new Promise<boolean>((resolve) => setQuestion({ ...affected, answer: resolve }));
-      // The list stays while the sheet slides away.
-      setQuestion(affected);
+      setQuestion({ bookings: [] });
       return goAhead ? change({ cancel_affected: 'true' }) : null;
     }
   }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 type Editor<T> = {
   open: boolean;
-  /** What is being edited; undefined for a new one. It outlasts `open`, while the sheet slides away. */
+  /** What is being edited; undefined for a new one. */
   item: T | undefined;
   /** New on each opening, so that a form keyed by it starts afresh. */
   key: number;

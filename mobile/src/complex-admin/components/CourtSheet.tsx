@@ -37,26 +37,24 @@ export function CourtSheet({ open, court, onClose }: Props): ReactElement {
     apply((query) => call(complexRoutes.removeCourt, { params: { id }, query }), `${name} removed`);
 
   return (
-    <>
-      <Sheet
-        open={open}
-        title={court ? 'Edit court' : 'New court'}
-        onClose={onClose}
-        footer={<Button label="Save court" writes loading={saving} onPress={save} />}
-      >
-        <FormText form={form} name="name" label="Name" autoCapitalize="words" />
-        <FormChoice form={form} name="sport" label="Sport" options={SPORT_OPTIONS} />
-        <FormMoney
-          form={form}
-          name="price_per_hour_cents"
-          label="Price per hour"
-          hint="Bookings already made keep their price."
-        />
-        <FormToggle form={form} name="active" label="Open for booking" />
-        <FormError form={form} />
-        {court && <RemoveButton name={court.name} remove={() => remove(court)} />}
-      </Sheet>
+    <Sheet
+      open={open}
+      title={court ? 'Edit court' : 'New court'}
+      onClose={onClose}
+      footer={<Button label="Save court" writes loading={saving} onPress={save} />}
+    >
+      <FormText form={form} name="name" label="Name" autoCapitalize="words" />
+      <FormChoice form={form} name="sport" label="Sport" options={SPORT_OPTIONS} />
+      <FormMoney
+        form={form}
+        name="price_per_hour_cents"
+        label="Price per hour"
+        hint="Bookings already made keep their price."
+      />
+      <FormToggle form={form} name="active" label="Open for booking" />
+      <FormError form={form} />
+      {court && <RemoveButton name={court.name} remove={() => remove(court)} />}
       {prompt}
-    </>
+    </Sheet>
   );
 }

@@ -43,47 +43,45 @@ export function HoursSheet({ open, weekday, onClose }: Props): ReactElement {
   });
 
   return (
-    <>
-      <Sheet
-        open={open}
-        title={dayName}
-        onClose={onClose}
-        footer={<Button label="Save hours" writes loading={saving} onPress={save} />}
-      >
-        <FormToggle form={form} name="isOpen" label="Open" />
-        {isOpen && (
-          <>
-            <View className="gap-2">
-              <View className="flex-row gap-3">
-                <View className="flex-1">
-                  <FormTime form={form} name="opens" label="Opens" />
-                </View>
-                <View className="flex-1">
-                  <FormTime form={form} name="closes" label="Closes" />
-                </View>
+    <Sheet
+      open={open}
+      title={dayName}
+      onClose={onClose}
+      footer={<Button label="Save hours" writes loading={saving} onPress={save} />}
+    >
+      <FormToggle form={form} name="isOpen" label="Open" />
+      {isOpen && (
+        <>
+          <View className="gap-2">
+            <View className="flex-row gap-3">
+              <View className="flex-1">
+                <FormTime form={form} name="opens" label="Opens" />
               </View>
-              <Text variant="small" tone="muted">
-                Closing can be at or after midnight.
-              </Text>
+              <View className="flex-1">
+                <FormTime form={form} name="closes" label="Closes" />
+              </View>
             </View>
-            <FormNumber form={form} name="slot_minutes" label="Slot length (minutes)" />
-          </>
-        )}
-        <FormChoice
-          form={form}
-          name="group"
-          label="Apply to"
-          options={[
-            { value: 'day', label: `${dayName} only` },
-            weekdaysIn('weekend', weekday).includes(weekday)
-              ? { value: 'weekend', label: 'Sat and Sun' }
-              : { value: 'weekdays', label: 'Mon to Fri' },
-            { value: 'week', label: 'Every day' },
-          ]}
-        />
-        <FormError form={form} />
-      </Sheet>
+            <Text variant="small" tone="muted">
+              Closing can be at or after midnight.
+            </Text>
+          </View>
+          <FormNumber form={form} name="slot_minutes" label="Slot length (minutes)" />
+        </>
+      )}
+      <FormChoice
+        form={form}
+        name="group"
+        label="Apply to"
+        options={[
+          { value: 'day', label: `${dayName} only` },
+          weekdaysIn('weekend', weekday).includes(weekday)
+            ? { value: 'weekend', label: 'Sat and Sun' }
+            : { value: 'weekdays', label: 'Mon to Fri' },
+          { value: 'week', label: 'Every day' },
+        ]}
+      />
+      <FormError form={form} />
       {prompt}
-    </>
+    </Sheet>
   );
 }

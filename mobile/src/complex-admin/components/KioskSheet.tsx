@@ -37,26 +37,24 @@ export function KioskSheet({ open, kiosk, onClose }: Props): ReactElement {
     apply((query) => call(complexRoutes.removeKiosk, { params: { id }, query }), `${name} removed`);
 
   return (
-    <>
-      <Sheet
-        open={open}
-        title={kiosk ? 'Edit kiosk' : 'New kiosk'}
-        onClose={onClose}
-        footer={<Button label="Save kiosk" writes loading={saving} onPress={save} />}
-      >
-        <FormText form={form} name="name" label="Name" autoCapitalize="words" />
-        <FormNumber form={form} name="capacity" label="Capacity (people)" />
-        <FormMoney
-          form={form}
-          name="price_cents"
-          label="Price per period"
-          hint={`The periods are ${PERIODS}.`}
-        />
-        <FormToggle form={form} name="active" label="Open for booking" />
-        <FormError form={form} />
-        {kiosk && <RemoveButton name={kiosk.name} remove={() => remove(kiosk)} />}
-      </Sheet>
+    <Sheet
+      open={open}
+      title={kiosk ? 'Edit kiosk' : 'New kiosk'}
+      onClose={onClose}
+      footer={<Button label="Save kiosk" writes loading={saving} onPress={save} />}
+    >
+      <FormText form={form} name="name" label="Name" autoCapitalize="words" />
+      <FormNumber form={form} name="capacity" label="Capacity (people)" />
+      <FormMoney
+        form={form}
+        name="price_cents"
+        label="Price per period"
+        hint={`The periods are ${PERIODS}.`}
+      />
+      <FormToggle form={form} name="active" label="Open for booking" />
+      <FormError form={form} />
+      {kiosk && <RemoveButton name={kiosk.name} remove={() => remove(kiosk)} />}
       {prompt}
-    </>
+    </Sheet>
   );
 }

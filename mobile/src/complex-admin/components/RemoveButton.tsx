@@ -5,7 +5,7 @@ import { Button, confirm } from '@/components/ui';
 type Props = { name: string; remove(): Promise<void> };
 
 export function RemoveButton({ name, remove }: Props): ReactElement {
-  const removal = useWrite<void, void>(remove);
+  const removal = useWrite(remove);
 
   async function ask(): Promise<void> {
     const message = "It can't be booked again. Past bookings keep its name.";

@@ -1,0 +1,57 @@
+import type { ChatCard, ChatScreen } from '@sports-complex/contract';
+import type { Href } from 'expo-router';
+import type { IconName } from '@/components/ui';
+
+/** A card for one court or kiosk at one time. */
+export type SlotCard = Extract<ChatCard, { resource_id: string }>;
+
+const SCREENS: Record<ChatScreen, { href: Href; icon: IconName }> = {
+  courts: { href: '/courts', icon: 'grid-outline' },
+  kiosks: { href: '/kiosks', icon: 'flame-outline' },
+  bookings: { href: '/bookings', icon: 'receipt-outline' },
+  events: { href: '/events', icon: 'calendar-outline' },
+  ranking: { href: '/ranking', icon: 'trophy-outline' },
+  players: { href: '/players', icon: 'search-outline' },
+  friends: { href: '/friends', icon: 'people-outline' },
+  record_result: { href: '/matches/new', icon: 'create-outline' },
+  challenge: { href: '/challenges/new', icon: 'flash-outline' },
+  credit: { href: '/credit', icon: 'wallet-outline' },
+  inbox: { href: '/inbox', icon: 'notifications-outline' },
+  settings: { href: '/settings', icon: 'settings-outline' },
+};
+
+const ICONS: Record<Exclude<ChatCard['type'], 'open_screen'>, IconName> = {
+  book_court: 'tennisball-outline',
+  reserve_kiosk: 'flame-outline',
+  move_booking: 'swap-horizontal-outline',
+  cancel_booking: 'close-circle-outline',
+  watch_slot: 'notifications-outline',
+  open_event: 'trophy-outline',
+};
+
+export function iconOf(card: ChatCard): IconName {
+  return card.type === 'open_screen' ? SCREENS[card.screen].icon : ICONS[card.type];
+}
+
+export function hrefOf(card: ChatCard): Href {
+  switch (card.type) {
+    case 'book_court':
+    case 'reserve_kiosk':
+    case 'move_booking': {
+      const { resource_id, starts_at, ends_at } = card;
+      const move = card.type === 'move_booking' ? { move: card.booking_id } : {};
+      return { pathname: '/book', params: { resource_id, starts_at, ends_at, ...move } };
+    }
+    case 'cancel_booking':
+      return { pathname: '/bookings/[id]', params: { id: card.booking_id, cancel: '1' } };
+    case 'watch_slot':
+      return {
+        pathname: '/watch',
+        params: { sport: card.sport, starts_at: card.starts_at, ends_at: card.ends_at },
+      };
+    case 'open_event':
+      return { pathname: '/events/[id]', params: { id: card.event_id } };
+    case 'open_screen':
+      return SCREENS[card.screen].href;
+  }
+}

@@ -1,0 +1,70 @@
+import { assistantRoutes } from '@sports-complex/contract';
+import { useQuery } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { call, invalidate } from '@/api';
+import { Button, EmptyState, ListRow, QueryState, Screen, Segmented, Text } from '@/components/ui';
+import { useEditor } from '@/lib/useEditor';
+import { type FactSubject, FactSheet } from './FactSheet';
+import { UnansweredQuestions } from './UnansweredQuestions';
+
+function Facts({ onEdit }: { onEdit(subject: FactSubject): void }): ReactElement {
+  const facts = useQuery({ queryKey: ['facts', 'list'], queryFn: () => call(assistantRoutes.facts) });
+  return (
+    <>
+      <Text variant="small" tone="muted">
+        The assistant answers from these at once. It already knows the hours, prices and booking rules.
+      </Text>
+      <QueryState query={facts}>
+        {({ items }) => (
+          <View className="gap-2.5">
+            {items.length === 0 && (
+              <EmptyState
+                icon="sparkles-outline"
+                title="No facts yet"
+                message="Start with what members ask the desk: parking, racket rental, showers, lessons."
+              />
+            )}
+            {items.map((fact) => (
+              <ListRow
+                key={fact.id}
+                title={fact.topic}
+                subtitle={fact.text}
+                onPress={() => onEdit({ fact })}
+              />
+            ))}
+          </View>
+        )}
+      </QueryState>
+    </>
+  );
+}
+
+export function FactsScreen(): ReactElement {
+  const [list, setList] = useState<'facts' | 'unanswered'>('facts');
+  const editor = useEditor<FactSubject>();
+  return (
+    <Screen
+      title="Assistant facts"
+      backTo="/admin"
+      onRefresh={() => invalidate('facts')}
+      footer={<Button label="Add a fact" icon="add" writes onPress={() => editor.edit()} />}
+    >
+      <Segmented
+        label="List"
+        value={list}
+        onChange={setList}
+        options={[
+          { value: 'facts', label: 'Facts' },
+          { value: 'unanswered', label: 'Unanswered' },
+        ]}
+      />
+      {list === 'facts' ? (
+        <Facts onEdit={editor.edit} />
+      ) : (
+        <UnansweredQuestions onAnswer={(question) => editor.edit({ question })} />
+      )}
+      <FactSheet key={editor.key} open={editor.open} {...editor.item} onClose={editor.close} />
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { type ChatMessage, formatDay } from '@sports-complex/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useCalendar, useToday } from '@/complex';
+import { Text } from '@/components/ui';
+import { ActionCard } from './ActionCard';
+import { Bubble } from './Bubble';
+
+/** Oldest first. Each day has a heading, since a reply's "tomorrow" counts from the day it was written. */
+export function Messages({ messages }: { messages: ChatMessage[] }): ReactElement[] {
+  const calendar = useCalendar();
+  const today = useToday();
+  const dates = messages.map(({ created_at }) => calendar.dateOf(created_at));
+  return messages.map(({ id, role, text, action, created_at }, index) => (
+    <View key={id} className="gap-2">
+      {dates[index] !== dates[index - 1] && (
+        <Text variant="caption" tone="muted" weight="semibold" className="text-center">
+          {formatDay(calendar.dateOf(created_at), today)}
+        </Text>
+      )}
+      <Bubble from={role} text={text} />
+      {action?.cards.map((card, position) => (
+        <View key={position} className="w-[88%] min-w-[270px] max-w-[400px] gap-2">
+          <ActionCard card={card} />
+        </View>
+      ))}
+    </View>
+  ));
+}

@@ -1,0 +1,2 @@
+export { ChatScreen } from './components/ChatScreen';
+export { FactsScreen } from './components/FactsScreen';
