@@ -1,7 +1,7 @@
 import type { Context } from './context';
 import { type Details, readDetails } from './details';
 import { titleWordsOf } from './facts';
-import { type Guess, type Intent, guessIntent, intentModel } from './intents';
+import { type Guess, type Intent, guessIntent, intentModel, usagesIn } from './intents';
 import { nameWords } from './names';
 import { normalise, wordsOf } from './normalise';
 import { correctSpelling } from './spelling';
@@ -24,24 +24,59 @@ const FILLER = new Set(
   `and or but so ok oh hmm um no not yes please thanks sorry actually then instead rather maybe perhaps what how
   about make it that try lets say do for on at in the a an of to from around only just same again also too bit
   little slightly even anything something any meant mean i we time hi hey hello sometime either ideally
-  preferably early late later earlier sooner cheaper cheapest asap next one wait`.split(/\s+/),
+  preferably early late later earlier sooner cheaper cheapest asap next one wait longer before after court courts first second third
+  fourth last 1st 2nd 3rd 4th option`.split(/\s+/),
 );
-const MODIFIER = '[A-Z]+|later|earlier|sooner|cheaper|cheapest';
+const MODIFIER = '[A-Z]+|later|earlier|sooner|cheaper|cheapest|longer|(?:before|after) that';
+const OUR_NOUNS =
+  'SPORT|COURT|EVENT|courts?|kiosks?|rackets?|clinics?|tournaments?|ranking|(?:the|your) (?:club|complex)';
+const ASKS_WHAT_WE_HAVE =
+  '^(?:do you (?:guys )?(?:have|offer|do|sell|rent)|have you got|(?:you )?got|is there) (?:an?|any)';
+const KEEPS_ITS_DAY: Intent[] = [
+  'find_court',
+  'find_kiosk',
+  'cancel_booking',
+  'move_booking',
+  'watch_slot',
+  'hours',
+  'record_result',
+];
 const ASIDES: Intent[] = ['greeting', 'thanks', 'help', 'do_it', 'follow_up', 'off_topic'];
+
+/** Our own nouns vouch for a message, and words that only off-topic examples use count against it. */
+function isInScope({ shape }: Details, { intent, confidence, offTopic }: Guess): boolean {
+  if (shape.has(OUR_NOUNS)) return offTopic < 0.85;
+  const usages = usagesIn(shape.text);
+  if (usages.includes('off_topic')) return confidence > Math.max(2 * THRESHOLD, 2.5 * offTopic);
+  const mayBeOurs = intent === 'facility' || shape.has('DAY|TIME|book\\w*|game|match|play\\w*');
+  if (usages.includes('unknown')) return confidence > (mayBeOurs ? 1 : 1.5) * Math.max(THRESHOLD, offTopic);
+  return confidence > Math.max(THRESHOLD / 2, offTopic / 2);
+}
 
 function readClause(text: string, context: Context): Clause {
   const details = readDetails(text, context);
   const { shape } = details;
-  const isBare = wordsOf(shape.text).every((word) => FILLER.has(word) || /^[A-Z]/.test(word));
-  const isFragment = isBare && shape.has(MODIFIER) && !shape.has('SCORE|EVENT');
+  const words = wordsOf(shape.text);
+  const isBare = words.every((word) => FILLER.has(word) || /^[A-Z]/.test(word));
+  const isFragment = isBare && (shape.has(MODIFIER) || details.choice !== null) && !shape.has('SCORE|EVENT');
   const guess = guessIntent(shape.text);
-  if (isFragment)
-    return { ...details, ...guess, text, isFragment, intent: 'follow_up', topic: null, confidence: 1 };
-  const namesOurs = shape.has('SPORT|COURT|EVENT|courts?|kiosks?');
-  const isClear =
-    guess.confidence >= THRESHOLD * (namesOurs ? 0.5 : 1) &&
-    guess.confidence * (namesOurs ? 4 : 1.2) > guess.offTopic;
-  return { ...details, ...guess, text, isFragment, ...(isClear ? {} : { intent: 'off_topic', topic: null }) };
+  const clause = { ...details, ...guess, text, isFragment };
+  if (words.length === 0) return { ...clause, intent: text === '' ? 'thanks' : 'help' };
+  if (isFragment) return { ...clause, intent: 'follow_up', confidence: 1 };
+  // A day or time with nothing foreign beside it, and no clear verb, is about playing then.
+  const isAboutThen =
+    shape.has('DAY|TIME|PART|LENGTH') &&
+    guess.offTopic < 0.6 &&
+    (shape.has('SPORT|COURT') ||
+      (context.memory.subject !== null && !usagesIn(shape.text).includes('off_topic')));
+  if (isAboutThen && guess.confidence < 1.5 * THRESHOLD && !KEEPS_ITS_DAY.includes(guess.intent))
+    return { ...clause, intent: 'follow_up' };
+  if (isInScope(details, guess)) return clause;
+  return {
+    ...clause,
+    intent: guess.offTopic < 0.6 && shape.has(ASKS_WHAT_WE_HAVE) ? 'facility' : 'off_topic',
+    topic: null,
+  };
 }
 
 function standsAlone(part: Clause): boolean {
@@ -56,7 +91,9 @@ function isSameQuestion(a: Clause, b: Clause): boolean {
   if (b.intent === 'move_booking')
     return a.intent === 'cancel_booking' || a.intent === 'my_bookings' || a.intent === b.intent;
   return (
-    a.intent === b.intent && a.topic === b.topic && (a.eventId ?? b.eventId) === (b.eventId ?? a.eventId)
+    a.intent === b.intent &&
+    (a.intent !== 'facility' || a.topic === b.topic) &&
+    (a.eventId ?? b.eventId) === (b.eventId ?? a.eventId)
   );
 }
 

@@ -29,7 +29,7 @@ const CHOICES = ['first|1st|top', 'second|2nd|middle', 'third|3rd', 'fourth|4th'
 
 function readChoice(shape: Phrase): number | null {
   const isChosen = (words: string): boolean =>
-    shape.has(`(?:${words})(?: one| option| slot| card| please| \\.|$)`);
+    shape.has(`(?:${words})(?: one| option| slot| card| please| looks| sounds| is| works| \\.|$)`);
   if (isChosen('last|final|bottom')) return -1;
   const index = CHOICES.findIndex(isChosen);
   return index < 0 ? null : index;
@@ -41,19 +41,25 @@ export function readDetails(text: string, scene: Scene): Details {
   const eventId = takeEvent(shape, scene.events);
   writeNumbersAsDigits(shape);
   shape.rewrite(RULED_OUT, 'instead');
+  shape.rewrite(
+    '(?:\\w+day|tomorrow|tonight) (?:is no good|is out|is bad|doesnt work|wont work)(?=.*(?:day|tomorrow|weekend))',
+    'instead',
+  );
+  shape.rewrite('^([1-4])(?:st|nd|rd|th)(?: \\.)?$', 'option $1');
   shape.rewrite('(?:option|number) ([1-5])', ([place]) =>
     shape.has('court|kiosk|whos?|am i') ? null : `${CHOICES[Number(place) - 1]?.split('|')[0]} one`,
   );
   if (shape.has('won|lost|beat|score|sets?|result|\\d-\\d(?: ,)? \\d-\\d'))
     shape.take('\\d{1,2}[-/x]\\d{1,2}', 'SCORE', () => true);
   const places = takePlaces(shape, scene.resources);
-  const [people = null] = shape.take(
+  const groups = shape.take(
     '(\\d{1,4}) (?:people|guests|players|friends|adults|kids|folks|mates|heads|person|of us)|(?<=(?:party of|group of|family of|we are|were|well be|will be|fits?|seats?|holds?) (?:about |around )?)(\\d{1,4})(?! ?(?:[ap]m|minutes|hour))',
     'PEOPLE',
     ([before, after]) => Number(before ?? after),
   );
   if (shape.has('kiosks?|barbecue|grill'))
     shape.rewrite('for (?:about|around|up to|like)(?= \\d+(?! ?[ap]m|:))', 'for');
+  const people = groups.reduce((sum, count) => sum + count, 0) || null;
   const when = takeWhen(shape, scene.calendar, scene.now);
   const [number = null] = shape.take('(\\d{1,4})', 'NUMBER', ([digits]) => Number(digits));
   shape.rewrite('DAY(?: ?(?:or|and|to|-|,)? ?DAY)+', 'DAY');

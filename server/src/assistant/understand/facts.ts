@@ -1,23 +1,10 @@
 import type { Fact } from '@sports-complex/contract';
 import { LRUCache } from 'lru-cache';
+import { isTelling } from './common-words';
 import type { Topic } from './intents';
 import { normalise, stem, wordsOf } from './normalise';
 import { isTypoOf } from './spelling';
 import topicWords from './topic-words.json';
-
-/** Words that say nothing about which fact is wanted. */
-const COMMON = new Set(
-  `a an the and or but if so of to in on at by for from with without about as is are was be been am do does did
-  have has had got can could may might will would should i im id ive me my we us our you your it its they them
-  there theres here this that these those what whats when where wheres which who how why much many long any
-  anywhere anything some somewhere something not no yes dont cant please hi hello hey thanks ok also too just
-  still get go come bring take use need want like know tell find make sell buy offer provide allow allowed
-  possible available free open close cost price pay time hour hours rule rules policy info information guys
-  place club complex centre center site court play game book booking padel tennis beach volleyball day today
-  tomorrow weekend own up out one all after before during while around near wondering chance area`
-    .split(/\s+/)
-    .map(stem),
-);
 
 const TOPIC_STEMS = Object.entries(topicWords).map(([topic, words]) => ({
   topic,
@@ -26,7 +13,6 @@ const TOPIC_STEMS = Object.entries(topicWords).map(([topic, words]) => ({
 const MAX_FACTS_IN_REPLY = 2;
 
 const stemsOf = (normalised: string): string[] => [...new Set(wordsOf(normalised).map(stem))];
-const isTelling = (word: string): boolean => !COMMON.has(word) && /^[a-z]{2}/.test(word);
 const topicsOf = (stems: string[]): string[] =>
   TOPIC_STEMS.filter((entry) => entry.stems.some((word) => stems.includes(word))).map(({ topic }) => topic);
 

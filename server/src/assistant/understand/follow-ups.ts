@@ -9,6 +9,7 @@ export function chosenCard(clause: Clause, { memory, calendar }: Context): numbe
   const { choice, shape } = clause;
   const choices = memory.offered.filter(({ type }) => type !== 'watch_slot');
   if (choice !== null) return choice < 0 ? choices.length - 1 : choice;
+  if (shape.has('^NUMBER$') && clause.number && clause.number <= choices.length) return clause.number - 1;
   const from = timeWishOf(clause)?.from;
   if (clause.dates.length > 0 || !(clause.intent === 'do_it' || shape.has('one|take|go with'))) return null;
   if (!from && !clause.resources) return null;

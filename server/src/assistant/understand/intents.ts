@@ -1,5 +1,6 @@
 import { createCalendar } from '@sports-complex/contract';
 import { type Classifier, train } from './classifier';
+import { isTelling } from './common-words';
 import { type Scene, readDetails } from './details';
 import booking from './examples/booking.json';
 import club from './examples/club.json';
@@ -7,7 +8,8 @@ import complex from './examples/complex.json';
 import facility from './examples/facility.json';
 import offTopic from './examples/off-topic.json';
 import talk from './examples/talk.json';
-import { normalise, wordsOf } from './normalise';
+import { normalise, stem, wordsOf } from './normalise';
+import { isTypoOf } from './spelling';
 import { NUMBER_WORDS } from './when';
 
 const EXAMPLES = { ...booking, ...complex, ...club, ...talk, ...facility, ...offTopic };
@@ -17,7 +19,28 @@ type Label = keyof typeof EXAMPLES;
 export type Topic = keyof typeof facility;
 export type Intent = Exclude<Label, Topic> | 'facility';
 
-export type Guess = { intent: Intent; topic: Topic | null; confidence: number; offTopic: number };
+export type Guess = {
+  intent: Intent;
+  /** The likeliest topic, whatever the intent. */
+  topic: Topic | null;
+  confidence: number;
+  offTopic: number;
+};
+
+/** Which examples a word is found in, taking the first that applies. */
+type Usage = 'booking' | 'facility' | 'club' | 'off_topic';
+
+/** A topic this likely needs no word of its own in the message. */
+const SURE_TOPIC = 0.7;
+/** A topic that shares a word with the message beats a likelier one, down to this share of its score. */
+const SUPPORTED_SHARE = 0.1;
+
+const TOPIC_STEMS = new Map(
+  Object.entries(facility).map(([topic, texts]) => [
+    topic,
+    new Set(wordsOf(normalise(texts.join(' '))).map(stem)),
+  ]),
+);
 
 /** The names that the examples use. */
 const EXAMPLE_SCENE: Scene = {
@@ -30,27 +53,33 @@ const EXAMPLE_SCENE: Scene = {
 type Model = {
   classify: Classifier<Label>;
   vocabulary: ReadonlySet<string>;
-  /** The words of the examples about courts, bookings, hours and prices. */
-  bookingWords: ReadonlySet<string>;
+  usages: ReadonlyMap<string, Usage>;
 };
 let model: Model | undefined;
+
+const isTopic = (label: Label): label is Topic => label in facility;
 
 function trainModel(): Model {
   const examples = Object.entries(EXAMPLES).flatMap(([label, texts]) =>
     texts.map((text) => ({ label: label as Label, text: normalise(text) })),
   );
-  const shapes = examples.map(({ label, text }) => ({
-    label,
-    text: readDetails(text, EXAMPLE_SCENE).shape.text,
-  }));
+  const usages = new Map<string, Usage>();
+  const groups = {
+    off_topic: offTopic,
+    club: { ...club, ...talk },
+    facility,
+    booking: { ...booking, ...complex },
+  };
+  for (const [usage, group] of Object.entries(groups)) {
+    const words = examples.filter(({ label }) => label in group).flatMap(({ text }) => wordsOf(text));
+    for (const word of new Set(words)) usages.set(stem(word), usage as Usage);
+  }
   return {
-    classify: train(shapes),
-    vocabulary: new Set([...NUMBER_WORDS, ...examples.flatMap(({ text }) => wordsOf(text))]),
-    bookingWords: new Set(
-      examples
-        .filter(({ label }) => label in booking || label in complex)
-        .flatMap(({ text }) => wordsOf(text)),
+    classify: train(
+      examples.map(({ label, text }) => ({ label, text: readDetails(text, EXAMPLE_SCENE).shape.text })),
     ),
+    vocabulary: new Set([...NUMBER_WORDS, ...examples.flatMap(({ text }) => wordsOf(text))]),
+    usages,
   };
 }
 
@@ -58,15 +87,41 @@ export function intentModel(): Model {
   return (model ??= trainModel());
 }
 
-const isTopic = (label: Label): label is Topic => label in facility;
+/** Where the examples use each of a message's telling words. A typo of a booking word counts as one. */
+export function usagesIn(shape: string): (Usage | 'unknown')[] {
+  const { usages } = intentModel();
+  const isBookingTypo = (word: string): boolean =>
+    [...usages].some(([known, usage]) => usage === 'booking' && isTypoOf(word, known));
+  return wordsOf(shape)
+    .map(stem)
+    .filter(isTelling)
+    .map((word) => usages.get(word) ?? (isBookingTypo(word) ? 'booking' : 'unknown'));
+}
+
+/** The form of a question doesn't make its topic: "when does the pool open" isn't about the café. */
+function topicOf(shape: string, topics: [Topic, number][]): Topic | null {
+  const [best = null, bestScore = 0] = topics[0] ?? [];
+  const telling = wordsOf(shape).map(stem).filter(isTelling);
+  if (telling.length === 0 || bestScore > SURE_TOPIC) return best;
+  const supported = topics.find(
+    ([topic, score]) =>
+      score > bestScore * SUPPORTED_SHARE && telling.some((word) => TOPIC_STEMS.get(topic)?.has(word)),
+  );
+  return supported?.[0] ?? null;
+}
 
 /** The best real intent. "Off topic" doesn't compete: it only takes probability from the others. */
 export function guessIntent(shape: string): Guess {
   const scores = intentModel().classify(shape);
   const ranked = [...scores].filter(([label]) => label !== 'off_topic').sort(([, a], [, b]) => b - a);
   const [label, confidence] = ranked[0] ?? ['off_topic', 0];
-  const offTopic = scores.get('off_topic') ?? 0;
-  return isTopic(label)
-    ? { intent: 'facility', topic: label, confidence, offTopic }
-    : { intent: label, topic: null, confidence, offTopic };
+  return {
+    intent: isTopic(label) ? 'facility' : label,
+    topic: topicOf(
+      shape,
+      ranked.filter((entry): entry is [Topic, number] => isTopic(entry[0])),
+    ),
+    confidence,
+    offTopic: scores.get('off_topic') ?? 0,
+  };
 }

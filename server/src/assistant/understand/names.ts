@@ -25,6 +25,8 @@ const EVERYDAY = new Set(
 const AMBIGUOUS =
   /^(?:open|sunset|sunrise|kids?|family|doubles|singles|beginners?|mixed|summer|winter|spring|autumn|new|\d+)$/;
 
+const LEADS_TO_NAME = /^(?:|the|an?|any|that|this|next|for|about|to|in|at|is|join|enter|\w+days?)$/;
+
 export const nameWords = (name: string): string[] => wordsOf(normalise(name));
 
 function replaceWords(phrase: Phrase, start: number, count: number, mark: string): void {
@@ -43,7 +45,8 @@ export function takeEvent(phrase: Phrase, events: readonly NamedEvent[]): string
       const afterThe = words[start - 1] === 'the' || run[0] === 'the';
       const isSearch = /^(?:courts?|slots?|hours|times?)$/.test(words[start + run.length] ?? '');
       const isName =
-        telling.some((word) => !AMBIGUOUS.test(word)) ||
+        (telling.some((word) => !AMBIGUOUS.test(word)) &&
+          (run.length > 1 || words.length < 6 || LEADS_TO_NAME.test(words[start - 1] ?? ''))) ||
         (telling.length > 0 && !isSearch && (afterThe || telling.length > 1)) ||
         (titleWords.length > 1 &&
           run.join() === titleWords.join() &&

@@ -1,4 +1,4 @@
-import { isInTimeToCancel, openingDateOf } from '@sports-complex/contract';
+import { isInTimeToCancel, openingDateOf, shiftDate } from '@sports-complex/contract';
 import type { BookingFilter, MoveTarget, RequestOf } from '../request';
 import { bookingsMatching } from '../time-window';
 import type { Clause } from './clauses';
@@ -20,7 +20,14 @@ function typeOf({ shape }: Details): BookingFilter['type'] {
 }
 
 export function filterOf(details: Details, { memory, timetable, now, bookings }: Context): BookingFilter {
-  const { dates, choice, shape } = details;
+  const { choice, shape } = details;
+  // "My thursday game" may be next week's.
+  const bookedDates = bookings.map(({ starts_at }) => openingDateOf(timetable, starts_at));
+  const dates = details.dates.map((date) =>
+    details.namesWeekday && !bookedDates.includes(date) && bookedDates.includes(shiftDate(date, 7))
+      ? shiftDate(date, 7)
+      : date,
+  );
   const wish = timeWishOf(details);
   const sport = details.sports[0] ?? null;
   const resource_ids = resourceIdsOf(details, 'court') ?? resourceIdsOf(details, 'kiosk');

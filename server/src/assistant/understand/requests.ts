@@ -3,11 +3,14 @@ import type { Clause } from './clauses';
 import type { Context } from './context';
 import { matchFacts } from './facts';
 import { chosenCard, followUp } from './follow-ups';
-import { type Intent, intentModel } from './intents';
+import { type Intent, usagesIn } from './intents';
 import { filterOf, moveOf } from './own-bookings';
-import { courtSearchOf, kioskSearchOf, resourceIdsOf } from './searches';
+import { CARRIES_ON, courtSearchOf, kioskSearchOf, resourceIdsOf } from './searches';
 
 const KIOSK = 'kiosks?|barbecue|grills?';
+const ABOUT_ONESELF =
+  'my|mine|our|me|am i|are we|(?:do|did|have) (?:i|we)|(?:i|we) (?:have|got|play)|im|ive|book\\w*|reserv\\w*';
+const EVENT_NOUNS = 'events?|clinics?|tournaments?|happening|going on|whats on';
 const OWN_BOOKING = 'my|our|booking|reservation|booked|reschedule|move|postpone|cancel';
 /** Answered from the settings, to which a fact on the same matter adds. */
 const ABOUT_THE_COMPLEX: Intent[] = [
@@ -26,9 +29,15 @@ function intentInContext(clause: Clause, { memory }: Context): Intent {
   const { intent, shape } = clause;
   const subject = memory.subject?.intent;
   const isSearching = subject === 'find_court' || subject === 'find_kiosk';
-  if (clause.eventId && !['override', 'facility', 'find_court', 'find_kiosk'].includes(intent))
+  if (clause.eventId && !['override', 'off_topic', 'facility', 'find_court', 'find_kiosk'].includes(intent))
     return 'events';
-  if (clause.eventId && intent !== 'override' && !shape.has(`courts?|${KIOSK}`) && clause.confidence < 0.8)
+  if (
+    clause.eventId &&
+    intent !== 'override' &&
+    intent !== 'off_topic' &&
+    !shape.has(`courts?|${KIOSK}`) &&
+    clause.confidence < 0.8
+  )
     return 'events';
   if (
     (intent === 'find_court' || intent === 'follow_up') &&
@@ -43,7 +52,13 @@ function intentInContext(clause: Clause, { memory }: Context): Intent {
     !shape.has(isSearching ? OWN_BOOKING : 'my|our')
   )
     return 'follow_up';
-  if (intent === 'courts' && hasWhen(clause)) return 'find_court';
+  if (intent === 'courts' && (hasWhen(clause) || (isSearching && shape.has(CARRIES_ON)))) return 'find_court';
+  if (intent === 'my_bookings' && hasWhen(clause) && !shape.has(ABOUT_ONESELF)) return 'find_court';
+  if (intent === 'cancel_booking' && shape.has('any (?:SPORT|courts?)') && !shape.has('my|cancel'))
+    return 'find_court';
+  if (intent === 'find_court' && shape.has('whats on') && !shape.has('SPORT|courts?|TIME')) return 'events';
+  if (intent === 'my_bookings' && shape.has('^(?:please )?cancel')) return 'cancel_booking';
+  if (intent === 'events' && clause.time?.kind === 'at' && !shape.has(EVENT_NOUNS)) return 'find_court';
   if (intent === 'do_it' && (hasWhen(clause) || clause.sports.length > 0))
     return isSearching ? 'follow_up' : 'find_court';
   if (intent === 'find_court' && subject === 'find_kiosk' && !shape.has('SPORT|COURT|courts?|play|game'))
@@ -61,10 +76,16 @@ function intentInContext(clause: Clause, { memory }: Context): Intent {
 }
 
 /** "How much is the sauna" has the form of a question about prices, and a subject that the settings don't hold. */
-function asksAboutSomethingElse({ shape }: Clause): boolean {
+function asksAboutSomethingElse({ shape, confidence }: Clause): boolean {
+  const usages = usagesIn(shape.text);
   if (shape.has(`SPORT|COURT|courts?|${KIOSK}`)) return false;
-  const subjects = [...shape.text.matchAll(/\b(?:the|an?|your) ([a-z]{3,})/g)];
-  return subjects.some(([, word = '']) => !intentModel().bookingWords.has(word));
+  const afterArticle = [...shape.text.matchAll(/\b(?:the|an?|your) (\w+)/g)].flatMap(([, word = '']) =>
+    usagesIn(word),
+  );
+  return (
+    afterArticle.some((usage) => usage !== 'booking') ||
+    (confidence < 0.9 && usages.some((usage) => usage !== 'booking' && usage !== 'club'))
+  );
 }
 
 function eventsOf(clause: Clause, { memory }: Context): RequestOf<'events'> {
@@ -162,15 +183,25 @@ export function requestsOf(clause: Clause, context: Context): AssistantRequest[]
   const intent = intentInContext(clause, context);
   const facts = (isAboutFacility: boolean): RequestOf<'facility'> => ({
     intent: 'facility',
-    fact_ids: matchFacts(context.facts, { shape: clause.shape.text, topic: clause.topic, isAboutFacility }),
+    fact_ids: matchFacts(context.facts, {
+      shape: clause.shape.text,
+      topic: isAboutFacility ? clause.topic : null,
+      isAboutFacility,
+    }),
   });
   if (intent === 'facility') return [facts(true)];
   if (clause.unknownSport && ['find_court', 'follow_up', 'prices'].includes(intent)) {
     return [{ intent: 'courts', sport: null, unknown_sport: clause.unknownSport }];
   }
-  if (['hours', 'prices', 'courts'].includes(intent) && asksAboutSomethingElse(clause)) return [facts(true)];
+  if (['hours', 'prices', 'courts'].includes(intent) && asksAboutSomethingElse(clause)) {
+    const usages = usagesIn(clause.shape.text);
+    const isForeign =
+      !usages.includes('facility') && (usages.includes('off_topic') || clause.offTopic > 0.15);
+    return [isForeign && facts(true).fact_ids.length === 0 ? { intent: 'off_topic' } : facts(true)];
+  }
   const own = ownRequests(intent, { ...clause, intent }, context);
   const named = facts(false);
+
   if (named.fact_ids.length === 0 || intent === 'override' || intent === 'other_people') return own;
   if (ABOUT_THE_COMPLEX.includes(intent)) return [named, ...own];
   if (intent === 'off_topic') return [named];

@@ -10,7 +10,7 @@ import { type TimeWish, settleTime, toTime } from './when';
 const MAX_PLAYERS = 4;
 /** A slot that began this recently is still what "at 6" means at five past. */
 const GRACE_MINUTES = 30;
-const CARRIES_ON = 'instead|same|then|(?:what|how) about|^(?:and|no|or|actually)';
+export const CARRIES_ON = 'instead|same|then|(?:what|how) about|^(?:and|no|or|actually)';
 
 export function timeWishOf({ time, number, shape }: Details): TimeWish | null {
   if (number === null || number > 23 || number < 1 || time?.kind === 'at') return time;
@@ -51,7 +51,8 @@ function datesAndTime(
   const today = openingDateOf(timetable, now);
   const time = settleTime(wish, { timetable, now, dates: [today], near });
   const last = time.kind === 'at' ? time.from : time.to;
-  const minutesNow = minutesIntoDay(timetable, today, timetable.calendar.timeOf(now));
+  const minutesNow =
+    minutesOfDay(timetable.calendar.timeOf(now)) + (today === timetable.calendar.dateOf(now) ? 0 : 24 * 60);
   const hasGone =
     last !== null &&
     minutesIntoDay(timetable, today, last) + (time.kind === 'at' ? GRACE_MINUTES : 0) <= minutesNow;
@@ -83,12 +84,12 @@ function shiftedTime(
   const offered = memory.offered.filter((card) => card.type === 'book_court');
   const starts = offered.map((card) => calendar.timeOf(card.starts_at)).sort();
   const range = (from: string | null, to: string | null): TimeWindow => ({ kind: 'range', from, to });
-  if (shape.has('later|too early')) {
+  if (shape.has('later|too early|after that')) {
     const last = time?.kind === 'at' ? time.from : (starts.at(-1) ?? time?.from);
     const from = time?.to ?? (last ? toTime((Math.floor(minutesOfDay(last) / 60) + 1) * 60) : null);
     return { time: range(from, null), order: 'soonest' };
   }
-  if (shape.has('earlier|sooner|too late'))
+  if (shape.has('earlier|sooner|too late|before that'))
     return { time: range(null, time?.from ?? starts[0] ?? null), order: 'latest' };
   if (shape.has('any ?time|all day|whenever')) return { time: null };
   const wantsOthers =
@@ -112,7 +113,9 @@ export function courtSearchOf(clause: Clause, context: Context): CourtSearch {
   const before = searchToChange(clause, context) ?? courtSearch.parse({ intent: 'find_court' });
   const wish = timeWishOf(clause);
   const named = clause.resources?.filter(({ type }) => type === 'court') ?? [];
-  const keptSport = clause.shape.has('any sport') ? null : before.sport;
+  const { previous } = context.memory;
+  const pricedSport = previous?.intent === 'prices' ? previous.sport : null;
+  const keptSport = clause.shape.has('any sport') ? null : (before.sport ?? pricedSport);
   const fitsKept =
     named.length !== 1 && (named.length === 0 || named.some(({ sport }) => sport === keptSport));
   const sport =

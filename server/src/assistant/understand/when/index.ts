@@ -10,6 +10,8 @@ export type { TimeWish } from './times';
 
 export type When = {
   dates: string[];
+  /** A weekday with nothing to say which week. */
+  namesWeekday: boolean;
   time: TimeWish | null;
   minutes: number | null;
   shiftMinutes: number | null;
@@ -17,10 +19,17 @@ export type When = {
 
 export function takeWhen(phrase: Phrase, calendar: Calendar, now: number): When {
   const { minutes, minutesFromNow, shiftMinutes } = takeLengths(phrase);
+  const namesWeekday = phrase.has('(?<!this |next )(?:mon|tues|wednes|thurs|fri|satur|sun)days?');
   const dates = takeDates(phrase, calendar.dateOf(now));
   const time = takeTime(phrase);
-  if (minutesFromNow === null) return { dates, time, minutes, shiftMinutes };
+  if (minutesFromNow === null) return { dates, namesWeekday, time, minutes, shiftMinutes };
   const then = now + minutesFromNow * MINUTE;
   const from = { minutes: minutesOfDay(calendar.timeOf(then)), settled: true };
-  return { dates: [calendar.dateOf(then)], time: { kind: 'at', from, to: null }, minutes, shiftMinutes };
+  return {
+    dates: [calendar.dateOf(then)],
+    time: { kind: 'at', from, to: null },
+    namesWeekday,
+    minutes,
+    shiftMinutes,
+  };
 }

@@ -48,6 +48,7 @@ function writeAsClockTimes(phrase: Phrase): void {
   phrase.rewrite('(20|25) to(?= (?:\\d|1[0-2])(?!\\d))', '$1 short of');
   phrase.rewrite('(?:12 )?(?:noon|mid ?day)(?:ish)?', '12pm');
   phrase.rewrite('(?:12 )?midnight', '24h');
+  phrase.rewrite('(?<!from |between )10 to(?= [5-9](?![\\d:]))', '10 short of');
   phrase.rewrite('(\\d{1,2}) short of 12 ?pm', ([count]) => `11:${60 - Number(count)}am`);
   phrase.rewrite(
     '(\\d{1,2}) (past|short of) (\\d{1,2})([ap]m|h)?',

@@ -1,0 +1,112 @@
+import { BOOKING_LIMIT_MESSAGE } from '@sports-complex/contract';
+import { beforeEach, expect, it } from 'vitest';
+import { at, openComplex, slot } from '../../test/complex';
+import { useServer } from '../../test/server';
+import { replyBuiltIn } from './built-in';
+
+const server = useServer();
+let complex, ana, memory;
+
+beforeEach(async () => {
+  complex = await openComplex(server);
+  ana = await server.addUser('Ana');
+  memory = null;
+});
+
+async function say(text) {
+  const reply = await replyBuiltIn(
+    server.services,
+    { id: ana.id, role: 'player', suspended: false },
+    text,
+    memory,
+  );
+  memory = JSON.parse(JSON.stringify(reply.memory));
+  return reply;
+}
+
+it('offers only free slots, and each card can be booked at its price', async () => {
+  const bia = await server.addUser('Bia');
+  for (const court of [complex.padel1, complex.padel2])
+    await bia.post('/bookings', slot(court, '2027-03-11', '17:00', '19:00'));
+  const { cards, understood } = await say('free padel courts tomorrow evening');
+  expect(understood).toEqual({
+    sport: 'padel',
+    dates: ['2027-03-11'],
+    from: '17:00',
+    to: null,
+    minutes: null,
+  });
+  expect(cards).toHaveLength(3);
+  for (const { resource_id, starts_at, ends_at, price_cents } of cards) {
+    const booked = await ana.post('/bookings', {
+      resource_type: 'court',
+      resource_id,
+      starts_at,
+      ends_at,
+      pay_method: 'desk',
+    });
+    expect(booked.body).toMatchObject({ status: 'confirmed', price_cents });
+  }
+  expect((await say('tennis on friday')).text).toContain(BOOKING_LIMIT_MESSAGE);
+});
+
+it('changes only what a follow-up names, also after a side question', async () => {
+  await say('padel tomorrow evening');
+  await say('can I get a refund?');
+  await say('make it 2 hours');
+  expect((await say('and friday?')).understood).toEqual({
+    sport: 'padel',
+    dates: ['2027-03-12'],
+    from: '17:00',
+    to: null,
+    minutes: 120,
+  });
+});
+
+it('says that a chosen slot has gone, and offers others', async () => {
+  const [, second] = (await say('tennis tomorrow evening')).cards;
+  await (
+    await server.addUser('Bia')
+  ).post('/bookings', { ...second, resource_type: 'court', pay_method: 'desk' });
+  const { text, cards } = await say('the second one');
+  expect(text).toContain('no longer free');
+  expect(cards.length).toBeGreaterThan(0);
+  expect(cards.map((card) => card.starts_at)).not.toContain(second.starts_at);
+});
+
+it('never books, however it is pressed', async () => {
+  await say('padel tomorrow at 7pm');
+  expect((await say('just book it')).text).toContain("can't book");
+  expect((await ana.get('/bookings')).body.items).toEqual([]);
+});
+
+it('offers a move that overlaps the booking itself, which the server then accepts', async () => {
+  const { body } = await ana.post('/bookings', slot(complex.tennis1, '2027-03-12', '18:00', '20:00'));
+  const [card] = (await say('push my game to 7')).cards;
+  expect(card).toMatchObject({
+    type: 'move_booking',
+    booking_id: body.id,
+    starts_at: at('2027-03-12', '19:00'),
+  });
+  const { resource_id, starts_at, ends_at } = card;
+  expect((await ana.patch(`/bookings/${body.id}`, { resource_id, starts_at, ends_at })).status).toBe(200);
+});
+
+it('finds slots after midnight under the day on which the complex opened', async () => {
+  await complex.staff.put('/admin/hours', { items: [{ weekday: 5, opens: '18:00', closes: '02:00' }] });
+  expect((await say('tennis friday at 1am')).cards).toMatchObject([{ starts_at: at('2027-03-13', '01:00') }]);
+});
+
+it('uses new facts and prices at once, and flags what it could not answer', async () => {
+  expect(await say('where do I leave the car')).toMatchObject({ unanswered: true });
+  await complex.staff.post('/admin/facts', { topic: 'Parking', text: 'Use the north lot.' });
+  await complex.staff.patch(`/admin/courts/${complex.tennis1.id}`, { price_per_hour_cents: 3550 });
+  const reply = await say('where do I leave the car, and how much is tennis?');
+  expect(reply.text).toMatch(/north lot[^]*\$35\.50/);
+  expect(reply.unanswered).toBe(false);
+});
+
+it('starts afresh from a memory that it cannot read', async () => {
+  memory = { court: 'nonsense' };
+  expect(await say('I want to play')).toMatchObject({ cards: [], prompts: ['Padel', 'Tennis'] });
+});

@@ -1,0 +1,18 @@
+import { stem } from './normalise';
+
+/** Words that say nothing about a question's subject. */
+const COMMON = new Set(
+  `a an the and or but if so of to in on at by for from with without about as is are was be been am do does did
+  have has had got can could may might will would should i im id ive me my we us our you your it its they them
+  there theres here this that these those what whats when where wheres which who how why much many long any
+  anywhere anything some somewhere something not no yes dont cant please hi hello hey thanks ok also too just
+  still get go come bring take use need want like know tell find make sell buy offer provide allow allowed
+  possible available free open close cost price pay time hour hours rule rules policy info information guys
+  place club complex centre center site court play game book booking padel tennis beach volleyball day today
+  tomorrow weekend own up out one all after before during while around near wondering chance area than then else other really very thing things give see look let lets going ever now right well good best new more most should shall him her his she he were into over off down back been being`
+    .split(/\s+/)
+    .map(stem),
+);
+
+/** Takes a stem. Marks and numbers tell nothing either. */
+export const isTelling = (word: string): boolean => !COMMON.has(word) && /^[a-z]{2}/.test(word);
