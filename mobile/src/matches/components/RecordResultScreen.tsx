@@ -2,8 +2,7 @@ import { whyNoResult } from '@sports-complex/contract';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useNow } from '@/api';
-import { useBooking } from '@/bookings';
-import { useChallenge } from '@/challenges';
+import { useBooking, useChallenge } from '@/challenges';
 import { EmptyState, QueryState, Screen, SkeletonList } from '@/components/ui';
 import { useProfile } from '@/ranking';
 import { useMe } from '@/session';
@@ -38,13 +37,23 @@ function ForBooking({ id }: { id: string }): ReactElement {
 
   if (booking?.sport && !booking.match_id && !problem && !profile.isLoading) {
     // A rival who has asked to be deleted has no profile, but still played.
-    const rival = rivalId ? (profile.data ?? { id: rivalId, name: 'Your opponent', photo_url: null }) : undefined;
+    const rival = rivalId
+      ? (profile.data ?? { id: rivalId, name: 'Your opponent', photo_url: null })
+      : undefined;
     return <ResultForm booking={booking} sport={booking.sport} rival={rival} />;
   }
   return (
     <Frame>
       <QueryState query={query}>
-        {({ match_id }) => (match_id ? <AlreadyRecorded matchId={match_id} /> : problem ? <NothingToRecord why={problem} /> : <SkeletonList />)}
+        {({ match_id }) =>
+          match_id ? (
+            <AlreadyRecorded matchId={match_id} />
+          ) : problem ? (
+            <NothingToRecord why={problem} />
+          ) : (
+            <SkeletonList />
+          )
+        }
       </QueryState>
     </Frame>
   );
@@ -55,12 +64,20 @@ function ForChallenge({ id }: { id: string }): ReactElement {
   if (query.data?.booking_id) return <ForBooking id={query.data.booking_id} />;
   return (
     <Frame>
-      <QueryState query={query}>{() => <NothingToRecord why="Only an accepted challenge has a result." />}</QueryState>
+      <QueryState query={query}>
+        {() => <NothingToRecord why="Only an accepted challenge has a result." />}
+      </QueryState>
     </Frame>
   );
 }
 
-export function RecordResultScreen({ bookingId, challengeId }: { bookingId?: string; challengeId?: string }): ReactElement {
+export function RecordResultScreen({
+  bookingId,
+  challengeId,
+}: {
+  bookingId?: string;
+  challengeId?: string;
+}): ReactElement {
   if (bookingId) return <ForBooking id={bookingId} />;
   if (challengeId) return <ForChallenge id={challengeId} />;
   return (
