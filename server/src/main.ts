@@ -1,32 +1,56 @@
 #!/usr/bin/env node
-import { fileURLToPath } from 'node:url';
 import { program } from 'commander';
-import { buildApp } from './app';
-import { readSettings } from './core/settings';
-import { openEmbedded } from './db/embedded';
-import { openPostgres } from './db/postgres';
-import { buildStandIn } from './stand-in';
+import { description, version } from '../../package.json';
+import { explain } from './cli/explain';
+import { type Settings, readSettings } from './core/settings';
 
-const webRoot = fileURLToPath(new URL('../web', import.meta.url));
-const settings = readSettings(process.env);
+// Each command is imported when it runs, so that --help and a bad setting answer at once.
 
-program.command('start').action(async () => {
-  const database = settings.DATABASE_URL
-    ? openPostgres(settings.DATABASE_URL)
-    : await openEmbedded(settings.DATA_DIR);
-  const { app } = await buildApp({ settings, database, webRoot });
-  console.log(await app.listen({ port: settings.PORT, host: settings.HOST ?? '0.0.0.0' }));
-});
+const SETTINGS_HELP = `
+Settings are environment variables:
+  PORT          port to listen on (3000)
+  HOST          address to listen on (every address; for demo, this machine only)
+  DATA_DIR      folder for the database, photos and backups (./data)
+  DATABASE_URL  a PostgreSQL database to use in place of the embedded one
+  SMTP_URL      mail server, like smtps://user:password@host
+docs/operations.md lists the rest.`;
+
+const settings = (): Settings => readSettings(process.env);
+
+program.name('sports-complex').description(description).version(version).addHelpText('after', SETTINGS_HELP);
+
+program
+  .command('start')
+  .description('serve the API and the web app, with data on disk')
+  .action(async () => (await import('./cli/start')).start(settings()));
 
 program
   .command('demo')
-  .option('--empty')
-  .option('--canned-assistant')
-  .action(
-    async ({ empty = false, cannedAssistant = false }: { empty?: boolean; cannedAssistant?: boolean }) => {
-      const { app } = await buildStandIn({ settings, webRoot, empty, cannedAssistant });
-      console.log(await app.listen({ port: settings.PORT, host: settings.HOST ?? '127.0.0.1' }));
-    },
-  );
+  .description('serve a sample complex from memory; nothing is saved')
+  .option('--empty', 'start with no data, and set-up code 000000', false)
+  .option('--canned-assistant', 'give the assistant one fixed reply', false)
+  .action(async (options) => (await import('./cli/demo')).demo(settings(), options));
 
-await program.parseAsync();
+program
+  .command('backup')
+  .description('save the data and photos to one file, also while the server is running')
+  .argument('[file]', 'where to write it (default: the backups folder)')
+  .action(async (file) => (await import('./cli/backup')).backup(settings(), file));
+
+program
+  .command('restore')
+  .description('load a backup, while the server is stopped')
+  .argument('<file>', 'a backup from this version or an earlier one')
+  .option('--replace', 'replace existing data, after backing it up', false)
+  .action(async (file, options) => (await import('./cli/restore')).restore(settings(), file, options));
+
+program
+  .command('restore-access')
+  .description('make an account staff and print a sign-in code for it')
+  .argument('<email>', "the account's e-mail address")
+  .action(async (email) => (await import('./cli/restore-access')).restoreAccess(settings(), email));
+
+await program.parseAsync().catch((error: unknown) => {
+  console.error(explain(error) ?? error);
+  process.exit(1);
+});

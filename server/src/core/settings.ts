@@ -1,8 +1,24 @@
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { StartupError } from './startup-error';
 
 const PORT_MESSAGE = 'must be a number from 0 to 65535';
+
+const NAMED_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
+
+function isAddressRange(text: string): boolean {
+  const [address = '', bits = '1', ...rest] = text.trim().split('/');
+  const width = { 4: 32, 6: 128 }[isIP(address)];
+  if (!width) return NAMED_RANGES.includes(text.trim());
+  return rest.length === 0 && /^[1-9]\d*$/.test(bits) && Number(bits) <= width;
+}
+
+const onOrOff = z
+  .string()
+  .toLowerCase()
+  .pipe(z.enum(['on', 'off'], 'must be on or off'))
+  .default('on');
 
 const environment = z.object({
   PORT: z.coerce
@@ -23,9 +39,15 @@ const environment = z.object({
   SETUP_CODE: z.string().optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be like smtps://user:password@host' }).optional(),
   MAIL_FROM: z.string().optional(),
-  RATE_LIMITS: z.enum(['on', 'off'], 'must be on or off').default('on'),
-  TRUST_PROXY: z.string().optional(),
-  BACKUPS: z.enum(['on', 'off'], 'must be on or off').default('on'),
+  RATE_LIMITS: onOrOff,
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(',').every(isAddressRange),
+      "must list the proxy's addresses, like 127.0.0.1,10.0.0.0/8",
+    )
+    .optional(),
+  BACKUPS: onOrOff,
   BACKUP_DIR: z
     .string()
     .transform((path) => resolve(path))

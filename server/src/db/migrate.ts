@@ -16,15 +16,24 @@ const MIGRATIONS: Record<string, string> = {
   '005-assistant': assistant,
 };
 
-export async function migrate(db: Db): Promise<void> {
+export const MIGRATION_NAMES = Object.keys(MIGRATIONS);
+
+/** A restore stops at the migration that its backup had reached, inside a transaction of its own. */
+type MigrateOptions = { upTo?: string; disableTransactions?: boolean };
+
+export async function migrate(db: Db, { upTo, disableTransactions }: MigrateOptions = {}): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(MIGRATIONS).map(([name, statements]) => [
       name,
       { up: async (trx: Db): Promise<void> => void (await sql.raw(statements).execute(trx)) },
     ]),
   );
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  const { error } = await migrator.migrateToLatest();
+  const migrator = new Migrator({
+    db,
+    disableTransactions,
+    provider: { getMigrations: async () => migrations },
+  });
+  const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
   if (error instanceof Error && error.message.includes('previously executed migration')) {
     throw new StartupError('This data was written by a newer version. Install that version or a later one.');
   }

@@ -1,0 +1,5 @@
+export { startDailyBackups } from './daily';
+export { backupPath } from './folder';
+export type { BackupSource } from './format';
+export { restoreBackup } from './restore';
+export { writeBackup } from './write-backup';

@@ -1,0 +1,68 @@
+import { existsSync } from 'node:fs';
+import { mkdir, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { toInstant } from '@sports-complex/contract';
+import { sql } from 'kysely';
+import { create } from 'tar';
+import { StartupError } from '../core/startup-error';
+import type { Db } from '../db/schema';
+import { syncToDisk } from '../db/sync-to-disk';
+import { lastMigration, listSequences, listTables } from './catalogue';
+import { DRAFT_MARK } from './folder';
+import {
+  type BackupSource,
+  FORMAT,
+  MANIFEST_FILE,
+  type Manifest,
+  PHOTOS_FOLDER,
+  TABLES_FOLDER,
+  tableFile,
+} from './format';
+import { copyPhotos } from './photo-files';
+import { exportRows } from './table-rows';
+
+type Snapshot = Pick<Manifest, 'migration' | 'tables' | 'sequences'>;
+
+/** The embedded database serves nobody else meanwhile, so photos and compression wait until after. */
+function exportSnapshot(db: Db, draft: string): Promise<Snapshot> {
+  const consistent = db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
+  return consistent.execute(async (transaction) => {
+    await sql`set local datestyle = 'ISO'; set local timezone = 'UTC'`.execute(transaction);
+    const migration = await lastMigration(transaction);
+    if (!migration) throw new StartupError('This database is empty, so there is nothing to back up.');
+    const tables: Snapshot['tables'] = [];
+    for (const table of await listTables(transaction)) {
+      const rows = await exportRows(transaction, table, tableFile(draft, table.name));
+      tables.push({ name: table.name, columns: table.columns.map(({ name }) => name), rows });
+    }
+    return { migration, tables, sequences: await listSequences(transaction) };
+  });
+}
+
+/** The file appears whole or not at all, and only its owner can read it. */
+export async function writeBackup({ db, settings, clock }: BackupSource, file: string): Promise<void> {
+  if (existsSync(file)) throw new StartupError(`${file} already exists. Name a new file.`);
+  await mkdir(dirname(file), { recursive: true, mode: 0o700 });
+  const draft = await mkdtemp(file + DRAFT_MARK);
+  try {
+    await mkdir(join(draft, TABLES_FOLDER));
+    const manifest: Manifest = {
+      format: FORMAT,
+      taken_at: toInstant(clock.now()),
+      ...(await exportSnapshot(db, draft)),
+      photos: (await copyPhotos(settings.DATA_DIR, draft)).length,
+    };
+    await writeFile(join(draft, MANIFEST_FILE), JSON.stringify(manifest));
+    const archive = join(draft, 'archive');
+    await create({ file: archive, cwd: draft, gzip: true, portable: true, strict: true, mode: 0o600 }, [
+      MANIFEST_FILE,
+      TABLES_FOLDER,
+      PHOTOS_FOLDER,
+    ]);
+    syncToDisk(archive);
+    await rename(archive, file);
+    syncToDisk(dirname(file));
+  } finally {
+    await rm(draft, { recursive: true, force: true });
+  }
+}
