@@ -59,6 +59,7 @@ it('shows a reply whose card opens the confirm screen, until its slot is taken',
   const { server, reply } = await openChat();
   send('padel tomorrow');
   expect(screen.getByLabelText('The assistant is typing')).toBeTruthy();
+  await waitFor(() => expect(server.sent).toHaveLength(1));
   reply();
   fireEvent.press(await screen.findByRole('button', { name: /^Book Padel 1, 18:00/ }));
   expect(router.navigate).toHaveBeenCalledWith({ pathname: '/book', params: place });

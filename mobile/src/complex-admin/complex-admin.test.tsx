@@ -1,5 +1,5 @@
 import { type DeskBooking, complexRoutes } from '@sports-complex/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { COMPLEX, ME, NOW, fakeServer, refusal, renderScreen } from '../../test';
 import { CourtsAdminScreen, HoursScreen, KiosksAdminScreen } from '.';
 
@@ -30,7 +30,7 @@ const stranded: DeskBooking = {
 };
 
 async function press(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 it('adds a kiosk with a decimal comma in its price', async () => {
