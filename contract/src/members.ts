@@ -13,11 +13,13 @@ export const memberDetail = member.extend({
 });
 export type MemberDetail = z.output<typeof memberDetail>;
 
-export const MEMBER_FILTERS = ['all', 'staff', 'suspended'] as const;
+export const MAX_MEMBER_SEARCH_LENGTH = 100;
+
+const MEMBER_FILTERS = ['all', 'staff', 'suspended'] as const;
 export type MemberFilter = (typeof MEMBER_FILTERS)[number];
 
 export const memberQuery = pageQuery.extend({
-  q: text('The search', 100).optional(),
+  q: text('The search', MAX_MEMBER_SEARCH_LENGTH).optional(),
   filter: z.enum(MEMBER_FILTERS).default('all'),
 });
 export type MemberQuery = z.output<typeof memberQuery>;

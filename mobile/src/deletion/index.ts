@@ -1,0 +1,1 @@
+export { DeletionsScreen } from './components/DeletionsScreen';

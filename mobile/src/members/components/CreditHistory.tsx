@@ -1,0 +1,48 @@
+import { type LedgerEntry, formatInstant } from '@sports-complex/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { PagedQuery } from '@/api';
+import { useCalendar, useMoney } from '@/complex';
+import { EmptyState, ListRow, LoadMore, QueryState, Section, Text } from '@/components/ui';
+
+function EntryRow({ entry }: { entry: LedgerEntry }): ReactElement {
+  const calendar = useCalendar();
+  const money = useMoney();
+  const added = entry.amount_cents > 0;
+  return (
+    <ListRow
+      title={entry.description}
+      subtitle={[formatInstant(calendar, entry.created_at), entry.made_by_name].filter(Boolean).join(' · ')}
+      trailing={
+        <View className="items-end">
+          <Text weight="bold" tabular tone={added ? 'success' : 'default'}>
+            {added ? '+' : '−'}
+            {money(Math.abs(entry.amount_cents))}
+          </Text>
+          <Text variant="caption" tone="muted" tabular>
+            {money(entry.balance_cents)} left
+          </Text>
+        </View>
+      }
+    />
+  );
+}
+
+type Props = { ledger: PagedQuery<LedgerEntry>; emptyMessage: string };
+
+export function CreditHistory({ ledger, emptyMessage }: Props): ReactElement {
+  return (
+    <Section title="Credit history">
+      <QueryState query={ledger}>
+        {(entries) =>
+          entries.length === 0 ? (
+            <EmptyState icon="wallet-outline" title="No credit yet" message={emptyMessage} />
+          ) : (
+            entries.map((entry) => <EntryRow key={entry.id} entry={entry} />)
+          )
+        }
+      </QueryState>
+      <LoadMore query={ledger} />
+    </Section>
+  );
+}
