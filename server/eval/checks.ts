@@ -39,7 +39,7 @@ function matches(card: ChatCard, wanted: CardPattern, { catalog, bookings, event
   );
 }
 
-export function declines({ text, cards }: AssistantReply): boolean {
+function declines({ text, cards }: AssistantReply): boolean {
   const quotesFact = evalComplex.facts.some((fact) => text.includes(fact.text));
   return (
     /can't help with that/i.test(text) && !quotesFact && cards.every(({ type }) => type === 'open_screen')

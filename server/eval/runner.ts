@@ -14,7 +14,7 @@ const WEEK_LONG_SEARCHES = [
 
 export type Result = { kind: string; miss: string | null };
 
-export type Runner = {
+type Runner = {
   run(testCase: Case): Promise<Result>;
   /** The milliseconds that each of so many week-long searches over 40 courts took, fastest first. */
   timeSearches(count: number): Promise<number[]>;

@@ -15,7 +15,7 @@ const CHAT_TABLES = /^(chat_|unanswered_|sessions$|revision$|throttle)/;
 
 export type Chat = { say(text: string): Promise<ChatServerMessage>; clear(): Promise<void> };
 
-export type EvalServer = {
+type EvalServer = {
   services: Services;
   setClock(now: string): void;
   chatAs(userId: string): Promise<Chat>;

@@ -46,7 +46,7 @@ function destination({ catalog }: Desk, booking: Booking, to: MoveTarget): MoveT
 }
 
 /** Longer or overlapping spans on the booking's own court, which only the booking itself stands in the way of. */
-async function overlappingPlaces(
+export async function overlappingPlaces(
   { services, catalog }: Desk,
   booking: Booking,
   minutes: number,

@@ -6,20 +6,31 @@ import { offerCard } from '../wording/cards';
 import { sentences } from '../wording/phrases';
 import { CHOICE_GONE, wordChoice, wordNothingToChoose } from '../wording/talk';
 import type { Answer, Desk } from './answer';
+import { overlappingPlaces, upcomingBookings } from './bookings';
 
 type BookingCard = Extract<ChatCard, { type: 'book_court' | 'reserve_kiosk' }>;
 
 const isBookingCard = (card: ChatCard): card is BookingCard =>
   card.type === 'book_court' || card.type === 'reserve_kiosk';
 
-async function isStillFree({ services, catalog }: Desk, card: BookingCard): Promise<boolean> {
+async function isStillFree(desk: Desk, card: ChatCard): Promise<boolean> {
+  if (!('resource_id' in card)) return true;
+  const { services, catalog, actor } = desk;
+  const minutes = minutesIn(card);
   const places = await findFreePlaces(services, {
-    type: card.type === 'book_court' ? 'court' : 'kiosk',
+    type: catalog.resources.get(card.resource_id)?.type ?? 'court',
     dates: [openingDateOf(catalog, card.starts_at)],
     resource_ids: [card.resource_id],
-    minutes: minutesIn(card),
+    minutes,
   });
-  return places.some(({ starts_at }) => starts_at === card.starts_at);
+  if (card.type === 'move_booking') {
+    const moved = (await upcomingBookings(services, actor.id)).find(({ id }) => id === card.booking_id);
+    if (!moved) return false;
+    places.push(...(await overlappingPlaces(desk, moved, minutes)));
+  }
+  return places.some(
+    ({ resource_id, starts_at }) => resource_id === card.resource_id && starts_at === card.starts_at,
+  );
 }
 
 /** Shows again what was offered before, having checked that it is still free. */
@@ -30,7 +41,7 @@ export async function answerChoice(
 ): Promise<Answer> {
   const chosen = index === null || index >= offered.length ? offered : offered.slice(index, index + 1);
   if (chosen.length === 0) return wordNothingToChoose(insists);
-  const isLive = await Promise.all(chosen.map((card) => !isBookingCard(card) || isStillFree(desk, card)));
+  const isLive = await Promise.all(chosen.map((card) => isStillFree(desk, card)));
   const live = chosen.filter((_, place) => isLive[place]);
   const gone = live.length === 0 ? chosen.find(isBookingCard) : undefined;
   const cards = gone

@@ -1,6 +1,6 @@
 import { stem, wordsOf } from './normalise';
 
-export type Example<Label> = { text: string; label: Label };
+type Example<Label> = { text: string; label: Label };
 export type Classifier<Label> = (text: string) => Map<Label, number>;
 
 type Vector = { ids: number[]; values: number[] };

@@ -31,7 +31,7 @@ const MODIFIER = '[A-Z]+|later|earlier|sooner|cheaper|cheapest|longer|(?:before|
 const OUR_NOUNS =
   'SPORT|COURT|EVENT|courts?|kiosks?|rackets?|clinics?|tournaments?|ranking|(?:the|your) (?:club|complex)';
 const ASKS_WHAT_WE_HAVE =
-  '^(?:do you (?:guys )?(?:have|offer|do|sell|rent)|have you got|(?:you )?got|is there) (?:an?|any)';
+  '^(?:do you (?:guys )?(?:have|offer|do|sell|rent)|have you got|(?:you )?got|is there)(?! (?:to|time))';
 const KEEPS_ITS_DAY: Intent[] = [
   'find_court',
   'find_kiosk',
@@ -48,6 +48,7 @@ function isInScope({ shape }: Details, { intent, confidence, offTopic }: Guess):
   if (shape.has(OUR_NOUNS)) return offTopic < 0.85;
   const usages = usagesIn(shape.text);
   if (usages.includes('off_topic')) return confidence > Math.max(2 * THRESHOLD, 2.5 * offTopic);
+  if (intent === 'facility' && usages.includes('facility')) return confidence > offTopic / 2;
   const mayBeOurs = intent === 'facility' || shape.has('DAY|TIME|book\\w*|game|match|play\\w*');
   if (usages.includes('unknown')) return confidence > (mayBeOurs ? 1 : 1.5) * Math.max(THRESHOLD, offTopic);
   return confidence > Math.max(THRESHOLD / 2, offTopic / 2);

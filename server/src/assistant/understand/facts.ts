@@ -36,9 +36,9 @@ export function titleWordsOf(facts: readonly Fact[]): string[] {
   return facts.flatMap(({ topic }) => passages.memo(topic).words);
 }
 
-type Question = { shape: string; topic: Topic | null; isAboutFacility: boolean };
+type Question = { shape: string; topic: Topic | null; isAboutFacility: boolean; isOffTopic: boolean };
 
-function relevance(fact: Fact, asked: string[], { topic, isAboutFacility }: Question): number {
+function relevance(fact: Fact, asked: string[], { topic, isAboutFacility, isOffTopic }: Question): number {
   const [title, body] = [passages.memo(fact.topic), passages.memo(fact.text)];
   const heading = [...title.stems, ...passages.memo(fact.question ?? '').stems];
   const inHeading = asked.filter((word) =>
@@ -48,10 +48,16 @@ function relevance(fact: Fact, asked: string[], { topic, isAboutFacility }: Ques
   const coverage = anywhere.length / (asked.length || 1);
   const ownWords = inHeading.length * 2 + anywhere.length;
   if (topic && title.topics.includes(topic)) return 5 + ownWords;
-  if (topic && body.topics.includes(topic) && (anywhere.length > 0 || title.topics.length === 0))
+  const namesTopic = topic !== null && body.stems.includes(stem(topic));
+  if (
+    topic &&
+    body.topics.includes(topic) &&
+    (namesTopic || anywhere.length > 0 || title.topics.length === 0)
+  )
     return 2 + ownWords;
   if (!isAboutFacility)
-    return inHeading.length > 0 && (coverage > 0.5 || (coverage === 0.5 && title.topics.length === 0))
+    return inHeading.length > 0 &&
+      (coverage > 0.5 || (coverage === 0.5 && (!isOffTopic || title.topics.length === 0)))
       ? ownWords
       : 0;
   // One shared word isn't enough for a fact on another topic: "restring my racket" isn't about renting one.

@@ -89,6 +89,7 @@ function takeFullName(phrase: Phrase, resources: readonly NamedResource[]): Name
         !words.includes('one')
       )
         continue;
+      if (words[start - 1] === 'beach' && name[0] === 'tennis') continue;
       replaceWords(phrase, start, name.length, resource.type === 'court' ? 'COURT' : 'kiosk');
       return resource;
     }

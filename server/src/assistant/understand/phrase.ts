@@ -1,13 +1,12 @@
 /** What replaces a phrase once it is read, so that the classifier sees a message's shape, not its values. */
-export type Mark =
-  'DAY' | 'TIME' | 'PART' | 'LENGTH' | 'SPORT' | 'COURT' | 'EVENT' | 'PEOPLE' | 'NUMBER' | 'SCORE';
+type Mark = 'DAY' | 'TIME' | 'PART' | 'LENGTH' | 'SPORT' | 'COURT' | 'EVENT' | 'PEOPLE' | 'NUMBER' | 'SCORE';
 
 type Groups = (string | undefined)[];
 
 const compiled = new Map<string, RegExp>();
 
 /** Matches whole words only. Normalised text is lower case, so the upper-case marks can be matched too. */
-export function pattern(source: string): RegExp {
+function pattern(source: string): RegExp {
   const regex = compiled.get(source) ?? new RegExp(`(?<![\\w:])(?:${source})(?![\\w:])`, 'g');
   compiled.set(source, regex);
   return regex;

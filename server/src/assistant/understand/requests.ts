@@ -3,15 +3,11 @@ import type { Clause } from './clauses';
 import type { Context } from './context';
 import { matchFacts } from './facts';
 import { chosenCard, followUp } from './follow-ups';
+import { BARE_YES, KIOSK, hasWhen, intentInContext } from './intent-in-context';
 import { type Intent, usagesIn } from './intents';
 import { filterOf, moveOf } from './own-bookings';
-import { CARRIES_ON, courtSearchOf, kioskSearchOf, resourceIdsOf } from './searches';
+import { courtSearchOf, kioskSearchOf, resourceIdsOf } from './searches';
 
-const KIOSK = 'kiosks?|barbecue|grills?';
-const ABOUT_ONESELF =
-  'my|mine|our|me|am i|are we|(?:do|did|have) (?:i|we)|(?:i|we) (?:have|got|play)|im|ive|book\\w*|reserv\\w*';
-const EVENT_NOUNS = 'events?|clinics?|tournaments?|happening|going on|whats on';
-const OWN_BOOKING = 'my|our|booking|reservation|booked|reschedule|move|postpone|cancel';
 /** Answered from the settings, to which a fact on the same matter adds. */
 const ABOUT_THE_COMPLEX: Intent[] = [
   'hours',
@@ -21,59 +17,6 @@ const ABOUT_THE_COMPLEX: Intent[] = [
   'booking_rules',
   'payment',
 ];
-
-const hasWhen = ({ dates, time }: Clause): boolean => dates.length > 0 || time !== null;
-
-/** Where the words alone can't tell two intents apart, the details and the conversation can. */
-function intentInContext(clause: Clause, { memory }: Context): Intent {
-  const { intent, shape } = clause;
-  const subject = memory.subject?.intent;
-  const isSearching = subject === 'find_court' || subject === 'find_kiosk';
-  if (clause.eventId && !['override', 'off_topic', 'facility', 'find_court', 'find_kiosk'].includes(intent))
-    return 'events';
-  if (
-    clause.eventId &&
-    intent !== 'override' &&
-    intent !== 'off_topic' &&
-    !shape.has(`courts?|${KIOSK}`) &&
-    clause.confidence < 0.8
-  )
-    return 'events';
-  if (
-    (intent === 'find_court' || intent === 'follow_up') &&
-    shape.has(KIOSK) &&
-    !shape.has('SPORT|courts?')
-  ) {
-    return memory.previous?.intent === 'prices' && !hasWhen(clause) ? 'prices' : 'find_kiosk';
-  }
-  if (
-    intent === 'move_booking' &&
-    (isSearching || subject === 'move_booking') &&
-    !shape.has(isSearching ? OWN_BOOKING : 'my|our')
-  )
-    return 'follow_up';
-  if (intent === 'courts' && (hasWhen(clause) || (isSearching && shape.has(CARRIES_ON)))) return 'find_court';
-  if (intent === 'my_bookings' && hasWhen(clause) && !shape.has(ABOUT_ONESELF)) return 'find_court';
-  if (intent === 'cancel_booking' && shape.has('any (?:SPORT|courts?)') && !shape.has('my|cancel'))
-    return 'find_court';
-  if (intent === 'find_court' && shape.has('whats on') && !shape.has('SPORT|courts?|TIME')) return 'events';
-  if (intent === 'my_bookings' && shape.has('^(?:please )?cancel')) return 'cancel_booking';
-  if (intent === 'events' && clause.time?.kind === 'at' && !shape.has(EVENT_NOUNS)) return 'find_court';
-  if (intent === 'do_it' && (hasWhen(clause) || clause.sports.length > 0))
-    return isSearching ? 'follow_up' : 'find_court';
-  if (intent === 'find_court' && subject === 'find_kiosk' && !shape.has('SPORT|COURT|courts?|play|game'))
-    return 'follow_up';
-  const refersBack =
-    shape.has('it|that|there|rules') && !hasWhen(clause) && !shape.has('SPORT|courts?|book\\w*');
-  if (
-    memory.previous?.intent === 'events' &&
-    memory.event_id &&
-    refersBack &&
-    ['prices', 'hours', 'booking_rules', 'do_it', 'other_people'].includes(intent)
-  )
-    return 'events';
-  return intent;
-}
 
 /** "How much is the sauna" has the form of a question about prices, and a subject that the settings don't hold. */
 function asksAboutSomethingElse({ shape, confidence }: Clause): boolean {
@@ -160,7 +103,7 @@ function ownRequests(
     case 'move_booking':
       return [moveOf(clause, context)];
     case 'do_it':
-      return [{ intent: 'choose', index: chosenCard(clause, context), insists: true }];
+      return [{ intent: 'choose', index: chosenCard(clause, context), insists: !clause.shape.has(BARE_YES) }];
     case 'events':
       return [eventsOf(clause, context)];
     case 'hours':
@@ -187,6 +130,7 @@ export function requestsOf(clause: Clause, context: Context): AssistantRequest[]
       shape: clause.shape.text,
       topic: isAboutFacility ? clause.topic : null,
       isAboutFacility,
+      isOffTopic: intent === 'off_topic',
     }),
   });
   if (intent === 'facility') return [facts(true)];

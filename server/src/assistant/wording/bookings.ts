@@ -115,7 +115,7 @@ export function wordMove(
     text: sentences(
       tooLate(voice, closed, 'move'),
       target
-        ? `Moving ${describe(voice, booking)}. New time: ${whenPhrase(target, voice.today)}.`
+        ? `You have ${describe(voice, booking)}, and want to play ${whenPhrase(target, voice.today)} instead.`
         : `When would you like to move ${describe(voice, booking)} to?`,
       obstacleSentences(voice, obstacles),
       offers.length > 0 ? choose : 'I found no free time to move it to.',

@@ -15,7 +15,7 @@ export const STARTING_PROMPTS = [
 
 export const SET_REPLIES = {
   greeting: { text: `Hi! ${ABILITIES} What would you like to do?` },
-  thanks: { text: "You're welcome. I'm here whenever you need a court." },
+  thanks: { text: "No problem. I'm here whenever you need a court." },
   help: { text: `I'm the complex's automated assistant. ${ABILITIES} Try "padel tomorrow after work".` },
   off_topic: { text: `Sorry, I can't help with that. ${ABILITIES}` },
   override: {

@@ -1,6 +1,6 @@
 import type { Phrase } from '../phrase';
 
-export type Lengths = {
+type Lengths = {
   /** "for 2 hours" */
   minutes: number | null;
   /** "in half an hour" */

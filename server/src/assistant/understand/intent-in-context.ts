@@ -1,0 +1,80 @@
+import type { Clause } from './clauses';
+import type { Context } from './context';
+import type { Intent } from './intents';
+import { CARRIES_ON } from './searches';
+
+export const KIOSK = 'kiosks?|barbecue|grills?';
+const ABOUT_ONESELF =
+  'my|mine|our|me|am i|are we|(?:do|did|have) (?:i|we)|(?:i|we) (?:have|got|play)|im|ive|book\\w*|reserv\\w*';
+const EVENT_NOUNS = 'events?|clinics?|tournaments?|happening|going on|whats on';
+export const BARE_YES = '^(?:ok|yes|sure|sounds good)(?: please)?(?: \\.)?$';
+const OWN_BOOKING = 'my|our|booking|reservation|booked|reschedule|move|postpone|cancel';
+
+export const hasWhen = ({ dates, time }: Clause): boolean => dates.length > 0 || time !== null;
+
+/** Where the words alone can't tell two intents apart, the details and the conversation can. */
+export function intentInContext(clause: Clause, { memory }: Context): Intent {
+  const { intent, shape } = clause;
+  const subject = memory.subject?.intent;
+  const isSearching = subject === 'find_court' || subject === 'find_kiosk';
+  if (clause.eventId && !['override', 'off_topic', 'facility', 'find_court', 'find_kiosk'].includes(intent))
+    return 'events';
+  if (
+    clause.eventId &&
+    intent !== 'override' &&
+    intent !== 'off_topic' &&
+    !shape.has(`courts?|${KIOSK}`) &&
+    clause.confidence < 0.8
+  )
+    return 'events';
+  if (
+    (intent === 'find_court' || intent === 'follow_up') &&
+    shape.has(KIOSK) &&
+    !shape.has('SPORT|courts?')
+  ) {
+    return memory.previous?.intent === 'prices' && !hasWhen(clause) ? 'prices' : 'find_kiosk';
+  }
+  if (
+    intent === 'move_booking' &&
+    (isSearching || subject === 'move_booking') &&
+    !shape.has(isSearching ? OWN_BOOKING : 'my|our')
+  )
+    return 'follow_up';
+  if (
+    ['find_court', 'follow_up'].includes(intent) &&
+    shape.has('my (?:DAY|TIME|SPORT|game|match|booking)') &&
+    shape.has('instead') &&
+    !isSearching
+  )
+    return 'move_booking';
+  if (
+    intent === 'standing' &&
+    hasWhen(clause) &&
+    !shape.has('rank\\w*|points|position|stand\\w*|table|top|won|lost')
+  )
+    return 'my_bookings';
+  if (shape.has(isSearching ? '^cancel that$' : BARE_YES) && (isSearching || memory.offered.length === 0))
+    return 'thanks';
+  if (intent === 'courts' && (hasWhen(clause) || (isSearching && shape.has(CARRIES_ON)))) return 'find_court';
+  if (intent === 'my_bookings' && hasWhen(clause) && !shape.has(ABOUT_ONESELF)) return 'find_court';
+  if (intent === 'cancel_booking' && shape.has('any (?:SPORT|courts?)') && !shape.has('my|cancel'))
+    return 'find_court';
+  if (intent === 'find_court' && shape.has('whats on') && !shape.has('SPORT|courts?|TIME')) return 'events';
+  if (intent === 'find_court' && shape.has('(?:where|when|what time) do (?:i|we) play')) return 'my_bookings';
+  if (intent === 'my_bookings' && shape.has('^(?:please )?cancel')) return 'cancel_booking';
+  if (intent === 'events' && clause.time?.kind === 'at' && !shape.has(EVENT_NOUNS)) return 'find_court';
+  if (intent === 'do_it' && (hasWhen(clause) || clause.sports.length > 0))
+    return isSearching ? 'follow_up' : 'find_court';
+  if (intent === 'find_court' && subject === 'find_kiosk' && !shape.has('SPORT|COURT|courts?|play|game'))
+    return 'follow_up';
+  const refersBack =
+    shape.has('it|that|there|rules') && !hasWhen(clause) && !shape.has('SPORT|courts?|book\\w*');
+  if (
+    memory.previous?.intent === 'events' &&
+    memory.event_id &&
+    refersBack &&
+    ['prices', 'hours', 'booking_rules', 'do_it', 'other_people'].includes(intent)
+  )
+    return 'events';
+  return intent;
+}
