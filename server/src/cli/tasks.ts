@@ -9,7 +9,7 @@ export const TASKS = {
     return `Saved the data and photos to ${file}`;
   },
   async restoreAccess(services: Services, email: string): Promise<string> {
-    const { code } = await restoreOwnerAccess(services, email);
+    const code = await restoreOwnerAccess(services, email);
     return `${email} is staff. Sign in with a code within 10 minutes, using ${code}, then set a new password.`;
   },
 };

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { CourtsScreen } from '@/courts';
+
+export default function MoveRoute(): ReactElement {
+  const params = useLocalSearchParams<{ date?: string; move: string }>();
+  return <CourtsScreen date={params.date} move={params.move} />;
+}

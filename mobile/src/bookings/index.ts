@@ -1,0 +1,5 @@
+export { paymentText, startsInText, whenText } from './booking-text';
+export { BookingScreen } from './components/BookingScreen';
+export { BookingsScreen, NoBookings } from './components/BookingsScreen';
+export { ConfirmScreen } from './components/ConfirmScreen';
+export { openConfirm, useUpcomingBookings } from './hooks';

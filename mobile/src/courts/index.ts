@@ -1,0 +1,2 @@
+export { CourtsScreen } from './components/CourtsScreen';
+export { playerCell } from './player-cell';

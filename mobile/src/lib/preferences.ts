@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { PayMethod, Sport } from '@sports-complex/contract';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+type Preferences = { sport: Sport | null; range: { from: number; to: number } | null; payMethod: PayMethod };
+
+/** The choices that this device remembers between bookings. */
+export const usePreferences = create(
+  persist((): Preferences => ({ sport: null, range: null, payMethod: 'desk' }), {
+    name: 'preferences',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export function remember(choices: Partial<Preferences>): void {
+  usePreferences.setState(choices);
+}

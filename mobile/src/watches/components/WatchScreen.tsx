@@ -1,0 +1,22 @@
+import { newWatch } from '@sports-complex/contract';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { EmptyState, Screen } from '@/components/ui';
+import { WatchChoice } from './WatchChoice';
+
+export function WatchScreen({ params }: { params: unknown }): ReactElement {
+  const wanted = newWatch.safeParse(params).data;
+  return (
+    <Screen title="Watch a time" backTo="/courts">
+      {wanted ? (
+        <WatchChoice wanted={wanted} onDone={() => router.replace('/bookings')} />
+      ) : (
+        <EmptyState
+          icon="notifications-outline"
+          title="Tap a booked slot to watch it"
+          action={{ label: 'Open the courts', onPress: () => router.replace('/courts') }}
+        />
+      )}
+    </Screen>
+  );
+}

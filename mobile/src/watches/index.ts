@@ -1,0 +1,4 @@
+export { WatchChoice } from './components/WatchChoice';
+export { WatchList } from './components/WatchList';
+export { WatchScreen } from './components/WatchScreen';
+export { useWatches } from './hooks';
