@@ -1,0 +1,131 @@
+import { DAY } from '@sports-complex/contract';
+import { sql } from 'kysely';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { slot } from '../../test/complex';
+import { tableOf } from '../../test/matches';
+import { photoFilesOf, uploadPicture } from '../../test/photos';
+import { START, useServer } from '../../test/server';
+import { openWorld } from '../../test/world';
+
+const server = useServer();
+let world, owner, rival, staff;
+beforeEach(async () => {
+  world = await openWorld(server);
+  ({ owner, rival, staff } = world);
+});
+
+const request = async () => (await owner.post('/deletion-requests')).body;
+const complete = async () => staff.post(`/admin/deletion-requests/${(await request()).id}/complete`);
+const queue = async () => (await staff.get('/admin/deletion-requests')).body.items;
+const confirmMatch = async () => rival.post(`/matches/${await world.id('match')}/confirm`);
+
+async function prepay() {
+  await owner.post('/payments', { booking_id: await world.id('hold') });
+  await owner.post('/payments', { registration_id: await world.id('registration') });
+}
+
+async function chat(member, text) {
+  const socket = await member.connect();
+  socket.send({ type: 'chat.message', id: crypto.randomUUID(), text });
+  await socket.next({ type: 'chat.reply' });
+  socket.socket.close();
+}
+
+async function tablesHolding(pattern) {
+  const { db } = server.services;
+  const { rows: tables } =
+    await sql`select tablename from pg_tables where schemaname = 'public' order by 1`.execute(db);
+  const holding = [];
+  for (const { tablename } of tables) {
+    const { rows } = await sql`select 1 from ${sql.id(tablename)} t where t::text ~* ${pattern}`.execute(db);
+    if (rows.length > 0) holding.push(tablename);
+  }
+  return holding;
+}
+
+describe('a deletion request', () => {
+  it('hides the player from the ranking, search and registered lists at once', async () => {
+    await confirmMatch();
+    await world.id('registration');
+    const event = `/events/${await world.id('event')}`;
+    const sightings = async () => {
+      const replies = await Promise.all(
+        ['/ranking?sport=padel', '/players?q=olga', event].map((path) => rival.get(path)),
+      );
+      return replies.map(({ body }) => JSON.stringify(body).includes('Olga'));
+    };
+    expect(await sightings()).toEqual([true, true, true]);
+    await request();
+    expect(await sightings()).toEqual([false, false, false]);
+  });
+
+  it('is queued once, with its days left and the money to pay out', async () => {
+    await prepay();
+    expect((await request()).id).toBe((await request()).id);
+    expect(await queue()).toMatchObject([
+      { name: owner.name, days_left: 30, credit_cents: 45_000, prepaid_cents: 5000 },
+    ]);
+    await server.setClock(Date.parse(START) + 31 * DAY);
+    expect(await queue()).toMatchObject([{ days_left: -1, prepaid_cents: 0 }]);
+  });
+});
+
+describe('a completed deletion', () => {
+  it('leaves nothing of their name, e-mail, messages or photos in any table or on disk', async () => {
+    const filesBefore = photoFilesOf(server);
+    for (const thing of ['watch', 'challenge', 'invite', 'eventPhoto', 'question']) await world.id(thing);
+    await confirmMatch();
+    await prepay();
+    await rival.post(`/challenges/${await world.id('challenge')}/accept`);
+    await rival.post(`/registrations/${await world.id('invite')}/accept`);
+    await rival.put(`/friends/${owner.id}`);
+    await owner.post('/bookings', slot(world.kiosk1, '2027-03-12', '17:00', '23:00', { guests: ['Ximena'] }));
+    await owner.patch('/me', { photo_url: await uploadPicture(owner), push_token: 'olga-phone' });
+    await uploadPicture(owner);
+    await staff.post(`/admin/users/${owner.id}/code`);
+    await chat(owner, 'can I bring my iguana');
+    for (const text of ['who is top of the padel ranking?', 'show my bookings', 'my challenges'])
+      await chat(rival, text);
+
+    const traces = 'olga|quintana|ximena|rematch|sauna|iguana|/photos/';
+    expect(await tablesHolding(traces)).toEqual(
+      expect.arrayContaining(['bookings', 'challenges', 'notifications', 'photos', 'users']),
+    );
+    expect((await complete()).body).toMatchObject({ status: 'done', name: 'Deleted player', email: null });
+    expect(await tablesHolding(traces)).toEqual([]);
+    expect(photoFilesOf(server)).toEqual(filesBefore);
+    expect((await owner.get('/me')).status).toBe(401);
+  });
+
+  it("frees their slots and places, and keeps opponents' points", async () => {
+    await confirmMatch();
+    await prepay();
+    await complete();
+    expect(await tableOf(rival)).toEqual(['Rui 2']);
+    const { players } = (await rival.get(`/matches/${await world.id('match')}`)).body;
+    expect(players.map(({ name }) => name).sort()).toEqual(['Deleted player', 'Rui']);
+    expect((await rival.post('/bookings', slot(world.padel1, '2027-03-11', '20:00', '21:00'))).status).toBe(
+      200,
+    );
+    expect((await rival.get(`/events/${await world.id('event')}`)).body.spots_left).toBe(8);
+  });
+
+  it('closes the balance in the ledger once, and frees the address', async () => {
+    await prepay();
+    const first = await complete();
+    expect(await staff.post(`/admin/deletion-requests/${first.body.id}/complete`)).toEqual(first);
+    const closing = await server.services.db
+      .selectFrom('ledger')
+      .selectAll()
+      .where('kind', '=', 'adjustment')
+      .execute();
+    expect(closing).toMatchObject([{ amount_cents: -50_000, balance_cents: 0, made_by: staff.id }]);
+    expect(await queue()).toEqual([]);
+    const again = await server.nobody.post('/auth/signup', {
+      name: 'New',
+      email: owner.email,
+      password: 'long enough',
+    });
+    expect(again.body.user.credit_cents).toBe(0);
+  });
+});
