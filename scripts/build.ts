@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
-import { build } from 'esbuild';
+import { bundleServer } from './bundle-server';
 
 const WEB_BUILD = 'dist/web';
 const WEB_STAMP = 'dist/web.hash';
@@ -49,14 +49,5 @@ function buildWebApp(): void {
   writeFileSync(WEB_STAMP, hashOfWebSources());
 }
 
-await build({
-  entryPoints: ['server/src/main.ts'],
-  outdir: 'dist/server',
-  bundle: true,
-  splitting: true,
-  platform: 'node',
-  format: 'esm',
-  packages: 'external',
-  alias: { '@sports-complex/contract': './contract/src/index.ts' },
-});
+await bundleServer('dist/server');
 if (!process.argv.includes('--server-only')) buildWebApp();

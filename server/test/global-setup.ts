@@ -1,7 +1,8 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
+import { bundleServer } from '../../scripts/bundle-server';
 
 /** Makes one empty database that each test file opens a copy of, which is quicker than making its own. */
 export default async function setUp({ provide }) {
@@ -11,5 +12,12 @@ export default async function setUp({ provide }) {
   writeFileSync(snapshot, Buffer.from(await (await pglite.dumpDataDir('none')).arrayBuffer()));
   await pglite.close();
   provide('emptySnapshot', snapshot);
-  return () => rmSync(folder, { recursive: true });
+
+  // Inside the checkout, where the bundle finds its libraries.
+  mkdirSync('dist', { recursive: true });
+  const bundle = mkdtempSync(resolve('dist/test-'));
+  await bundleServer(join(bundle, 'server'));
+  mkdirSync(join(bundle, 'web'));
+  provide('command', join(bundle, 'server/main.js'));
+  return () => [folder, bundle].forEach((path) => rmSync(path, { recursive: true }));
 }
