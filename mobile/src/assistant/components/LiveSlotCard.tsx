@@ -1,5 +1,6 @@
 import {
   type Grid,
+  KIOSK_PERIODS,
   type ResourceType,
   formatDate,
   formatLength,
@@ -20,6 +21,12 @@ import { useUpcomingBookings } from '../useUpcomingBookings';
 import { CardRow } from './CardRow';
 import { OtherSlots } from './OtherSlots';
 
+const VERBS: Record<SlotCard['type'], string> = {
+  book_court: 'Book',
+  reserve_kiosk: 'Reserve',
+  move_booking: 'Move to',
+};
+
 const WHY_SPENT: Record<Exclude<PlaceState, 'free'>, string> = {
   taken: 'Just taken',
   started: 'Time has passed',
@@ -37,7 +44,9 @@ function SlotRow({ card, date, now, grid }: Props & { grid?: Grid }): ReactEleme
   const [showsOthers, setShowsOthers] = useState(false);
 
   const resource = [...courts, ...kiosks].find(({ id }) => id === card.resource_id);
-  const title = resource ? `${resource.name}, ${calendar.timeOf(card.starts_at)}` : card.label;
+  const time = calendar.timeOf(card.starts_at);
+  const period = card.type === 'reserve_kiosk' ? KIOSK_PERIODS.find(({ from }) => from === time) : undefined;
+  const title = resource ? `${resource.name}, ${period?.name ?? time}` : card.label;
   const day = formatDate(calendar.dateOf(card.starts_at));
   const movedId = card.type === 'move_booking' ? card.booking_id : null;
   const moving = upcoming?.find(({ id }) => id === movedId);
@@ -79,7 +88,7 @@ function SlotRow({ card, date, now, grid }: Props & { grid?: Grid }): ReactEleme
     return (
       <CardRow
         icon={iconOf(card)}
-        title={card.label}
+        title={resource ? `${VERBS[card.type]} ${title}` : title}
         detail={[day, length, resource && money(priceOf(resource, card))].filter(Boolean).join(' · ')}
         onPress={() => router.navigate(hrefOf(card))}
       />

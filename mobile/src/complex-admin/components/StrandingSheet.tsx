@@ -1,15 +1,18 @@
 import { type DeskBooking, countOf, formatSpan } from '@sports-complex/contract';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useCalendar } from '@/complex';
-import { Button, ListRow, Notice, Sheet, Text } from '@/components/ui';
+import { Button, ListRow, Notice, Sheet } from '@/components/ui';
 
-const MOST_LISTED = 50;
+/** Few enough to leave the buttons in view. */
+const FIRST_LISTED = 4;
 
 type Props = { open: boolean; bookings: DeskBooking[]; onAnswer(goAhead: boolean): void };
 
 export function StrandingSheet({ open, bookings, onAnswer }: Props): ReactElement {
   const calendar = useCalendar();
+  const [listsAll, setListsAll] = useState(false);
+  const listed = listsAll ? bookings : bookings.slice(0, FIRST_LISTED);
   const count = countOf(bookings.length, 'booking');
   return (
     <Sheet
@@ -33,7 +36,7 @@ export function StrandingSheet({ open, bookings, onAnswer }: Props): ReactElemen
         message="Going ahead cancels them, refunds what was paid and tells each member."
       />
       <View className="gap-2">
-        {bookings.slice(0, MOST_LISTED).map((booking) => (
+        {listed.map((booking) => (
           <ListRow
             key={booking.id}
             title={booking.player_name}
@@ -41,7 +44,14 @@ export function StrandingSheet({ open, bookings, onAnswer }: Props): ReactElemen
           />
         ))}
       </View>
-      {bookings.length > MOST_LISTED && <Text tone="muted">and {bookings.length - MOST_LISTED} more</Text>}
+      {listed.length < bookings.length && (
+        <Button
+          variant="secondary"
+          size="small"
+          label={`Show all ${bookings.length}`}
+          onPress={() => setListsAll(true)}
+        />
+      )}
     </Sheet>
   );
 }
