@@ -6,6 +6,8 @@ const UNCOMPILED = [
   '@gorhom',
   '@shopify',
   'nativewind',
+  'partysocket',
+  'event-target-polyfill',
   'standard-navigation',
 ];
 

@@ -54,3 +54,12 @@ jest.mock('expo-router', () => {
     useFocusEffect: (effect: () => void) => require('react').useEffect(effect, [effect]),
   };
 });
+
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useNavigation: () => ({ dispatch: jest.fn() }),
+  usePreventRemove: jest.fn(),
+}));
+
+// Node has these and Hermes does not, so the app has to bring its own.
+for (const name of ['Event', 'EventTarget', 'MessageEvent']) Reflect.deleteProperty(globalThis, name);

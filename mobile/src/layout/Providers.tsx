@@ -1,14 +1,14 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type ReactNode, useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { GestureRoot } from '@/lib/gesture-root';
+import { KeyboardProvider } from '@/lib/keyboard';
 import { persistOptions, queryClient, watchConnectivity } from '@/api';
 import { ConfirmHost, ToastHost } from '@/components/ui';
 
 export function Providers({ children }: { children: ReactNode }): ReactNode {
   useEffect(watchConnectivity, []);
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <GestureRoot style={{ flex: 1 }}>
       <KeyboardProvider>
         <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
           {children}
@@ -16,6 +16,6 @@ export function Providers({ children }: { children: ReactNode }): ReactNode {
           <ToastHost />
         </PersistQueryClientProvider>
       </KeyboardProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

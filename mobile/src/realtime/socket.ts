@@ -1,3 +1,4 @@
+import './event-polyfills';
 import { SOCKET_PATH, SOCKET_UNAUTHORIZED, type ServerMessage } from '@sports-complex/contract';
 import { onlineManager } from '@tanstack/react-query';
 import ReconnectingWebSocket from 'partysocket/ws';

@@ -1,15 +1,12 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { type ReactNode, type Ref, use, useState } from 'react';
-import { Platform, TextInput, type TextInputProps, type TextStyle, View } from 'react-native';
+import { TextInput, type TextInputProps, type TextStyle, View } from 'react-native';
 import { fonts } from '@/theme';
 import { Field, type FieldProps, boxClasses } from './Field';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { InSheetContext } from './Sheet';
+import { SheetInput } from './SheetPanel';
 import { useIsDark, useToneColor } from './Surface';
-
-// The sheet's own input lifts the sheet above the keyboard, but throws in a browser.
-const SheetInput = Platform.OS === 'web' ? TextInput : (BottomSheetTextInput as unknown as typeof TextInput);
 
 const INPUT: TextStyle = {
   flex: 1,

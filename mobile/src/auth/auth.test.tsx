@@ -1,0 +1,70 @@
+import { accountRoutes } from '@sports-complex/contract';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { setServerAddress, setToken } from '@/api';
+import { CodeScreen, PasswordPrompt, SignInScreen } from '@/auth';
+import { Text } from '@/components/ui';
+import { ME, fakeServer, launch, refusal } from '../../test';
+import { parseServerAddress } from './server-address';
+
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+
+beforeEach(() => {
+  setToken(null);
+  setServerAddress('http://complex.test');
+});
+
+test.each([
+  [' 192.168.1.20:3000 ', 'http://192.168.1.20:3000'],
+  ['Arena.example.com', 'https://arena.example.com'],
+  ['http://arena.example.com/courts', 'http://arena.example.com'],
+  ['desk.local:3000/', 'http://desk.local:3000'],
+  ['two words', null],
+  ['', null],
+])('the server address "%s" means %s', (typed, origin) => {
+  expect(parseServerAddress(typed)).toBe(origin);
+});
+
+test('a phone finds its server, shows a wrong password beside the field, then signs in', async () => {
+  const server = fakeServer();
+  server.on(accountRoutes.logIn, ({ body }) =>
+    body.password === 'correct horse'
+      ? { token: 'fresh', user: ME }
+      : refusal(401, 'wrong_password', 'Wrong e-mail or password.', { field: 'password' }),
+  );
+  setServerAddress('');
+  launch({ signedOut: <SignInScreen />, signedIn: <Text>Home</Text> });
+  await type('Server address', 'complex.test');
+  await press('Connect');
+
+  await type('E-mail', ' ANA@example.com ');
+  await type('Password', 'guess');
+  await press('Sign in');
+  expect(await screen.findByText('Wrong e-mail or password.')).toBeVisible();
+  await type('Password', 'correct horse');
+  await press('Sign in');
+  expect(await screen.findByText('Home')).toBeVisible();
+  expect(server.calls(accountRoutes.logIn)[1]?.body.email).toBe('ana@example.com');
+});
+
+test('a code for a new address asks for a name, and a cleared password is explained', async () => {
+  const server = fakeServer();
+  server.on(accountRoutes.requestCode, { sent: true, message: 'Check your e-mail.' });
+  server.on(accountRoutes.verifyCode, ({ body }) =>
+    body.name
+      ? { token: 'fresh', user: ME, password_cleared: true }
+      : refusal(422, 'name_required', 'Give your name.'),
+  );
+  launch({ signedOut: <CodeScreen email={ME.email} />, signedIn: <PasswordPrompt /> });
+  await press('Send me a code');
+  await type('Code', '123456');
+  await type('Name', 'Ana Lima');
+  await press('Sign up');
+  expect(await screen.findByText(/its old password has ended/)).toBeVisible();
+  expect(server.calls(accountRoutes.verifyCode)[1]?.body).toEqual({
+    email: ME.email,
+    code: '123456',
+    name: 'Ana Lima',
+  });
+});

@@ -1,0 +1,119 @@
+import {
+  type Booking,
+  HOUR,
+  type Notification,
+  accountRoutes,
+  bookingRoutes,
+  notificationRoutes,
+  reminderTime,
+} from '@sports-complex/contract';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
+import { router } from 'expo-router';
+import {
+  InboxButton,
+  InboxScreen,
+  NotificationSettings,
+  PushPermissionBanner,
+  useNotificationDelivery,
+} from '@/notifications';
+import { COMPLEX, ME, NOW, fakeServer, renderScreen } from '../../test';
+
+const BOOKING = {
+  id: '00000000-0000-4000-8000-0000000000b1',
+  resource_id: COMPLEX.courts[0].id,
+  resource_name: 'Padel 1',
+  starts_at: '2027-03-10T18:00:00.000Z',
+  ends_at: '2027-03-10T19:00:00.000Z',
+  status: 'confirmed',
+} as Booking;
+
+const NOTICE: Notification = {
+  id: '00000000-0000-4000-8000-0000000000e1',
+  kind: 'booking_made',
+  text: 'The desk booked Padel 1 for you.',
+  link: { type: 'booking', id: BOOKING.id },
+  read: false,
+  created_at: NOW,
+};
+
+function Delivery() {
+  useNotificationDelivery();
+  return <InboxButton />;
+}
+
+test('a notice shows at once and is counted; a muted one is only counted', async () => {
+  const server = fakeServer();
+  await renderScreen(<Delivery />);
+  server.on(notificationRoutes.unread, { count: 1 });
+  server.push({ type: 'notification', notification: NOTICE, muted: true });
+  expect(await screen.findByRole('button', { name: 'Inbox, 1 unread' })).toBeVisible();
+  expect(screen.queryByText(NOTICE.text)).toBeNull();
+  server.push({ type: 'notification', notification: NOTICE, muted: false });
+  expect(await screen.findByText(NOTICE.text)).toBeOnTheScreen();
+});
+
+test('a notice in the inbox opens what it is about and is marked as read', async () => {
+  const server = fakeServer();
+  server.on(notificationRoutes.list, { items: [NOTICE], next_cursor: null });
+  server.on(notificationRoutes.markRead, { ok: true });
+  await renderScreen(<InboxScreen />);
+  fireEvent.press(await screen.findByText(NOTICE.text));
+  expect(router.push).toHaveBeenCalledWith(`/bookings/${BOOKING.id}`);
+  await waitFor(() => expect(server.calls(notificationRoutes.markRead)[0]?.body).toEqual({ id: NOTICE.id }));
+});
+
+test('the token is saved on the user, a kind can be muted, and the test button fires the handlers', async () => {
+  const server = fakeServer();
+  await renderScreen(
+    <>
+      <Delivery />
+      <NotificationSettings />
+    </>,
+  );
+  await waitFor(() => expect(server.me.push_token).toMatch(/^local-/));
+  fireEvent.press(screen.getByRole('switch', { name: 'New events' }));
+  await waitFor(() => expect(server.me.muted_kinds).toEqual(['event_new']));
+  fireEvent.press(screen.getByRole('button', { name: 'Send a test notification' }));
+  expect(await screen.findByText('This is a test notification.')).toBeOnTheScreen();
+});
+
+test('the phone holds a reminder for a confirmed booking, and none once it is cancelled', async () => {
+  let scheduled: Notifications.NotificationRequestInput[] = [];
+  jest
+    .mocked(Notifications.scheduleNotificationAsync)
+    .mockImplementation(async (request) => String(scheduled.push(request)));
+  jest
+    .mocked(Notifications.cancelAllScheduledNotificationsAsync)
+    .mockImplementation(async () => void (scheduled = []));
+  const server = fakeServer();
+  server.on(bookingRoutes.list, {
+    items: [BOOKING, { ...BOOKING, id: ME.id, status: 'held' }],
+    next_cursor: null,
+  });
+  await renderScreen(<Delivery />);
+  await waitFor(() => expect(scheduled).toHaveLength(1));
+  const { content, trigger } = scheduled[0]!;
+  expect(content).toMatchObject({ body: 'Padel 1, 18:00–19:00', data: { type: 'booking', id: BOOKING.id } });
+  const hoursAhead = (Date.parse(reminderTime(BOOKING.starts_at)) - Date.parse(NOW)) / HOUR;
+  expect((trigger as { seconds: number }).seconds / 3600).toBeCloseTo(hoursAhead, 1);
+
+  server.on(bookingRoutes.list, { items: [], next_cursor: null });
+  server.push({ type: 'changed', topics: ['bookings'] });
+  await waitFor(() => expect(scheduled).toEqual([]));
+});
+
+test('denied permission shows the banner and saves no token', async () => {
+  jest
+    .mocked(Notifications.getPermissionsAsync)
+    .mockResolvedValue({ granted: false, status: 'denied' } as never);
+  const server = fakeServer();
+  await renderScreen(
+    <>
+      <Delivery />
+      <PushPermissionBanner />
+    </>,
+  );
+  expect(await screen.findByText('Notifications are off')).toBeVisible();
+  expect(server.calls(accountRoutes.updateMe)).toEqual([]);
+});
