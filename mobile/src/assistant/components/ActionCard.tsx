@@ -2,9 +2,9 @@ import { type ChatCard, formatSpan } from '@sports-complex/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useNow } from '@/api';
+import { useUpcomingBookings } from '@/bookings';
 import { useCalendar } from '@/complex';
 import { hrefOf, iconOf } from '../cards';
-import { useUpcomingBookings } from '../useUpcomingBookings';
 import { CardRow } from './CardRow';
 import { LiveSlotCard } from './LiveSlotCard';
 
@@ -23,7 +23,7 @@ function LinkCard({ card, detail = card.detail }: { card: ChatCard; detail?: str
 
 function CancelCard({ card }: CardProps<'cancel_booking'>): ReactElement {
   const calendar = useCalendar();
-  const { data: upcoming } = useUpcomingBookings();
+  const upcoming = useUpcomingBookings();
   const booking = upcoming?.find(({ id }) => id === card.booking_id);
   if (booking || !upcoming) return <LinkCard card={card} detail={booking && formatSpan(calendar, booking)} />;
   return (

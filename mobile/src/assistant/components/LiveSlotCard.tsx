@@ -15,9 +15,9 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useNow } from '@/api';
 import { type PlaceState, stateOfPlace, useGrid, useTimetable } from '@/availability';
+import { useUpcomingBookings } from '@/bookings';
 import { useCalendar, useComplex, useMoney } from '@/complex';
 import { type SlotCard, hrefOf, iconOf } from '../cards';
-import { useUpcomingBookings } from '../useUpcomingBookings';
 import { CardRow } from './CardRow';
 import { OtherSlots } from './OtherSlots';
 
@@ -40,7 +40,7 @@ function SlotRow({ card, date, now, grid }: Props & { grid?: Grid }): ReactEleme
   const { courts, kiosks } = useComplex();
   const calendar = useCalendar();
   const money = useMoney();
-  const { data: upcoming } = useUpcomingBookings();
+  const upcoming = useUpcomingBookings();
   const [showsOthers, setShowsOthers] = useState(false);
 
   const resource = [...courts, ...kiosks].find(({ id }) => id === card.resource_id);
