@@ -63,3 +63,9 @@ jest.mock('@react-navigation/native', () => ({
 
 // Node has these and Hermes does not, so the app has to bring its own.
 for (const name of ['Event', 'EventTarget', 'MessageEvent']) Reflect.deleteProperty(globalThis, name);
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
