@@ -6,11 +6,11 @@ export const MAX_PAGE_SIZE = 200;
 
 const FIRST_YEAR = 2000;
 const LAST_YEAR = 2100;
-const YEAR_MESSAGE = `Use a year from ${FIRST_YEAR} to ${LAST_YEAR}`;
+const YEAR_MESSAGE = `Use a year from ${FIRST_YEAR + 1} to ${LAST_YEAR - 1}`;
 
-function hasUsableYear(isoText: string): boolean {
+function hasUsableYear(isoText: string, margin = 0): boolean {
   const year = Number(isoText.slice(0, 4));
-  return year >= FIRST_YEAR && year <= LAST_YEAR;
+  return year >= FIRST_YEAR + margin && year <= LAST_YEAR - margin;
 }
 
 export const id = z.guid('That is not a valid id').toLowerCase();
@@ -19,10 +19,13 @@ export const byId = z.object({ id });
 /** Any ISO 8601 instant goes in; UTC with milliseconds comes out, so instants compare as text. */
 export const instant = z.iso
   .datetime({ offset: true, error: 'Give an instant such as 2027-03-10T18:00:00Z' })
-  .refine(hasUsableYear, YEAR_MESSAGE)
-  .overwrite((value) => new Date(value).toJSON() ?? value);
+  .overwrite((value) => new Date(value).toJSON() ?? value)
+  .refine(hasUsableYear, YEAR_MESSAGE);
 
-export const localDate = z.iso.date('Give a date such as 2027-03-10').refine(hasUsableYear, YEAR_MESSAGE);
+/** A year narrower at each end, so that a day's slots are valid instants in any zone. */
+export const localDate = z.iso
+  .date('Give a date such as 2027-03-10')
+  .refine((date) => hasUsableYear(date, 1), YEAR_MESSAGE);
 
 /** "9:00", "09:00:00" and "24:00" are all taken; "HH:MM" comes out. */
 export const localTime = z
