@@ -121,6 +121,7 @@ export function DeskScreen(): ReactElement {
               </View>
             );
           }
+          if (!day.data) return day.isLoading ? <GridSkeleton /> : accounts;
           return (
             <SlotGrid
               label="The desk's day"
