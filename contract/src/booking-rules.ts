@@ -1,4 +1,5 @@
-import { DAY, HOUR, type Span, minutesIn, toInstant } from './calendar';
+import { subHours } from 'date-fns/subHours';
+import { DAY, type Span, minutesIn, toInstant } from './calendar';
 import type { Court, Kiosk } from './complex';
 
 export const BOOKING_DAYS_AHEAD = 14;
@@ -23,7 +24,7 @@ export const KIOSK_LIMIT_MESSAGE = 'You already have a kiosk that day. The limit
 
 /** The last instant at which a player can cancel or move a booking. */
 export function cancelDeadline(startsAt: string): string {
-  return toInstant(Date.parse(startsAt) - CANCEL_NOTICE_HOURS * HOUR);
+  return subHours(startsAt, CANCEL_NOTICE_HOURS).toISOString();
 }
 
 export function isInTimeToCancel(startsAt: string, now: number): boolean {
@@ -31,7 +32,7 @@ export function isInTimeToCancel(startsAt: string, now: number): boolean {
 }
 
 export function reminderTime(startsAt: string): string {
-  return toInstant(Date.parse(startsAt) - REMINDER_HOURS * HOUR);
+  return subHours(startsAt, REMINDER_HOURS).toISOString();
 }
 
 /** Players can book a slot until it starts; staff until it ends. */
