@@ -1,14 +1,20 @@
 import { accountRoutes } from '@sports-complex/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setServerAddress, setToken } from '@/api';
 import { CodeScreen, PasswordPrompt, SignInScreen } from '@/auth';
 import { Text } from '@/components/ui';
 import { ME, fakeServer, launch, refusal } from '../../test';
 import { parseServerAddress } from './server-address';
 
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+async function type(label: string, text: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+async function press(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 beforeEach(() => {
   setToken(null);

@@ -104,9 +104,9 @@ test('the phone holds a reminder for a confirmed booking, and none once it is ca
 });
 
 test('denied permission shows the banner and saves no token', async () => {
-  jest
-    .mocked(Notifications.getPermissionsAsync)
-    .mockResolvedValue({ granted: false, status: 'denied' } as never);
+  const denied = { granted: false, status: 'denied' } as Notifications.NotificationPermissionsStatus;
+  jest.mocked(Notifications.getPermissionsAsync).mockResolvedValue(denied);
+  jest.mocked(Notifications.requestPermissionsAsync).mockResolvedValue(denied);
   const server = fakeServer();
   await renderScreen(
     <>
