@@ -78,7 +78,8 @@ describe('Challenge Compose', () => {
 it('lists a challenge to answer on Home', async () => {
   fakeServer().on(challengeRoutes.open, { items: [CHALLENGE], next_cursor: null });
   await renderScreen(<OpenChallenges />);
-  await press(/Bia Souza challenged you.*Your turn to answer/s);
+  await press('Bia Souza challenged you');
+  expect(screen.getByText('Your turn to answer')).toBeOnTheScreen();
   expect(router.push).toHaveBeenCalledWith(`/challenges/${CHALLENGE.id}`);
 });
 

@@ -104,7 +104,9 @@ describe('a pending result', () => {
   it("shows on Home from the reader's side", async () => {
     fakeServer().on(matchRoutes.unsettled, pageOf([MATCH]));
     await renderScreen(<ResultsToConfirm />);
-    await press(/Lost to Bia Souza.*4–6.*Confirm or dispute/s);
+    await press('Lost to Bia Souza');
+    expect(screen.getByText(/^4–6/)).toBeOnTheScreen();
+    expect(screen.getByText('Confirm or dispute')).toBeOnTheScreen();
     expect(router.push).toHaveBeenCalledWith(`/matches/${MATCH.id}`);
   });
 
