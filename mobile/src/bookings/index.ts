@@ -2,4 +2,4 @@ export { paymentText, startsInText, whenText } from './booking-text';
 export { BookingScreen } from './components/BookingScreen';
 export { BookingsScreen, NoBookings } from './components/BookingsScreen';
 export { ConfirmScreen } from './components/ConfirmScreen';
-export { openConfirm, useUpcomingBookings } from './hooks';
+export { openConfirm, useBooking, useUpcomingBookings } from './hooks';

@@ -1,11 +1,4 @@
-import {
-  type Booking,
-  type Challenge,
-  type NewChallenge,
-  type Page,
-  bookingRoutes,
-  challengeRoutes,
-} from '@sports-complex/contract';
+import { type Challenge, type NewChallenge, type Page, challengeRoutes } from '@sports-complex/contract';
 import { call } from '@/api';
 
 export type Answer = 'accept' | 'decline' | 'withdraw';
@@ -24,8 +17,4 @@ export function sendChallenge(body: NewChallenge): Promise<Challenge> {
 
 export function answerChallenge(id: string, answer: Answer): Promise<Challenge> {
   return call(challengeRoutes[answer], { params: { id } });
-}
-
-export function fetchBooking(id: string): Promise<Booking> {
-  return call(bookingRoutes.read, { params: { id } });
 }

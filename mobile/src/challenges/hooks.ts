@@ -1,7 +1,7 @@
-import type { Booking, Challenge } from '@sports-complex/contract';
+import type { Challenge } from '@sports-complex/contract';
 import { type UseInfiniteQueryResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { usePagedQuery } from '@/api';
-import { fetchBooking, fetchChallenge, fetchOpenChallenges } from './api';
+import { fetchChallenge, fetchOpenChallenges } from './api';
 
 export function useOpenChallenges(): UseInfiniteQueryResult<Challenge[]> {
   return usePagedQuery(['challenges', 'open'], fetchOpenChallenges);
@@ -9,8 +9,4 @@ export function useOpenChallenges(): UseInfiniteQueryResult<Challenge[]> {
 
 export function useChallenge(id: string): UseQueryResult<Challenge> {
   return useQuery({ queryKey: ['challenges', 'one', id], queryFn: () => fetchChallenge(id) });
-}
-
-export function useBooking(id: string): UseQueryResult<Booking> {
-  return useQuery({ queryKey: ['bookings', 'played', id], queryFn: () => fetchBooking(id) });
 }

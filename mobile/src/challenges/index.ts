@@ -1,4 +1,4 @@
 export { ChallengeComposeScreen } from './components/ChallengeComposeScreen';
 export { ChallengeScreen } from './components/ChallengeScreen';
 export { OpenChallenges } from './components/OpenChallenges';
-export { useBooking, useChallenge } from './hooks';
+export { useChallenge } from './hooks';

@@ -2,9 +2,9 @@ import { formatSpan, whyNoResult } from '@sports-complex/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useNow } from '@/api';
+import { useBooking } from '@/bookings';
 import { useCalendar } from '@/complex';
 import { Button, ListRow, Notice, QueryState, Section, SkeletonList } from '@/components/ui';
-import { useBooking } from '../hooks';
 
 /** What became of an accepted challenge: its booking, and then its result. */
 export function ChallengeBooking({ bookingId }: { bookingId: string }): ReactElement {

@@ -15,14 +15,30 @@ import { View } from 'react-native';
 import { errorMessage, useNow, useWrite } from '@/api';
 import { DateStrip, useCourtGrid, useShownDate } from '@/availability';
 import { useCalendar, useComplex, useMoney } from '@/complex';
-import { Button, ChoiceField, Notice, QueryState, Screen, SkeletonList, Text, TextField } from '@/components/ui';
+import {
+  Button,
+  ChoiceField,
+  Notice,
+  QueryState,
+  Screen,
+  SkeletonList,
+  Text,
+  TextField,
+  useDiscardPrompt,
+} from '@/components/ui';
 import { useProfile } from '@/ranking';
 import { sendChallenge } from '../api';
 import { freeSlotsOf } from '../free-slots';
 import { OpponentField } from './OpponentField';
 import { SlotChoice } from './SlotChoice';
 
-export function ChallengeComposeScreen({ to, sport: linkedSport }: { to?: string; sport?: Sport }): ReactElement {
+export function ChallengeComposeScreen({
+  to,
+  sport: linkedSport,
+}: {
+  to?: string;
+  sport?: Sport;
+}): ReactElement {
   const { courts } = useComplex();
   const calendar = useCalendar();
   const money = useMoney();
@@ -41,6 +57,7 @@ export function ChallengeComposeScreen({ to, sport: linkedSport }: { to?: string
     success: 'Challenge sent',
     onSuccess: ({ id }) => router.replace(`/challenges/${id}`),
   });
+  useDiscardPrompt(message.trim() !== '' && !send.isPending && !send.isSuccess);
 
   // Each choice holds only while the live grid still offers it.
   const opponent = pickedOpponent ?? linkedOpponent;
@@ -52,7 +69,9 @@ export function ChallengeComposeScreen({ to, sport: linkedSport }: { to?: string
   const wasLost = !slot && grid.data?.slots.some(({ starts_at }) => starts_at === startsAt);
   const prices = slot ? (court ? [court] : slot.courts).map((one) => priceOf(one, slot)) : [];
   const price = `${new Set(prices).size > 1 ? 'up to ' : ''}${money(Math.max(0, ...prices))}`;
-  const proposal = opponent && sport && slot && { to_id: opponent.id, sport, proposed_start: slot.starts_at, court_id: court?.id, message };
+  const proposal = opponent &&
+    sport &&
+    slot && { to_id: opponent.id, sport, proposed_start: slot.starts_at, court_id: court?.id, message };
 
   return (
     <Screen
@@ -67,13 +86,24 @@ export function ChallengeComposeScreen({ to, sport: linkedSport }: { to?: string
               ? `${formatInstant(calendar, proposal.proposed_start)} · you pay ${price} at the desk if accepted`
               : `Choose ${opponent ? 'a slot' : 'an opponent'} to continue.`}
           </Text>
-          <Button label="Send challenge" writes disabled={!proposal} loading={send.isPending} onPress={() => proposal && send.mutate(proposal)} />
+          <Button
+            label="Send challenge"
+            writes
+            disabled={!proposal}
+            loading={send.isPending}
+            onPress={() => proposal && send.mutate(proposal)}
+          />
         </View>
       }
     >
       <OpponentField opponent={opponent} onPick={setOpponent} />
       {sport && (
-        <ChoiceField label="Sport" options={sports.map((value) => ({ value, label: SPORT_NAMES[value] }))} value={sport} onChange={setSport} />
+        <ChoiceField
+          label="Sport"
+          options={sports.map((value) => ({ value, label: SPORT_NAMES[value] }))}
+          value={sport}
+          onChange={setSport}
+        />
       )}
       <QueryState query={grid} skeleton={<SkeletonList rows={2} />}>
         {() => (
@@ -87,7 +117,13 @@ export function ChallengeComposeScreen({ to, sport: linkedSport }: { to?: string
           />
         )}
       </QueryState>
-      <TextField label="Message (optional)" multiline maxLength={MAX_CHALLENGE_MESSAGE} value={message} onChangeText={setMessage} />
+      <TextField
+        label="Message (optional)"
+        multiline
+        maxLength={MAX_CHALLENGE_MESSAGE}
+        value={message}
+        onChangeText={setMessage}
+      />
       <Notice
         title="The slot is not held"
         message={`If your opponent accepts within ${CHALLENGE_EXPIRY_HOURS} hours, it is booked in your name under the usual rules, to pay at the desk. The winner gets ${CHALLENGE_BONUS_POINTS} extra points.`}

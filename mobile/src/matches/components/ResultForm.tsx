@@ -1,11 +1,28 @@
-import { AUTO_CONFIRM_HOURS, type Booking, type Player, SPORT_NAMES, type Sport, formatSpan } from '@sports-complex/contract';
+import {
+  AUTO_CONFIRM_HOURS,
+  type Booking,
+  type Player,
+  SPORT_NAMES,
+  type Sport,
+  formatSpan,
+} from '@sports-complex/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { useWrite } from '@/api';
 import { useCalendar } from '@/complex';
-import { Button, FormError, ListRow, Screen, Text, submitForm, useIsSubmitting, useZodForm } from '@/components/ui';
+import {
+  Button,
+  FormError,
+  ListRow,
+  Screen,
+  Text,
+  submitForm,
+  useDiscardPrompt,
+  useIsSubmitting,
+  useZodForm,
+} from '@/components/ui';
 import { PhotoField } from '@/photos';
 import { useMe } from '@/session';
 import { recordMatch } from '../api';
@@ -34,6 +51,8 @@ export function ResultForm({ booking, sport, rival }: Props): ReactElement {
   const photo = useController({ control, name: 'photo_url' });
   const takenIds = idsOf([...ours.field.value, ...theirs.field.value]);
   const isSubmitting = useIsSubmitting(form);
+  const { isDirty } = useFormState({ control });
+  useDiscardPrompt(isDirty && !isSubmitting);
   const record = useWrite(recordMatch, {
     outdates: ['matches', 'bookings', 'challenges'],
     silent: true,
@@ -41,7 +60,13 @@ export function ResultForm({ booking, sport, rival }: Props): ReactElement {
     onSuccess: ({ id }) => router.replace(`/matches/${id}`),
   });
   const submit = submitForm(form, async ({ side_a, side_b, ...result }) => {
-    await record.mutateAsync({ ...result, booking_id: booking.id, sport, side_a: idsOf(side_a), side_b: idsOf(side_b) });
+    await record.mutateAsync({
+      ...result,
+      booking_id: booking.id,
+      sport,
+      side_a: idsOf(side_a),
+      side_b: idsOf(side_b),
+    });
   });
 
   return (
@@ -60,7 +85,14 @@ export function ResultForm({ booking, sport, rival }: Props): ReactElement {
         title={`${SPORT_NAMES[sport]} ${rival ? 'challenge' : 'match'}`}
         subtitle={`${booking.resource_name} · ${formatSpan(calendar, booking)}`}
       />
-      <SideField title="Your side" addLabel="Add a partner" players={ours.field.value} fixedId={me.id} takenIds={takenIds} onChange={ours.field.onChange} />
+      <SideField
+        title="Your side"
+        addLabel="Add a partner"
+        players={ours.field.value}
+        fixedId={me.id}
+        takenIds={takenIds}
+        onChange={ours.field.onChange}
+      />
       <SideField
         title="Their side"
         addLabel="Add an opponent"
@@ -70,7 +102,11 @@ export function ResultForm({ booking, sport, rival }: Props): ReactElement {
         error={theirs.fieldState.error?.message}
         onChange={theirs.field.onChange}
       />
-      <SetsField sets={sets.field.value} error={sets.fieldState.error?.message} onChange={sets.field.onChange} />
+      <SetsField
+        sets={sets.field.value}
+        error={sets.fieldState.error?.message}
+        onChange={sets.field.onChange}
+      />
       <PhotoField label="Photo (optional)" url={photo.field.value} onChange={photo.field.onChange} />
       <Text variant="small" tone="muted">
         Points count when the other side confirms, or after {AUTO_CONFIRM_HOURS} hours with no answer.
