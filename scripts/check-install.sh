@@ -17,6 +17,7 @@ echo '{}' >package.json
 npm install --no-audit --no-fund --prefer-offline --loglevel=error "$package"
 
 node_modules/.bin/sports-complex --version
+touch output
 PORT=0 HOST=127.0.0.1 DATA_DIR=data DATABASE_URL='' node_modules/.bin/sports-complex start >output 2>&1 &
 server=$!
 for _ in $(seq 120); do
