@@ -33,6 +33,8 @@ async function enterSets(page, sets) {
 }
 
 const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+const standing = (page, position, name, points) =>
+  button(page, new RegExp(`^${position} ${name} .* ${points}$`));
 
 test('check 6: a confirmed win over a higher-ranked player gives 15 points and reorders the ranking', async ({
   club,
@@ -51,8 +53,8 @@ test('check 6: a confirmed win over a higher-ranked player gives 15 points and r
     await caio.call(matchRoutes.confirm, { params: { id } });
   }
   const ranking = await club.open(caio, '/ranking');
-  await expect(button(ranking, 'Brúno Dias, position 1, 20 points')).toBeVisible();
-  await expect(button(ranking, 'Caio Reis, position 2, 4 points')).toBeVisible();
+  await expect(standing(ranking, 1, 'Brúno Dias', 20)).toBeVisible();
+  await expect(standing(ranking, 2, 'Caio Reis', 4)).toBeVisible();
   const opponent = await club.open(bruno, '/');
 
   const page = await club.open(ana, `/bookings/${booking.id}`);
@@ -73,9 +75,9 @@ test('check 6: a confirmed win over a higher-ranked player gives 15 points and r
   await expect(page.getByText('15 for beating a higher-ranked side')).toBeVisible();
   await expectAccessible(page);
 
-  await expect(button(ranking, 'Brúno Dias, position 1, 22 points')).toBeVisible();
-  await expect(button(ranking, 'Ana Lima, position 2, 15 points')).toBeVisible();
-  await expect(button(ranking, 'You, position 3, 4 points')).toBeVisible();
+  await expect(standing(ranking, 1, 'Brúno Dias', 22)).toBeVisible();
+  await expect(standing(ranking, 2, 'Ana Lima', 15)).toBeVisible();
+  await expect(standing(ranking, 3, 'You', 4)).toBeVisible();
   await expectAccessible(ranking);
 });
 
@@ -129,6 +131,6 @@ test('a challenge goes from sending to a booking, a result and bonus points', as
   await button(page, 'Confirm').click();
   await expect(button(opponent, /Bruno Dias.*10 for the win.*5 for winning a challenge.*\+15/)).toBeVisible();
   await page.goto(`${club.url}/ranking`);
-  await expect(button(page, 'Bruno Dias, position 1, 15 points')).toBeVisible();
-  await expect(button(page, 'You, position 2, 2 points')).toBeVisible();
+  await expect(standing(page, 1, 'Bruno Dias', 15)).toBeVisible();
+  await expect(standing(page, 2, 'You', 2)).toBeVisible();
 });

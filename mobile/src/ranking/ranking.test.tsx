@@ -40,9 +40,10 @@ describe('the Ranking tab', () => {
     const server = fakeServer();
     server.on(rankingRoutes.table, TABLE);
     await renderScreen(<RankingScreen />);
-    await screen.findByLabelText('You, position 73, 2 points');
+    await screen.findByText('You');
     await act(async () => server.goOffline());
-    await press('Bia Souza, position 1, 22 points');
+    expect(screen.getByHintText('Position 73, 2 points')).toBeOnTheScreen();
+    await press('Bia Souza');
     expect(router.push).toHaveBeenCalledWith({
       pathname: '/players/[id]',
       params: { id: BIA.id, sport: 'padel' },

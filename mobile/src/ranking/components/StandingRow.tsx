@@ -13,12 +13,16 @@ export function StandingRow({ row, sport, isMe, title = row.name, className }: P
   return (
     <Pressable
       role="button"
-      aria-label={`${title}, position ${row.position}, ${countOf(row.points, 'point')}`}
-      accessibilityHint={record}
+      accessibilityHint={`Position ${row.position}, ${countOf(row.points, 'point')}`}
       onPress={() => router.push({ pathname: '/players/[id]', params: { id: row.user_id, sport } })}
       className={`flex-row items-center gap-3 px-4 py-3 active:opacity-70 ${isMe ? 'bg-gold/15' : 'bg-white/5'} ${className}`}
     >
-      <Text weight="bold" tabular tone={isMe || row.position <= PODIUM ? 'gold' : 'muted'} className="min-w-6 text-center">
+      <Text
+        weight="bold"
+        tabular
+        tone={isMe || row.position <= PODIUM ? 'gold' : 'muted'}
+        className="min-w-6 text-center"
+      >
         {row.position}
       </Text>
       <Avatar name={row.name} url={row.photo_url} size={38} />
