@@ -14,7 +14,7 @@ const DAYS = [
   '9999-12-31',
 ];
 const BY_FORMAT = {
-  date: DAYS,
+  date: [...DAYS, '2001-01-01', '2099-12-31'],
   'date-time': [
     ...DAYS.map((day) => `${day}T23:00:00Z`),
     '2100-12-31T23:59:59.999999-23:59',

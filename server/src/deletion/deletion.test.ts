@@ -87,7 +87,7 @@ describe('a completed deletion', () => {
     for (const text of ['who is top of the padel ranking?', 'show my bookings', 'my challenges'])
       await chat(rival, text);
 
-    const traces = 'olga|quintana|ximena|rematch|sauna|iguana|/photos/';
+    const traces = '\\molga\\M|quintana|ximena|rematch|sauna|iguana|/photos/';
     expect(await tablesHolding(traces)).toEqual(
       expect.arrayContaining(['bookings', 'challenges', 'notifications', 'photos', 'users']),
     );
