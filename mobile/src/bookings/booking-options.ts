@@ -2,7 +2,7 @@ import {
   type Booking,
   MINUTE,
   type Place,
-  RESULT_WINDOW,
+  whyNoResult,
   type Timetable,
   bookableDates,
   isInTimeToCancel,
@@ -29,15 +29,7 @@ export function canMove(booking: Booking, viewer: Viewer, now: number): boolean 
 }
 
 export function canRecordResult(booking: Booking, now: number): boolean {
-  const sinceStart = now - Date.parse(booking.starts_at);
-  const wasPlayed = booking.status === 'confirmed' || booking.status === 'completed';
-  return (
-    booking.resource_type === 'court' &&
-    wasPlayed &&
-    !booking.match_id &&
-    sinceStart >= 0 &&
-    sinceStart <= RESULT_WINDOW
-  );
+  return !booking.match_id && whyNoResult(booking, now) === null;
 }
 
 /** The same court, weekday, time and length, on the first such day that can still be booked. */

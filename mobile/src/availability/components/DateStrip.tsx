@@ -31,20 +31,22 @@ type DayProps = {
 };
 
 function Day({ date, isToday, mark, selected, onPress }: DayProps): ReactElement {
+  const name = isToday ? 'Today' : formatWeekday(date);
+  const day = Number(date.slice(8));
   return (
     <Pressable
       role="tab"
       aria-selected={selected}
-      aria-label={[isToday && 'Today', formatDate(date), mark?.toLowerCase()].filter(Boolean).join(', ')}
+      aria-label={mark ? `${name} ${day} ${mark}` : isToday ? `${name} ${day}` : formatDate(date)}
       onPress={onPress}
       style={{ minWidth: DAY_WIDTH }}
       className={`min-h-[60px] items-center justify-center rounded-control px-1 active:opacity-70 ${selected ? 'bg-gold' : 'bg-chrome-raised'}`}
     >
       <Text variant="caption" weight="semibold" tone={selected ? 'ink' : 'muted'}>
-        {isToday ? 'Today' : formatWeekday(date)}
+        {name}
       </Text>
       <Text variant={mark ? 'heading' : 'title'} tabular tone={selected ? 'ink' : mark ? 'muted' : 'inverse'}>
-        {Number(date.slice(8))}
+        {day}
       </Text>
       {mark && (
         <Text variant="caption" tone={selected ? 'ink' : 'gold'} className="-mt-1">

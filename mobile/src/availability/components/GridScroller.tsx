@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Animated, type NativeScrollEvent, type NativeSyntheticEvent, ScrollView, View } from 'react-native';
 import { colors } from '@/theme';
 import { END_PADDING, TIME_COLUMN_WIDTH } from '../grid-window';
@@ -18,8 +18,11 @@ export function GridScroller({
   const [scrollX] = useState(() => new Animated.Value(0));
   const rows = useRef<ScrollView>(null);
   const open = (): void => rows.current?.scrollTo({ y: opening.y, animated: false });
-  const reopen = useEffectEvent(open);
-  useEffect(() => reopen(), [opening.key]);
+  const openedKey = useRef(opening.key);
+  useEffect(() => {
+    if (openedKey.current !== opening.key) open();
+    openedKey.current = opening.key;
+  });
 
   const followSideways = Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
     useNativeDriver: true,

@@ -1,4 +1,4 @@
-import { type CSSProperties, type ReactElement, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { type CSSProperties, type ReactElement, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { colors } from '@/theme';
 import { END_PADDING, TIME_COLUMN_WIDTH } from '../grid-window';
@@ -28,10 +28,11 @@ export function GridScroller({
   children,
 }: GridScrollerProps): ReactElement {
   const box = useRef<HTMLDivElement>(null);
-  const open = useEffectEvent(() => box.current?.scrollTo({ top: opening.y }));
+  const openedKey = useRef<string>(undefined);
   useLayoutEffect(() => {
-    open();
-  }, [opening.key]);
+    if (openedKey.current !== opening.key) box.current?.scrollTo({ top: opening.y });
+    openedKey.current = opening.key;
+  }, [opening.key, opening.y]);
 
   return (
     <div

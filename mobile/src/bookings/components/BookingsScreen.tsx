@@ -31,7 +31,15 @@ export function BookingsScreen(): ReactElement {
       <QueryState query={bookings}>
         {(items) =>
           items.length === 0 ? (
-            <NoBookings />
+            when === 'upcoming' ? (
+              <NoBookings />
+            ) : (
+              <EmptyState
+                icon="time-outline"
+                title="No past bookings"
+                message="After you play, record the result or book again here."
+              />
+            )
           ) : (
             items.map((booking) => <BookingCard key={booking.id} booking={booking} />)
           )

@@ -1,30 +1,20 @@
-import {
-  type PayMethod,
-  type Place,
-  formatLength,
-  minutesIn,
-  openingDateOf,
-  place as placeSchema,
-  priceOf,
-} from '@sports-complex/contract';
+import { type Place, openingDateOf, place as placeSchema, priceOf } from '@sports-complex/contract';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { errorMessage, isApiError, useNow } from '@/api';
 import { freeLengths, sharesSlot, stateOfPlace, useGrid, useTimetable } from '@/availability';
-import { Button, EmptyState, ListRow, Notice, Screen, Section, Segmented, Text } from '@/components/ui';
+import { Button, EmptyState, ListRow, Notice, Screen, Text } from '@/components/ui';
 import { useComplex, useMoney } from '@/complex';
 import { remember, usePreferences } from '@/lib/preferences';
-import { useIsStaff, useMe } from '@/session';
+import { useIsStaff } from '@/session';
 import { cancelTermsText, fullWhenText } from '../booking-text';
 import { useBooking, useUpcomingBookings } from '../hooks';
 import { useSubmitBooking } from '../useSubmitBooking';
 import { GuestFields } from './GuestFields';
+import { LengthField } from './LengthField';
+import { LimitWarning } from './LimitWarning';
+import { PaymentField } from './PaymentField';
 import { PlaceGone } from './PlaceGone';
-
-const PAY_METHODS: { value: PayMethod; label: string }[] = [
-  { value: 'desk', label: 'At the desk' },
-  { value: 'app', label: 'In the app' },
-];
 
 function NoSuchPlace(): ReactElement {
   return (
@@ -42,7 +32,6 @@ function Confirm({ linked, movedId }: { linked: Place; movedId?: string }): Reac
   const { courts, kiosks } = useComplex();
   const timetable = useTimetable();
   const money = useMoney();
-  const me = useMe();
   const payMethod = usePreferences((preferences) => preferences.payMethod);
   const [place, setPlace] = useState(linked);
   const [guests, setGuests] = useState<string[]>([]);
@@ -60,10 +49,12 @@ function Confirm({ linked, movedId }: { linked: Place; movedId?: string }): Reac
   const replyLost = isApiError(submit.error) && submit.error.status === 0;
   const awaitingReply = submit.isPending || submit.isSuccess || replyLost;
   const state = grid && !awaitingReply ? stateOfPlace(grid, place, asker) : 'free';
-  const lengths = grid && court && !awaitingReply ? freeLengths(grid, place, asker) : [];
+  const lengths =
+    grid && court && freeLengths(grid, place, awaitingReply ? { ...asker, moving: place } : asker);
   const price = money(priceOf(resource, place));
 
   function choose(chosen: Place): void {
+    if (submit.isPending || submit.isSuccess) return;
     submit.reset();
     setPlace(chosen);
   }
@@ -85,7 +76,7 @@ function Confirm({ linked, movedId }: { linked: Place; movedId?: string }): Reac
             {cancelTermsText(timetable.calendar, place.starts_at, asker.now)}
           </Text>
           <Button
-            label={replyLost ? 'Try again' : `${movedId ? 'Move' : 'Book'} · ${price}`}
+            label={replyLost ? 'Try again' : `${movedId ? 'Move' : court ? 'Book' : 'Reserve'} · ${price}`}
             writes
             disabled={state !== 'free'}
             loading={submit.isPending || submit.isSuccess}
@@ -108,19 +99,8 @@ function Confirm({ linked, movedId }: { linked: Place; movedId?: string }): Reac
         <Notice tone="success" message="You already have a booking here at this time." />
       )}
       {state !== 'free' && !own && <PlaceGone place={place} state={state} onPick={choose} />}
-      {lengths.some(({ ends_at }) => ends_at !== place.ends_at) && (
-        <Section title="Length">
-          <Segmented
-            label="Length"
-            options={lengths.map((length) => ({
-              value: length.ends_at,
-              label: formatLength(minutesIn(length)),
-            }))}
-            value={place.ends_at}
-            onChange={(ends_at) => choose({ ...place, ends_at })}
-          />
-        </Section>
-      )}
+      {court && !movedId && state === 'free' && submit.isIdle && <LimitWarning />}
+      {lengths && !own && <LengthField place={place} free={lengths} onChange={choose} />}
       {moving && (
         <Notice
           title={`Instead of ${moving.resource_name}`}
@@ -130,19 +110,11 @@ function Confirm({ linked, movedId }: { linked: Place; movedId?: string }): Reac
       {!movedId && (
         <>
           <GuestFields guests={guests} onChange={setGuests} />
-          <Section title="Payment">
-            <Segmented
-              label="Payment"
-              options={PAY_METHODS}
-              value={payMethod}
-              onChange={(chosen) => remember({ payMethod: chosen })}
-            />
-            {payMethod === 'app' && (
-              <Text variant="small" tone="muted">
-                Paid from your credit, which is {money(me.credit_cents)}.
-              </Text>
-            )}
-          </Section>
+          <PaymentField
+            value={payMethod}
+            priceCents={priceOf(resource, place)}
+            onChange={(chosen) => remember({ payMethod: chosen })}
+          />
         </>
       )}
     </Screen>

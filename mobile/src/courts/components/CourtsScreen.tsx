@@ -28,7 +28,8 @@ export function CourtsScreen({ date: linkedDate, sport: linkedSport, move }: Pro
   const { sport: remembered, range } = usePreferences();
   const [date, setDate] = useShownDate('court', linkedDate);
   const query = useCourtGrid(date);
-  const live = useIsLive();
+  // A grid that failed to catch up is not live, even with the socket open.
+  const live = useIsLive() && !query.isError;
   const isStaff = useIsStaff();
   const sports = SPORTS.filter((option) => courts.some((court) => court.active && court.sport === option));
   const sport = sports.find((option) => option === remembered) ?? null;

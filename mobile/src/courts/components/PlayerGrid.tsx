@@ -1,8 +1,15 @@
-import { type CourtGrid, type NewWatch, type Slot, contains, priceOf } from '@sports-complex/contract';
+import {
+  type CourtGrid,
+  type NewWatch,
+  type Slot,
+  contains,
+  minutesIn,
+  priceOf,
+} from '@sports-complex/contract';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useNow } from '@/api';
-import { SlotGrid, placeAt, sharesSlot } from '@/availability';
+import { SlotGrid, freeLengths, placeAt, sharesSlot } from '@/availability';
 import { openConfirm, useUpcomingBookings } from '@/bookings';
 import { Sheet, Text } from '@/components/ui';
 import { useMoney } from '@/complex';
@@ -34,9 +41,21 @@ export function PlayerGrid({ grid, columns, slots, movedId }: Props): ReactEleme
     };
   }
 
+  /** A moved booking keeps its length where that is free. */
+  function book(court: Column, slot: Slot): void {
+    const place = placeAt(court.id, slot);
+    const moving = upcoming?.find(({ id }) => id === movedId);
+    const sameLength =
+      moving &&
+      freeLengths(grid, place, { now, asStaff, moving }).find(
+        (free) => minutesIn(free) === minutesIn(moving),
+      );
+    openConfirm(sameLength ?? place, movedId);
+  }
+
   function open(court: Column, slot: Slot): void {
     const { status, own } = factsAt(court, slot);
-    if (status === 'free' || (own && own.id === movedId)) openConfirm(placeAt(court.id, slot), movedId);
+    if (status === 'free' || (own && own.id === movedId)) book(court, slot);
     else if (own) router.push(`/bookings/${own.id}`);
     else setWanted({ sport: court.sport, starts_at: slot.starts_at, ends_at: slot.ends_at });
   }
