@@ -12,7 +12,10 @@ export default defineConfig([
   { ignores: ['dist', 'data', 'mobile/dist', '**/.expo', '**/*-env.d.ts', '**/test-results'] },
   expo,
   {
-    settings: { 'import/resolver': { typescript: { project: ['tsconfig.json', 'mobile/tsconfig.json'] } } },
+    settings: {
+      'import/ignore': ['node_modules'],
+      'import/resolver': { typescript: { project: ['tsconfig.json', 'mobile/tsconfig.json'] } },
+    },
     // tsc checks these, and much faster.
     rules: {
       'import/namespace': 'off',

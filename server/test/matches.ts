@@ -36,7 +36,10 @@ export function win(winners, losers, extra = {}) {
 export async function recordWin(server, court, winners, losers, extra = {}) {
   const [recorder] = [winners].flat();
   const booking = await playedBooking(server, recorder, court);
-  const { status, body } = await recorder.post('/matches', win(winners, losers, { sport: court.sport, booking_id: booking.id, ...extra }));
+  const { status, body } = await recorder.post(
+    '/matches',
+    win(winners, losers, { sport: court.sport, booking_id: booking.id, ...extra }),
+  );
   expect(status, body.message).toBe(200);
   return body;
 }

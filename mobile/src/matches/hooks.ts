@@ -2,7 +2,14 @@ import type { Match } from '@sports-complex/contract';
 import { type UseInfiniteQueryResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { usePagedQuery, useWrite } from '@/api';
 import { confirm } from '@/components/ui';
-import { type MatchAction, actOnMatch, fetchDisputes, fetchMatch, fetchMatchesOf, fetchUnsettled } from './api';
+import {
+  type MatchAction,
+  actOnMatch,
+  fetchDisputes,
+  fetchMatch,
+  fetchMatchesOf,
+  fetchUnsettled,
+} from './api';
 
 export function useMatch(id: string): UseQueryResult<Match> {
   return useQuery({ queryKey: ['matches', 'one', id], queryFn: () => fetchMatch(id) });
@@ -28,7 +35,8 @@ const QUESTIONS: Partial<Record<MatchAction, Parameters<typeof confirm>[0]>> = {
   },
   void: {
     title: 'Void this match?',
-    message: "Any points, the win and the loss are taken back. This can't be undone, but the players can record the result again.",
+    message:
+      "Any points, the win and the loss are taken back. This can't be undone, but the players can record the result again.",
     confirmLabel: 'Void match',
     destructive: true,
   },

@@ -11,7 +11,11 @@ const typedSets = z.custom<TypedSet[]>().transform((typed, context) => {
   const unfinished = played.findIndex(({ a, b }) => a === null || b === null);
   const { data: sets, error } = matchSets.safeParse(played);
   const problem =
-    unfinished >= 0 ? `Give both scores of set ${unfinished + 1}.` : sets ? scoreProblem(sets) : error.issues[0]?.message;
+    unfinished >= 0
+      ? `Give both scores of set ${unfinished + 1}.`
+      : sets
+        ? scoreProblem(sets)
+        : error.issues[0]?.message;
   if (sets && !problem) return sets;
   context.addIssue(problem ?? '');
   return z.NEVER;

@@ -5,7 +5,9 @@ export function playersOf(match: Match, side: Side): Player[] {
 }
 
 export function namesOn(match: Match, side: Side): string {
-  return playersOf(match, side).map(({ name }) => name).join(' and ');
+  return playersOf(match, side)
+    .map(({ name }) => name)
+    .join(' and ');
 }
 
 export function recorderOf(match: Match): string {

@@ -38,5 +38,7 @@ export async function fetchSeasons(): Promise<Season[]> {
 
 /** With no `id`, it opens the next season. */
 export function saveSeason({ id, body }: { id?: string; body: SeasonDetails }): Promise<Season> {
-  return id ? call(rankingRoutes.editSeason, { params: { id }, body }) : call(rankingRoutes.openSeason, { body });
+  return id
+    ? call(rankingRoutes.editSeason, { params: { id }, body })
+    : call(rankingRoutes.openSeason, { body });
 }

@@ -9,7 +9,15 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { usePagedQuery, useWrite } from '@/api';
-import { type RankingView, fetchFriends, fetchPlayers, fetchProfile, fetchRanking, fetchSeasons, setFriend } from './api';
+import {
+  type RankingView,
+  fetchFriends,
+  fetchPlayers,
+  fetchProfile,
+  fetchRanking,
+  fetchSeasons,
+  setFriend,
+} from './api';
 
 const TYPING_PAUSE = 200;
 
@@ -37,7 +45,9 @@ export function usePlayerSearch(typed: string): UseInfiniteQueryResult<Player[]>
     const timer = setTimeout(() => setSearch(typed.trim()), TYPING_PAUSE);
     return () => clearTimeout(timer);
   }, [typed]);
-  return usePagedQuery(['friends', 'search', search], (cursor) => fetchPlayers(search, cursor), { keepPrevious: true });
+  return usePagedQuery(['friends', 'search', search], (cursor) => fetchPlayers(search, cursor), {
+    keepPrevious: true,
+  });
 }
 
 export function useProfile(id: string | null | undefined): UseQueryResult<PlayerProfile> {

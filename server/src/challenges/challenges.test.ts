@@ -9,13 +9,22 @@ let complex, ana, bia, caio, duda;
 
 beforeEach(async () => {
   complex = await openComplex(server);
-  [ana, bia, caio, duda] = await Promise.all(['Ana', 'Bia', 'Caio', 'Duda'].map((name) => server.addUser(name)));
+  [ana, bia, caio, duda] = await Promise.all(
+    ['Ana', 'Bia', 'Caio', 'Duda'].map((name) => server.addUser(name)),
+  );
 });
 
 const DATE = '2027-03-15';
 const PLAY_TIME = at(DATE, '18:00');
 
-const send = (extra = {}) => ana.post('/challenges', { to_id: bia.id, sport: 'padel', proposed_start: PLAY_TIME, message: 'Rematch?', ...extra });
+const send = (extra = {}) =>
+  ana.post('/challenges', {
+    to_id: bia.id,
+    sport: 'padel',
+    proposed_start: PLAY_TIME,
+    message: 'Rematch?',
+    ...extra,
+  });
 const sent = async (extra) => (await send(extra)).body;
 const accept = ({ id }) => bia.post(`/challenges/${id}/accept`);
 const accepted = async () => (await accept(await sent())).body;
@@ -26,9 +35,18 @@ const take = (court) => caio.post('/bookings', slot(court, DATE, '18:00', '19:00
 describe('sending a challenge', () => {
   it('tells the opponent, shows to the two only, and holds no slot', async () => {
     const challenge = await sent({ court_id: complex.padel1.id });
-    expect(challenge).toMatchObject({ status: 'sent', from: { name: 'Ana' }, court_name: 'Padel 1', booking_id: null });
+    expect(challenge).toMatchObject({
+      status: 'sent',
+      from: { name: 'Ana' },
+      court_name: 'Padel 1',
+      booking_id: null,
+    });
     expect((await latestNotice(bia)).text).toBe('Ana challenges you: Padel on Mon 15 Mar, 18:00.');
-    expect([await openIds(ana), await openIds(bia), await openIds(caio)]).toEqual([[challenge.id], [challenge.id], []]);
+    expect([await openIds(ana), await openIds(bia), await openIds(caio)]).toEqual([
+      [challenge.id],
+      [challenge.id],
+      [],
+    ]);
     expect((await caio.get(`/challenges/${challenge.id}`)).status).toBe(404);
     expect((await take(complex.padel1)).status).toBe(200);
   });
@@ -54,7 +72,12 @@ describe('accepting', () => {
     expect(again.body.booking_id).toBe(body.booking_id);
     for (const player of [ana, bia]) {
       expect((await player.get('/bookings?when=upcoming')).body.items).toMatchObject([
-        { ...slot(complex.padel2, DATE, '18:00', '19:00'), id: body.booking_id, user_id: ana.id, status: 'confirmed' },
+        {
+          ...slot(complex.padel2, DATE, '18:00', '19:00'),
+          id: body.booking_id,
+          user_id: ana.id,
+          status: 'confirmed',
+        },
       ]);
     }
     expect((await latestNotice(ana)).text).toContain('Padel 2 is booked for you, to pay at the desk.');
@@ -77,7 +100,11 @@ describe('accepting', () => {
   });
 
   it("counts toward the challenger's limit, and says so to the one accepting", async () => {
-    for (const [from, to] of [['10:00', '11:00'], ['11:00', '12:00']]) await ana.post('/bookings', slot(complex.padel1, DATE, from, to));
+    for (const [from, to] of [
+      ['10:00', '11:00'],
+      ['11:00', '12:00'],
+    ])
+      await ana.post('/bookings', slot(complex.padel1, DATE, from, to));
     await accepted();
     const challenge = await sent();
     expect(await accept(challenge)).toMatchObject({
@@ -124,18 +151,22 @@ describe('a challenge ends', () => {
 });
 
 describe("a challenge's result", () => {
-  it.each(['challenge_id', 'booking_id'])('earns the bonus when recorded by %s, and only once', async (path) => {
-    const { id, booking_id } = await accepted();
-    const paths = { challenge_id: id, booking_id };
-    await server.setClock(PLAY_TIME);
-    expect(await openIds(ana)).toEqual([id]);
-    const { body: match } = await bia.post('/matches', win(bia, ana, { [path]: paths[path] }));
-    expect(match).toMatchObject(paths);
-    for (const [key, value] of Object.entries(paths)) expect((await ana.post('/matches', win(ana, bia, { [key]: value }))).status).toBe(409);
-    await ana.post(`/matches/${match.id}/confirm`);
-    expect(await tableOf(ana)).toEqual(['Bia 15', 'Ana 2']);
-    expect(await openIds(ana)).toEqual([]);
-  });
+  it.each(['challenge_id', 'booking_id'])(
+    'earns the bonus when recorded by %s, and only once',
+    async (path) => {
+      const { id, booking_id } = await accepted();
+      const paths = { challenge_id: id, booking_id };
+      await server.setClock(PLAY_TIME);
+      expect(await openIds(ana)).toEqual([id]);
+      const { body: match } = await bia.post('/matches', win(bia, ana, { [path]: paths[path] }));
+      expect(match).toMatchObject(paths);
+      for (const [key, value] of Object.entries(paths))
+        expect((await ana.post('/matches', win(ana, bia, { [key]: value }))).status).toBe(409);
+      await ana.post(`/matches/${match.id}/confirm`);
+      expect(await tableOf(ana)).toEqual(['Bia 15', 'Ana 2']);
+      expect(await openIds(ana)).toEqual([]);
+    },
+  );
 
   it('has the two players on opposite sides', async () => {
     const { booking_id } = await accepted();
@@ -146,7 +177,8 @@ describe("a challenge's result", () => {
   });
 
   it('needs it accepted, started and not cancelled by either player', async () => {
-    const record = async ({ id }) => (await ana.post('/matches', win(ana, bia, { challenge_id: id }))).body.message;
+    const record = async ({ id }) =>
+      (await ana.post('/matches', win(ana, bia, { challenge_id: id }))).body.message;
     expect(await record(await sent())).toContain('accepted');
     const challenge = await accepted();
     expect(await record(challenge)).toContain('once the booking has started');

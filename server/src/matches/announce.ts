@@ -1,4 +1,11 @@
-import { type Match, SPORT_NAMES, type Side, formatSets, otherSide, playersOn } from '@sports-complex/contract';
+import {
+  type Match,
+  SPORT_NAMES,
+  type Side,
+  formatSets,
+  otherSide,
+  playersOn,
+} from '@sports-complex/contract';
 import type { Write } from '../core/write';
 import { type Notice, notify } from '../notifications';
 
@@ -14,7 +21,12 @@ export function describeFor(match: Match, side: Side): string {
 }
 
 /** Tells every player of the match but `except`, in words fit for their side. */
-export function tellPlayers(tx: Write, match: Match, except: string | null, textFor: (side: Side) => string): Promise<void> {
+export function tellPlayers(
+  tx: Write,
+  match: Match,
+  except: string | null,
+  textFor: (side: Side) => string,
+): Promise<void> {
   const notices = (['a', 'b'] as const).flatMap((side) =>
     playersOn(match, side)
       .filter((id) => id !== except)

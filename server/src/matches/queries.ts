@@ -15,11 +15,18 @@ function selectMatches(db: Db) {
 }
 
 export function readMatch(db: Db, id: string): Promise<Match> {
-  return selectMatches(db).where('id', '=', id).executeTakeFirstOrThrow(() => missing('match'));
+  return selectMatches(db)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => missing('match'));
 }
 
 export function listOverdue(db: Db, now: string): Promise<Match[]> {
-  return selectMatches(db).where('status', '=', 'pending').where('confirms_at', '<=', now).orderBy('confirms_at').orderBy('position').execute();
+  return selectMatches(db)
+    .where('status', '=', 'pending')
+    .where('confirms_at', '<=', now)
+    .orderBy('confirms_at')
+    .orderBy('position')
+    .execute();
 }
 
 export async function listMatchesOf(

@@ -11,7 +11,9 @@ let complex, ana, bia, caio, duda;
 
 beforeEach(async () => {
   complex = await openComplex(server);
-  [ana, bia, caio, duda] = await Promise.all(['Ana', 'Bia', 'Caio', 'Duda'].map((name) => server.addUser(name)));
+  [ana, bia, caio, duda] = await Promise.all(
+    ['Ana', 'Bia', 'Caio', 'Duda'].map((name) => server.addUser(name)),
+  );
 });
 
 async function record(body, booking = {}) {
@@ -24,7 +26,13 @@ const setsOf = (score) => score.map(([a, b]) => ({ a, b }));
 describe('recording a result', () => {
   it('makes a pending match, links the booking and tells the other side', async () => {
     const { body: match } = await record(win([ana, bia], [caio, duda]));
-    expect(match).toMatchObject({ status: 'pending', winner: 'a', recorded_by: ana.id, sets: WIN, awards: null });
+    expect(match).toMatchObject({
+      status: 'pending',
+      winner: 'a',
+      recorded_by: ana.id,
+      sets: WIN,
+      awards: null,
+    });
     expect((await ana.get(`/bookings/${match.booking_id}`)).body.match_id).toBe(match.id);
     expect(await latestNotice(duda)).toMatchObject({
       kind: 'result',
@@ -38,15 +46,45 @@ describe('recording a result', () => {
   it.each([
     [[[1, 0]], 'a'],
     [[[0, 99]], 'b'],
-    [[[6, 0], [6, 7], [2, 3]], 'b'],
-    [[[4, 2], [2, 4], [4, 1], [0, 4], [10, 8]], 'a'],
+    [
+      [
+        [6, 0],
+        [6, 7],
+        [2, 3],
+      ],
+      'b',
+    ],
+    [
+      [
+        [4, 2],
+        [2, 4],
+        [4, 1],
+        [0, 4],
+        [10, 8],
+      ],
+      'a',
+    ],
   ])('takes the amateur score %j, won by side %s', async (score, winner) => {
     expect((await record(win(ana, bia, { sets: setsOf(score) }))).body.winner).toBe(winner);
   });
 
   it.each([
-    [[[6, 4], [5, 5]], 422, 'Set 2 is tied'],
-    [[[6, 4], [4, 6]], 422, 'same number of sets'],
+    [
+      [
+        [6, 4],
+        [5, 5],
+      ],
+      422,
+      'Set 2 is tied',
+    ],
+    [
+      [
+        [6, 4],
+        [4, 6],
+      ],
+      422,
+      'same number of sets',
+    ],
     [[], 400, 'at least one set'],
     [Array(6).fill([6, 4]), 400, 'at most 5 sets'],
     [[[100, 4]], 400, 'from 0 to 99'],
@@ -73,11 +111,14 @@ describe('recording a result', () => {
     expect((await record(body, { status: 'cancelled' })).body.message).toContain('cancelled');
     expect((await record({ ...body, sport: 'tennis' })).body.message).toBe('The sport of Padel 1 is Padel.');
     const { id } = await playedBooking(server, ana, complex.padel1);
-    expect((await complex.staff.post('/matches', win(complex.staff, bia, { booking_id: id }))).status).toBe(404);
+    expect((await complex.staff.post('/matches', win(complex.staff, bia, { booking_id: id }))).status).toBe(
+      404,
+    );
   });
 
   it('is open from the start of the booking for 14 days', async () => {
-    const book = async (court) => (await ana.post('/bookings', slot(court, '2027-03-10', '18:00', '19:00'))).body;
+    const book = async (court) =>
+      (await ana.post('/bookings', slot(court, '2027-03-10', '18:00', '19:00'))).body;
     const bookings = [await book(complex.padel1), await book(complex.padel2), await book(complex.tennis1)];
     const start = Date.parse(at('2027-03-10', '18:00'));
     async function recordAt(now, { id, sport }) {

@@ -39,14 +39,25 @@ function checkBooking(booking: DeskBooking, { sport }: NewMatch, now: number): v
   const problem = whyNoResult(booking, now);
   if (problem) throw refused('no_result_possible', problem);
   if (booking.sport && booking.sport !== sport)
-    throw refused('wrong_sport', `The sport of ${booking.resource_name} is ${SPORT_NAMES[booking.sport]}.`, 'sport');
+    throw refused(
+      'wrong_sport',
+      `The sport of ${booking.resource_name} is ${SPORT_NAMES[booking.sport]}.`,
+      'sport',
+    );
 }
 
 async function checkPlayers(tx: Write, actor: Actor, result: NewMatch): Promise<void> {
   const userIds = [...result.side_a, ...result.side_b];
-  if (!userIds.includes(actor.id)) throw refused('recorder_absent', 'You can only record a match that you played in.');
-  if (new Set(userIds).size < userIds.length) throw refused('player_twice', 'A player can appear only once in a match.');
-  const found = await tx.db.selectFrom('users').select('id').where('id', 'in', userIds).where('deleted', '=', false).execute();
+  if (!userIds.includes(actor.id))
+    throw refused('recorder_absent', 'You can only record a match that you played in.');
+  if (new Set(userIds).size < userIds.length)
+    throw refused('player_twice', 'A player can appear only once in a match.');
+  const found = await tx.db
+    .selectFrom('users')
+    .select('id')
+    .where('id', 'in', userIds)
+    .where('deleted', '=', false)
+    .execute();
   if (found.length < userIds.length) throw refused('unknown_player', 'One of those players is not a member.');
 }
 
@@ -58,7 +69,12 @@ function checkRivals({ from_id, to_id }: Pick<Challenge, 'from_id' | 'to_id'>, r
 
 export async function recordMatch(tx: Write, actor: Actor, result: NewMatch): Promise<Match> {
   // Staff can read any booking, but record only their own.
-  const booking = await readBooking(tx.db, { ...actor, role: 'player' }, await bookingIdOf(tx, actor, result), tx.now);
+  const booking = await readBooking(
+    tx.db,
+    { ...actor, role: 'player' },
+    await bookingIdOf(tx, actor, result),
+    tx.now,
+  );
   checkBooking(booking, result, tx.now);
   await checkPlayers(tx, actor, result);
   const challenge = await findChallengeOfBooking(tx.db, booking.id);
@@ -66,7 +82,8 @@ export async function recordMatch(tx: Write, actor: Actor, result: NewMatch): Pr
   const problem = scoreProblem(result.sets);
   if (problem) throw refused('invalid_score', problem, 'sets');
   if (result.photo_url) await requireOwnPhoto(tx, actor.id, result.photo_url);
-  if (booking.match_id) throw conflict('already_recorded', 'This booking already has a result.', { match_id: booking.match_id });
+  if (booking.match_id)
+    throw conflict('already_recorded', 'This booking already has a result.', { match_id: booking.match_id });
 
   const { id } = await tx.db
     .insertInto('matches')
@@ -89,7 +106,9 @@ export async function recordMatch(tx: Write, actor: Actor, result: NewMatch): Pr
   const match = await readMatch(tx.db, id);
   await tellPlayers(tx, match, actor.id, (side) => {
     const news = `${namesOf(match, [actor.id])} recorded your ${describeFor(match, side)}.`;
-    return side === sideOf(match, actor.id) ? news : `${news} Confirm or dispute it within ${AUTO_CONFIRM_HOURS} hours.`;
+    return side === sideOf(match, actor.id)
+      ? news
+      : `${news} Confirm or dispute it within ${AUTO_CONFIRM_HOURS} hours.`;
   });
   return match;
 }

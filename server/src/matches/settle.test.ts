@@ -9,7 +9,9 @@ let complex, ana, bia, caio, duda;
 
 beforeEach(async () => {
   complex = await openComplex(server);
-  [ana, bia, caio, duda] = await Promise.all(['Ana', 'Bia', 'Caio', 'Duda'].map((name) => server.addUser(name)));
+  [ana, bia, caio, duda] = await Promise.all(
+    ['Ana', 'Bia', 'Caio', 'Duda'].map((name) => server.addUser(name)),
+  );
 });
 
 const DEADLINE = Date.parse(START) + 48 * HOUR;
@@ -28,7 +30,9 @@ describe('points', () => {
       awards: { a: [{ reason: 'upset_win', points: 15 }], b: [{ reason: 'played', points: 2 }] },
     });
     expect(await tableOf(ana)).toEqual(['Bia 22', 'Ana 15', 'Caio 4']);
-    expect((await latestNotice(ana)).text).toBe('Your Padel win over Bia (6–4, 6–3) is confirmed: +15 points.');
+    expect((await latestNotice(ana)).text).toBe(
+      'Your Padel win over Bia (6–4, 6–3) is confirmed: +15 points.',
+    );
   });
 
   it('puts unranked players in a shared last place, below the lowest ranked', async () => {
@@ -74,8 +78,11 @@ describe('points', () => {
 });
 
 describe('confirming and disputing', () => {
-  it("is for the other side only, whichever side the recorder is on", async () => {
-    const { id } = await recordWin(server, complex.padel1, ana, caio, { side_a: [caio.id], side_b: [bia.id, ana.id] });
+  it('is for the other side only, whichever side the recorder is on', async () => {
+    const { id } = await recordWin(server, complex.padel1, ana, caio, {
+      side_a: [caio.id],
+      side_b: [bia.id, ana.id],
+    });
     for (const player of [ana, bia, duda, complex.staff]) {
       expect((await player.post(`/matches/${id}/confirm`)).status).toBe(403);
       expect((await player.post(`/matches/${id}/dispute`)).status).toBe(403);
@@ -102,7 +109,8 @@ describe('confirming and disputing', () => {
   it('refuses a dispute once the match is confirmed or its time is up', async () => {
     const [settled, overdue] = [await confirmed(ana, bia), await pending(ana, bia)];
     server.clock.set(DEADLINE, { frozen: true });
-    for (const { id } of [settled, overdue]) expect((await bia.post(`/matches/${id}/dispute`)).body.code).toBe('match_confirmed');
+    for (const { id } of [settled, overdue])
+      expect((await bia.post(`/matches/${id}/dispute`)).body.code).toBe('match_confirmed');
   });
 
   it('leaves a disputed match to staff, never to the timer or a partner', async () => {
@@ -126,7 +134,12 @@ describe('voiding', () => {
     await confirmed(ana, caio);
     const { id } = await confirmed(ana, bia);
     await Promise.all([1, 2].map(() => complex.staff.post(`/admin/matches/${id}/void`)));
-    const log = await server.services.db.selectFrom('points_log').select('delta').where('match_id', '=', id).orderBy('delta').execute();
+    const log = await server.services.db
+      .selectFrom('points_log')
+      .select('delta')
+      .where('match_id', '=', id)
+      .orderBy('delta')
+      .execute();
     expect(log.map(({ delta }) => delta)).toEqual([-10, -2, 2, 10]);
     expect((await ana.get('/ranking?sport=padel')).body.items).toMatchObject([
       { name: 'Ana', points: 10, wins: 1, losses: 0 },

@@ -32,7 +32,12 @@ async function count(tx: Write, match: Match, confirmerId: string | null): Promi
     .set({ status: 'confirmed', season_id, awards: JSON.stringify(awards) })
     .where('id', '=', match.id)
     .execute();
-  await tellPlayers(tx, match, confirmerId, (side) => `Your ${describeFor(match, side)} is confirmed: +${totalOf(awards[side])} points.`);
+  await tellPlayers(
+    tx,
+    match,
+    confirmerId,
+    (side) => `Your ${describeFor(match, side)} is confirmed: +${totalOf(awards[side])} points.`,
+  );
   return { ...match, status: 'confirmed', season_id, awards };
 }
 
@@ -56,7 +61,12 @@ export async function disputeMatch(tx: Write, actor: Actor, id: string): Promise
   if (match.status !== 'pending') throw closed(match.status);
   if (match.confirms_at <= tx.instant) throw closed('confirmed');
   const disputer = namesOf(match, [actor.id]);
-  await tellPlayers(tx, match, actor.id, (side) => `${disputer} disputed your ${describeFor(match, side)}. Staff will decide it.`);
+  await tellPlayers(
+    tx,
+    match,
+    actor.id,
+    (side) => `${disputer} disputed your ${describeFor(match, side)}. Staff will decide it.`,
+  );
   return setStatus(tx, match, 'disputed');
 }
 
@@ -79,7 +89,8 @@ export async function voidMatch(tx: Write, id: string): Promise<Match> {
 }
 
 export const silenceConfirms: Deadline = {
-  due: (db, now) => db.selectFrom('matches').select('id').where('status', '=', 'pending').where('confirms_at', '<=', now),
+  due: (db, now) =>
+    db.selectFrom('matches').select('id').where('status', '=', 'pending').where('confirms_at', '<=', now),
   async apply(tx) {
     // One at a time, since each match moves the positions that the next one's points depend on.
     for (const match of await listOverdue(tx.db, tx.instant)) await count(tx, match, null);

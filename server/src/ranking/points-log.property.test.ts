@@ -25,7 +25,10 @@ const step = fc.oneof(
       kind: fc.constant('act'),
       back: fc.nat(3),
       // Sent together, so they race.
-      actions: fc.array(fc.constantFrom('confirm', 'confirm', 'dispute', 'uphold', 'void'), { minLength: 1, maxLength: 3 }),
+      actions: fc.array(fc.constantFrom('confirm', 'confirm', 'dispute', 'uphold', 'void'), {
+        minLength: 1,
+        maxLength: 3,
+      }),
     }),
   },
   { weight: 1, arbitrary: fc.record({ kind: fc.constantFrom('wait', 'wait', 'season') }) },
@@ -38,9 +41,14 @@ async function play(steps) {
   let waits = 0;
   for (const { kind, court, seats, recorderWins, back, actions } of steps) {
     if (kind === 'record') {
-      const [ours, theirs] = [0, 1].map((side) => seats.filter((_, seat) => seat % 2 === side).map((place) => players[place]));
+      const [ours, theirs] = [0, 1].map((side) =>
+        seats.filter((_, seat) => seat % 2 === side).map((place) => players[place]),
+      );
       const sets = [recorderWins ? { a: 6, b: 2 } : { a: 2, b: 6 }];
-      matches.push({ opponent: theirs[0], id: (await recordWin(server, complex[court], ours, theirs, { sets })).id });
+      matches.push({
+        opponent: theirs[0],
+        id: (await recordWin(server, complex[court], ours, theirs, { sets })).id,
+      });
     } else if (kind === 'act' && matches.length > 0) {
       const { id, opponent } = matches.at(-1 - (back % matches.length));
       const send = (action) =>
@@ -51,7 +59,11 @@ async function play(steps) {
     } else if (kind === 'wait' && waits++ < 6) {
       await server.setClock(server.clock.now() + 48 * HOUR);
     } else if (kind === 'season') {
-      await complex.staff.post('/admin/seasons', { name: 'Next', starts_on: '2027-03-10', ends_on: '2027-12-31' });
+      await complex.staff.post('/admin/seasons', {
+        name: 'Next',
+        starts_on: '2027-03-10',
+        ends_on: '2027-12-31',
+      });
     }
   }
   return players;
@@ -62,7 +74,9 @@ function expectedRow(userId, matches, log) {
   const own = matches.filter(({ side_a, side_b }) => [...side_a, ...side_b].includes(userId));
   const sideIn = (match) => (match.side_a.includes(userId) ? 'a' : 'b');
   const points = log.filter((row) => row.user_id === userId).reduce((sum, { delta }) => sum + delta, 0);
-  expect(points).toBe(own.flatMap((match) => match.awards[sideIn(match)]).reduce((sum, award) => sum + award.points, 0));
+  expect(points).toBe(
+    own.flatMap((match) => match.awards[sideIn(match)]).reduce((sum, award) => sum + award.points, 0),
+  );
   const wins = own.filter((match) => match.winner === sideIn(match)).length;
   return { user_id: userId, points, wins, losses: own.length - wins };
 }
@@ -84,7 +98,9 @@ it('always gives a ranking that equals the sum of the points log', { timeout: 12
         const { items } = (await players[0].get(`/ranking?sport=${sport}&season_id=${season.id}`)).body;
         expect(items).toHaveLength(expected.length);
         expect(items).toEqual(expect.arrayContaining(expected.map((row) => expect.objectContaining(row))));
-        expect(items).toEqual(items.toSorted((one, other) => other.points - one.points || other.wins - one.wins));
+        expect(items).toEqual(
+          items.toSorted((one, other) => other.points - one.points || other.wins - one.wins),
+        );
         for (const { user_id, position } of season.active ? items : []) {
           const { standings } = (await players[0].get(`/players/${user_id}`)).body;
           expect(standings.find((standing) => standing.sport === sport).position).toBe(position);

@@ -10,17 +10,25 @@ let complex, ana, bia, caio, duda;
 
 beforeEach(async () => {
   complex = await openComplex(server);
-  [ana, bia, caio, duda] = await Promise.all(['Ana', 'Bia', 'Caio', 'Duda'].map((name) => server.addUser(name)));
+  [ana, bia, caio, duda] = await Promise.all(
+    ['Ana', 'Bia', 'Caio', 'Duda'].map((name) => server.addUser(name)),
+  );
 });
 
 const NEXT_SEASON = { name: 'Winter', starts_on: '2027-06-01', ends_on: '2027-08-31' };
 const confirmed = (winners, losers) => confirmedWin(server, complex.padel1, winners, losers);
-const update = (player, changes) => server.services.db.updateTable('users').set(changes).where('id', '=', player.id).execute();
-const search = async (q) => (await ana.get(`/players?q=${encodeURIComponent(q)}`)).body.items.map(({ name }) => name);
+const update = (player, changes) =>
+  server.services.db.updateTable('users').set(changes).where('id', '=', player.id).execute();
+const search = async (q) =>
+  (await ana.get(`/players?q=${encodeURIComponent(q)}`)).body.items.map(({ name }) => name);
 
 describe('the ranking', () => {
   it('is empty before any match', async () => {
-    expect((await ana.get('/ranking?sport=padel&scope=all')).body).toMatchObject({ items: [], next_cursor: null, me: null });
+    expect((await ana.get('/ranking?sport=padel&scope=all')).body).toMatchObject({
+      items: [],
+      next_cursor: null,
+      me: null,
+    });
   });
 
   it('breaks a tie on points by wins', async () => {
@@ -42,7 +50,15 @@ describe('the ranking', () => {
     await confirmed([duda, caio], [bia, ana]);
     const first = (await ana.get('/ranking?sport=padel&limit=3')).body;
     expect(first.items.map(({ position }) => position)).toEqual([1, 2, 3]);
-    expect(first.me).toEqual({ position: 4, user_id: ana.id, name: 'Ana', photo_url: null, points: 2, wins: 0, losses: 1 });
+    expect(first.me).toEqual({
+      position: 4,
+      user_id: ana.id,
+      name: 'Ana',
+      photo_url: null,
+      points: 2,
+      wins: 0,
+      losses: 1,
+    });
     const second = (await ana.get(`/ranking?sport=padel&limit=3&cursor=${first.next_cursor}`)).body;
     expect(second).toMatchObject({ items: [first.me], next_cursor: null });
   });
@@ -79,7 +95,8 @@ describe('friends', () => {
 describe('players', () => {
   it('are found by any part of the name, whatever its accents or capitals', async () => {
     await server.addUser('João da Conceição');
-    for (const typed of ['joao', ' CONCEIÇÃO ', 'conceicao jo']) expect(await search(typed)).toEqual(['João da Conceição']);
+    for (const typed of ['joao', ' CONCEIÇÃO ', 'conceicao jo'])
+      expect(await search(typed)).toEqual(['João da Conceição']);
     expect(await search('%')).toEqual([]);
   });
 
@@ -87,7 +104,9 @@ describe('players', () => {
     await ana.put(`/friends/${duda.id}`);
     expect(await search('')).toEqual(['Duda', 'Ana', 'Bia', 'Caio', 'Desk']);
     const { next_cursor } = (await ana.get('/players?limit=4')).body;
-    expect((await ana.get(`/players?limit=4&cursor=${next_cursor}`)).body.items).toMatchObject([{ name: 'Desk' }]);
+    expect((await ana.get(`/players?limit=4&cursor=${next_cursor}`)).body.items).toMatchObject([
+      { name: 'Desk' },
+    ]);
   });
 
   it('have a profile with their record and points history, and no e-mail', async () => {
@@ -101,7 +120,17 @@ describe('players', () => {
       photo_url: null,
       is_friend: false,
       standings: [
-        { sport: 'padel', position: 2, points: 12, wins: 1, losses: 1, history: [{ at, points: 10, delta: 10 }, { at, points: 12, delta: 2 }] },
+        {
+          sport: 'padel',
+          position: 2,
+          points: 12,
+          wins: 1,
+          losses: 1,
+          history: [
+            { at, points: 10, delta: 10 },
+            { at, points: 12, delta: 2 },
+          ],
+        },
       ],
     });
     const { items } = (await caio.get(`/players/${ana.id}/matches`)).body;
@@ -116,7 +145,8 @@ describe('players', () => {
     expect((await ana.get(`/players/${ana.id}`)).body.standings[0].position).toBe(1);
     expect(await search('bia')).toEqual([]);
     expect((await ana.get('/friends')).body.items).toEqual([]);
-    for (const path of ['', '/matches']) expect((await ana.get(`/players/${bia.id}${path}`)).status).toBe(404);
+    for (const path of ['', '/matches'])
+      expect((await ana.get(`/players/${bia.id}${path}`)).status).toBe(404);
   });
 
   it("earn nothing once deleted, and leave their opponents' points alone", async () => {
@@ -127,14 +157,20 @@ describe('players', () => {
     expect(await tableOf(ana)).toEqual(['Ana 10']);
     await ana.post(`/matches/${id}/confirm`);
     expect(await tableOf(ana)).toEqual(['Ana 12']);
-    expect(await server.services.db.selectFrom('points_log').select('id').where('user_id', '=', bia.id).execute()).toEqual([]);
+    expect(
+      await server.services.db.selectFrom('points_log').select('id').where('user_id', '=', bia.id).execute(),
+    ).toEqual([]);
   });
 });
 
 describe('seasons', () => {
   it('stay active past their end date', async () => {
     const { id } = await write(server.services, openFirstSeason);
-    await complex.staff.put(`/admin/seasons/${id}`, { name: 'Old', starts_on: '2026-01-01', ends_on: '2026-12-31' });
+    await complex.staff.put(`/admin/seasons/${id}`, {
+      name: 'Old',
+      starts_on: '2026-01-01',
+      ends_on: '2026-12-31',
+    });
     expect((await confirmed(ana, bia)).season_id).toBe(id);
     expect((await ana.get('/seasons')).body.items).toMatchObject([{ name: 'Old', active: true }]);
   });

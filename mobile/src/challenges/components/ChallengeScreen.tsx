@@ -1,4 +1,10 @@
-import { CHALLENGE_BONUS_POINTS, type Calendar, type Challenge, SPORT_NAMES, formatInstant } from '@sports-complex/contract';
+import {
+  CHALLENGE_BONUS_POINTS,
+  type Calendar,
+  type Challenge,
+  SPORT_NAMES,
+  formatInstant,
+} from '@sports-complex/contract';
 import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { invalidate } from '@/api';
@@ -10,17 +16,33 @@ import { useChallenge } from '../hooks';
 import { ChallengeAnswers } from './ChallengeAnswers';
 import { ChallengeBooking } from './ChallengeBooking';
 
-function statusNotice(challenge: Challenge, isMine: boolean, calendar: Calendar): ComponentProps<typeof Notice> {
+function statusNotice(
+  challenge: Challenge,
+  isMine: boolean,
+  calendar: Calendar,
+): ComponentProps<typeof Notice> {
   const { status, withdrawn, from, to } = challenge;
   const deadline = formatInstant(calendar, challenge.expires_at);
   const bonus = `The winner gets ${CHALLENGE_BONUS_POINTS} extra points.`;
   if (status === 'accepted')
-    return { tone: 'success', title: 'Accepted', message: `${isMine ? 'You pay' : `${from.name} pays`} at the desk. ${bonus}` };
+    return {
+      tone: 'success',
+      title: 'Accepted',
+      message: `${isMine ? 'You pay' : `${from.name} pays`} at the desk. ${bonus}`,
+    };
   if (status === 'declined') return { title: 'Declined', message: 'Nothing was booked.' };
-  if (status === 'expired') return { title: withdrawn ? 'Withdrawn' : 'Expired', message: 'Nothing was booked.' };
+  if (status === 'expired')
+    return { title: withdrawn ? 'Withdrawn' : 'Expired', message: 'Nothing was booked.' };
   return isMine
-    ? { title: `Waiting for ${to.name}`, message: `They can answer until ${deadline}. The slot is not held until they accept.` }
-    : { tone: 'warning', title: `Answer by ${deadline}`, message: `Accepting books the court for ${from.name}, who pays at the desk. ${bonus}` };
+    ? {
+        title: `Waiting for ${to.name}`,
+        message: `They can answer until ${deadline}. The slot is not held until they accept.`,
+      }
+    : {
+        tone: 'warning',
+        title: `Answer by ${deadline}`,
+        message: `Accepting books the court for ${from.name}, who pays at the desk. ${bonus}`,
+      };
 }
 
 function Details({ challenge }: { challenge: Challenge }): ReactElement {

@@ -17,7 +17,13 @@ export function OpponentField({ opponent, onPick }: Props): ReactElement {
       ) : (
         <ListRow icon="person-add-outline" title="Choose an opponent" variant="outline" onPress={pick} />
       )}
-      <PlayerPickerSheet open={picking} title="Choose an opponent" excludeIds={[me.id]} onPick={onPick} onClose={() => setPicking(false)} />
+      <PlayerPickerSheet
+        open={picking}
+        title="Choose an opponent"
+        excludeIds={[me.id]}
+        onPick={onPick}
+        onClose={() => setPicking(false)}
+      />
     </Section>
   );
 }

@@ -16,7 +16,9 @@ type Props = {
 
 export function SlotChoice({ slots, slot, court, error, onPickSlot, onPickCourt }: Props): ReactElement {
   if (slots.length === 0)
-    return <EmptyState icon="time-outline" title="No free slots that day" message="Try another day or sport." />;
+    return (
+      <EmptyState icon="time-outline" title="No free slots that day" message="Try another day or sport." />
+    );
   return (
     <>
       <ChoiceField
@@ -29,7 +31,10 @@ export function SlotChoice({ slots, slot, court, error, onPickSlot, onPickCourt 
       {slot && (
         <ChoiceField
           label="Court"
-          options={[{ value: ANY_COURT, label: 'Any free court' }, ...slot.courts.map(({ id, name }) => ({ value: id, label: name }))]}
+          options={[
+            { value: ANY_COURT, label: 'Any free court' },
+            ...slot.courts.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
           value={court?.id ?? ANY_COURT}
           onChange={onPickCourt}
         />

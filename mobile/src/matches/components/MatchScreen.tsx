@@ -54,12 +54,20 @@ export function MatchScreen({ id }: { id: string }): ReactElement {
               <Scoreboard match={match} />
             </Card>
             <Notice {...statusNotice(match, isMyTurn, calendar)} />
-            {match.status === 'confirmed' && match.awards && <PointsBreakdown match={match} awards={match.awards} />}
+            {match.status === 'confirmed' && match.awards && (
+              <PointsBreakdown match={match} awards={match.awards} />
+            )}
             {match.photo_url && (
               <Section title="Photo">
                 <Photo url={match.photo_url} label="Photo of the match" />
                 {(isStaff || me.id === match.recorded_by) && (
-                  <Button label="Remove photo" variant="ghost" size="small" icon="trash-outline" {...action('removePhoto')} />
+                  <Button
+                    label="Remove photo"
+                    variant="ghost"
+                    size="small"
+                    icon="trash-outline"
+                    {...action('removePhoto')}
+                  />
                 )}
               </Section>
             )}

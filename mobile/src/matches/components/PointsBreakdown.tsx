@@ -1,4 +1,11 @@
-import { type Award, type Awards, DELETED_PLAYER_NAME, type Match, otherSide, totalOf } from '@sports-complex/contract';
+import {
+  type Award,
+  type Awards,
+  DELETED_PLAYER_NAME,
+  type Match,
+  otherSide,
+  totalOf,
+} from '@sports-complex/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Section, Text } from '@/components/ui';
@@ -26,7 +33,12 @@ export function PointsBreakdown({ match, awards }: { match: Match; awards: Award
                 +{totalOf(awards[side])}
               </Text>
             }
-            onPress={player.name === DELETED_PLAYER_NAME ? undefined : () => router.push({ pathname: '/players/[id]', params: { id: player.id, sport: match.sport } })}
+            onPress={
+              player.name === DELETED_PLAYER_NAME
+                ? undefined
+                : () =>
+                    router.push({ pathname: '/players/[id]', params: { id: player.id, sport: match.sport } })
+            }
           />
         )),
       )}

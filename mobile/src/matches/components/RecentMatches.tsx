@@ -23,7 +23,9 @@ export function RecentMatches({ playerId }: { playerId: string }): ReactElement 
                   </Text>
                 }
               >
-                {match.photo_url && <Photo url={match.photo_url} label="Photo of the match" className="mt-2" />}
+                {match.photo_url && (
+                  <Photo url={match.photo_url} label="Photo of the match" className="mt-2" />
+                )}
               </MatchRow>
             ))}
             <LoadMore query={matches} />

@@ -1,4 +1,11 @@
-import { type Match, SPORT_NAMES, type Side, formatInstant, formatSets, otherSide } from '@sports-complex/contract';
+import {
+  type Match,
+  SPORT_NAMES,
+  type Side,
+  formatInstant,
+  formatSets,
+  otherSide,
+} from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCalendar } from '@/complex';
@@ -20,7 +27,13 @@ function SideLine({ match, side }: { match: Match; side: Side }): ReactElement {
       </View>
       {side === match.winner && <Icon name="trophy" size={16} tone="primary" />}
       {match.sets.map((set, index) => (
-        <Text key={index} variant="title" tabular tone={set[side] > set[otherSide(side)] ? 'primary' : 'muted'} className="min-w-6 text-center">
+        <Text
+          key={index}
+          variant="title"
+          tabular
+          tone={set[side] > set[otherSide(side)] ? 'primary' : 'muted'}
+          className="min-w-6 text-center"
+        >
           {set[side]}
         </Text>
       ))}

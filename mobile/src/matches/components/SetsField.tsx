@@ -32,7 +32,9 @@ export function SetsField({ sets, error, onChange }: Props): ReactElement {
                 label={`Set ${index + 1}, ${owner} score`}
                 hideLabel
                 value={set[side]}
-                onChange={(games) => onChange(sets.map((other, at) => (at === index ? { ...set, [side]: games } : other)))}
+                onChange={(games) =>
+                  onChange(sets.map((other, at) => (at === index ? { ...set, [side]: games } : other)))
+                }
               />
             </View>
           ))}
@@ -40,7 +42,13 @@ export function SetsField({ sets, error, onChange }: Props): ReactElement {
       ))}
       {error && <Notice tone="danger" message={error} />}
       {sets.length < MAX_SETS && (
-        <Button label="Add a set" icon="add" variant="secondary" size="small" onPress={() => onChange([...sets, BLANK_SET])} />
+        <Button
+          label="Add a set"
+          icon="add"
+          variant="secondary"
+          size="small"
+          onPress={() => onChange([...sets, BLANK_SET])}
+        />
       )}
       <Text variant="small" tone="muted">
         Leave a set blank if you didn’t play it.

@@ -14,7 +14,15 @@ type Props = {
   onChange: (players: Player[]) => void;
 };
 
-export function SideField({ title, addLabel, players, fixedId, takenIds, error, onChange }: Props): ReactElement {
+export function SideField({
+  title,
+  addLabel,
+  players,
+  fixedId,
+  takenIds,
+  error,
+  onChange,
+}: Props): ReactElement {
   const [picking, setPicking] = useState(false);
   return (
     <Section title={title}>
@@ -24,13 +32,23 @@ export function SideField({ title, addLabel, players, fixedId, takenIds, error, 
           player={player}
           trailing={
             player.id !== fixedId && (
-              <IconButton icon="close" label={`Remove ${player.name}`} onPress={() => onChange(players.filter(({ id }) => id !== player.id))} />
+              <IconButton
+                icon="close"
+                label={`Remove ${player.name}`}
+                onPress={() => onChange(players.filter(({ id }) => id !== player.id))}
+              />
             )
           }
         />
       ))}
       {players.length < MAX_SIDE_PLAYERS && (
-        <Button label={addLabel} icon="add" variant="secondary" size="small" onPress={() => setPicking(true)} />
+        <Button
+          label={addLabel}
+          icon="add"
+          variant="secondary"
+          size="small"
+          onPress={() => setPicking(true)}
+        />
       )}
       {error && <Notice tone="danger" message={error} />}
       <PlayerPickerSheet

@@ -9,7 +9,9 @@ export function StaffRuling({ match }: { match: Match }): ReactElement {
   return (
     <View className="flex-row gap-3">
       <Button label="Void" variant="outline" size="small" className="flex-1" {...action('void')} />
-      {match.status !== 'confirmed' && <Button label="Confirm" size="small" className="flex-1" {...action('uphold')} />}
+      {match.status !== 'confirmed' && (
+        <Button label="Confirm" size="small" className="flex-1" {...action('uphold')} />
+      )}
     </View>
   );
 }

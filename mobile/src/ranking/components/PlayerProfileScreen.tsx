@@ -18,7 +18,9 @@ function Actions({ player, sport }: { player: PlayerProfile; sport?: Sport }): R
         icon="flash"
         writes
         className="grow"
-        onPress={() => router.push({ pathname: '/challenges/new', params: { to: player.id, ...(sport && { sport }) } })}
+        onPress={() =>
+          router.push({ pathname: '/challenges/new', params: { to: player.id, ...(sport && { sport }) } })
+        }
       />
       <Button
         label={player.is_friend ? 'Remove friend' : 'Add friend'}
@@ -60,7 +62,9 @@ export function PlayerProfileScreen({ id, sport: linkedSport, children }: Props)
                 <EmptyState
                   icon="trophy-outline"
                   title="Not ranked this season"
-                  message={isMe ? 'Play a match to join the ranking' : 'Challenge them to their first ranked match.'}
+                  message={
+                    isMe ? 'Play a match to join the ranking' : 'Challenge them to their first ranked match.'
+                  }
                 />
               )}
               {children}

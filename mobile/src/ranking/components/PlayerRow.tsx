@@ -5,5 +5,7 @@ import { Avatar, ListRow } from '@/components/ui';
 type Props = { player: Player; subtitle?: string; trailing?: ReactNode; onPress?: () => void };
 
 export function PlayerRow({ player, ...row }: Props): ReactElement {
-  return <ListRow title={player.name} leading={<Avatar name={player.name} url={player.photo_url} />} {...row} />;
+  return (
+    <ListRow title={player.name} leading={<Avatar name={player.name} url={player.photo_url} />} {...row} />
+  );
 }

@@ -31,7 +31,11 @@ export function PlayerSearch({ excludeIds, onPick }: Props): ReactElement {
               <EmptyState
                 icon="people-outline"
                 title="No players found"
-                message={typed ? 'Check the spelling, or try part of the name.' : 'Players show here once they sign up.'}
+                message={
+                  typed
+                    ? 'Check the spelling, or try part of the name.'
+                    : 'Players show here once they sign up.'
+                }
               />
             );
           }

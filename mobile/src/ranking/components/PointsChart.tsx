@@ -21,13 +21,21 @@ export function PointsChart({ history }: { history: PointsTotal[] }): ReactEleme
   const totals = [first.points - first.delta, ...history.map(({ points }) => points)];
   const top = Math.max(...totals, 1);
   const heightOf = (points: number): number => HEIGHT - INSET - (points / top) * (HEIGHT - 2 * INSET);
-  const dots = totals.map((points, step) => ({ x: INSET + (step / history.length) * (width - 2 * INSET), y: heightOf(points) }));
+  const dots = totals.map((points, step) => ({
+    x: INSET + (step / history.length) * (width - 2 * INSET),
+    y: heightOf(points),
+  }));
   const line = dots.map(({ x, y }) => `${x},${y}`).join(' ');
   const [since, until] = [first, last].map(({ at }) => formatDate(calendar.dateOf(at)));
 
   return (
     <Card>
-      <View accessible role="img" aria-label={`Points went from ${totals[0]} to ${last.points} between ${since} and ${until}`} className="flex-row gap-2">
+      <View
+        accessible
+        role="img"
+        aria-label={`Points went from ${totals[0]} to ${last.points} between ${since} and ${until}`}
+        className="flex-row gap-2"
+      >
         <View className="items-end justify-between" style={{ height: HEIGHT }}>
           {[top, 0].map((points) => (
             <Text key={points} variant="caption" tone="muted" tabular>
@@ -38,10 +46,28 @@ export function PointsChart({ history }: { history: PointsTotal[] }): ReactEleme
         <View className="flex-1 gap-1" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
           <Svg width="100%" height={HEIGHT}>
             {[0, top / 2, top].map((points) => (
-              <Line key={points} x1={0} x2={width} y1={heightOf(points)} y2={heightOf(points)} stroke={colors.white} strokeOpacity={0.1} />
+              <Line
+                key={points}
+                x1={0}
+                x2={width}
+                y1={heightOf(points)}
+                y2={heightOf(points)}
+                stroke={colors.white}
+                strokeOpacity={0.1}
+              />
             ))}
-            <Polygon points={`${INSET},${heightOf(0)} ${line} ${width - INSET},${heightOf(0)}`} fill={colors.gold} fillOpacity={0.12} />
-            <Polyline points={line} fill="none" stroke={colors.gold} strokeWidth={2.5} strokeLinejoin="round" />
+            <Polygon
+              points={`${INSET},${heightOf(0)} ${line} ${width - INSET},${heightOf(0)}`}
+              fill={colors.gold}
+              fillOpacity={0.12}
+            />
+            <Polyline
+              points={line}
+              fill="none"
+              stroke={colors.gold}
+              strokeWidth={2.5}
+              strokeLinejoin="round"
+            />
             {dots.slice(history.length > MOST_DOTS ? -1 : 1).map(({ x, y }, step) => (
               <Circle key={step} cx={x} cy={y} r={3.5} fill={colors.gold} />
             ))}

@@ -3,13 +3,25 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useWrite } from '@/api';
 import { useToday } from '@/complex';
-import { Button, FormDate, FormError, FormText, Notice, submitForm, useIsSubmitting, useZodForm } from '@/components/ui';
+import {
+  Button,
+  FormDate,
+  FormError,
+  FormText,
+  Notice,
+  submitForm,
+  useIsSubmitting,
+  useZodForm,
+} from '@/components/ui';
 import { saveSeason } from '../api';
 
 /** With no `season`, it opens the next one. */
 export function SeasonForm({ season, onSaved }: { season?: Season; onSaved: () => void }): ReactElement {
   const today = useToday();
-  const form = useZodForm(seasonDetails, season ?? { name: '', starts_on: today, ends_on: shiftDate(today, SEASON_DAYS - 1) });
+  const form = useZodForm(
+    seasonDetails,
+    season ?? { name: '', starts_on: today, ends_on: shiftDate(today, SEASON_DAYS - 1) },
+  );
   const save = useWrite(saveSeason, {
     outdates: ['ranking'],
     silent: true,

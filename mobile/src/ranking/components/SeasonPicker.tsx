@@ -5,7 +5,11 @@ import { useSeasons } from '../hooks';
 import { formatSeasonDates } from '../wording';
 
 /** Picks undefined for the active season, so that the view follows when staff open the next. */
-export function SeasonPicker({ onPick }: { onPick: (seasonId: string | undefined) => void }): ReactElement | null {
+export function SeasonPicker({
+  onPick,
+}: {
+  onPick: (seasonId: string | undefined) => void;
+}): ReactElement | null {
   const { data: seasons = [] } = useSeasons();
   const [open, setOpen] = useState(false);
   if (seasons.length < 2) return null;

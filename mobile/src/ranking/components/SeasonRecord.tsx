@@ -8,21 +8,37 @@ type Standings = PlayerProfile['standings'];
 type Props = { standings: Standings; shown: Standings[number]; onPickSport: (sport: Sport) => void };
 
 export function SeasonRecord({ standings, shown, onPickSport }: Props): ReactElement {
-  const figures = { Position: `#${shown.position}`, Points: shown.points, Won: shown.wins, Lost: shown.losses };
+  const figures = {
+    Position: `#${shown.position}`,
+    Points: shown.points,
+    Won: shown.wins,
+    Lost: shown.losses,
+  };
   return (
     <>
       <Section title={`${SPORT_NAMES[shown.sport]} this season`}>
         {standings.length > 1 && (
           <ChipRow wrap>
             {standings.map(({ sport }) => (
-              <Chip key={sport} label={SPORT_NAMES[sport]} selected={sport === shown.sport} onPress={() => onPickSport(sport)} />
+              <Chip
+                key={sport}
+                label={SPORT_NAMES[sport]}
+                selected={sport === shown.sport}
+                onPress={() => onPickSport(sport)}
+              />
             ))}
           </ChipRow>
         )}
         <Card>
           <View className="flex-row flex-wrap justify-around gap-3">
             {Object.entries(figures).map(([label, figure]) => (
-              <View key={label} accessible role="group" aria-label={`${label}: ${figure}`} className="items-center">
+              <View
+                key={label}
+                accessible
+                role="group"
+                aria-label={`${label}: ${figure}`}
+                className="items-center"
+              >
                 <Text variant="title" tone="gold" tabular>
                   {figure}
                 </Text>

@@ -25,7 +25,11 @@ export function SeasonsScreen(): ReactElement {
       <QueryState query={seasons}>
         {(items) =>
           items.length === 0 ? (
-            <EmptyState icon="trophy-outline" title="No seasons yet" message="Open one to start the ranking." />
+            <EmptyState
+              icon="trophy-outline"
+              title="No seasons yet"
+              message="Open one to start the ranking."
+            />
           ) : (
             <View className="gap-2">
               {items.map((season) => (

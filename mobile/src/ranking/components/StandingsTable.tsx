@@ -59,7 +59,13 @@ export function StandingsTable({ page: { items, sport, me }, query, footer }: Pr
       />
       <View className="py-3">
         {me ? (
-          <StandingRow row={me} sport={sport} isMe title="You" className="rounded-card border border-gold/40" />
+          <StandingRow
+            row={me}
+            sport={sport}
+            isMe
+            title="You"
+            className="rounded-card border border-gold/40"
+          />
         ) : (
           <Text variant="small" tone="muted" className="text-center">
             Play a match to join the ranking
