@@ -4,9 +4,6 @@ import { router } from 'expo-router';
 import { ME, NOW, fakeServer, refusal, renderScreen } from '../../test';
 import { EditEventScreen, EventScreen, EventsScreen, NewEventScreen } from '.';
 
-// It needs a real navigator, so the browser tests cover it.
-jest.mock('./useDiscardPrompt');
-
 const BO = { id: 'bo', name: 'Bo Reis', photo_url: null };
 
 const FIELDS = {

@@ -27,12 +27,12 @@ import {
   Screen,
   goBack,
   submitForm,
+  useDiscardPrompt,
   useZodForm,
 } from '@/components/ui';
 import { eventsApi } from '../api';
 import { type EventDraft, NO_SPORT, blankDraft, draftOf, eventDraftSchema, fieldsOf } from '../event-form';
 import { useEvent } from '../hooks';
-import { useDiscardPrompt } from '../useDiscardPrompt';
 
 const TYPE_OPTIONS = EVENT_TYPES.map((value) => ({ value, label: EVENT_TYPE_NAMES[value] }));
 const SPORT_OPTIONS = [
