@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { Platform, RefreshControl, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from '@/lib/keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '@/api';
@@ -39,6 +39,8 @@ function ScrollingBody({
   return (
     <KeyboardAwareScrollView
       style={FILL}
+      // Lets a browser's keyboard scroll a page that has no control in it.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={
