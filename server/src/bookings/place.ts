@@ -1,10 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
 import {
+  DAY,
   type DeskBooking,
   HOLD_MINUTES,
   MINUTE,
   type NewBooking,
   formatInstant,
+  minutesIn,
   openingDateOf,
   priceOf,
   slotsOn,
@@ -91,7 +93,8 @@ async function loadEarlierTries(tx: Write, orders: Order[]): Promise<Map<string 
 export async function placeBookings(tx: Write, orders: Order[]): Promise<(DeskBooking | ApiError)[]> {
   const places = orders
     .map(({ booking: { resource_id, starts_at, ends_at } }) => ({ resource_id, starts_at, ends_at }))
-    .filter(({ starts_at, ends_at }) => starts_at < ends_at);
+    // The rules refuse the rest, and looking them up could read years of history.
+    .filter((place) => minutesIn(place) > 0 && minutesIn(place) * MINUTE <= DAY);
   const catalog = await catalogIn(tx);
   const occupancy = await loadOccupancy(tx.db, places, tx.now);
   const standings = await loadStandings(
