@@ -13,6 +13,8 @@ module.exports = {
       ),
       borderRadius: Object.fromEntries(Object.entries(radii).map(([role, size]) => [role, `${size}px`])),
       maxWidth: { form: '640px' },
+      keyframes: { appear: { from: { opacity: '0' } } },
+      animation: { appear: 'appear 150ms ease-out' },
     },
   },
 };

@@ -1,7 +1,8 @@
 import { type ReactNode, useEffect, useId } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 import { Surface } from './Surface';
 import { Text } from './Text';
 
@@ -42,14 +43,7 @@ export function ConfirmHost(): ReactNode {
 
   if (!asked) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={asked.title}
-      onRequestClose={() => answer(false)}
-    >
+    <Overlay label={asked.title} onClose={() => answer(false)}>
       <Surface>
         <View className="flex-1 items-center justify-center bg-black/60 p-5">
           <View className="max-h-[85%] w-full max-w-[400px] gap-2 rounded-sheet bg-white p-6">
@@ -69,6 +63,6 @@ export function ConfirmHost(): ReactNode {
           </View>
         </View>
       </Surface>
-    </Modal>
+    </Overlay>
   );
 }

@@ -1,9 +1,10 @@
 import { type ReactNode, createContext } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GestureRoot } from '@/lib/gesture-root';
 import { ConfirmHost } from './Confirm';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { SheetPanel } from './SheetPanel';
 import { Surface } from './Surface';
 import { Text } from './Text';
@@ -21,19 +22,11 @@ type Props = {
   children?: ReactNode;
 };
 
-/** The modal around it brings Android's back button, Escape and a focus trap. */
 export function Sheet({ open, title, onClose, footer, tall = false, children }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
   if (!open) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <GestureRoot style={{ flex: 1 }}>
         <Pressable
           accessible={false}
@@ -62,6 +55,6 @@ export function Sheet({ open, title, onClose, footer, tall = false, children }: 
         <ConfirmHost />
         <ToastHost />
       </GestureRoot>
-    </Modal>
+    </Overlay>
   );
 }
