@@ -12,7 +12,7 @@ module.exports = {
         Object.entries(fonts).map(([role, name]) => [role, [name, 'sans-serif']]),
       ),
       borderRadius: Object.fromEntries(Object.entries(radii).map(([role, size]) => [role, `${size}px`])),
-      maxWidth: { form: '640px' },
+      maxWidth: { form: '640px', dialog: '540px' },
       keyframes: { appear: { from: { opacity: '0' } } },
       animation: { appear: 'appear 150ms ease-out' },
     },

@@ -1,16 +1,15 @@
 import { WEEKDAY_NAMES } from '@sports-complex/contract';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { invalidate } from '@/api';
 import { useComplex } from '@/complex';
 import { ListRow, Notice, Screen, Text } from '@/components/ui';
-import { useEditor } from '@/lib/useEditor';
 import { WEEK_FROM_MONDAY, describeHours } from '../week';
 import { HoursSheet } from './HoursSheet';
 
 export function HoursScreen(): ReactElement {
   const { hours, time_zone } = useComplex();
-  const editor = useEditor<number>();
+  const [edited, setEdited] = useState<number>();
   return (
     <Screen title="Opening hours" backTo="/admin" onRefresh={() => invalidate('complex')}>
       {hours.length === 0 && (
@@ -22,16 +21,14 @@ export function HoursScreen(): ReactElement {
             key={weekday}
             title={WEEKDAY_NAMES[weekday] ?? ''}
             subtitle={describeHours(hours.find((day) => day.weekday === weekday))}
-            onPress={() => editor.edit(weekday)}
+            onPress={() => setEdited(weekday)}
           />
         ))}
       </View>
       <Text variant="small" tone="muted">
         Times are in {time_zone}. To close for a single date, block the courts instead.
       </Text>
-      {editor.item !== undefined && (
-        <HoursSheet key={editor.key} open={editor.open} weekday={editor.item} onClose={editor.close} />
-      )}
+      {edited !== undefined && <HoursSheet weekday={edited} onClose={() => setEdited(undefined)} />}
     </Screen>
   );
 }

@@ -5,19 +5,7 @@ import { View } from 'react-native';
 import { z } from 'zod';
 import { call } from '@/api';
 import { useComplex } from '@/complex';
-import {
-  Button,
-  FormChoice,
-  FormError,
-  FormNumber,
-  FormTime,
-  FormToggle,
-  Sheet,
-  Text,
-  submitForm,
-  useIsSubmitting,
-  useZodForm,
-} from '@/components/ui';
+import { FormChoice, FormNumber, FormSheet, FormTime, FormToggle, Text, useZodForm } from '@/components/ui';
 import { useComplexChange } from '../hooks';
 import { DAY_GROUPS, weekdaysIn, withHours } from '../week';
 
@@ -27,28 +15,23 @@ const dayForm = openingHours
   .omit({ weekday: true })
   .extend({ isOpen: z.boolean(), group: z.enum(DAY_GROUPS) });
 
-type Props = { open: boolean; weekday: number; onClose(): void };
+type Props = { weekday: number; onClose(): void };
 
-export function HoursSheet({ open, weekday, onClose }: Props): ReactElement {
+export function HoursSheet({ weekday, onClose }: Props): ReactElement {
   const { hours: week } = useComplex();
   const dayName = WEEKDAY_NAMES[weekday] ?? '';
   const current = week.find((day) => day.weekday === weekday);
   const form = useZodForm(dayForm, { ...(current ?? week[0] ?? USUAL_HOURS), isOpen: true, group: 'day' });
   const isOpen = useWatch({ control: form.control, name: 'isOpen' });
-  const saving = useIsSubmitting(form);
   const { apply, prompt } = useComplexChange(onClose);
-  const save = submitForm(form, ({ isOpen, group, ...hours }) => {
+
+  function save({ isOpen, group, ...hours }: z.output<typeof dayForm>): Promise<void> {
     const items = withHours(week, weekdaysIn(group, weekday), isOpen ? hours : null);
     return apply((query) => call(complexRoutes.setHours, { query, body: { items } }), 'Hours saved');
-  });
+  }
 
   return (
-    <Sheet
-      open={open}
-      title={dayName}
-      onClose={onClose}
-      footer={<Button label="Save hours" writes loading={saving} onPress={save} />}
-    >
+    <FormSheet form={form} title={dayName} onClose={onClose} submitLabel="Save hours" onSubmit={save}>
       <FormToggle form={form} name="isOpen" label="Open" />
       {isOpen && (
         <>
@@ -80,8 +63,7 @@ export function HoursSheet({ open, weekday, onClose }: Props): ReactElement {
           { value: 'week', label: 'Every day' },
         ]}
       />
-      <FormError form={form} />
       {prompt}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,27 +1,43 @@
-import { type Kiosk, countOf } from '@sports-complex/contract';
+import { KIOSK_PERIODS, complexRoutes, countOf, kioskFields } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
+import { call } from '@/api';
 import { useComplex, useMoney } from '@/complex';
-import { useEditor } from '@/lib/useEditor';
-import { KioskSheet } from './KioskSheet';
-import { ResourceList } from './ResourceList';
+import { FormMoney, FormNumber } from '@/components/ui';
+import { ResourcesScreen } from './ResourcesScreen';
+
+const PERIODS = KIOSK_PERIODS.map(({ name, from, to }) => `${name} ${from}–${to}`).join(' and ');
 
 export function KiosksAdminScreen(): ReactElement {
   const { kiosks } = useComplex();
   const money = useMoney();
-  const editor = useEditor<Kiosk>();
   return (
-    <>
-      <ResourceList
-        title="Kiosks"
-        noun="kiosk"
-        icon="flame-outline"
-        resources={kiosks}
-        describe={(kiosk) =>
-          `${countOf(kiosk.capacity, 'person', 'people')} · ${money(kiosk.price_cents)} a period`
-        }
-        onEdit={editor.edit}
-      />
-      <KioskSheet key={editor.key} open={editor.open} kiosk={editor.item} onClose={editor.close} />
-    </>
+    <ResourcesScreen
+      title="Kiosks"
+      noun="kiosk"
+      icon="flame-outline"
+      resources={kiosks}
+      describe={({ capacity, price_cents }) =>
+        `${countOf(capacity, 'person', 'people')} · ${money(price_cents)} a period`
+      }
+      schema={kioskFields}
+      blank={{ name: '', active: true }}
+      save={(body, id) => (query) =>
+        id
+          ? call(complexRoutes.updateKiosk, { params: { id }, query, body })
+          : call(complexRoutes.createKiosk, { body })
+      }
+      remove={(id) => (query) => call(complexRoutes.removeKiosk, { params: { id }, query })}
+      renderFields={(form) => (
+        <>
+          <FormNumber form={form} name="capacity" label="Capacity (people)" />
+          <FormMoney
+            form={form}
+            name="price_cents"
+            label="Price per period"
+            hint={`The periods are ${PERIODS}.`}
+          />
+        </>
+      )}
+    />
   );
 }

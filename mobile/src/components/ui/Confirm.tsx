@@ -12,6 +12,8 @@ type Question = {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** False when agreeing needs no connection. */
+  writes?: boolean;
 };
 type Prompts = { asked: (Question & { resolve: (confirmed: boolean) => void }) | null; hosts: string[] };
 
@@ -54,7 +56,7 @@ export function ConfirmHost(): ReactNode {
               {asked.message ? <Text tone="muted">{asked.message}</Text> : null}
             </ScrollView>
             <Button
-              writes
+              writes={asked.writes ?? true}
               label={asked.confirmLabel}
               variant={asked.destructive ? 'danger' : 'primary'}
               onPress={() => answer(true)}

@@ -1,6 +1,7 @@
 import { type ReactNode, createContext } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { classes } from '@/lib/classes';
 import { GestureRoot } from '@/lib/gesture-root';
 import { ConfirmHost } from './Confirm';
 import { IconButton } from './IconButton';
@@ -9,6 +10,7 @@ import { SheetPanel } from './SheetPanel';
 import { Surface } from './Surface';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
+import { confirmDiscard, useDiscardPrompt } from './useDiscardPrompt';
 
 export const InSheetContext = createContext(false);
 
@@ -19,39 +21,71 @@ type Props = {
   footer?: ReactNode;
   /** A fixed height, for content that changes while it is typed into. */
   tall?: boolean;
+  /** It holds typed text, so every way of closing it asks first. */
+  unsaved?: boolean;
   children?: ReactNode;
 };
 
-export function Sheet({ open, title, onClose, footer, tall = false, children }: Props): ReactNode {
+/** A browser's back button leaves the screen under the sheet. */
+function LeavePrompt(): null {
+  useDiscardPrompt(true);
+  return null;
+}
+
+export function Sheet({ open, title, onClose, footer, tall = false, unsaved, children }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
   if (!open) return null;
+
+  async function askToClose(): Promise<void> {
+    if (await confirmDiscard()) onClose();
+  }
+  const close = unsaved ? () => void askToClose() : onClose;
+
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} onClose={close}>
       <GestureRoot style={{ flex: 1 }}>
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          onPress={close}
           className="absolute inset-0 bg-black/60"
         />
-        <View pointerEvents="box-none" className="w-full max-w-form flex-1 self-center">
-          <SheetPanel tall={tall} onClose={onClose}>
-            <Surface>
-              <InSheetContext value>
-                <View className="gap-4 px-5" style={{ paddingBottom: bottom + 20 }}>
-                  <View className="flex-row items-center gap-3">
-                    <Text role="heading" aria-level={2} variant="title" className="flex-1">
+        <View pointerEvents="box-none" className="w-full max-w-form flex-1 self-center md:max-w-dialog">
+          <Surface>
+            <InSheetContext value>
+              <SheetPanel
+                tall={tall}
+                onDragAway={unsaved ? undefined : onClose}
+                heading={
+                  <View className="flex-row items-center gap-3 px-5 pb-3">
+                    <Text
+                      role="heading"
+                      aria-level={2}
+                      variant="title"
+                      numberOfLines={3}
+                      maxFontSizeMultiplier={1.4}
+                      className="flex-1"
+                    >
                       {title}
                     </Text>
-                    <IconButton icon="close" label="Close" onPress={onClose} />
+                    <IconButton icon="close" label="Close" onPress={close} />
                   </View>
-                  {children}
-                  {footer ? <View className="gap-2 pt-1">{footer}</View> : null}
-                </View>
-              </InSheetContext>
-            </Surface>
-          </SheetPanel>
+                }
+                footer={
+                  <View
+                    className={classes('gap-2 px-5', Boolean(footer) && 'pt-3')}
+                    style={{ paddingBottom: bottom + 16 }}
+                  >
+                    {footer}
+                  </View>
+                }
+              >
+                <View className="gap-4 px-5 py-1">{children}</View>
+              </SheetPanel>
+            </InSheetContext>
+          </Surface>
         </View>
+        {unsaved && <LeavePrompt />}
         <ConfirmHost />
         <ToastHost />
       </GestureRoot>

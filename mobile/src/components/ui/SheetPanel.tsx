@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { type TextInput, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii } from '@/theme';
+import type { SheetPanelProps } from './sheet-props';
 
 const TALL = ['85%'];
 const MAX_HEIGHT_SHARE = 0.92;
@@ -12,15 +13,7 @@ const HANDLE = { width: 40, backgroundColor: colors.mist };
 /** Lifts the sheet above the keyboard. */
 export const SheetInput = BottomSheetTextInput as unknown as typeof TextInput;
 
-export function SheetPanel({
-  tall,
-  onClose,
-  children,
-}: {
-  tall: boolean;
-  onClose: () => void;
-  children: ReactNode;
-}): ReactNode {
+export function SheetPanel({ tall, onDragAway, heading, footer, children }: SheetPanelProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   return (
@@ -29,15 +22,19 @@ export function SheetPanel({
       accessible={false}
       backgroundStyle={BACKGROUND}
       handleIndicatorStyle={HANDLE}
-      enablePanDownToClose
+      enablePanDownToClose={onDragAway !== undefined}
       enableDynamicSizing={!tall}
       snapPoints={tall ? TALL : undefined}
       maxDynamicContentSize={(height - top) * MAX_HEIGHT_SHARE}
       topInset={top}
       keyboardBlurBehavior="restore"
-      onClose={onClose}
+      onClose={onDragAway}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">{children}</BottomSheetScrollView>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        {heading}
+        {children}
+        {footer}
+      </BottomSheetScrollView>
     </BottomSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, use, useState } from 'react';
+import { type ReactNode, type Ref, createContext, use, useState } from 'react';
 import { TextInput, type TextInputProps, type TextStyle, View } from 'react-native';
 import { fonts } from '@/theme';
 import { Field, type FieldProps, boxClasses } from './Field';
@@ -22,6 +22,9 @@ const INPUT: TextStyle = {
 };
 const MULTILINE: TextStyle = { minHeight: 104, textAlignVertical: 'top' };
 
+/** What Enter does in a one-line field. */
+export const SubmitContext = createContext<(() => unknown) | undefined>(undefined);
+
 export type TextFieldProps = FieldProps & TextInputProps & { icon?: IconName; ref?: Ref<TextInput> };
 
 export function TextField({
@@ -43,6 +46,7 @@ export function TextField({
   const color = useToneColor('default');
   const placeholderColor = useToneColor('muted');
   const Input = use(InSheetContext) ? SheetInput : TextInput;
+  const submit = use(SubmitContext);
   return (
     <Field label={label} hideLabel={hideLabel} error={error} hint={hint} className={className}>
       <View className={boxClasses({ dark, error, focused })}>
@@ -65,6 +69,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
+          onSubmitEditing={input.multiline ? undefined : submit}
           {...input}
         />
         {secureTextEntry && (

@@ -7,6 +7,7 @@ import {
   get,
   useForm,
   useFormState,
+  useWatch,
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { errorMessage, isApiError } from '@/api';
@@ -39,4 +40,14 @@ export function useIsSubmitting<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
 ): boolean {
   return useFormState({ control: form.control }).isSubmitting;
+}
+
+/** Unlike the library's `isDirty`, this takes a missing, null and empty value to be the same. */
+export function useIsDirty<Input extends FieldValues, Output>(
+  form: UseFormReturn<Input, unknown, Output>,
+): boolean {
+  const { defaultValues } = useFormState({ control: form.control });
+  return Object.entries(useWatch({ control: form.control })).some(
+    ([name, value]) => JSON.stringify(value ?? '') !== JSON.stringify(get(defaultValues, name) ?? ''),
+  );
 }

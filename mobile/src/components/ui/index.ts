@@ -9,7 +9,7 @@ export { ConfirmHost, confirm } from './Confirm';
 export { DateField, TimeField } from './DateField';
 export { EmptyState } from './EmptyState';
 export { Field } from './Field';
-export { submitForm, useIsSubmitting, useZodForm } from './form';
+export { submitForm, useIsDirty, useIsSubmitting, useZodForm } from './form';
 export {
   FormChoice,
   FormDate,
@@ -20,6 +20,7 @@ export {
   FormTime,
   FormToggle,
 } from './FormFields';
+export { FormSheet } from './FormSheet';
 export { Icon, type IconName, IconTile } from './Icon';
 export { IconButton } from './IconButton';
 export { LiveDot } from './LiveDot';

@@ -1,16 +1,22 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { confirm } from './Confirm';
+import { useUnloadPrompt } from './useUnloadPrompt';
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({
+    title: 'Discard your changes?',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    destructive: true,
+    writes: false,
+  });
+}
 
 /** Asks before leaving a screen whose typed text would be lost. */
 export function useDiscardPrompt(hasUnsavedChanges: boolean): void {
   const navigation = useNavigation();
+  useUnloadPrompt(hasUnsavedChanges);
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const sure = await confirm({
-      title: 'Discard your changes?',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      destructive: true,
-    });
-    if (sure) navigation.dispatch(data.action);
+    if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 }

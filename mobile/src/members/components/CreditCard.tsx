@@ -1,14 +1,13 @@
 import type { Member } from '@sports-complex/contract';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useMoney } from '@/complex';
 import { Button, Card, Text } from '@/components/ui';
-import { useEditor } from '@/lib/useEditor';
 import { type CreditDirection, CreditSheet } from './CreditSheet';
 
 export function CreditCard({ member }: { member: Member }): ReactElement {
   const money = useMoney();
-  const editor = useEditor<CreditDirection>();
+  const [direction, setDirection] = useState<CreditDirection>();
   return (
     <>
       <Card variant="primary" accessibilityLabel="Credit">
@@ -27,7 +26,7 @@ export function CreditCard({ member }: { member: Member }): ReactElement {
             size="small"
             writes
             className="grow"
-            onPress={() => editor.edit('add')}
+            onPress={() => setDirection('add')}
           />
           <Button
             label="Take off"
@@ -36,17 +35,13 @@ export function CreditCard({ member }: { member: Member }): ReactElement {
             writes
             disabled={member.credit_cents === 0}
             className="grow"
-            onPress={() => editor.edit('take')}
+            onPress={() => setDirection('take')}
           />
         </View>
       </Card>
-      <CreditSheet
-        key={editor.key}
-        open={editor.open}
-        member={member}
-        direction={editor.item}
-        onClose={editor.close}
-      />
+      {direction && (
+        <CreditSheet member={member} direction={direction} onClose={() => setDirection(undefined)} />
+      )}
     </>
   );
 }

@@ -2,16 +2,7 @@ import { type Member, cents, creditChange } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { useMoney } from '@/complex';
-import {
-  Button,
-  FormError,
-  FormMoney,
-  Sheet,
-  submitForm,
-  toast,
-  useIsSubmitting,
-  useZodForm,
-} from '@/components/ui';
+import { FormMoney, FormSheet, toast, useZodForm } from '@/components/ui';
 import { useChangeCredit } from '../hooks';
 
 const DIRECTIONS = {
@@ -28,34 +19,35 @@ export type CreditDirection = keyof typeof DIRECTIONS;
 /** The sheet sets the sign, so the amount is typed without one. */
 const amountFields = z.object({ amount_cents: cents }).pipe(creditChange);
 
-type Props = { open: boolean; member: Member; direction?: CreditDirection; onClose(): void };
+type Props = { member: Member; direction: CreditDirection; onClose(): void };
 
-export function CreditSheet({ open, member, direction = 'add', onClose }: Props): ReactElement {
+export function CreditSheet({ member, direction, onClose }: Props): ReactElement {
   const { sign, title, verb, hint } = DIRECTIONS[direction];
   const money = useMoney();
   const form = useZodForm(amountFields, { amount_cents: undefined });
-  const saving = useIsSubmitting(form);
   const change = useChangeCredit(member.id);
-  const save = submitForm(form, async ({ amount_cents }) => {
+
+  async function save({ amount_cents }: z.output<typeof amountFields>): Promise<void> {
     const { name, credit_cents } = await change.mutateAsync(sign * amount_cents);
     toast.success(`${name} now has ${money(credit_cents)}`);
     onClose();
-  });
+  }
 
   return (
-    <Sheet
-      open={open}
+    <FormSheet
+      form={form}
       title={title}
       onClose={onClose}
-      footer={<Button label={`${verb} this amount`} writes loading={saving} onPress={save} />}
+      submitLabel={`${verb} this amount`}
+      onSubmit={save}
     >
       <FormMoney
         form={form}
         name="amount_cents"
         label="Amount"
+        autoFocus
         hint={`${hint} ${member.name} has ${money(member.credit_cents)}.`}
       />
-      <FormError form={form} />
-    </Sheet>
+    </FormSheet>
   );
 }
