@@ -18,14 +18,19 @@ test('check 1: from empty data, a new user signs up and lands on Home with its e
   await fill(desk, {
     'Set-up code': '000000',
     'Complex name': 'Arena Sol',
-    'Time zone': 'Europe/Madrid',
-    Currency: 'eur',
     'Your name': 'Bia Costa',
     'E-mail': 'bia@example.com',
     Password: 'correct horse',
   });
+  await expect(button(desk, 'Currency: NZD, New Zealand Dollar')).toBeVisible();
+  await desk.getByRole('button', { name: 'Time zone: Pacific/Auckland' }).click();
+  await fill(desk, { Search: 'barcelona' });
   await expectAccessible(desk);
+  await desk.getByRole('button', { name: 'Europe/Madrid' }).click();
+  await expectAccessible(desk);
+  const setUp = desk.waitForRequest('**/api/v1/setup');
   await button(desk, 'Open the complex').click();
+  expect((await setUp).postDataJSON().complex).toMatchObject({ time_zone: 'Europe/Madrid', currency: 'NZD' });
   await desk.getByRole('tab', { name: 'Admin' }).click();
   await expect(desk.getByText('Front desk')).toBeVisible();
   await expectAccessible(desk);
@@ -55,9 +60,12 @@ test('check 1: from empty data, a new user signs up and lands on Home with its e
   await expect(page.getByText('No events scheduled')).toBeVisible();
 });
 
-test('a member signs in by code, sets a password, changes their settings and signs out', async ({ club }) => {
+test('a member signs in by code from a link, sets a password, changes their settings and signs out', async ({
+  club,
+}) => {
   const ana = await club.player('Ana Lima', { creditCents: 4050 });
-  const page = await club.open(null, '/code');
+  const page = await club.open(null, '/credit');
+  await button(page, 'Forgot it? Use a one-time code').click();
   await fill(page, { 'E-mail': ana.email });
   await button(page, 'Continue').click();
   await fill(page, { Code: '000000' });
@@ -67,10 +75,10 @@ test('a member signs in by code, sets a password, changes their settings and sig
   await expect(page.getByText('Password saved')).toBeVisible();
   await club.call(accountRoutes.logIn, { body: { email: ana.email, password: 'battery staple' } });
 
-  await page.goto('/credit');
   await expect(page.getByText('+$40.50')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Back').click();
+  await button(page, 'Profile and settings').click();
   await page.getByRole('button', { name: 'Name and photo' }).click();
   await fill(page, { Name: 'Ana Souza' });
   await button(page, 'Save').click();

@@ -154,24 +154,53 @@ test('a booking is two taps from Home, and a past one can be booked again', asyn
   await expect(shown(page, 'Wed 17 Mar · 10:00–11:00')).toBeVisible();
 });
 
-test('a slot lost while confirming offers others and keeps the guests', async ({ club }) => {
+test('a slot lost while confirming offers others, one tap each, and keeps the guests', async ({ club }) => {
   const slot = hourOn(await club.court('Padel 1'), FRIDAY, '18:00');
   await club.court('Padel 2');
   const ana = await club.player('Ana Lima');
   const page = await club.open(ana, confirmPath(slot));
   await button(page, 'Add a guest').click();
   await page.getByRole('textbox', { name: 'Guest 1' }).fill('Carla');
+  await page.getByRole('radio', { name: '2 hours' }).click();
 
   await book(await club.player('Bruno Reis'), slot);
   await expect(shown(page, 'Slot just taken')).toBeVisible();
-  await expect(button(page, 'Book · $40')).toBeDisabled();
-  await button(page, '18:00, Padel 2, free').click();
-  await page.getByRole('radio', { name: '2 hours' }).click();
-  await button(page, 'Book · $80').click();
+  await expect(button(page, /^Book · \$80$/)).toBeDisabled();
+  await expectAccessible(page);
+  await button(page, 'Book · $80, Padel 2, Fri 12 Mar, 18:00–20:00').click();
   await expectMyBookings(page);
   expect(await upcomingOf(ana)).toMatchObject([
     { resource_name: 'Padel 2', guests: ['Carla'], price_cents: 8000 },
   ]);
+});
+
+test('a retry after a lost reply gives the same booking, which no device calls taken', async ({ club }) => {
+  const slot = hourOn(await club.court('Padel 1'), FRIDAY, '18:00');
+  const ana = await club.player('Ana Lima', { creditCents: 8000 });
+  const page = await club.open(ana, confirmPath(slot));
+  const otherDevice = await club.open(ana, confirmPath(slot));
+  await expect(otherDevice.getByRole('radio', { name: '2 hours' })).toBeVisible();
+  const alarms: string[] = [];
+  for (const device of [page, otherDevice])
+    device.on('request', (request) => request.url().includes('/nearby') && alarms.push(request.url()));
+  await page.route(
+    '**/api/v1/bookings',
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+
+  await page.getByRole('radio', { name: 'In the app' }).click();
+  await button(page, 'Book · $40').click();
+  await expect(button(otherDevice, 'See your booking')).toBeVisible();
+  const [made] = await upcomingOf(ana);
+  await button(page, 'Try again').click();
+  await expectMyBookings(page);
+  expect(await upcomingOf(ana)).toMatchObject([{ id: made!.id, payment_status: 'paid' }]);
+  expect(await ana.call(accountRoutes.me)).toMatchObject({ credit_cents: 4000 });
+  expect(alarms).toEqual([]);
 });
 
 test('a hold counts down, and can be paid, switched to the desk or dropped', async ({ club }) => {
@@ -198,7 +227,7 @@ test('a hold counts down, and can be paid, switched to the desk or dropped', asy
   await expect(page.getByRole('radio', { name: 'In the app' })).toBeChecked();
 });
 
-test('a booking moves in one step and goes into the calendar', async ({ club }) => {
+test('a booking moves in one step, goes into the calendar and is shared', async ({ club }) => {
   const court = await club.court('Padel 1');
   const ana = await club.player('Ana Lima');
   const { id } = await book(ana, hourOn(court, FRIDAY, '10:00'));
@@ -214,4 +243,11 @@ test('a booking moves in one step and goes into the calendar', async ({ club }) 
   const download = page.waitForEvent('download');
   await button(page, 'Add to calendar').click();
   expect(await readFile(await (await download).path(), 'utf8')).toContain('DTSTART:20270312T120000Z');
+
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await button(page, 'Share').click();
+  await expect(shown(page, 'Copied, ready to paste')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+    'Padel 1 at Arena Sol: Fri 12 Mar, 12:00–13:00.',
+  );
 });

@@ -17,6 +17,21 @@ export const serverStatus = z.object({
 });
 export type ServerStatus = z.output<typeof serverStatus>;
 
+export const regions = z.object({
+  time_zones: z.array(
+    z.object({
+      name: z.string(),
+      /** Its country and main cities. */
+      places: z.string(),
+      /** Every name that a device may give it. */
+      aliases: z.array(z.string()),
+      currency: z.string(),
+    }),
+  ),
+  currencies: z.array(z.object({ code: z.string(), name: z.string() })),
+});
+export type Regions = z.output<typeof regions>;
+
 export const statusRoutes = defineRoutes({
   health: {
     method: 'GET',
@@ -31,6 +46,13 @@ export const statusRoutes = defineRoutes({
     summary: 'What the app needs to know before anyone signs in',
     access: 'public',
     reply: serverStatus,
+  },
+  regions: {
+    method: 'GET',
+    path: '/regions',
+    summary: 'The time zones and currencies to choose from, which a phone has no list of',
+    access: 'public',
+    reply: regions,
   },
 });
 

@@ -25,6 +25,7 @@ const hours = { items: [{ weekday: 4, opens: '06:00', closes: '23:00', slot_minu
 export const ROUTE_TABLE = {
   'GET /health': [ANYONE],
   'GET /status': [ANYONE],
+  'GET /regions': [ANYONE],
   'POST /stand-in/clock': [ANYONE, { body: { now: tomorrow('09:00') } }],
   'POST /setup': [[409, 409, 409], { body: { ...newcomer, setup_code: '123456', complex } }],
   'POST /auth/signup': [[200, 409, 409], { body: newcomer }],

@@ -9,7 +9,7 @@ import {
 import { onlineManager } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 import { authHeaders, currentToken, serverUrl, setToken } from './device';
-import { ApiError } from './errors';
+import { ApiError, isApiError } from './errors';
 
 const TIMEOUT_MS = 10_000;
 const UPLOAD_TIMEOUT_MS = 60_000;
@@ -78,10 +78,28 @@ async function send<R extends Route>(route: R, request: Request): Promise<RouteR
   throw error;
 }
 
-export function call<R extends Route>(route: R, ...[input]: CallArguments<R>): Promise<RouteReply<R>> {
+let wantsRetry: (() => Promise<boolean>) | undefined;
+
+/** Sets how the member is asked about a write that has timed out. Returns a function that unsets it. */
+export function onSlowWrite(ask: () => Promise<boolean>): () => void {
+  wantsRetry = ask;
+  return () => (wantsRetry = undefined);
+}
+
+/** The very same request goes again, Idempotency-Key and all. A slow read has its screen's own retry. */
+async function sendOfferingRetry<R extends Route>(route: R, request: Request): Promise<RouteReply<R>> {
+  try {
+    return await send(route, request);
+  } catch (error) {
+    if (route.method === 'GET' || !isApiError(error, 'timeout') || !(await wantsRetry?.())) throw error;
+    return sendOfferingRetry(route, request);
+  }
+}
+
+function requestFor(route: Route, input: unknown): Request {
   const parts = (input ?? {}) as Input;
   const headers = Object.fromEntries(given(parts.headers));
-  return send(route, {
+  return {
     path: pathOf(route, parts),
     timeout: TIMEOUT_MS,
     ...(route.body
@@ -90,7 +108,19 @@ export function call<R extends Route>(route: R, ...[input]: CallArguments<R>): P
           body: JSON.stringify(parts.body ?? {}),
         }
       : { headers }),
-  });
+  };
+}
+
+export function call<R extends Route>(route: R, ...[input]: CallArguments<R>): Promise<RouteReply<R>> {
+  return sendOfferingRetry(route, requestFor(route, input));
+}
+
+/** For a write that nobody is waiting on. Gives null if it fails, and never troubles the member. */
+export function callQuietly<R extends Route>(
+  route: R,
+  ...[input]: CallArguments<R>
+): Promise<RouteReply<R> | null> {
+  return send(route, requestFor(route, input)).catch(() => null);
 }
 
 /** Tries an address before it is kept. */
@@ -106,5 +136,5 @@ export async function upload<R extends Route>(route: R, uri: string): Promise<Ro
   if (Platform.OS === 'web') body.append('file', await (await fetch(uri)).blob(), 'photo');
   // React Native's FormData streams a file from its address.
   else body.append('file', { uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob);
-  return send(route, { path: route.path, body, timeout: UPLOAD_TIMEOUT_MS });
+  return sendOfferingRetry(route, { path: route.path, body, timeout: UPLOAD_TIMEOUT_MS });
 }

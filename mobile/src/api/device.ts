@@ -29,6 +29,11 @@ export function useIsDeviceLoaded(): boolean {
   return useSyncExternalStore(useDevice.persist.onFinishHydration, useDevice.persist.hasHydrated);
 }
 
+/** For code that runs with no screen. */
+export async function loadDevice(): Promise<void> {
+  if (!useDevice.persist.hasHydrated()) await useDevice.persist.rehydrate();
+}
+
 /** Empty until a phone has been told where its complex's server is. */
 export function useServerAddress(): string {
   return useDevice(({ typedAddress }) => fixedAddress || typedAddress);

@@ -1,11 +1,12 @@
 export { errorMessage } from '@/lib/error-message';
-export { call, isServerAt, upload } from './call';
+export { call, callQuietly, isServerAt, onSlowWrite, upload } from './call';
 export { now, syncClock, useNow } from './clock';
 export { checkServer, useIsOnline, watchConnectivity } from './connectivity';
 export {
   authHeaders,
   canChooseServer,
   currentToken,
+  loadDevice,
   serverUrl,
   setServerAddress,
   setToken,

@@ -1,7 +1,7 @@
-import { accountRoutes } from '@sports-complex/contract';
+import { accountRoutes, statusRoutes } from '@sports-complex/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setServerAddress, setToken } from '@/api';
-import { CodeScreen, PasswordPrompt, SignInScreen } from '@/auth';
+import { CodeScreen, PasswordPrompt, SetUpScreen, SignInScreen } from '@/auth';
 import { Text } from '@/components/ui';
 import { ME, fakeServer, launch, refusal } from '../../test';
 import { parseServerAddress } from './server-address';
@@ -11,7 +11,7 @@ async function type(label: string, text: string) {
   await act(async () => fireEvent.changeText(field, text));
 }
 
-async function press(name: string) {
+async function press(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
   await act(async () => fireEvent.press(button));
 }
@@ -73,4 +73,28 @@ test('a code for a new address asks for a name, and a cleared password is explai
     code: '123456',
     name: 'Ana Lima',
   });
+});
+
+test("set-up starts from the device's zone and its currency, and finds others by search", async () => {
+  const server = fakeServer();
+  const here = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  server.on(statusRoutes.regions, {
+    time_zones: [
+      { name: 'Asia/Kolkata', places: 'India: Mumbai', aliases: [here], currency: 'INR' },
+      { name: 'America/Sao_Paulo', places: 'Brazil: São Paulo, Brasília', aliases: [], currency: 'BRL' },
+    ],
+    currencies: [
+      { code: 'BRL', name: 'Brazilian Real' },
+      { code: 'INR', name: 'Indian Rupee' },
+    ],
+  });
+  launch({ signedOut: <SetUpScreen /> });
+  await press('Time zone: Asia/Kolkata, India: Mumbai');
+  await type('Search', ' brasilia ');
+  await press(/America\/Sao Paulo/);
+  await press('Currency: INR, Indian Rupee');
+  await type('Search', 'real');
+  await press(/BRL/);
+  expect(screen.getByRole('button', { name: /^Time zone: America\/Sao Paulo/ })).toBeVisible();
+  expect(screen.getByRole('button', { name: /^Currency: BRL/ })).toBeVisible();
 });

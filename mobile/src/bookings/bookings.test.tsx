@@ -1,76 +1,14 @@
-import {
-  type Booking,
-  type CourtGrid,
-  type SlotStatus,
-  availabilityRoutes,
-  bookingRoutes,
-  calendarFromOffsets,
-  paymentRoutes,
-  slotsOn,
-} from '@sports-complex/contract';
+import { availabilityRoutes, bookingRoutes, paymentRoutes } from '@sports-complex/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Share } from 'react-native';
+import { queryClient } from '@/api';
 import { clearChangeLog } from '@/availability/change-log';
 import { CourtsScreen } from '@/courts';
 import { remember } from '@/lib/preferences';
-import { COMPLEX, ME, NOW, fakeServer, refusal, renderScreen } from '../../test';
-import { ConfirmScreen } from '.';
-
-const [PADEL_1, PADEL_2] = COMPLEX.courts;
-const TIMETABLE = { calendar: calendarFromOffsets(COMPLEX.utc_offsets), hours: COMPLEX.hours };
-const SLOT = {
-  resource_id: PADEL_1.id,
-  starts_at: '2027-03-10T18:00:00.000Z',
-  ends_at: '2027-03-10T19:00:00.000Z',
-};
-const BOOKING: Booking = {
-  ...SLOT,
-  id: '00000000-0000-4000-8000-0000000000b1',
-  user_id: ME.id,
-  opponent_id: null,
-  resource_type: 'court',
-  resource_name: 'Padel 1',
-  sport: 'padel',
-  guests: [],
-  status: 'confirmed',
-  cancel_reason: null,
-  pay_method: 'desk',
-  payment_status: 'none',
-  price_cents: 4000,
-  hold_expires_at: null,
-  match_id: null,
-  created_at: NOW,
-};
-
-function freeGrid(date: string, revision = 1): CourtGrid {
-  const slots = slotsOn(TIMETABLE, 'court', date);
-  const courts = COMPLEX.courts.map((court) => ({ ...court, statuses: slots.map(() => 'free' as const) }));
-  return { date, revision, slots, blocks: [], courts };
-}
-
-function club() {
-  const server = fakeServer();
-  const other = {
-    ...SLOT,
-    resource_id: PADEL_2.id,
-    resource_name: 'Padel 2',
-    sport: 'padel' as const,
-    price_cents: 4000,
-  };
-  server.on(availabilityRoutes.courts, ({ query }) => freeGrid(query.date!));
-  server.on(availabilityRoutes.nearby, { items: [other], next_cursor: null });
-  server.on(bookingRoutes.list, { items: [], next_cursor: null });
-  server.on(bookingRoutes.create, BOOKING);
-  const announce = (status: SlotStatus, revision = 2) =>
-    act(async () => server.push({ type: 'slot.changed', ...SLOT, status, revision }));
-  return { server, announce };
-}
-
-function gate() {
-  let open = () => {};
-  const opened = new Promise<void>((resolve) => (open = resolve));
-  return { opened, open: () => act(async () => open()) };
-}
+import { refusal, renderScreen } from '../../test';
+import { BOOKING, PADEL_2, SLOT, club, freeGrid, gate } from '../../test/club';
+import { BookingsScreen, ConfirmScreen } from '.';
 
 const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 
@@ -83,6 +21,8 @@ beforeEach(() => {
   clearChangeLog();
   remember({ payMethod: 'desk' });
 });
+
+afterEach(() => jest.useRealTimers());
 
 describe('the grid', () => {
   it('changes a cell in place, and opens Booking Confirm from a free one', async () => {
@@ -123,21 +63,43 @@ describe('the grid', () => {
 });
 
 describe('Booking Confirm', () => {
-  it('offers another slot when its own is taken, and keeps the guests', async () => {
+  it('books another slot in one tap when its own is taken, with the same guests and way of paying', async () => {
     const { server, announce } = club();
     await openConfirm();
     await press('Add a guest');
     fireEvent.changeText(screen.getByPlaceholderText('Name'), ' Carla ');
+    fireEvent.press(screen.getByRole('radio', { name: 'In the app' }));
     await announce('booked');
     await screen.findByText('Slot just taken');
 
-    await press(/18:00, Padel 2, free/);
+    await press('Book · $40, Padel 2, Today, 18:00–19:00');
+    await waitFor(() => expect(router.replace).toHaveBeenCalledWith('/bookings'));
+    expect(server.calls(bookingRoutes.create)).toMatchObject([
+      { body: { ...SLOT, resource_id: PADEL_2.id, guests: ['Carla'], pay_method: 'app' } },
+    ]);
+  });
+
+  it('believes a 409 before the grid has caught up', async () => {
+    const { server } = club();
+    await openConfirm();
+    server.on(availabilityRoutes.courts, ({ query }) => gate().opened.then(() => freeGrid(query.date!)));
+    server.on(bookingRoutes.create, refusal(409, 'slot_taken', 'Slot just taken'));
     await press('Book · $40');
-    await waitFor(() =>
-      expect(server.calls(bookingRoutes.create)).toMatchObject([
-        { body: { resource_id: PADEL_2.id, guests: ['Carla'] } },
-      ]),
-    );
+    expect(await screen.findByText('Slot just taken')).toBeVisible();
+  });
+
+  it('knows a booking that the player made on another device, though the grid hears first', async () => {
+    const { server, announce } = club();
+    await openConfirm();
+    const reply = gate();
+    server.on(bookingRoutes.list, () => reply.opened.then(() => ({ items: [BOOKING], next_cursor: null })));
+    await announce('booked');
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Book · $40' })).toBeDisabled());
+    expect(screen.queryByText('Slot just taken')).toBeNull();
+    await reply.open();
+    await press('See your booking');
+    expect(router.replace).toHaveBeenCalledWith(`/bookings/${BOOKING.id}`);
+    expect(server.calls(availabilityRoutes.nearby)).toEqual([]);
   });
 
   it("raises no alarm over the player's own booking", async () => {
@@ -167,6 +129,35 @@ describe('Booking Confirm', () => {
     expect(keys).toEqual([expect.any(String), keys[0]]);
   });
 
+  it('offers a retry after 10 s with no reply, and sends the same request again', async () => {
+    jest.useFakeTimers();
+    const { server, announce } = club();
+    server.on(bookingRoutes.create, () => gate().opened.then(() => BOOKING));
+    await openConfirm();
+    await press('Book · $40');
+    await announce('booked');
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+    expect(screen.getByText('This is taking too long')).toBeOnTheScreen();
+    expect(screen.queryByText('Slot just taken')).toBeNull();
+
+    server.on(bookingRoutes.create, BOOKING);
+    await press('Try again');
+    await waitFor(() => expect(router.replace).toHaveBeenCalledWith('/bookings'));
+    const [first, ...retries] = server.calls(bookingRoutes.create);
+    expect(retries).toEqual([first]);
+  });
+
+  it('books anew when a retry finds that its first try has since lapsed', async () => {
+    const { server } = club();
+    const replies = [{ ...BOOKING, status: 'cancelled' as const }, BOOKING];
+    server.on(bookingRoutes.create, () => replies.shift()!);
+    await openConfirm();
+    await press('Book · $40');
+    await waitFor(() => expect(router.replace).toHaveBeenCalledWith('/bookings'));
+    const keys = server.calls(bookingRoutes.create).map(({ headers }) => headers['idempotency-key']);
+    expect(new Set(keys).size).toBe(2);
+  });
+
   it('pays in the app by holding first', async () => {
     const { server } = club();
     server.on(bookingRoutes.create, { ...BOOKING, status: 'held', pay_method: 'app' });
@@ -177,5 +168,36 @@ describe('Booking Confirm', () => {
     await waitFor(() =>
       expect(server.calls(paymentRoutes.pay)).toMatchObject([{ body: { booking_id: BOOKING.id } }]),
     );
+  });
+});
+
+describe('a booking', () => {
+  it('is shared as text', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    club().server.on(bookingRoutes.list, {
+      items: [{ ...BOOKING, guests: ['Carla', 'Rui'] }],
+      next_cursor: null,
+    });
+    await renderScreen(<BookingsScreen />);
+    await press('Share');
+    expect(share).toHaveBeenCalledWith({
+      message: 'Padel 1 at Arena Sol: Wed 10 Mar, 18:00–19:00. With Carla, Rui.',
+    });
+  });
+
+  it.each([
+    ['keeps its 2 hours where they are free', 'Padel 2, 12:00', '14:00'],
+    ['shortens to one slot where only that is free', 'Padel 2, 21:00', '22:00'],
+  ])('that is moved %s', async (_, cell, end) => {
+    const twoHours = { ...BOOKING, ends_at: '2027-03-10T20:00:00.000Z' };
+    club().server.on(bookingRoutes.list, { items: [twoHours], next_cursor: null });
+    await renderScreen(<CourtsScreen move={BOOKING.id} />);
+    await screen.findByLabelText(`${cell}, free, $40`);
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    fireEvent.press(screen.getByLabelText(`${cell}, free, $40`));
+    expect(router.push).toHaveBeenCalledWith({
+      pathname: '/book',
+      params: expect.objectContaining({ move: BOOKING.id, ends_at: `2027-03-10T${end}:00.000Z` }),
+    });
   });
 });

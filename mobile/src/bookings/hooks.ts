@@ -10,6 +10,10 @@ export function useBookings(when: 'upcoming' | 'past'): PagedQuery<Booking> {
   );
 }
 
+export async function fetchUpcoming(): Promise<Booking[]> {
+  return (await call(bookingRoutes.list, { query: { when: 'upcoming' } })).items;
+}
+
 /** Drops the ones that have ended since the list was saved. */
 export function useUpcomingBookings(): Booking[] | undefined {
   const now = useNow();

@@ -2,4 +2,4 @@ export { paymentText, startsInText, whenText } from './booking-text';
 export { BookingScreen } from './components/BookingScreen';
 export { BookingsScreen, NoBookings } from './components/BookingsScreen';
 export { ConfirmScreen } from './components/ConfirmScreen';
-export { openConfirm, useBooking, useUpcomingBookings } from './hooks';
+export { fetchUpcoming, openConfirm, useBooking, useUpcomingBookings } from './hooks';

@@ -29,9 +29,13 @@ export function useSubmitBooking(movedId: string | undefined): UseMutationResult
     const key = keys.get(JSON.stringify(order)) ?? newId();
     keys.set(JSON.stringify(order), key);
     try {
-      if (!movedId) return await book(order, key);
       const body = { resource_id, starts_at, ends_at };
-      return { booking: await call(bookingRoutes.update, { params: { id: movedId }, body }) };
+      if (movedId) return { booking: await call(bookingRoutes.update, { params: { id: movedId }, body }) };
+      const outcome = await book(order, key);
+      if (outcome.booking.status !== 'cancelled') return outcome;
+      // The key's booking has lapsed or been cancelled since its reply was lost.
+      keys.delete(JSON.stringify(order));
+      return await submit(order);
     } catch (error) {
       if (isApiError(error, 'slot_taken')) void invalidate('availability');
       throw error;

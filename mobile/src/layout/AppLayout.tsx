@@ -1,11 +1,13 @@
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { PasswordPrompt } from '@/auth';
 import { useNotificationDelivery } from '@/notifications';
+import { openPendingLink } from './pending-link';
 import { SignedIn } from './SignedIn';
 
 function Screens(): ReactNode {
   useNotificationDelivery();
+  useEffect(openPendingLink, []);
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />

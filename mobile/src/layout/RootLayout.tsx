@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { useIsDeviceLoaded, useToken } from '@/api';
 import { keepOfflineCopy } from './offline-copy';
+import { useKeepPendingLink } from './pending-link';
 import { Providers } from './Providers';
 import { FONT_FILES, useAppFonts } from './useAppFonts';
 
@@ -35,6 +36,7 @@ export function RootLayout(): ReactNode {
   const hasFonts = useAppFonts();
   // Guards that ran before the stored token was read would turn every reload into a visit to Sign in.
   const hasDevice = useIsDeviceLoaded();
+  useKeepPendingLink(hasDevice);
   if (!hasFonts || !hasDevice) return null;
   return (
     <Providers>

@@ -1,6 +1,6 @@
 import { type NotificationLink, notificationRoutes } from '@sports-complex/contract';
 import { type Href, router } from 'expo-router';
-import { call, invalidate } from '@/api';
+import { callQuietly, invalidate } from '@/api';
 import type { PushMessage } from './types';
 
 const DETAIL_PAGES = {
@@ -20,10 +20,7 @@ function hrefOf(link: NotificationLink): Href {
 
 export function openNotice({ id, link }: Pick<PushMessage, 'id' | 'link'>): void {
   router.push(hrefOf(link));
-  if (!id) return;
   // Offline, it simply stays unread.
-  call(notificationRoutes.markRead, { body: { id } }).then(
-    () => invalidate('notifications'),
-    () => undefined,
-  );
+  if (id)
+    void callQuietly(notificationRoutes.markRead, { body: { id } }).then(() => invalidate('notifications'));
 }

@@ -1,5 +1,4 @@
 import {
-  type Booking,
   HOUR,
   type Notification,
   accountRoutes,
@@ -7,9 +6,12 @@ import {
   notificationRoutes,
   reminderTime,
 } from '@sports-complex/contract';
+import { focusManager } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { registerTaskAsync } from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import { router } from 'expo-router';
+import { queryClient } from '@/api';
 import {
   InboxButton,
   InboxScreen,
@@ -17,16 +19,8 @@ import {
   PushPermissionBanner,
   useNotificationDelivery,
 } from '@/notifications';
-import { COMPLEX, ME, NOW, fakeServer, renderScreen } from '../../test';
-
-const BOOKING = {
-  id: '00000000-0000-4000-8000-0000000000b1',
-  resource_id: COMPLEX.courts[0].id,
-  resource_name: 'Padel 1',
-  starts_at: '2027-03-10T18:00:00.000Z',
-  ends_at: '2027-03-10T19:00:00.000Z',
-  status: 'confirmed',
-} as Booking;
+import { ME, NOW, fakeServer, refusal, renderScreen } from '../../test';
+import { BOOKING } from '../../test/club';
 
 const NOTICE: Notification = {
   id: '00000000-0000-4000-8000-0000000000e1',
@@ -78,29 +72,79 @@ test('the token is saved on the user, a kind can be muted, and the test button f
   expect(await screen.findByText('This is a test notification.')).toBeOnTheScreen();
 });
 
-test('the phone holds a reminder for a confirmed booking, and none once it is cancelled', async () => {
-  let scheduled: Notifications.NotificationRequestInput[] = [];
-  jest
-    .mocked(Notifications.scheduleNotificationAsync)
-    .mockImplementation(async (request) => String(scheduled.push(request)));
-  jest
-    .mocked(Notifications.cancelAllScheduledNotificationsAsync)
-    .mockImplementation(async () => void (scheduled = []));
-  const server = fakeServer();
-  server.on(bookingRoutes.list, {
-    items: [BOOKING, { ...BOOKING, id: ME.id, status: 'held' }],
-    next_cursor: null,
-  });
-  await renderScreen(<Delivery />);
-  await waitFor(() => expect(scheduled).toHaveLength(1));
-  const { content, trigger } = scheduled[0]!;
-  expect(content).toMatchObject({ body: 'Padel 1, 18:00–19:00', data: { type: 'booking', id: BOOKING.id } });
-  const hoursAhead = (Date.parse(reminderTime(BOOKING.starts_at)) - Date.parse(NOW)) / HOUR;
-  expect((trigger as { seconds: number }).seconds / 3600).toBeCloseTo(hoursAhead, 1);
+describe("the phone's reminders", () => {
+  let scheduled: Notifications.NotificationRequestInput[];
 
-  server.on(bookingRoutes.list, { items: [], next_cursor: null });
-  server.push({ type: 'changed', topics: ['bookings'] });
-  await waitFor(() => expect(scheduled).toEqual([]));
+  beforeEach(() => {
+    scheduled = [];
+    jest
+      .mocked(Notifications.scheduleNotificationAsync)
+      .mockImplementation(async (request) => String(scheduled.push(request)));
+    jest
+      .mocked(Notifications.cancelAllScheduledNotificationsAsync)
+      .mockImplementation(async () => void (scheduled = []));
+  });
+
+  async function openWithBooking() {
+    const server = fakeServer();
+    server.on(bookingRoutes.list, {
+      items: [BOOKING, { ...BOOKING, id: ME.id, status: 'held' }],
+      next_cursor: null,
+    });
+    await renderScreen(<Delivery />);
+    await waitFor(() => expect(scheduled).toHaveLength(1));
+    return server;
+  }
+
+  function wakeInBackground() {
+    const [name] = jest.mocked(registerTaskAsync).mock.calls[0]!;
+    return jest.requireMock('expo-task-manager').tasks.get(name)();
+  }
+
+  test('are held for a confirmed booking, and not once it is cancelled', async () => {
+    const server = await openWithBooking();
+    const { content, trigger } = scheduled[0]!;
+    expect(content).toMatchObject({
+      body: 'Padel 1, 18:00–19:00',
+      data: { type: 'booking', id: BOOKING.id },
+    });
+    const hoursAhead = (Date.parse(reminderTime(BOOKING.starts_at)) - Date.parse(NOW)) / HOUR;
+    expect((trigger as { seconds: number }).seconds / 3600).toBeCloseTo(hoursAhead, 1);
+
+    server.on(bookingRoutes.list, { items: [], next_cursor: null });
+    server.push({ type: 'changed', topics: ['bookings'] });
+    await waitFor(() => expect(scheduled).toEqual([]));
+  });
+
+  test('catch up when the app returns to the foreground', async () => {
+    const server = await openWithBooking();
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    focusManager.setFocused(false);
+    server.on(bookingRoutes.list, { items: [], next_cursor: null });
+    focusManager.setFocused(true);
+    await waitFor(() => expect(scheduled).toEqual([]));
+  });
+
+  test('outlast a closed app and an unreachable server, but not a cancellation made elsewhere', async () => {
+    const server = await openWithBooking();
+    screen.unmount();
+    server.reachable = false;
+    await wakeInBackground();
+    expect(scheduled).toHaveLength(1);
+
+    server.reachable = true;
+    server.on(bookingRoutes.list, { items: [], next_cursor: null });
+    await wakeInBackground();
+    expect(scheduled).toEqual([]);
+  });
+
+  test('go with a session that ends while the app is closed', async () => {
+    const server = await openWithBooking();
+    screen.unmount();
+    server.on(accountRoutes.me, refusal(401, 'not_signed_in', 'Sign in to continue.'));
+    await wakeInBackground();
+    expect(scheduled).toEqual([]);
+  });
 });
 
 test('denied permission shows the banner and saves no token', async () => {

@@ -1,48 +1,38 @@
-import {
-  type Booking,
-  type Calendar,
-  bookingRoutes,
-  formatTimes,
-  reminderTime,
-} from '@sports-complex/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { call, currentToken, now } from '@/api';
+import { currentToken } from '@/api';
+import { fetchUpcoming } from '@/bookings';
 import { useCalendar } from '@/complex';
 import { useMe } from '@/session';
+import { refreshInBackground } from './background-refresh';
 import { deviceNotifications } from './device-notifications';
 import { usePushPermission } from './hooks';
-import type { Reminder } from './types';
+import { mutesReminders, remindersFor } from './reminders';
 
 const { replaceReminders } = deviceNotifications;
-
-function remindersFor(bookings: Booking[], calendar: Calendar): Reminder[] {
-  return bookings
-    .filter(({ status }) => status === 'confirmed')
-    .map((booking): Reminder => ({
-      text: `${booking.resource_name}, ${formatTimes(calendar, booking)}`,
-      link: { type: 'booking', id: booking.id },
-      inSeconds: Math.round((Date.parse(reminderTime(booking.starts_at)) - now()) / 1000),
-    }))
-    .filter(({ inSeconds }) => inSeconds > 0);
-}
 
 /** Has the phone itself ring before each booking, which needs no push vendor and no connection. */
 export function useBookingReminders(): void {
   const calendar = useCalendar();
   const permission = usePushPermission();
-  const muted = useMe().muted_kinds.includes('booking_reminder');
+  const muted = mutesReminders(useMe());
   const wanted = permission === 'granted' && !muted;
   const bookings = useQuery({
     queryKey: ['bookings', 'reminders'],
-    queryFn: () => call(bookingRoutes.list, { query: { when: 'upcoming' } }),
+    queryFn: fetchUpcoming,
+    refetchOnWindowFocus: 'always',
     enabled: wanted && replaceReminders !== undefined,
-  }).data?.items;
+  }).data;
 
   useEffect(() => {
     if (muted) void replaceReminders?.([]);
     else if (wanted && bookings) void replaceReminders?.(remindersFor(bookings, calendar));
   }, [muted, wanted, bookings, calendar]);
+
+  useEffect(() => {
+    // A phone may refuse, and then catches up when the app is next opened.
+    if (wanted) refreshInBackground().catch(() => undefined);
+  }, [wanted]);
 
   // Not on unmount: Android unmounts the app when it is closed, and the reminders must outlive that.
   useEffect(() => () => void (currentToken() === null && replaceReminders?.([])), []);

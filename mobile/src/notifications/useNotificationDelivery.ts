@@ -1,9 +1,10 @@
+import { accountRoutes } from '@sports-complex/contract';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
-import { invalidate, useIsOnline } from '@/api';
+import { callQuietly, currentToken, invalidate, useIsOnline } from '@/api';
 import { toast } from '@/components/ui';
 import { onServerMessage } from '@/realtime';
-import { useMe, useUpdateMe } from '@/session';
+import { rememberMe, useMe } from '@/session';
 import { deviceNotifications } from './device-notifications';
 import { rereadPermission, usePushPermission } from './hooks';
 import { openNotice } from './links';
@@ -17,12 +18,17 @@ function show(message: PushMessage): void {
   deviceNotifications.showInBackground?.(message.text, open);
 }
 
+async function saveToken(): Promise<void> {
+  const push_token = await pushService.register();
+  const saved = push_token && (await callQuietly(accountRoutes.updateMe, { body: { push_token } }));
+  if (saved && currentToken()) rememberMe(saved);
+}
+
 function useRegistration(): void {
   const permission = usePushPermission();
   const online = useIsOnline();
   // Only when there is none, or two of a member's devices would keep replacing each other's.
   const needsToken = useMe().push_token === null;
-  const { mutate: save } = useUpdateMe({ silent: true });
 
   useEffect(() => {
     // A browser asks only after a tap, which Settings offers.
@@ -31,9 +37,8 @@ function useRegistration(): void {
   }, [permission]);
 
   useEffect(() => {
-    if (permission !== 'granted' || !needsToken || !online) return;
-    void pushService.register().then((push_token) => push_token && save({ push_token }));
-  }, [permission, needsToken, online, save]);
+    if (permission === 'granted' && needsToken && online) void saveToken();
+  }, [permission, needsToken, online]);
 }
 
 /** Brings notices from the socket to the screen for as long as a member is signed in. */

@@ -1,7 +1,7 @@
 import { type ProfileChanges, type SignedIn, type User, accountRoutes } from '@sports-complex/contract';
 import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
-import { call, queryClient, setToken, useToken, useWrite } from '@/api';
+import { call, callQuietly, queryClient, setToken, useToken, useWrite } from '@/api';
 
 const ME_KEY = ['me'] as const;
 
@@ -18,7 +18,7 @@ export function signIn({ token, user }: SignedIn): void {
 
 /** Signs out of this device at once, even if the server can't be told. */
 export function signOut(): void {
-  call(accountRoutes.logOut).catch(() => undefined);
+  void callQuietly(accountRoutes.logOut);
   setToken(null);
 }
 

@@ -1,7 +1,11 @@
 import { statusRoutes, toInstant } from '@sports-complex/contract';
 import { readCatalog } from '../complex';
 import { ApiError } from '../core/errors';
+import { perServer } from '../core/services';
 import type { Feature } from '../http/feature';
+import { listRegions } from './regions';
+
+const regionsOf = perServer(listRegions);
 
 export const statusFeature: Feature = {
   name: 'status',
@@ -10,6 +14,7 @@ export const statusFeature: Feature = {
       if (!services.signals.live) throw new ApiError(503, 'not_ready', "The database can't be reached.");
       return { status: 'ok' as const };
     });
+    route(statusRoutes.regions, () => regionsOf(services));
     route(statusRoutes.read, async () => {
       const { isSetUp, name } = await readCatalog(services);
       return {

@@ -1,17 +1,8 @@
 import { accountRoutes, passwordChange } from '@sports-complex/contract';
 import type { ReactNode } from 'react';
+import type { z } from 'zod';
 import { call } from '@/api';
-import {
-  Button,
-  FormError,
-  FormText,
-  Sheet,
-  Text,
-  submitForm,
-  toast,
-  useIsSubmitting,
-  useZodForm,
-} from '@/components/ui';
+import { FormSheet, FormText, Text, toast, useZodForm } from '@/components/ui';
 import { rememberMe } from '@/session';
 import { NEW_PASSWORD_INPUT, PASSWORD_INPUT } from '../inputs';
 import { usePasswordPrompt } from '../password-prompt';
@@ -20,14 +11,16 @@ type Props = { title: string; message: string; asksCurrent?: boolean; onClose: (
 
 export function PasswordSheet({ title, message, asksCurrent, onClose }: Props): ReactNode {
   const form = useZodForm(passwordChange, { password: '', current_password: asksCurrent ? '' : undefined });
-  const submit = submitForm(form, async ({ password, current_password }) => {
+
+  async function save({ password, current_password }: z.output<typeof passwordChange>): Promise<void> {
     const body = { password, current_password: current_password || undefined };
     rememberMe(await call(accountRoutes.changePassword, { body }));
     toast.success('Password saved');
     onClose();
-  });
+  }
+
   return (
-    <Sheet open title={title} onClose={onClose}>
+    <FormSheet form={form} title={title} submitLabel="Save password" onSubmit={save} onClose={onClose}>
       <Text tone="muted">{message}</Text>
       {asksCurrent && (
         <FormText
@@ -38,17 +31,8 @@ export function PasswordSheet({ title, message, asksCurrent, onClose }: Props): 
           {...PASSWORD_INPUT}
         />
       )}
-      <FormText
-        form={form}
-        name="password"
-        label="New password"
-        {...NEW_PASSWORD_INPUT}
-        onSubmitEditing={submit}
-      />
-      <FormError form={form} />
-      <Button writes label="Save password" loading={useIsSubmitting(form)} onPress={submit} />
-      <Button label="Not now" variant="ghost" size="small" onPress={onClose} />
-    </Sheet>
+      <FormText form={form} name="password" label="New password" {...NEW_PASSWORD_INPUT} />
+    </FormSheet>
   );
 }
 

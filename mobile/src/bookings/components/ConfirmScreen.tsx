@@ -2,13 +2,13 @@ import { type Place, openingDateOf, place as placeSchema, priceOf } from '@sport
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { errorMessage, isApiError, useNow } from '@/api';
-import { freeLengths, sharesSlot, stateOfPlace, useGrid, useTimetable } from '@/availability';
+import { freeLengths, stateOfPlace, useGrid, useTimetable } from '@/availability';
 import { Button, EmptyState, ListRow, Notice, Screen, Text } from '@/components/ui';
 import { useComplex, useMoney } from '@/complex';
 import { remember, usePreferences } from '@/lib/preferences';
 import { useIsStaff } from '@/session';
 import { cancelTermsText, fullWhenText } from '../booking-text';
-import { useBooking, useUpcomingBookings } from '../hooks';
+import { useBooking } from '../hooks';
 import { useSubmitBooking } from '../useSubmitBooking';
 import { GuestFields } from './GuestFields';
 import { LengthField } from './LengthField';
@@ -40,27 +40,30 @@ function Confirm({ linked, movedId }: { linked: Place; movedId?: string }): Reac
   const court = courts.find(({ id }) => id === place.resource_id);
   const resource = court ?? kiosks.find(({ id }) => id === place.resource_id);
   const resource_type = court ? 'court' : 'kiosk';
-  const grid = useGrid(resource_type, openingDateOf(timetable, place.starts_at)).data;
-  const own = useUpcomingBookings()?.find((booking) => booking.id !== movedId && sharesSlot(booking, place));
+  const { data: grid, dataUpdatedAt } = useGrid(resource_type, openingDateOf(timetable, place.starts_at));
   const submit = useSubmitBooking(movedId);
   if (!resource) return <NoSuchPlace />;
 
   // Until the reply is known, what took the slot may be this very booking.
   const replyLost = isApiError(submit.error) && submit.error.status === 0;
   const awaitingReply = submit.isPending || submit.isSuccess || replyLost;
-  const state = grid && !awaitingReply ? stateOfPlace(grid, place, asker) : 'free';
+  const lostRace = isApiError(submit.error, 'slot_taken');
+  const stateInGrid = grid && !awaitingReply ? stateOfPlace(grid, place, asker) : 'free';
+  const state = lostRace && dataUpdatedAt <= submit.submittedAt ? 'taken' : stateInGrid;
   const lengths =
     grid && court && freeLengths(grid, place, awaitingReply ? { ...asker, moving: place } : asker);
   const price = money(priceOf(resource, place));
+  const verb = movedId ? 'Move' : court ? 'Book' : 'Reserve';
 
   function choose(chosen: Place): void {
     if (submit.isPending || submit.isSuccess) return;
     submit.reset();
     setPlace(chosen);
   }
-  function send(): void {
+  function send(chosen: Place): void {
+    setPlace(chosen);
     const named = guests.map((name) => name.trim()).filter(Boolean);
-    submit.mutate({ ...place, resource_type, pay_method: payMethod, guests: named });
+    submit.mutate({ ...chosen, resource_type, pay_method: payMethod, guests: named });
   }
 
   return (
@@ -69,18 +72,16 @@ function Confirm({ linked, movedId }: { linked: Place; movedId?: string }): Reac
       backTo={court ? '/courts' : '/kiosks'}
       footer={
         <>
-          {submit.error && !isApiError(submit.error, 'slot_taken') && (
-            <Notice tone="danger" message={errorMessage(submit.error)} />
-          )}
+          {submit.error && !lostRace && <Notice tone="danger" message={errorMessage(submit.error)} />}
           <Text variant="small" tone="muted" className="text-center">
             {cancelTermsText(timetable.calendar, place.starts_at, asker.now)}
           </Text>
           <Button
-            label={replyLost ? 'Try again' : `${movedId ? 'Move' : court ? 'Book' : 'Reserve'} · ${price}`}
+            label={replyLost ? 'Try again' : `${verb} · ${price}`}
             writes
             disabled={state !== 'free'}
             loading={submit.isPending || submit.isSuccess}
-            onPress={send}
+            onPress={() => send(place)}
           />
         </>
       }
@@ -95,12 +96,11 @@ function Confirm({ linked, movedId }: { linked: Place; movedId?: string }): Reac
           </Text>
         }
       />
-      {state === 'taken' && own && (
-        <Notice tone="success" message="You already have a booking here at this time." />
+      {state !== 'free' && (
+        <PlaceGone place={place} state={state} movedId={movedId} verb={verb} onTake={send} />
       )}
-      {state !== 'free' && !own && <PlaceGone place={place} state={state} onPick={choose} />}
       {court && !movedId && state === 'free' && submit.isIdle && <LimitWarning />}
-      {lengths && !own && <LengthField place={place} free={lengths} onChange={choose} />}
+      {lengths && <LengthField place={place} free={lengths} onChange={choose} />}
       {moving && (
         <Notice
           title={`Instead of ${moving.resource_name}`}

@@ -1,39 +1,38 @@
-import { type Place, SLOT_TAKEN_MESSAGE } from '@sports-complex/contract';
+import { contains } from '@sports-complex/contract';
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { OfferRow, type PlaceState, placeAt, useNearbyOffers } from '@/availability';
-import { Notice, Skeleton } from '@/components/ui';
-import { useCalendar } from '@/complex';
+import { sharesSlot } from '@/availability';
+import { Button, Notice, Skeleton } from '@/components/ui';
+import { fetchUpcoming, useUpcomingBookings } from '../hooks';
+import { Alternatives, type AlternativesProps } from './Alternatives';
 
-const TITLES = {
-  taken: SLOT_TAKEN_MESSAGE,
-  started: 'This slot has started',
-  not_offered: 'This slot is not offered',
-};
-
-type Props = { place: Place; state: Exclude<PlaceState, 'free'>; onPick(place: Place): void };
-
-export function PlaceGone({ place, state, onPick }: Props): ReactElement {
-  const calendar = useCalendar();
-  const offers = useNearbyOffers(place, true);
-  return (
-    <Notice
-      tone="warning"
-      title={TITLES[state]}
-      message={
-        offers?.length === 0
-          ? 'Nothing near it is free. Try another day.'
-          : 'These are the nearest free ones.'
-      }
-    >
-      {offers ? (
-        <OfferRow
-          offers={offers}
-          impliedDate={calendar.dateOf(place.starts_at)}
-          onPick={(offer) => onPick(placeAt(offer.resource_id, offer))}
-        />
-      ) : (
-        <Skeleton className="h-14" />
-      )}
-    </Notice>
+export function PlaceGone({ movedId, ...props }: AlternativesProps & { movedId?: string }): ReactElement {
+  const { place } = props;
+  // The grid doesn't say who took a slot, and hears of it before the player's saved list does.
+  const latest = useQuery({
+    queryKey: ['bookings', 'at', place],
+    queryFn: fetchUpcoming,
+    staleTime: 0,
+    gcTime: 0,
+  });
+  const saved = useUpcomingBookings();
+  const own = (latest.data ?? saved)?.find(
+    (booking) => sharesSlot(booking, place) && (booking.id !== movedId || contains(booking, place)),
   );
+
+  if (own) {
+    return (
+      <Notice tone="success" message="You already have a booking here at this time.">
+        <Button
+          label="See your booking"
+          variant="outline"
+          size="small"
+          onPress={() => router.replace(`/bookings/${own.id}`)}
+        />
+      </Notice>
+    );
+  }
+  if (!latest.isFetchedAfterMount && !latest.isPaused) return <Skeleton className="h-24" />;
+  return <Alternatives {...props} />;
 }

@@ -1,16 +1,7 @@
-import { profileChanges } from '@sports-complex/contract';
+import { type ProfileChanges, profileChanges } from '@sports-complex/contract';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import {
-  Button,
-  FormError,
-  FormText,
-  Sheet,
-  submitForm,
-  toast,
-  useIsSubmitting,
-  useZodForm,
-} from '@/components/ui';
+import { FormSheet, FormText, toast, useZodForm } from '@/components/ui';
 import { PhotoField } from '@/photos';
 import { useMe, useUpdateMe } from '@/session';
 
@@ -19,13 +10,15 @@ export function ProfileSheet({ onClose }: { onClose: () => void }): ReactNode {
   const update = useUpdateMe({ silent: true });
   const form = useZodForm(profileChanges, { name, photo_url });
   const photo = useController({ control: form.control, name: 'photo_url' });
-  const submit = submitForm(form, async (changes) => {
+
+  async function save(changes: ProfileChanges): Promise<void> {
     await update.mutateAsync(changes);
     toast.success('Profile saved');
     onClose();
-  });
+  }
+
   return (
-    <Sheet open title="Name and photo" onClose={onClose}>
+    <FormSheet form={form} title="Name and photo" submitLabel="Save" onSubmit={save} onClose={onClose}>
       <PhotoField
         label="Photo"
         avatarOf={name}
@@ -33,9 +26,7 @@ export function ProfileSheet({ onClose }: { onClose: () => void }): ReactNode {
         onChange={photo.field.onChange}
         error={photo.fieldState.error?.message}
       />
-      <FormText form={form} name="name" label="Name" autoComplete="name" onSubmitEditing={submit} />
-      <FormError form={form} />
-      <Button writes label="Save" loading={useIsSubmitting(form)} onPress={submit} />
-    </Sheet>
+      <FormText form={form} name="name" label="Name" autoComplete="name" />
+    </FormSheet>
   );
 }

@@ -1,0 +1,2 @@
+/** A closed page has no reminders to refresh. */
+export async function refreshInBackground(): Promise<void> {}

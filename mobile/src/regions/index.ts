@@ -1,0 +1,2 @@
+export { CurrencyField, TimeZoneField } from './components/RegionFields';
+export { deviceRegion, useRegions } from './regions';
