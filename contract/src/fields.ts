@@ -16,10 +16,13 @@ function hasUsableYear(isoText: string, margin = 0): boolean {
 export const id = z.guid('That is not a valid id').toLowerCase();
 export const byId = z.object({ id });
 
+/** Nearly every instant is already so, and printing a date is slow. */
+const UTC_WITH_MILLIS = /\.\d{3}Z$/;
+
 /** Any ISO 8601 instant goes in; UTC with milliseconds comes out, so instants compare as text. */
 export const instant = z.iso
   .datetime({ offset: true, error: 'Give an instant such as 2027-03-10T18:00:00Z' })
-  .overwrite((value) => new Date(value).toJSON() ?? value)
+  .overwrite((value) => (UTC_WITH_MILLIS.test(value) ? value : (new Date(value).toJSON() ?? value)))
   .refine(hasUsableYear, YEAR_MESSAGE);
 
 /** A year narrower at each end, so that a day's slots are valid instants in any zone. */

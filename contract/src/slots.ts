@@ -12,24 +12,54 @@ import {
 } from './calendar';
 import type { OpeningHours, ResourceType } from './complex';
 
-export type Slot = Span & { time: string };
+export type Slot = Readonly<Span & { time: string }>;
 
-export type Timetable = { calendar: Calendar; hours: readonly OpeningHours[] };
+export type Timetable = { readonly calendar: Calendar; readonly hours: readonly OpeningHours[] };
 
-function hoursOn({ hours }: Timetable, date: string): OpeningHours | undefined {
+type DayPlan = Record<ResourceType, readonly Slot[]> & { open: Span | null };
+
+const CLOSED: DayPlan = { open: null, court: [], kiosk: [] };
+const MAX_KEPT_DAYS = 400;
+
+function planDay({ calendar, hours }: Timetable, date: string): DayPlan {
   const weekday = weekdayOf(date);
-  return hours.find((day) => day.weekday === weekday);
+  const day = hours.find((other) => other.weekday === weekday);
+  if (!day) return CLOSED;
+  const open = {
+    starts_at: calendar.instantOf(date, day.opens),
+    ends_at: calendar.instantOf(day.closes <= day.opens ? shiftDate(date, 1) : date, day.closes),
+  };
+  const step = day.slot_minutes * MINUTE;
+  return {
+    open,
+    court: Array.from({ length: Math.floor(minutesIn(open) / day.slot_minutes) }, (_, index) => {
+      const start = Date.parse(open.starts_at) + index * step;
+      return { starts_at: toInstant(start), ends_at: toInstant(start + step), time: calendar.timeOf(start) };
+    }),
+    kiosk: KIOSK_PERIODS.map(({ from, to }) => ({
+      starts_at: calendar.instantOf(date, from),
+      ends_at: calendar.instantOf(date, to),
+      time: from,
+    })),
+  };
+}
+
+/** Every booking and search asks about the same few days. */
+const plans = new WeakMap<Timetable, Map<string, DayPlan>>();
+
+function planOf(timetable: Timetable, date: string): DayPlan {
+  const days = plans.get(timetable) ?? new Map<string, DayPlan>();
+  const kept = days.get(date);
+  if (kept) return kept;
+  if (days.size >= MAX_KEPT_DAYS) days.clear();
+  const plan = planDay(timetable, date);
+  plans.set(timetable, days.set(date, plan));
+  return plan;
 }
 
 /** From opening to closing, which may be after midnight. Null on a closed day. */
-export function openSpan(timetable: Timetable, date: string): Span | null {
-  const day = hoursOn(timetable, date);
-  if (!day) return null;
-  const closingDate = day.closes <= day.opens ? shiftDate(date, 1) : date;
-  return {
-    starts_at: timetable.calendar.instantOf(date, day.opens),
-    ends_at: timetable.calendar.instantOf(closingDate, day.closes),
-  };
+export function openSpan(timetable: Timetable, date: string): Readonly<Span> | null {
+  return planOf(timetable, date).open;
 }
 
 /** The day under which a moment is listed: 00:30 belongs to yesterday while yesterday's hours still run. */
@@ -41,23 +71,7 @@ export function openingDateOf(timetable: Timetable, moment: Moment): string {
 }
 
 export function slotsOn(timetable: Timetable, type: ResourceType, date: string): Slot[] {
-  const { calendar } = timetable;
-  const day = hoursOn(timetable, date);
-  const open = openSpan(timetable, date);
-  if (!day || !open) return [];
-  if (type === 'kiosk') {
-    return KIOSK_PERIODS.map(({ from, to }) => ({
-      starts_at: calendar.instantOf(date, from),
-      ends_at: calendar.instantOf(date, to),
-      time: from,
-    }));
-  }
-  const step = day.slot_minutes * MINUTE;
-  const opens = Date.parse(open.starts_at);
-  return Array.from({ length: Math.floor(minutesIn(open) / day.slot_minutes) }, (_, index) => {
-    const start = opens + index * step;
-    return { starts_at: toInstant(start), ends_at: toInstant(start + step), time: calendar.timeOf(start) };
-  });
+  return [...planOf(timetable, date)[type]];
 }
 
 export function lastBookableDate({ calendar }: Timetable, now: number): string {

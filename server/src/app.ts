@@ -39,6 +39,7 @@ export async function buildApp(options: AppOptions): Promise<{ app: FastifyInsta
   const { settings, database, settableClock } = options;
   const services: Services = {
     db: database.db,
+    transaction: database.transaction,
     clock: settableClock ?? systemClock,
     signals: new SignalBus(),
     payments: creditPayments,

@@ -1,5 +1,6 @@
 import { type Place, type SlotStatus, type Span, overlaps, toInstant } from '@sports-complex/contract';
 import { sql } from 'kysely';
+import { PLAN_ONCE } from '../db/queries';
 import type { Db } from '../db/schema';
 
 /** A booking or a block. */
@@ -54,7 +55,7 @@ export class Occupancy {
 export async function loadOccupancy(db: Db, places: Place[], now: number): Promise<Occupancy> {
   // OFFSET 0 keeps each look-up on its index even when the planner has no statistics.
   const { rows } = await sql<{ revision: number } & (Occupant | { id: null })>`
-    select revision.value as revision, found.*
+    ${PLAN_ONCE} select revision.value as revision, found.*
     from revision left join (
       select occupant.*
       from json_to_recordset(${JSON.stringify(places)})

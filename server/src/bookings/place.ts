@@ -13,11 +13,12 @@ import {
   toInstant,
 } from '@sports-complex/contract';
 import { type Selectable, sql } from 'kysely';
-import { type Occupancy, announceCells, loadOccupancy } from '../availability';
+import { type Occupancy, type Occupant, announceCells, loadOccupancy } from '../availability';
 import { type Catalog, catalogIn } from '../complex';
 import { ApiError, forbidden, malformed, refused } from '../core/errors';
 import type { Actor } from '../core/services';
 import type { Write } from '../core/write';
+import { PLAN_ONCE } from '../db/queries';
 import type { Tables } from '../db/schema';
 import { type Notice, notify } from '../notifications';
 import { bookingChanged, describe, reminderFor } from './changes';
@@ -60,8 +61,13 @@ function decide(tx: Write, order: Order, { catalog, occupancy, standings }: Know
   if (occupancy.statusOf(resource.id, booking) !== 'free') throw slotTaken();
   const idempotency_key = keyOf(order);
   return {
-    ...booking,
     id: randomUUID(),
+    resource_type: resource.type,
+    resource_id: resource.id,
+    starts_at: booking.starts_at,
+    ends_at: booking.ends_at,
+    guests: booking.guests,
+    pay_method: booking.pay_method,
     user_id,
     opponent_id: order.opponent_id ?? null,
     walk_in_name: booking.walk_in_name ?? null,
@@ -82,10 +88,21 @@ function decide(tx: Write, order: Order, { catalog, occupancy, standings }: Know
   };
 }
 
+function occupantOf({ id, resource_id, starts_at, ends_at, hold_expires_at }: Row): Occupant {
+  const status = hold_expires_at ? 'held' : 'booked';
+  return { id, resource_id, starts_at, ends_at, status, hold_expires_at, series_id: null, reason: null };
+}
+
 async function loadEarlierTries(tx: Write, orders: Order[]): Promise<Map<string | null, Row>> {
   const keys = orders.map(keyOf).filter((key) => key !== null);
   if (keys.length === 0) return new Map();
-  const rows = await selectBookings(tx.db).where('idempotency_key', 'in', keys).execute();
+  // A retry is rare, so the busy path only asks whether there is one.
+  const used = await sql<{ id: string }>`
+    ${PLAN_ONCE} select id from unnest(${keys}::text[]) as key,
+      lateral (select id from bookings where idempotency_key = key offset 0) as earlier`.execute(tx.db);
+  if (used.rows.length === 0) return new Map();
+  const ids = used.rows.map(({ id }) => id);
+  const rows = await selectBookings(tx.db).where('bookings.id', 'in', ids).execute();
   return new Map(rows.map((row) => [row.idempotency_key, asOf(row, tx.now)]));
 }
 
@@ -95,14 +112,13 @@ export async function placeBookings(tx: Write, orders: Order[]): Promise<(DeskBo
     .map(({ booking: { resource_id, starts_at, ends_at } }) => ({ resource_id, starts_at, ends_at }))
     // The rules refuse the rest, and looking them up could read years of history.
     .filter((place) => minutesIn(place) > 0 && minutesIn(place) * MINUTE <= DAY);
-  const catalog = await catalogIn(tx);
-  const occupancy = await loadOccupancy(tx.db, places, tx.now);
-  const standings = await loadStandings(
-    tx.db,
-    orders.map(playerOf).filter((id) => id !== null),
-    tx.now,
-  );
-  const earlierTries = await loadEarlierTries(tx, orders);
+  const players = orders.map(playerOf).filter((id) => id !== null);
+  const [catalog, occupancy, standings, earlierTries] = await Promise.all([
+    catalogIn(tx),
+    loadOccupancy(tx.db, places, tx.now),
+    loadStandings(tx.db, players, tx.now),
+    loadEarlierTries(tx, orders),
+  ]);
   if (occupancy.hasLapsedHolds) await holdsLapse.apply(tx);
 
   const made: Row[] = [];
@@ -113,12 +129,7 @@ export async function placeBookings(tx: Write, orders: Order[]): Promise<(DeskBo
     if (earlier)
       throw refused('idempotency_key_reused', 'That Idempotency-Key was used for another booking.');
     const row = decide(tx, order, { catalog, occupancy, standings });
-    const occupant = {
-      ...row,
-      status: row.status === 'held' ? 'held' : 'booked',
-      series_id: null,
-      reason: null,
-    } as const;
+    const occupant = occupantOf(row);
     made.push(row);
     occupancy.add(occupant);
     announceCells(tx, [occupant]);
@@ -146,7 +157,7 @@ export async function placeBookings(tx: Write, orders: Order[]): Promise<(DeskBo
   });
 
   if (made.length > 0) {
-    await sql`insert into bookings select * from json_populate_recordset(null::bookings, ${JSON.stringify(made)})`.execute(
+    await sql`${PLAN_ONCE} insert into bookings select * from json_populate_recordset(null::bookings, ${JSON.stringify(made)})`.execute(
       tx.db,
     );
   }

@@ -14,6 +14,7 @@ import { sql } from 'kysely';
 import { type Catalog, readCatalog } from '../complex';
 import { ApiError, missing, refused } from '../core/errors';
 import type { Actor, Services } from '../core/services';
+import { PLAN_ONCE } from '../db/queries';
 import type { Db } from '../db/schema';
 import { checkPlace } from './place-rules';
 import { asOf } from './queries';
@@ -29,16 +30,17 @@ export async function loadStandings(db: Db, userIds: string[], now: number): Pro
   const { rows } = await sql<
     { user_id: string; name: string; suspended: boolean } & (Counted | { id: null })
   >`
-    select users.id as user_id, users.name, suspended, counted.*
-    from users left join lateral (
+    ${PLAN_ONCE} select users.id as user_id, users.name, suspended, counted.*
+    from unnest(${[...new Set(userIds)]}::uuid[]) as wanted (id),
+    lateral (select id, name, suspended from users where users.id = wanted.id and not deleted offset 0) as users
+    left join lateral (
       select id, resource_id, starts_at, ends_at, status, cancel_reason, hold_expires_at,
         (select type from resources where resources.id = resource_id) as resource_type
       from bookings
       where user_id = users.id and starts_at > ${toInstant(now - DAY)}
         and coalesce(cancel_reason, '') not in ('player', 'staff')
       offset 0
-    ) as counted on true
-    where users.id = any(${userIds}::uuid[]) and not deleted`.execute(db);
+    ) as counted on true`.execute(db);
   for (const row of rows) {
     const standing = standings.get(row.user_id) ?? { name: row.name, suspended: row.suspended, bookings: [] };
     if (row.id !== null) standing.bookings.push(asOf(row, now));

@@ -1,10 +1,12 @@
-import type { ComplexDetails, Court, Kiosk, Timetable } from '@sports-complex/contract';
-import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { ComplexDetails, Court, Kiosk, OpeningHours, Timetable } from '@sports-complex/contract';
+import { type Selectable, sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { LiveCache } from '../core/live-cache';
 import { type Services, perServer } from '../core/services';
 import { outdates } from '../core/signals';
 import type { Write } from '../core/write';
-import type { Db } from '../db/schema';
+import { PLAN_ONCE } from '../db/queries';
+import type { Db, Tables } from '../db/schema';
 import { calendarOf } from './calendar';
 
 export type Resource = (Court & { type: 'court' }) | (Kiosk & { type: 'kiosk'; sport: null });
@@ -21,14 +23,20 @@ export type Catalog = ComplexDetails &
 const BEFORE_SET_UP: ComplexDetails = { name: 'Sports complex', time_zone: 'UTC', currency: 'USD' };
 const nameOrder = new Intl.Collator('en', { numeric: true });
 
-export async function loadCatalog(db: Db): Promise<Catalog> {
-  const { details, hours, rows } = await db
-    .selectNoFrom((eb) => [
-      jsonObjectFrom(eb.selectFrom('complex').select(['name', 'time_zone', 'currency'])).as('details'),
-      jsonArrayFrom(eb.selectFrom('opening_hours').selectAll().orderBy('weekday')).as('hours'),
-      jsonArrayFrom(eb.selectFrom('resources').selectAll().where('retired', '=', false)).as('rows'),
-    ])
-    .executeTakeFirstOrThrow();
+type Stored = {
+  details: ComplexDetails | null;
+  hours: OpeningHours[];
+  rows: Selectable<Tables['resources']>[];
+};
+
+const SELECT_STORED = sql<{ json: string }>`
+  ${PLAN_ONCE} select json_build_object(
+    'details', (select json_build_object('name', name, 'time_zone', time_zone, 'currency', currency) from complex),
+    'hours', (select coalesce(json_agg(opening_hours order by weekday), '[]') from opening_hours),
+    'rows', (select coalesce(json_agg(resources), '[]') from resources where not retired)
+  )::text as json`;
+
+function catalogOf({ details, hours, rows }: Stored): Catalog {
   const resources = rows
     .sort((a, b) => nameOrder.compare(a.name, b.name))
     .map(({ id, name, active, sport, capacity, rate_cents }): Resource =>
@@ -46,6 +54,17 @@ export async function loadCatalog(db: Db): Promise<Catalog> {
     kiosks: resources.filter((resource) => resource.type === 'kiosk'),
     resources: new Map(resources.map((resource) => [resource.id, resource])),
   };
+}
+
+/** The same stored text gives the same object, so that the slots worked out from it are kept. */
+const catalogs = new LRUCache<string, Catalog>({
+  max: 4,
+  memoMethod: (json) => catalogOf(JSON.parse(json) as Stored),
+});
+
+async function loadCatalog(db: Db): Promise<Catalog> {
+  const { rows } = await SELECT_STORED.execute(db);
+  return catalogs.memo(String(rows[0]?.json));
 }
 
 const catalogCache = perServer(({ signals }) => {

@@ -1,6 +1,6 @@
 import type { PaymentOutcome, Role, ServerStatus } from '@sports-complex/contract';
 import type { Logger } from 'pino';
-import type { Db } from '../db/schema';
+import type { Queries } from '../db/queries';
 import type { Clock } from './clock';
 import type { Mailer } from './mailer';
 import type { Settings } from './settings';
@@ -34,9 +34,8 @@ export type StandIn = NonNullable<ServerStatus['stand_in']> & {
   cannedAssistant: boolean;
 };
 
-export type Services = {
-  /** For reads. Changes go through `write`. */
-  db: Db;
+/** `db` is for reads. Changes go through `write`. */
+export type Services = Queries & {
   clock: Clock;
   signals: SignalBus;
   payments: PaymentService;

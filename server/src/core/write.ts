@@ -3,6 +3,7 @@ import { type ServerMessage, type Topic, toInstant } from '@sports-complex/contr
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import { SIGNAL_CHANNEL } from '../db/connection';
+import { PLAN_ONCE, type Queries } from '../db/queries';
 import type { Db } from '../db/schema';
 import { type Services, perServer } from './services';
 import { type Audience, type Signal, packSignals } from './signals';
@@ -16,7 +17,7 @@ export class Write {
   readonly afterCommit: (() => void)[] = [];
 
   constructor(
-    readonly services: Omit<Services, 'db'>,
+    readonly services: Omit<Services, keyof Queries>,
     readonly db: Db,
     readonly now: number,
     readonly revision: number,
@@ -52,6 +53,8 @@ export class Write {
   }
 }
 
+const TAKE_LOCK = sql<{ value: number }>`${PLAN_ONCE} update revision set value = value + 1 returning value`;
+
 /** Writers wait here rather than on a pooled connection, which readers need. */
 const writeQueue = perServer(() => pLimit(1));
 
@@ -59,24 +62,19 @@ const writeQueue = perServer(() => pLimit(1));
  * Runs `change` as a transaction that holds the complex's one write lock, in whichever process.
  * So a rule checked inside still holds at the commit, and nothing can deadlock. Keep slow work outside.
  */
-export function write<T>(services: Services, change: (tx: Write) => Promise<T>): Promise<T> {
-  return writeQueue(services)(async () => {
-    const receipt = randomUUID();
-    const { tx, result } = await services.signals.hearing(receipt, () =>
-      services.db.transaction().execute(async (trx) => {
-        const { value: revision } = await trx
-          .updateTable('revision')
-          .set((eb) => ({ value: eb('value', '+', 1) }))
-          .returning('value')
-          .executeTakeFirstOrThrow();
-        const tx = new Write(services, trx, services.clock.now(), revision);
-        const result = await change(tx);
-        const payloads = packSignals(tx.signals(), receipt);
-        await sql`select pg_notify(${SIGNAL_CHANNEL}, unnest(${payloads}::text[]))`.execute(trx);
-        return { tx, result };
-      }),
-    );
-    for (const effect of tx.afterCommit) effect();
-    return result;
-  });
+export async function write<T>(services: Services, change: (tx: Write) => Promise<T>): Promise<T> {
+  const receipt = randomUUID();
+  async function inTransaction(db: Db): Promise<{ tx: Write; result: T }> {
+    const { rows } = await TAKE_LOCK.execute(db);
+    const tx = new Write(services, db, services.clock.now(), Number(rows[0]?.value));
+    const result = await change(tx);
+    const payloads = packSignals(tx.signals(), receipt);
+    await sql`${PLAN_ONCE} select pg_notify(${SIGNAL_CHANNEL}, unnest(${payloads}::text[]))`.execute(db);
+    return { tx, result };
+  }
+  const { tx, result } = await services.signals.hearing(receipt, () =>
+    writeQueue(services)(() => services.transaction(inTransaction)),
+  );
+  for (const effect of tx.afterCommit) effect();
+  return result;
 }

@@ -1,6 +1,5 @@
-import { Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import pg from 'pg';
-import type { Db, Tables } from './schema';
+import type { Queries } from './queries';
 
 export const SIGNAL_CHANNEL = 'signals';
 
@@ -12,8 +11,7 @@ export type Listener = {
 };
 
 /** The embedded database or PostgreSQL; the rest of the server can't tell which. */
-export type Database = {
-  db: Db;
+export type Database = Queries & {
   listen(listener: Listener): Promise<void>;
   close(): Promise<void>;
 };
@@ -25,8 +23,4 @@ types.setTypeParser(NUMERIC, Number);
 types.setTypeParser(DATE, String);
 types.setTypeParser(TIMESTAMPTZ, (text: string) => new Date(text).toISOString());
 
-export const POOL_SETTINGS: pg.PoolConfig = { types, connectionTimeoutMillis: 8000 };
-
-export function queryBuilderOn(pool: PostgresPool): Db {
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
-}
+export const POOL_SETTINGS: pg.PoolConfig = { types, connectionTimeoutMillis: 8000, pipeline: true };

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import pg from 'pg';
-import { type Database, type Listener, POOL_SETTINGS, SIGNAL_CHANNEL, queryBuilderOn } from './connection';
+import { type Database, type Listener, POOL_SETTINGS, SIGNAL_CHANNEL } from './connection';
+import { queriesOn } from './queries';
 import type { Db } from './schema';
 
 const RELISTEN_DELAY = 500;
@@ -33,7 +34,7 @@ export function openPostgres(connectionString: string): Database {
   // A broken connection fails its own query and leaves the pool; unheard, its event would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
-  const db = queryBuilderOn(pool);
+  const { db, transaction } = queriesOn(pool);
   let listening: pg.Client | undefined;
   let closed = false;
 
@@ -60,6 +61,7 @@ export function openPostgres(connectionString: string): Database {
 
   return {
     db,
+    transaction,
     listen,
     async close() {
       closed = true;
