@@ -35,13 +35,6 @@ export type CourtGrid = z.output<typeof courtGrid>;
 export const kioskGrid = z.object({ ...gridFields, kiosks: z.array(kiosk.extend(statuses)) });
 export type KioskGrid = z.output<typeof kioskGrid>;
 
-export const daySummary = z.object({
-  date: localDate,
-  state: z.enum(['open', 'full', 'over', 'closed']),
-  free_slots: z.int(),
-});
-export type DaySummary = z.output<typeof daySummary>;
-
 export const availabilityRoutes = defineRoutes({
   courts: {
     method: 'GET',
@@ -57,13 +50,7 @@ export const availabilityRoutes = defineRoutes({
     query: z.object({ date: localDate.optional() }),
     reply: kioskGrid,
   },
-  days: {
-    method: 'GET',
-    path: '/availability/days',
-    summary: 'Which bookable days have a free court',
-    query: z.object({ sport: sport.optional() }),
-    reply: pageOf(daySummary),
-  },
+
   nearby: {
     method: 'GET',
     path: '/availability/nearby',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { offer, place } from './availability';
 import { MAX_GUESTS } from './booking-rules';
 import { resourceType } from './complex';
-import { byId, cents, id, instant, line, pageOf, pageQuery } from './fields';
+import { byId, cents, id, idempotencyHeader, instant, line, pageOf, pageQuery } from './fields';
 import { payMethod, paymentStatus } from './payments';
 import { defineRoutes } from './route';
 import { sport } from './sports';
@@ -65,7 +65,7 @@ export const bookingRoutes = defineRoutes({
     method: 'POST',
     path: '/bookings',
     summary: 'Book a court or kiosk',
-    headers: z.looseObject({ 'idempotency-key': line('Idempotency-Key', 200).optional() }),
+    headers: idempotencyHeader,
     body: newBooking,
     reply: booking,
   },

@@ -1,6 +1,8 @@
-import type { CourtGrid, DaySummary, KioskGrid } from './availability';
+import type { CourtGrid, KioskGrid } from './availability';
 import { isTooLateToBook } from './booking-rules';
 import type { Sport } from './sports';
+
+export type DaySummary = { date: string; state: 'open' | 'full' | 'over' | 'closed'; free_slots: number };
 
 /** Whether a player can still book anything on a grid's day. `sport` narrows a grid of courts. */
 export function summariseDay(grid: CourtGrid | KioskGrid, now: number, sport?: Sport | null): DaySummary {

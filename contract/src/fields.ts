@@ -63,6 +63,11 @@ export function line(label: string, maxLength: number): z.ZodString {
     .min(1, `${label} is required`);
 }
 
+/** A call sent again with the same key, as after a lost reply, changes nothing more. */
+export const idempotencyHeader = z.looseObject({
+  'idempotency-key': line('Idempotency-Key', 200).optional(),
+});
+
 export const queryFlag = z.enum(['true', 'false']).optional();
 
 export const pageQuery = z.object({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_AMOUNT_CENTS, byId, instant, pageOf, pageQuery, text } from './fields';
+import { MAX_AMOUNT_CENTS, byId, idempotencyHeader, instant, pageOf, pageQuery, text } from './fields';
 import { ledgerEntry } from './payments';
 import { defineRoutes } from './route';
 import { role, user } from './users';
@@ -80,6 +80,7 @@ export const memberRoutes = defineRoutes({
     summary: 'Add credit, or take it off with a negative amount',
     access: 'staff',
     params: byId,
+    headers: idempotencyHeader,
     body: creditChange,
     reply: member,
   },

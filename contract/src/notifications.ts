@@ -25,7 +25,7 @@ export type NotificationKind = z.output<typeof notificationKind>;
 export const notificationLink = z.discriminatedUnion('type', [
   place.extend({ type: z.literal('slot') }),
   z.object({ type: z.enum(['booking', 'event', 'challenge', 'match']), id }),
-  z.object({ type: z.enum(['credit', 'settings', 'events']) }),
+  z.object({ type: z.enum(['credit', 'settings', 'events', 'deletions']) }),
 ]);
 export type NotificationLink = z.output<typeof notificationLink>;
 

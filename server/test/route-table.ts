@@ -49,7 +49,7 @@ export const ROUTE_TABLE = {
   'GET /courts': [MEMBERS],
   'GET /kiosks': [MEMBERS],
   'GET /availability': [MEMBERS],
-  'GET /availability/days': [MEMBERS],
+
   'GET /availability/nearby': [MEMBERS, { query: place }],
   'GET /kiosks/availability': [MEMBERS],
   'POST /bookings': [

@@ -69,8 +69,10 @@ export async function startServer({ env = {}, database = undefined, standIn = un
     clock.set(Date.parse(START), { frozen: true });
     const { rows } = await sql`select tablename from pg_tables where schemaname = 'public'
       and tablename <> 'revision' and tablename not like 'kysely%'`.execute(services.db);
+    // Deleting a few rows is far quicker than truncating. As a replica, no trigger or foreign key objects.
+    const deletes = rows.map((row) => sql`delete from ${sql.id(row.tablename)}`);
     await write(services, (tx) =>
-      sql`truncate ${sql.join(rows.map((row) => sql.id(row.tablename)))}`.execute(tx.db),
+      sql`set local session_replication_role = replica; ${sql.join(deletes, sql`;`)}`.execute(tx.db),
     );
     services.signals.onUp();
   }

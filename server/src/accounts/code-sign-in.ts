@@ -20,12 +20,14 @@ const SAMPLE_PLAYER_FALLBACK_NAME = 'Sample Player';
 const limitCodesPerAccount = defineThrottle({
   times: 5,
   perSeconds: 3600,
+  storedAs: 'codes-per-account',
   message: `That was too many codes for one hour. Use the last one that was sent. ${ASK_THE_DESK}`,
 });
 /** Keeps one caller from mailing a long list of strangers, with room for a club on one Wi-Fi address. */
 const limitCodesPerAddress = defineThrottle({
   times: 300,
   perSeconds: 3600,
+  storedAs: 'codes-per-address',
   message: `Too many codes were requested from this network. ${ASK_THE_DESK}`,
 });
 

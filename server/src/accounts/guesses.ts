@@ -1,15 +1,17 @@
-import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { ApiError } from '../core/errors';
-import { type Services, perServer } from '../core/services';
+import type { Services } from '../core/services';
+import { defineThrottle } from '../core/throttle';
 
-const MAX_WRONG_GUESSES = 10;
 const WINDOW_MINUTES = 15;
 
 type Secret = 'password' | 'code' | 'setup_code';
 
-const limiter = perServer(
-  () => new RateLimiterMemory({ points: MAX_WRONG_GUESSES, duration: WINDOW_MINUTES * 60 }),
-);
+const limitGuesses = defineThrottle({
+  times: 10,
+  perSeconds: WINDOW_MINUTES * 60,
+  storedAs: 'guesses',
+  message: `That was too many wrong tries. Wait ${WINDOW_MINUTES} minutes and try again.`,
+});
 
 export function wrongGuess(secret: Secret, message: string, field: string = secret): ApiError {
   return new ApiError(401, `wrong_${secret}`, message, { field });
@@ -24,15 +26,9 @@ export async function checkGuess<T>(
   { secret, account }: { secret: Secret; account: string },
   attempt: () => Promise<T>,
 ): Promise<T> {
-  if (services.settings.RATE_LIMITS === 'off') return attempt();
   const key = `${secret} ${account}`;
-  await limiter(services)
-    .consume(key)
-    .catch(() => {
-      const message = `That was too many wrong tries. Wait ${WINDOW_MINUTES} minutes and try again.`;
-      throw new ApiError(429, 'too_often', message);
-    });
+  await limitGuesses(services, key);
   const result = await attempt();
-  if (result) await limiter(services).delete(key);
+  if (result) await limitGuesses.reset(services, key);
   return result;
 }

@@ -1,5 +1,4 @@
 import {
-  type DaySummary,
   MAX_BOOKING_MINUTES,
   type Offer,
   type Place,
@@ -11,7 +10,6 @@ import {
   openingDateOf,
   priceOf,
   shiftDate,
-  summariseDay,
 } from '@sports-complex/contract';
 import { readCatalog } from '../complex';
 import type { Services } from '../core/services';
@@ -86,11 +84,4 @@ export async function nearestFreePlaces(services: Services, wanted: Place): Prom
     if (found.length === NEARBY_COUNT) break;
   }
   return found;
-}
-
-export async function summariseDays(services: Services, sport?: Sport): Promise<DaySummary[]> {
-  const now = services.clock.now();
-  const dates = bookableDates(await readCatalog(services), now);
-  const grids = await Promise.all(dates.map((date) => readCourtGrid(services, date)));
-  return grids.map((grid) => summariseDay(grid, now, sport));
 }

@@ -1,3 +1,4 @@
+import { summariseDay } from '@sports-complex/contract';
 import { expect, test } from 'vitest';
 import { at, openComplex, slot } from '../../test/complex';
 import { START, useServer } from '../../test/server';
@@ -46,9 +47,9 @@ test('a slot that would pass closing is not offered, and a day with no hours is 
   expect(times(await gridOf(staff, 'date=2027-03-11'))).toEqual(['08:00', '09:30']);
   expect((await staff.get('/kiosks/availability?date=2027-03-11')).body.slots).toHaveLength(2);
   expect((await staff.get('/kiosks/availability?date=2027-03-12')).body.slots).toEqual([]);
-  const days = (await staff.get('/availability/days')).body.items;
-  expect(days.slice(0, 2)).toMatchObject([{ state: 'closed' }, { state: 'open', free_slots: 6 }]);
-  expect(days).toHaveLength(15);
+  const summaryOf = async (date) => summariseDay(await gridOf(staff, `date=${date}`), server.clock.now());
+  expect(await summaryOf('2027-03-10')).toMatchObject({ state: 'closed' });
+  expect(await summaryOf('2027-03-11')).toMatchObject({ state: 'open', free_slots: 6 });
 });
 
 test('a cached grid ends with its earliest hold, sweep or no sweep', async () => {

@@ -1,7 +1,7 @@
 import { availabilityRoutes } from '@sports-complex/contract';
 import { onePage } from '../db/paging';
 import type { Feature } from '../http/feature';
-import { nearestFreePlaces, summariseDays } from './free-places';
+import { nearestFreePlaces } from './free-places';
 import { courtGridReply, readKioskGrid } from './grids';
 
 export const availabilityFeature: Feature = {
@@ -9,7 +9,7 @@ export const availabilityFeature: Feature = {
   routes(route, services) {
     route(availabilityRoutes.courts, ({ query }) => courtGridReply(services, query.date, query.sport));
     route(availabilityRoutes.kiosks, ({ query }) => readKioskGrid(services, query.date));
-    route(availabilityRoutes.days, async ({ query }) => onePage(await summariseDays(services, query.sport)));
+
     route(availabilityRoutes.nearby, async ({ query }) => onePage(await nearestFreePlaces(services, query)));
   },
 };

@@ -1,4 +1,4 @@
-export { startDailyBackups } from './daily';
+export { dailyBackups } from './daily';
 export { backupPath } from './folder';
 export type { BackupSource } from './format';
 export { restoreBackup } from './restore';

@@ -1,17 +1,19 @@
 import {
   CANCEL_NOTICE_HOURS,
+  DELETED_PLAYER_NAME,
   type CancelReason,
   type DeskBooking,
   formatMoney,
   isInTimeToCancel,
 } from '@sports-complex/contract';
-import { catalogIn } from '../complex';
+import { sql } from 'kysely';
+import { type Catalog, catalogIn } from '../complex';
 import { refused } from '../core/errors';
 import type { Actor } from '../core/services';
 import type { Write } from '../core/write';
 import { type Notice, notify } from '../notifications';
 import { removeWatchesOf } from '../watches';
-import { describe, paymentFor, playersOf, updateBooking, vacate } from './changes';
+import { bookingChanged, describe, paymentFor, playersOf, vacate } from './changes';
 import { isUpcomingAt, readBooking, selectBookings } from './queries';
 
 /** `why` is added to the players' notice. */
@@ -30,45 +32,53 @@ export function checkInTime(
   );
 }
 
+function noticesOf(catalog: Catalog, booking: DeskBooking, { by, reason, why }: Cancellation): Notice[] {
+  const what = `${reason === 'staff' ? 'The desk' : 'Your opponent'} cancelled ${describe(catalog, booking)}`;
+  const refund = ` ${formatMoney(booking.price_cents, catalog.currency)} is back in your credit.`;
+  const refunded = booking.payment_status === 'refunded' ? booking.user_id : null;
+  return playersOf(booking, by).map((user_id) => ({
+    user_id,
+    kind: 'booking_cancelled',
+    text: `${what}${why ? ` (${why})` : ''}.${user_id === refunded ? refund : ''}`,
+    link: { type: 'booking', id: booking.id },
+    urgent: true,
+  }));
+}
+
 /** Cancels, refunds members and tells the players, with no rule in the way. A walk-in who paid stays owed. */
 export async function cancelBookings(
   tx: Write,
   bookings: DeskBooking[],
-  { by, reason, why }: Cancellation,
+  cancellation: Cancellation,
 ): Promise<DeskBooking[]> {
+  if (bookings.length === 0) return [];
   const catalog = await catalogIn(tx);
-  const cancelled: DeskBooking[] = [];
-  const notices: Notice[] = [];
-  for (const booking of bookings) {
-    const paid = booking.payment_status === 'paid';
-    const refunded = paid ? booking.user_id : null;
-    if (refunded) {
-      const terms = { user_id: refunded, amount_cents: booking.price_cents, made_by: by };
-      await tx.services.payments.refund(tx, await paymentFor(tx, booking, terms));
-    }
-    cancelled.push(
-      await updateBooking(tx, booking, {
-        status: 'cancelled',
-        cancel_reason: reason,
-        payment_status: refunded ? 'refunded' : paid ? 'paid' : 'none',
-        hold_expires_at: null,
-        remind_at: null,
-      }),
-    );
-    const what = `${reason === 'staff' ? 'The desk' : 'Your opponent'} cancelled ${describe(catalog, booking)}`;
-    const refund = ` ${formatMoney(booking.price_cents, catalog.currency)} is back in your credit.`;
-    for (const user_id of playersOf(booking, by)) {
-      const text = `${what}${why ? ` (${why})` : ''}.${user_id === refunded ? refund : ''}`;
-      notices.push({
-        user_id,
-        kind: 'booking_cancelled',
-        text,
-        link: { type: 'booking', id: booking.id },
-        urgent: true,
-      });
-    }
-  }
-  await notify(tx, notices);
+  const rows = await tx.db
+    .updateTable('bookings')
+    .set({
+      status: 'cancelled',
+      cancel_reason: cancellation.reason,
+      payment_status: sql`case when payment_status <> 'paid' then 'none' when user_id is null then 'paid' else 'refunded' end`,
+      hold_expires_at: null,
+      remind_at: null,
+    })
+    .where('id', '=', sql<string>`any(${bookings.map(({ id }) => id)}::uuid[])`)
+    .returning(['id', 'status', 'cancel_reason', 'payment_status', 'hold_expires_at'])
+    .execute();
+  const changesOf = new Map(rows.map((row) => [row.id, row]));
+  const cancelled = bookings.map((booking) => ({ ...booking, ...changesOf.get(booking.id) }));
+  for (const booking of cancelled) bookingChanged(tx, booking);
+
+  const refunds = cancelled.flatMap((booking) => {
+    const { user_id, payment_status, price_cents } = booking;
+    if (!user_id || payment_status !== 'refunded') return [];
+    return paymentFor(catalog, booking, { user_id, amount_cents: price_cents, made_by: cancellation.by });
+  });
+  await tx.services.payments.refund(tx, refunds);
+  await notify(
+    tx,
+    cancelled.flatMap((booking) => noticesOf(catalog, booking, cancellation)),
+  );
   await vacate(tx, bookings);
   return cancelled;
 }
@@ -92,10 +102,26 @@ export async function cancelUpcomingOf(tx: Write, userId: string, staffId: strin
   await cancelBookings(tx, upcoming, { by: staffId, reason: 'staff' });
 }
 
-/** Frees the member's future slots and deletes their bookings. An opponent's own booking stays. */
+/**
+ * Frees the member's future slots. Those that they played stay in the desk's takings, tied to no account.
+ * An opponent's own booking stays.
+ */
 export async function forgetBookingsOf(tx: Write, userId: string): Promise<void> {
   await cancelUpcomingOf(tx, userId, null);
   await tx.db.updateTable('bookings').set({ opponent_id: null }).where('opponent_id', '=', userId).execute();
+  await tx.db
+    .updateTable('bookings')
+    .set({
+      user_id: null,
+      walk_in_name: DELETED_PLAYER_NAME,
+      opponent_id: null,
+      guests: [],
+      idempotency_key: null,
+      request_hash: null,
+    })
+    .where('user_id', '=', userId)
+    .where('status', 'in', ['confirmed', 'completed'])
+    .execute();
   await tx.db.deleteFrom('bookings').where('user_id', '=', userId).execute();
   tx.outdate('everyone', 'availability', 'bookings', 'desk');
 }

@@ -7,7 +7,7 @@ import {
 } from '@sports-complex/contract';
 import type { Updateable } from 'kysely';
 import { announceVacated } from '../availability';
-import { type Catalog, catalogIn } from '../complex';
+import type { Catalog } from '../complex';
 import type { Payment } from '../core/services';
 import type { Write } from '../core/write';
 import type { Tables } from '../db/schema';
@@ -55,10 +55,10 @@ export function reminderFor(tx: Write, startsAt: string): string | null {
   return time > tx.instant ? time : null;
 }
 
-export async function paymentFor(
-  tx: Write,
+export function paymentFor(
+  catalog: Catalog,
   booking: Booking,
   terms: Pick<Payment, 'user_id' | 'amount_cents' | 'made_by'>,
-): Promise<Payment> {
-  return { ...terms, subject_id: booking.id, description: describe(await catalogIn(tx), booking) };
+): Payment {
+  return { ...terms, subject_id: booking.id, description: describe(catalog, booking) };
 }

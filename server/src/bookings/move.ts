@@ -26,8 +26,8 @@ async function settleDifference(
     );
   }
   const terms = { user_id: moved.user_id, amount_cents: Math.abs(difference), made_by: actor.id };
-  const payment = await paymentFor(tx, moved, terms);
-  if (difference < 0) return tx.services.payments.refund(tx, payment);
+  const payment = paymentFor(await catalogIn(tx), moved, terms);
+  if (difference < 0) return tx.services.payments.refund(tx, [payment]);
   if ((await tx.services.payments.charge(tx, payment)).status === 'paid') return;
   const extra = formatMoney(difference, (await catalogIn(tx)).currency);
   throw refused(

@@ -6,6 +6,7 @@ import {
   type PaymentStatus,
 } from '@sports-complex/contract';
 import { announceCells } from '../availability';
+import { catalogIn } from '../complex';
 import { missing, refused } from '../core/errors';
 import type { Actor } from '../core/services';
 import type { Write } from '../core/write';
@@ -42,7 +43,7 @@ export async function payForBooking(tx: Write, actor: Actor, id: string): Promis
   checkNotCancelled(booking);
   if (booking.payment_status === 'paid') return { status: 'paid' };
   const terms = { user_id: actor.id, amount_cents: booking.price_cents, made_by: actor.id };
-  const outcome = await tx.services.payments.charge(tx, await paymentFor(tx, booking, terms));
+  const outcome = await tx.services.payments.charge(tx, paymentFor(await catalogIn(tx), booking, terms));
   if (outcome.status === 'paid') await settle(tx, booking, 'app', 'paid');
   return outcome;
 }

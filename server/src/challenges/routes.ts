@@ -10,6 +10,7 @@ import { sendChallenge } from './send';
 const limitSending = defineThrottle({
   times: 30,
   perSeconds: 3600,
+  storedAs: 'challenges',
   message: 'You have sent many challenges in the last hour. Try again later.',
 });
 

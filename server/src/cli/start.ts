@@ -1,10 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { setupCodeOf } from '../accounts';
 import { buildApp } from '../app';
-import { startDailyBackups } from '../backups';
+import { dailyBackups } from '../backups';
+import { startChore } from '../core/chore';
 import type { Settings } from '../core/settings';
 import type { Database } from '../db/connection';
 import { FolderInUse, hasEmbeddedData } from '../db/embedded';
+import { orphanSweep } from '../photos';
 import { acceptTasks } from './control';
 import { openDatabase } from './open-database';
 import { WEB_ROOT, serve } from './serve';
@@ -29,7 +31,7 @@ export async function start(settings: Settings): Promise<void> {
     console.log(`Starting with new data in ${settings.DATA_DIR}`);
   const database = await openWhenFree(settings);
   const { app, services } = await buildApp({ settings, database, webRoot: WEB_ROOT });
-  app.addHook('preClose', startDailyBackups(services));
+  for (const chore of [dailyBackups, orphanSweep]) app.addHook('preClose', startChore(services, chore));
   if (isEmbedded) app.addHook('preClose', await acceptTasks(services));
   const setupCode = await setupCodeOf(services);
   await serve(app, {

@@ -23,7 +23,7 @@ export type Payment = {
 /** Callers keep each subject's payment status, and so never charge or refund it twice. */
 export type PaymentService = {
   charge(tx: Write, payment: Payment): Promise<PaymentOutcome>;
-  refund(tx: Write, payment: Payment): Promise<void>;
+  refund(tx: Write, payments: Payment[]): Promise<void>;
 };
 
 export type StandIn = NonNullable<ServerStatus['stand_in']> & {

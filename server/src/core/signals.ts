@@ -3,8 +3,10 @@ import type { Listener } from '../db/connection';
 
 export type Audience = 'everyone' | 'staff' | { user_id: string };
 
+export type Recipients = Audience | { user_ids: string[] };
+
 export type Signal =
-  | { kind: 'message'; to: Audience; message: ServerMessage }
+  | { kind: 'message'; to: Recipients; message: ServerMessage }
   /** A user's sessions, role or suspension changed. */
   | { kind: 'access'; user_id: string }
   /** Signals may have been missed, so nothing cached can be trusted. Raised locally, never sent. */

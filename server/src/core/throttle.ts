@@ -1,16 +1,71 @@
-import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { CompiledQuery } from 'kysely';
+import {
+  type RateLimiterAbstract,
+  RateLimiterMemory,
+  RateLimiterPostgres,
+  RateLimiterRes,
+} from 'rate-limiter-flexible';
+import type { Db } from '../db/schema';
 import { ApiError } from './errors';
 import { type Services, perServer } from './services';
+import { hashToken } from './sessions';
 
-export type Rate = { times: number; perSeconds: number; message: string };
+export type Rate = {
+  times: number;
+  perSeconds: number;
+  message: string;
+  /**
+   * Counts in the database under this name, so that the rate holds across servers and restarts.
+   * Without it each process counts alone, which is enough against a flood and costs no query.
+   */
+  storedAs?: string;
+};
 
-/** Returns a check that counts one use by `key`, and throws a 429 past the rate. Each process counts alone. */
-export function defineThrottle(rate: Rate): (services: Services, key: string) => Promise<void> {
-  const limiter = perServer(() => new RateLimiterMemory({ points: rate.times, duration: rate.perSeconds }));
-  return async (services, key) => {
-    if (services.settings.RATE_LIMITS === 'off') return;
-    await limiter(services)
-      .consume(key)
-      .catch(() => Promise.reject(new ApiError(429, 'too_often', rate.message)));
+/** Counts one use by `key`, and throws a 429 past the rate. Not for use inside a write. */
+export type Throttle = {
+  (services: Services, key: string): Promise<void>;
+  reset(services: Services, key: string): Promise<void>;
+};
+
+function asPgClient(db: Db): object {
+  return {
+    query: ({ text, values }: { text: string; values: unknown[] }) =>
+      db.executeQuery(CompiledQuery.raw(text, values)),
   };
+}
+
+function createLimiter(db: Db, { times, perSeconds, storedAs }: Rate): RateLimiterAbstract {
+  const rate = { points: times, duration: perSeconds };
+  if (!storedAs) return new RateLimiterMemory(rate);
+  return new RateLimiterPostgres({
+    ...rate,
+    keyPrefix: storedAs,
+    storeClient: asPgClient(db),
+    storeType: 'client',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    // Past the rate, a flood is refused from memory.
+    inMemoryBlockOnConsumed: times + 1,
+  });
+}
+
+export function defineThrottle(rate: Rate): Throttle {
+  const limiter = perServer(({ db }) => createLimiter(db, rate));
+  // Keys such as e-mail addresses stay out of the database and its backups.
+  const disguised = (key: string): string => (rate.storedAs ? hashToken(key) : key);
+
+  async function count(services: Services, key: string): Promise<void> {
+    if (services.settings.RATE_LIMITS === 'off') return;
+    try {
+      await limiter(services).consume(disguised(key));
+    } catch (error) {
+      throw error instanceof RateLimiterRes ? new ApiError(429, 'too_often', rate.message) : error;
+    }
+  }
+
+  async function reset(services: Services, key: string): Promise<void> {
+    if (services.settings.RATE_LIMITS === 'on') await limiter(services).delete(disguised(key));
+  }
+
+  return Object.assign(count, { reset });
 }

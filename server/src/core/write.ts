@@ -6,7 +6,7 @@ import { SIGNAL_CHANNEL } from '../db/connection';
 import { PLAN_ONCE, type Queries } from '../db/queries';
 import type { Db } from '../db/schema';
 import { type Services, perServer } from './services';
-import { type Audience, type Signal, packSignals } from './signals';
+import { type Audience, type Recipients, type Signal, packSignals } from './signals';
 
 /** One transaction. Query only through its `db`: the embedded database has no second connection. */
 export class Write {
@@ -26,7 +26,7 @@ export class Write {
   }
 
   /** Sends a socket message once this write commits. It must stay under 7 KB. */
-  send(to: Audience, message: ServerMessage): void {
+  send(to: Recipients, message: ServerMessage): void {
     this.#signals.push({ kind: 'message', to, message });
   }
 

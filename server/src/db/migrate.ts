@@ -5,6 +5,7 @@ import { accounts } from './migrations/002-accounts';
 import { ranking } from './migrations/003-ranking';
 import { events } from './migrations/004-events';
 import { assistant } from './migrations/005-assistant';
+import { limitsAndIndexes } from './migrations/006-limits-and-indexes';
 import type { Db } from './schema';
 
 /** A released migration never changes: add the next one. */
@@ -14,6 +15,7 @@ const MIGRATIONS: Record<string, string> = {
   '003-ranking': ranking,
   '004-events': events,
   '005-assistant': assistant,
+  '006-limits-and-indexes': limitsAndIndexes,
 };
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS);

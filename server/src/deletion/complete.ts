@@ -15,9 +15,10 @@ import { readRequest } from './requests';
 
 /** Their inbox, and other members' notices that name them. */
 async function forgetNoticesOf(tx: Write, userId: string): Promise<void> {
-  await tx.db
-    .deleteFrom('notifications')
-    .where((eb) => eb('user_id', '=', userId).or(sql<boolean>`${userId} = any(named_user_ids)`))
+  const notices = tx.db.deleteFrom('notifications');
+  await notices.where('user_id', '=', userId).execute();
+  await notices
+    .where(sql<boolean>`named_user_ids <> '{}' and named_user_ids @> array[${userId}::uuid]`)
     .execute();
   tx.outdate('everyone', 'notifications');
 }

@@ -59,6 +59,17 @@ describe('a deletion request', () => {
     expect(await sightings()).toEqual([false, false, false]);
   });
 
+  it('is told to staff, once', async () => {
+    await request();
+    await request();
+    expect((await staff.get('/notifications')).body.items).toMatchObject([
+      {
+        text: 'Olga Quintana asked for their data to be deleted. Complete it within 30 days.',
+        link: { type: 'deletions' },
+      },
+    ]);
+  });
+
   it('is queued once, with its days left and the money to pay out', async () => {
     await prepay();
     expect((await request()).id).toBe((await request()).id);
@@ -71,6 +82,28 @@ describe('a deletion request', () => {
 });
 
 describe('a completed deletion', () => {
+  it("leaves a past day's takings as they were, with no way back to the account", async () => {
+    await prepay();
+    const { body: unpaid } = await owner.post(
+      '/bookings',
+      slot(world.padel2, '2027-03-11', '10:00', '11:00', { guests: ['Ximena'] }),
+      { 'idempotency-key': 'tap' },
+    );
+    await staff.post(`/admin/bookings/${await world.id('booking')}/paid`, { paid: true });
+    await server.setClock('2027-03-13T12:00:00Z');
+    await complete();
+
+    const { body: day } = await staff.get('/admin/desk?date=2027-03-11');
+    expect(day).toMatchObject({
+      paid_at_desk_cents: 4000,
+      paid_in_app_cents: 4000,
+      unpaid_cents: 4000,
+      refunds_owed: [],
+    });
+    expect(day.bookings[0]).toMatchObject({ id: unpaid.id, player_name: 'Deleted player', guests: [] });
+    expect(await tablesHolding(owner.id)).not.toContain('bookings');
+  });
+
   it('leaves nothing of their name, e-mail, messages or photos in any table or on disk', async () => {
     const filesBefore = photoFilesOf(server);
     for (const thing of ['watch', 'challenge', 'invite', 'eventPhoto', 'question']) await world.id(thing);

@@ -14,6 +14,7 @@ import type { Write } from '../core/write';
 import { positionKey, readCursor, toPage } from '../db/paging';
 import type { Db, Tables } from '../db/schema';
 import { checkNotLastStaff } from '../members';
+import { notifyStaff } from '../notifications';
 
 type RequestFilter = ExpressionOrFactory<Tables, 'deletion_requests', SqlBool>;
 
@@ -77,5 +78,10 @@ export async function requestDeletion(tx: Write, userId: string): Promise<Deleti
     .executeTakeFirstOrThrow();
   await tx.db.updateTable('users').set({ hidden: true }).where('id', '=', userId).execute();
   profileChanged(tx, userId);
-  return readRequest(tx, id);
+  const request = await readRequest(tx, id);
+  const text = `${request.name} asked for their data to be deleted. Complete it within ${DELETION_DAYS} days.`;
+  await notifyStaff(tx, { kind: 'account', text, link: { type: 'deletions' }, named_user_ids: [userId] }, [
+    userId,
+  ]);
+  return request;
 }

@@ -1,20 +1,26 @@
-import { type DeskBooking, type DeskDay, openingDateOf, shiftDate } from '@sports-complex/contract';
+import { type DeskBooking, type DeskDay, openSpan, shiftDate } from '@sports-complex/contract';
 import { sql } from 'kysely';
 import { selectBookings } from '../bookings';
-import { readCatalog } from '../complex';
+import { type Catalog, readCatalog } from '../complex';
 import type { Services } from '../core/services';
+
+/** Midnight, unless the day before closes later. */
+function startOfDay(catalog: Catalog, date: string): string {
+  const midnight = catalog.calendar.instantOf(date, '00:00');
+  const lateClosing = openSpan(catalog, shiftDate(date, -1))?.ends_at ?? midnight;
+  return lateClosing > midnight ? lateClosing : midnight;
+}
 
 export async function readDeskDay(services: Services, date: string): Promise<DeskDay> {
   const catalog = await readCatalog(services);
-  const around = await selectBookings(services.db)
+  const bookings = await selectBookings(services.db)
     .where('resource_id', '=', sql<string>`any(array(select id from resources))`)
-    .where('starts_at', '>=', catalog.calendar.instantOf(date, '00:00'))
-    .where('starts_at', '<', catalog.calendar.instantOf(shiftDate(date, 2), '00:00'))
+    .where('starts_at', '>=', startOfDay(catalog, date))
+    .where('starts_at', '<', startOfDay(catalog, shiftDate(date, 1)))
     .where('status', '<>', 'cancelled')
     .orderBy('starts_at')
     .orderBy('resource_name')
     .execute();
-  const bookings = around.filter((booking) => openingDateOf(catalog, booking.starts_at) === date);
   const total = (counts: (booking: DeskBooking) => boolean): number =>
     bookings.filter(counts).reduce((sum, booking) => sum + booking.price_cents, 0);
   return {

@@ -81,3 +81,33 @@ test("the day's takings and debts follow the desk's marks, and a cancelled walk-
   await staff.post(`/admin/bookings/${walkIn.id}/paid-back`);
   expect((await day()).refunds_owed).toEqual([]);
 });
+
+test('many cancellations at once refund each in turn, with a running balance', async () => {
+  const { staff, padel1, tennis1 } = await openComplex(server);
+  const [ana, bo] = [
+    await server.addUser('Ana', { credit: 7000 }),
+    await server.addUser('Bo', { credit: 4500 }),
+  ];
+  for (const [player, court, from, to] of [
+    [ana, padel1, '10:00', '11:00'],
+    [bo, padel1, '11:00', '12:00'],
+    [ana, tennis1, '12:00', '13:00'],
+  ]) {
+    const { body } = await player.post('/bookings', slot(court, DAY, from, to));
+    await player.post('/payments', { booking_id: body.id });
+  }
+  await staff.put('/admin/hours?cancel_affected=true', { items: [] });
+  const balances = async (player) =>
+    (await player.get('/me/credit')).body.items.map(({ balance_cents }) => balance_cents);
+  expect([await balances(ana), await balances(bo)]).toEqual([
+    [7000, 4000, 0, 3000, 7000],
+    [4500, 500, 4500],
+  ]);
+});
+
+test('a booking after midnight is on the desk of the day on which the complex opened', async () => {
+  const { staff, padel1 } = await openComplex(server, { opens: '18:00', closes: '02:00' });
+  await staff.post('/bookings', slot(padel1, '2027-03-13', '01:00', '02:00', { walk_in_name: 'Zed' }));
+  const countOn = async (date) => (await staff.get(`/admin/desk?date=${date}`)).body.bookings.length;
+  expect([await countOn(DAY), await countOn('2027-03-13')]).toEqual([1, 0]);
+});

@@ -73,5 +73,5 @@ export async function removeAlbum(tx: Write, eventId: string): Promise<void> {
     .where('event_id', '=', eventId)
     .returning('url')
     .execute();
-  for (const { url } of photos) await removePhoto(tx, url);
+  await removePhoto(tx, ...photos.map(({ url }) => url));
 }

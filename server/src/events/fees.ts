@@ -50,8 +50,20 @@ export async function markFeePaid(tx: Write, id: string): Promise<Entry> {
 }
 
 /** To credit, whether the fee was paid in the app or at the desk. */
-export async function refundFee(tx: Write, entry: Entry, madeBy: string | null): Promise<void> {
-  if (entry.payment_status !== 'paid') return;
-  await tx.services.payments.refund(tx, paymentFor(entry, madeBy));
-  await tx.db.updateTable('registrations').set({ refunded: true }).where('id', '=', entry.id).execute();
+export async function refundFees(tx: Write, entries: Entry[], madeBy: string | null): Promise<void> {
+  const paid = entries.filter((entry) => entry.payment_status === 'paid');
+  if (paid.length === 0) return;
+  await tx.services.payments.refund(
+    tx,
+    paid.map((entry) => paymentFor(entry, madeBy)),
+  );
+  await tx.db
+    .updateTable('registrations')
+    .set({ refunded: true })
+    .where(
+      'id',
+      'in',
+      paid.map(({ id }) => id),
+    )
+    .execute();
 }

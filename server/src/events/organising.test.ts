@@ -1,4 +1,5 @@
 import { DAY } from '@sports-complex/contract';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { at } from '../../test/complex';
 import {
@@ -133,4 +134,21 @@ test('forgetting a player frees their places and invites, and tells their partne
   expect((await view(cy, pairs)).my_registration).toBeNull();
   expect(await noticesOf(cy, 'event_cancelled')).toHaveLength(1);
   expect(await reread(di, unanswered)).toMatchObject({ status: 'invited', partner_id: null });
+});
+
+test("sends a new event to every player's socket by their own toggle, and each reads it alone", async () => {
+  const [keen, quiet] = [await server.addUser('Keen'), await server.addUser('Quiet')];
+  await quiet.patch('/me', { muted_kinds: ['event_new'] });
+  await sql`insert into users (name, search_name, created_at) select n, n, now() from generate_series(1, 400) n`.execute(
+    server.services.db,
+  );
+  const sockets = await Promise.all([keen.connect(), quiet.connect()]);
+
+  await club.staff.post('/admin/events', eventBody({ title: '🎾'.repeat(40) }));
+  const heard = await Promise.all(sockets.map((socket) => socket.next({ type: 'notification' })));
+  expect(heard.map(({ muted }) => muted)).toEqual([false, true]);
+
+  await keen.post('/notifications/read', { id: heard[0].notification.id });
+  const unread = async (player) => (await player.get('/notifications/unread')).body.count;
+  expect([await unread(keen), await unread(quiet)]).toEqual([0, 1]);
 });

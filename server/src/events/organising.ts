@@ -10,9 +10,9 @@ import { type Catalog, catalogIn } from '../complex';
 import { malformed, missing, refused } from '../core/errors';
 import type { Actor } from '../core/services';
 import type { Write } from '../core/write';
-import { notify } from '../notifications';
+import { notify, notifyPlayers } from '../notifications';
 import { removeAlbum } from './album';
-import { noticeTo, noticesToMembers, refundNote } from './notices';
+import { noticesToMembers, refundNote } from './notices';
 import { countPlacesHeld, lapseInvites, promoteWaitlist, releasePlaces } from './places';
 import { liveEntriesOf, requireEvent } from './records';
 import { reminderTime } from './reminders';
@@ -33,18 +33,9 @@ export async function createEvent(tx: Write, fields: EventFields): Promise<strin
   tx.outdate('everyone', 'events');
   if (fields.starts_at <= tx.instant) return id;
 
-  const players = await tx.db
-    .selectFrom('users')
-    .select('id')
-    .where('role', '=', 'player')
-    .where('hidden', '=', false)
-    .execute();
   const { calendar } = await catalogIn(tx);
   const text = `New ${EVENT_TYPE_NAMES[fields.type].toLowerCase()}: ${fields.title}, ${formatInstant(calendar, fields.starts_at)}.`;
-  await notify(
-    tx,
-    players.map((player) => noticeTo(player.id, id, { kind: 'event_new', text })),
-  );
+  await notifyPlayers(tx, { kind: 'event_new', text, link: { type: 'event', id } });
   return id;
 }
 

@@ -4,7 +4,7 @@ import type { Deadline } from '../core/deadlines';
 import type { Write } from '../core/write';
 import type { Db } from '../db/schema';
 import { notify } from '../notifications';
-import { refundFee } from './fees';
+import { refundFees } from './fees';
 import { noticesToMembers } from './notices';
 import { type Entry, type EventRow, INVITE_HOLD, findEntries, requireEvent } from './records';
 
@@ -66,7 +66,7 @@ export async function releasePlaces(
     .set({ status: 'cancelled' })
     .where('id', '=', sql<string>`any(${entries.map(({ id }) => id)}::uuid[])`)
     .execute();
-  if (refund) for (const entry of entries) await refundFee(tx, entry, refund.by);
+  if (refund) await refundFees(tx, entries, refund.by);
   for (const eventId of new Set(entries.map(({ event_id }) => event_id))) await promoteWaitlist(tx, eventId);
   tx.outdate('everyone', 'events');
 }

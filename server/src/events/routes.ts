@@ -19,6 +19,7 @@ import { eventReminders } from './reminders';
 const throttleInvites = defineThrottle({
   times: 30,
   perSeconds: 3600,
+  storedAs: 'invites',
   message: 'You have sent a lot of invites. Try again in an hour.',
 });
 

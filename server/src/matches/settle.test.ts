@@ -117,6 +117,7 @@ describe('confirming and disputing', () => {
     const match = await pending(ana, [bia, caio]);
     expect((await bia.post(`/matches/${match.id}/dispute`)).body.status).toBe('disputed');
     expect((await latestNotice(ana)).text).toContain('Bia disputed');
+    expect((await latestNotice(complex.staff)).text).toBe('Bia disputed a result. Confirm or void it.');
     expect((await caio.post(`/matches/${match.id}/confirm`)).status).toBe(422);
     await server.setClock(DEADLINE + HOUR);
     expect(await tableOf(ana)).toEqual([]);

@@ -4,6 +4,7 @@ import type { Deadline } from '../core/deadlines';
 import { type ApiError, forbidden, refused } from '../core/errors';
 import type { Actor } from '../core/services';
 import type { Write } from '../core/write';
+import { notifyStaff } from '../notifications';
 import { awardPoints, reversePoints } from '../ranking';
 import { describeFor, namesOf, tellPlayers } from './announce';
 import { linkBooking } from './booking-link';
@@ -66,6 +67,13 @@ export async function disputeMatch(tx: Write, actor: Actor, id: string): Promise
     match,
     actor.id,
     (side) => `${disputer} disputed your ${describeFor(match, side)}. Staff will decide it.`,
+  );
+  const players = [...match.side_a, ...match.side_b];
+  const text = `${disputer} disputed a result. Confirm or void it.`;
+  await notifyStaff(
+    tx,
+    { kind: 'result', text, link: { type: 'match', id }, named_user_ids: [actor.id] },
+    players,
   );
   return setStatus(tx, match, 'disputed');
 }

@@ -7,12 +7,24 @@ import { notify } from '../notifications';
 import { postToLedger } from '../payments';
 import { readMember } from './directory';
 
-export async function changeCredit(
-  tx: Write,
-  staffId: string,
-  userId: string,
-  amountCents: number,
-): Promise<Member> {
+type CreditChange = { staffId: string; userId: string; amountCents: number; idempotencyKey?: string };
+
+async function wasPosted(tx: Write, key: string, { userId, amountCents }: CreditChange): Promise<boolean> {
+  const earlier = await tx.db
+    .selectFrom('ledger')
+    .select(['user_id', 'amount_cents'])
+    .where('idempotency_key', '=', key)
+    .executeTakeFirst();
+  if (!earlier) return false;
+  if (earlier.user_id === userId && earlier.amount_cents === amountCents) return true;
+  throw refused('idempotency_key_reused', 'That Idempotency-Key was used for another change of credit.');
+}
+
+export async function changeCredit(tx: Write, request: CreditChange): Promise<Member> {
+  const { staffId, userId, amountCents, idempotencyKey } = request;
+  const idempotency_key = idempotencyKey && `${staffId}:${idempotencyKey}`;
+  if (idempotency_key && (await wasPosted(tx, idempotency_key, request))) return readMember(tx.db, userId);
+
   const { credit_cents } = await readMember(tx.db, userId);
   const { currency } = await catalogIn(tx);
   const money = (cents: number): string => formatMoney(Math.abs(cents), currency);
@@ -24,6 +36,7 @@ export async function changeCredit(
     description: adding ? 'Credit added at the desk' : 'Credit taken off at the desk',
     made_by: staffId,
     subject_id: null,
+    idempotency_key,
   });
   if (!posted) {
     const message = `The balance is ${money(credit_cents)}, and it can't go below zero.`;

@@ -50,6 +50,15 @@ describe('credit', () => {
     expect((await inboxOf(ana))[0]).toBe('The desk took $10.50 off your credit. You now have $39.50.');
   });
 
+  it('changes once for a repeated Idempotency-Key', async () => {
+    const add = (amount_cents) =>
+      staff.post(`/admin/users/${ana.id}/credit`, { amount_cents }, { 'idempotency-key': 'tap' });
+    const replies = await Promise.all([add(500), add(500)]);
+    expect(replies.map(({ body }) => body.credit_cents)).toEqual([500, 500]);
+    expect((await add(600)).body.code).toBe('idempotency_key_reused');
+    expect((await ana.get('/notifications')).body.items).toHaveLength(1);
+  });
+
   it('never goes below zero, even when paid out twice at once', async () => {
     await credit(5000);
     const replies = await Promise.all([credit(-5000), credit(-5000)]);

@@ -18,8 +18,15 @@ export const membersFeature: Feature = {
       const { id } = await readMember(services.db, params.id);
       return listLedger(services.db, id, query);
     });
-    route(memberRoutes.changeCredit, ({ actor, params, body }) =>
-      write(services, (tx) => changeCredit(tx, actor.id, params.id, body.amount_cents)),
+    route(memberRoutes.changeCredit, ({ actor, params, headers, body }) =>
+      write(services, (tx) =>
+        changeCredit(tx, {
+          staffId: actor.id,
+          userId: params.id,
+          amountCents: body.amount_cents,
+          idempotencyKey: headers['idempotency-key'],
+        }),
+      ),
     );
     route(memberRoutes.issueCode, ({ actor, params }) =>
       write(services, (tx) => issueCode(tx, actor.id, params.id)),

@@ -1,2 +1,2 @@
-export { type Notice, notify } from './notify';
+export { type Notice, notify, notifyPlayers, notifyStaff } from './notify';
 export { notificationsFeature } from './routes';

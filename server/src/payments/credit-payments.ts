@@ -24,7 +24,7 @@ export const creditPayments: PaymentService = {
       message: `You have ${credit} of credit and this costs ${due}. Ask the desk to add credit, or pay at the desk.`,
     };
   },
-  async refund(tx, payment) {
-    await postToLedger(tx, { ...payment, kind: 'refund' });
+  async refund(tx, payments) {
+    await postToLedger(tx, ...payments.map((payment) => ({ ...payment, kind: 'refund' as const })));
   },
 };

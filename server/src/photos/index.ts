@@ -1,2 +1,3 @@
 export { forgetPhotosOf, removePhoto, requireOwnPhoto, storePhoto } from './library';
+export { orphanSweep } from './orphans';
 export { photosFeature } from './routes';

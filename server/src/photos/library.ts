@@ -1,5 +1,5 @@
 import { DAY, toInstant } from '@sports-complex/contract';
-import type { ExpressionOrFactory, SqlBool } from 'kysely';
+import { type ExpressionOrFactory, type SqlBool, sql } from 'kysely';
 import type { Deadline } from '../core/deadlines';
 import { notSignedIn, refused } from '../core/errors';
 import type { Services } from '../core/services';
@@ -58,14 +58,15 @@ async function deletePhotos(tx: Write, filter: PhotoFilter): Promise<void> {
   for (const { url } of deleted) tx.afterCommit.push(() => deleteFile(tx.services, url));
 }
 
-/** Call when a place stops showing the photo. It is deleted unless another place still shows it. */
-export async function removePhoto(tx: Write, url: string): Promise<void> {
+/** Call when a place stops showing photos. Each is deleted unless another place still shows it. */
+export async function removePhoto(tx: Write, ...urls: string[]): Promise<void> {
+  const isNamed = sql<boolean>`url = any(${urls}::text[])`;
   await tx.db
     .updateTable('photos')
     .set((eb) => ({ uses: eb('uses', '-', 1) }))
-    .where('url', '=', url)
+    .where(isNamed)
     .execute();
-  await deletePhotos(tx, (eb) => eb('url', '=', url).and('uses', '<=', 0));
+  await deletePhotos(tx, (eb) => eb('uses', '<=', 0).and(isNamed));
 }
 
 export function forgetPhotosOf(tx: Write, userId: string): Promise<void> {

@@ -1,6 +1,6 @@
 import type { WebSocket } from 'ws';
 import type { Actor } from '../core/services';
-import type { Audience } from '../core/signals';
+import type { Recipients } from '../core/signals';
 
 export type Member = { socket: WebSocket; token: string; actor: Actor };
 
@@ -29,13 +29,15 @@ export class Members {
     if (own?.size === 0) this.#byUser.delete(member.actor.id);
   }
 
-  in(audience: Audience): ReadonlySet<Member> {
-    if (audience === 'everyone') return this.#everyone;
-    return audience === 'staff' ? this.#staff : (this.#byUser.get(audience.user_id) ?? new Set());
+  in(to: Recipients): ReadonlySet<Member> {
+    if (to === 'everyone') return this.#everyone;
+    if (to === 'staff') return this.#staff;
+    if ('user_id' in to) return this.#byUser.get(to.user_id) ?? new Set();
+    return new Set(to.user_ids.flatMap((id) => [...(this.#byUser.get(id) ?? [])]));
   }
 
-  send(audience: Audience, message: unknown): void {
-    const members = this.in(audience);
+  send(to: Recipients, message: unknown): void {
+    const members = this.in(to);
     if (members.size === 0) return;
     const bytes = Buffer.from(JSON.stringify(message));
     for (const { socket } of members) {

@@ -69,3 +69,13 @@ it('refuses an empty fact, one too many, and players', async () => {
   );
   expect(await staff.post('/admin/facts', fact)).toMatchObject({ status: 422, body: { code: 'fact_limit' } });
 });
+
+it.each([
+  ['Does jin park use the sauna?', 'Does … … use the sauna?'],
+  ["Is Mr Park's locker near João da Silva-Reis?", "Is Mr …'s locker near … … …-…?"],
+  ['Where do I park a bus?', 'Where do I park a bus?'],
+])("leaves other members' names out of %j", async (asked, stored) => {
+  for (const name of ['Jin Park', 'João da Silva-Reis']) await server.addUser(name);
+  await write(server.services, (tx) => recordUnanswered(tx, ana, asked));
+  expect(await unanswered()).toMatchObject([{ text: stored }]);
+});

@@ -4,31 +4,16 @@ import { sql } from 'kysely';
 import type { Write } from '../../core/write';
 import { positionKey, readCursor, toPage } from '../../db/paging';
 import type { Db } from '../../db/schema';
-import { searchKey } from '../../db/search-key';
-
-const WORD = /[\p{L}\p{M}\p{N}]+/gu;
-const CONTACT_DETAILS = /[^\s@]+@[^\s@]+\.\w+|\+?\(?\d(?:[ ().-]{0,2}\d){8,}/g;
-const SHORTEST_NAME = 3;
-const REMOVED = '…';
-
-/** Members sign their messages, and staff are not to see who asked. */
-function withoutIdentity(text: string, askerName: string): string {
-  const names = searchKey(askerName)
-    .match(WORD)
-    ?.filter((name) => name.length >= SHORTEST_NAME);
-  return text
-    .replace(CONTACT_DETAILS, REMOVED)
-    .replace(WORD, (word) => (names?.includes(searchKey(word)) ? REMOVED : word));
-}
+import { anonymise, wordsOf } from './anonymise';
 
 export async function recordUnanswered(
   tx: Write,
   asker: { id: string; name: string },
   asked: string,
 ): Promise<void> {
-  const text = withoutIdentity(asked, asker.name);
-  const words = searchKey(text).match(WORD);
-  if (!words) return;
+  const text = await anonymise(tx.db, asked, asker.name);
+  const words = wordsOf(text);
+  if (words.length === 0) return;
   const wording_hash = createHash('sha256').update(words.join(' ')).digest('base64url');
   await tx.db
     .insertInto('unanswered_questions')

@@ -77,6 +77,8 @@ type LedgerTable = Omit<LedgerEntry, 'id' | 'made_by_name'> & {
   made_by: string | null;
   /** The booking or registration paid for. */
   subject_id: string | null;
+  /** Prefixed with the sender's id. */
+  idempotency_key: string | null;
 };
 
 type NotificationsTable = {
