@@ -17,7 +17,8 @@ test('the desk books a walk-in, takes the money, cancels and pays it back', asyn
   await page.getByLabel('Padel 1, 11:00, Zed Walker, Paid').click();
   await page.getByRole('button', { name: 'Cancel booking' }).click();
   await page.getByRole('button', { name: 'Cancel and refund' }).click();
-  await page.getByRole('button', { name: 'Paid back' }).click();
+  await page.getByRole('button', { name: 'Pay back' }).click();
+  await page.getByRole('button', { name: 'Yes, paid back' }).click();
   await expect(page.getByText('To pay back')).toBeHidden();
 });
 

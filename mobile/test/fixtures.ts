@@ -1,4 +1,4 @@
-import type { Complex, Court, Kiosk, User } from '@sports-complex/contract';
+import type { Complex, Court, DeskBooking, Kiosk, User } from '@sports-complex/contract';
 
 export const NOW = '2027-03-10T09:00:00.000Z';
 
@@ -46,4 +46,27 @@ export const COMPLEX: Complex & { courts: [Court, Court]; kiosks: [Kiosk] } = {
       active: true,
     },
   ],
+};
+
+export const DESK_BOOKING: DeskBooking = {
+  id: '00000000-0000-4000-8000-0000000000b1',
+  user_id: ME.id,
+  player_name: 'Bruno Costa',
+  opponent_id: null,
+  resource_id: COMPLEX.courts[0].id,
+  resource_type: 'court',
+  resource_name: COMPLEX.courts[0].name,
+  sport: 'padel',
+  starts_at: '2027-03-10T18:00:00.000Z',
+  ends_at: '2027-03-10T19:00:00.000Z',
+  guests: [],
+  status: 'confirmed',
+  cancel_reason: null,
+  pay_method: 'desk',
+  payment_status: 'none',
+  price_cents: 4000,
+  hold_expires_at: null,
+  match_id: null,
+  no_show: false,
+  created_at: NOW,
 };

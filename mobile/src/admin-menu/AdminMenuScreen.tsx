@@ -1,93 +1,52 @@
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { type IconName, ListRow, Screen, Section } from '@/components/ui';
+import { View } from 'react-native';
+import type { PagedQuery } from '@/api';
+import { useComplex } from '@/complex';
+import { Badge, Button, ListRow, Notice, Screen, Section } from '@/components/ui';
+import { useDeletionQueue } from '@/deletion';
+import { useDisputes } from '@/matches';
+import { MENU } from './menu';
 
-type Entry = { href: Href; icon: IconName; title: string; subtitle: string };
+function waitingIn({ data, hasNextPage }: PagedQuery<unknown>): ReactNode {
+  return data?.length ? (
+    <Badge tone="gold" label={`${data.length}${hasNextPage ? '+' : ''} waiting`} />
+  ) : null;
+}
 
-const MENU: Record<string, Entry[]> = {
-  'Every day': [
-    {
-      href: '/admin/desk',
-      icon: 'desktop-outline',
-      title: 'Front desk',
-      subtitle: 'Who is playing, walk-ins and payments',
-    },
-    {
-      href: '/admin/members',
-      icon: 'people-outline',
-      title: 'Members',
-      subtitle: 'Credit, sign-in codes and roles',
-    },
-    {
-      href: '/admin/blocks',
-      icon: 'construct-outline',
-      title: 'Closures',
-      subtitle: 'Block courts for rain, repairs or classes',
-    },
-    {
-      href: '/admin/events',
-      icon: 'calendar-outline',
-      title: 'Events',
-      subtitle: 'Clinics, tournaments and registrants',
-    },
-  ],
-  Queues: [
-    {
-      href: '/admin/disputes',
-      icon: 'flag-outline',
-      title: 'Disputes',
-      subtitle: 'Confirm or void a result',
-    },
-    {
-      href: '/admin/deletions',
-      icon: 'trash-outline',
-      title: 'Deletion requests',
-      subtitle: 'Members who asked to be forgotten',
-    },
-  ],
-  'The complex': [
-    {
-      href: '/admin/courts',
-      icon: 'tennisball-outline',
-      title: 'Courts',
-      subtitle: 'Names, sports and prices',
-    },
-    { href: '/admin/kiosks', icon: 'flame-outline', title: 'Kiosks', subtitle: 'Capacity and prices' },
-    {
-      href: '/admin/hours',
-      icon: 'time-outline',
-      title: 'Opening hours',
-      subtitle: 'Each weekday and its slot length',
-    },
-    {
-      href: '/admin/seasons',
-      icon: 'trophy-outline',
-      title: 'Seasons',
-      subtitle: 'Start the ranking afresh',
-    },
-    {
-      href: '/admin/facts',
-      icon: 'sparkles-outline',
-      title: 'Assistant',
-      subtitle: 'What it knows about the complex',
-    },
-    {
-      href: '/admin/complex',
-      icon: 'business-outline',
-      title: 'Details',
-      subtitle: 'Name, time zone and currency',
-    },
-  ],
-};
+function FirstSteps(): ReactNode {
+  const { courts, hours } = useComplex();
+  const hasCourt = courts.some(({ active }) => active);
+  if (hasCourt && hours.length > 0) return null;
+  return (
+    <Notice tone="warning" title="No court can be booked yet">
+      {!hasCourt && <Button label="Add a court" size="small" onPress={() => router.push('/admin/courts')} />}
+      {hours.length === 0 && (
+        <Button label="Set opening hours" size="small" onPress={() => router.push('/admin/hours')} />
+      )}
+    </Notice>
+  );
+}
 
 export function AdminMenuScreen(): ReactNode {
+  const waiting: Record<string, ReactNode> = {
+    '/admin/disputes': waitingIn(useDisputes()),
+    '/admin/deletions': waitingIn(useDeletionQueue()),
+  };
   return (
     <Screen tab title="Admin">
+      <FirstSteps />
       {Object.entries(MENU).map(([title, entries]) => (
         <Section key={title} title={title}>
-          {entries.map(({ href, ...row }) => (
-            <ListRow key={row.title} {...row} onPress={() => router.push(href)} />
-          ))}
+          <View className="-m-1 flex-row flex-wrap">
+            {entries.map(({ href, ...row }) => (
+              <View key={href} className="w-full p-1 sm:w-1/2">
+                <ListRow {...row} dense className="grow justify-center" onPress={() => router.push(href)}>
+                  {waiting[href]}
+                </ListRow>
+              </View>
+            ))}
+          </View>
         </Section>
       ))}
     </Screen>

@@ -1,33 +1,10 @@
-import { type DeskBooking, complexRoutes } from '@sports-complex/contract';
+import { complexRoutes } from '@sports-complex/contract';
 import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
-import { COMPLEX, ME, NOW, fakeServer, refusal, renderScreen } from '../../test';
+import { COMPLEX, DESK_BOOKING, fakeServer, refusal, renderScreen } from '../../test';
 import { CourtsAdminScreen, HoursScreen, KiosksAdminScreen } from '.';
 
 const STAFF = { me: { role: 'staff' } } as const;
 const court = COMPLEX.courts[0]!;
-
-const stranded: DeskBooking = {
-  id: court.id,
-  user_id: ME.id,
-  player_name: 'Bruno Costa',
-  opponent_id: null,
-  resource_id: court.id,
-  resource_type: 'court',
-  resource_name: court.name,
-  sport: 'padel',
-  starts_at: '2027-03-11T18:00:00.000Z',
-  ends_at: '2027-03-11T19:00:00.000Z',
-  guests: [],
-  status: 'confirmed',
-  cancel_reason: null,
-  pay_method: 'desk',
-  payment_status: 'none',
-  price_cents: 4000,
-  hold_expires_at: null,
-  match_id: null,
-  no_show: false,
-  created_at: NOW,
-};
 
 async function press(name: string | RegExp) {
   await fireEventAsync.press(await screen.findByRole('button', { name }));
@@ -53,7 +30,7 @@ it('lists the bookings that a change strands, then sends it again with consent',
   server.on(complexRoutes.updateCourt, ({ query }) =>
     query.cancel_affected
       ? court
-      : refusal(409, 'bookings_affected', 'One booking.', { bookings: [stranded] }),
+      : refusal(409, 'bookings_affected', 'One booking.', { bookings: [DESK_BOOKING] }),
   );
   await renderScreen(<CourtsAdminScreen />, STAFF);
   await press(/Padel 1/);

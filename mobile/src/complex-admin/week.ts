@@ -14,7 +14,9 @@ export function weekdaysIn(group: DayGroup, weekday: number): number[] {
 /** The week with these days given new hours, or closed. */
 export function withHours(week: OpeningHours[], weekdays: number[], hours: DayHours | null): OpeningHours[] {
   const others = week.filter(({ weekday }) => !weekdays.includes(weekday));
-  return hours ? [...others, ...weekdays.map((weekday) => ({ ...hours, weekday }))] : others;
+  if (!hours) return others;
+  const { opens, closes, slot_minutes } = hours;
+  return [...others, ...weekdays.map((weekday) => ({ weekday, opens, closes, slot_minutes }))];
 }
 
 export function describeHours(hours: DayHours | undefined): string {

@@ -1,1 +1,2 @@
 export { DeletionsScreen } from './components/DeletionsScreen';
+export { useDeletionQueue } from './hooks';

@@ -1,18 +1,36 @@
 import { calendarFromOffsets } from '@sports-complex/contract';
-import { blockFormFor, toNewBlock } from './block-form';
+import { type BlockForm, blockForm, blockFormFor, toNewBlock, whenOf } from './block-form';
 
 const calendar = calendarFromOffsets([{ from: '2020-01-01T00:00:00.000Z', minutes: -180 }]);
-const wholeDay = blockFormFor(calendar, '2027-03-10');
+const lateFriday = { weekday: 5, opens: '08:00', closes: '02:00', slot_minutes: 60 };
+const timetable = { calendar, hours: [lateFriday] };
+const wednesday = { ...blockFormFor(calendar, '2027-03-10'), reason: 'Rain' };
+const at = (dayAndHour: string) => `2027-03-${dayAndHour}:00:00.000Z`;
 
-test.each([
-  ['a whole day', {}, '2027-03-10T03:00:00.000Z', '2027-03-11T03:00:00.000Z'],
-  ['a night', { from: '22:00', to: '01:00' }, '2027-03-11T01:00:00.000Z', '2027-03-11T04:00:00.000Z'],
+test.each<[string, Partial<BlockForm>, string, string]>([
+  ['a whole day', {}, '10T03', '11T03'],
+  ['a day that closes after midnight', { date: '2027-03-12' }, '12T03', '13T05'],
+  ['the day after it', { date: '2027-03-13' }, '13T05', '14T03'],
+  ['a night', { all_day: false, from: '22:00', to: '01:00' }, '11T01', '11T04'],
+  ['several days', { repeat: 'through', last_date: '2027-03-11' }, '10T03', '12T03'],
   [
-    'several days',
-    { repeat: 'through', last_date: '2027-03-12' },
-    '2027-03-10T03:00:00.000Z',
-    '2027-03-13T03:00:00.000Z',
+    'an evening to a later morning',
+    { repeat: 'through', last_date: '2027-03-12', all_day: false, from: '18:00', to: '10:00' },
+    '10T21',
+    '12T13',
   ],
-])("%s is blocked on the complex's clock", (_name, changes, starts_at, ends_at) => {
-  expect(toNewBlock(calendar, { ...wholeDay, ...changes })).toMatchObject({ starts_at, ends_at });
+])("%s is blocked on the complex's clock", (_name, changes, start, end) => {
+  const span = { starts_at: at(start), ends_at: at(end) };
+  expect(toNewBlock(timetable, { ...wednesday, ...changes })).toMatchObject(span);
+  expect(toNewBlock(timetable, { ...wednesday, ...whenOf(calendar, span) })).toMatchObject(span);
+});
+
+test.each<[Partial<BlockForm>, string[]]>([
+  [{ last_date: '' }, []],
+  [{ repeat: 'weekly', last_date: '2027-03-09' }, ['last_date']],
+  [{ all_day: false, from: '18:00' }, ['to']],
+])('only the fields on show are checked: %j', (changes, fields) => {
+  const resource_ids = ['00000000-0000-4000-8000-0000000000c1'];
+  const issues = blockForm.safeParse({ ...wednesday, resource_ids, ...changes }).error?.issues ?? [];
+  expect(issues.map(({ path }) => path[0])).toEqual(fields);
 });

@@ -2,45 +2,87 @@ import {
   type Calendar,
   type NewBlock,
   type Place,
+  type Span,
+  type Timetable,
   localDate,
   localTime,
   newBlock,
+  openSpan,
   shiftDate,
 } from '@sports-complex/contract';
 import { z } from 'zod';
 
-export const blockForm = newBlock.pick({ resource_ids: true, reason: true }).extend({
-  date: localDate,
-  from: localTime,
-  to: localTime,
-  repeat: z.enum(['once', 'through', 'weekly']),
-  last_date: localDate,
-});
+/** Times and the last day are checked only while they are on show. */
+export const blockForm = newBlock
+  .pick({ resource_ids: true, reason: true })
+  .extend({
+    repeat: z.enum(['once', 'through', 'weekly']),
+    date: localDate,
+    last_date: z.string(),
+    all_day: z.boolean(),
+    from: z.string(),
+    to: z.string(),
+  })
+  .superRefine((form, context) => {
+    const refuse = (field: string, message: string): void =>
+      context.addIssue({ code: 'custom', path: [field], message });
+    if (
+      form.repeat !== 'once' &&
+      !(localDate.safeParse(form.last_date).success && form.last_date > form.date)
+    ) {
+      refuse('last_date', 'Choose a day after the first');
+    }
+    for (const field of form.all_day ? [] : (['from', 'to'] as const)) {
+      if (!localTime.safeParse(form[field]).success) refuse(field, 'Choose a time');
+    }
+  });
 export type BlockForm = z.output<typeof blockForm>;
 
+type When = Omit<BlockForm, 'resource_ids' | 'reason'>;
+
+export function whenOf(calendar: Calendar, { starts_at, ends_at }: Span): When {
+  const [date, lastDate] = [calendar.dateOf(starts_at), calendar.dateOf(ends_at)];
+  const [from, to] = [calendar.timeOf(starts_at), calendar.timeOf(ends_at)];
+  const isOneDay = lastDate === shiftDate(date, to <= from ? 1 : 0);
+  const repeat = isOneDay ? 'once' : 'through';
+  return { repeat, date, last_date: isOneDay ? shiftDate(date, 7) : lastDate, all_day: false, from, to };
+}
+
 export function blockFormFor(calendar: Calendar, today: string, place?: Place): BlockForm {
-  const date = place ? calendar.dateOf(place.starts_at) : today;
+  if (place) return { resource_ids: [place.resource_id], reason: '', ...whenOf(calendar, place) };
+  const last_date = shiftDate(today, 7);
   return {
-    resource_ids: place ? [place.resource_id] : [],
+    resource_ids: [],
     reason: '',
-    date,
-    from: place ? calendar.timeOf(place.starts_at) : '00:00',
-    to: place ? calendar.timeOf(place.ends_at) : '00:00',
     repeat: 'once',
-    last_date: shiftDate(date, 7),
+    date: today,
+    last_date,
+    all_day: true,
+    from: '',
+    to: '',
   };
 }
 
-/** An end at or before the start is on the next day, so 00:00 to 00:00 is the whole day. */
-export function toNewBlock(
-  calendar: Calendar,
-  { resource_ids, reason, date, from, to, repeat, last_date }: BlockForm,
-): NewBlock {
+/** Midnight, or the closing time if the day's hours run past it. */
+function endOfDay(timetable: Timetable, date: string): string {
+  const midnight = timetable.calendar.instantOf(shiftDate(date, 1), '00:00');
+  const closes = openSpan(timetable, date)?.ends_at ?? midnight;
+  return closes > midnight ? closes : midnight;
+}
+
+function spanOf(timetable: Timetable, { repeat, date, last_date, all_day, from, to }: When): Span {
+  const lastDay = repeat === 'through' ? last_date : date;
+  if (all_day) {
+    return { starts_at: endOfDay(timetable, shiftDate(date, -1)), ends_at: endOfDay(timetable, lastDay) };
+  }
+  const endsNextDay = repeat !== 'through' && to <= from;
   return {
-    resource_ids,
-    reason,
-    starts_at: calendar.instantOf(date, from),
-    ends_at: calendar.instantOf(shiftDate(repeat === 'through' ? last_date : date, to <= from ? 1 : 0), to),
-    repeat_weekly_until: repeat === 'weekly' ? last_date : undefined,
+    starts_at: timetable.calendar.instantOf(date, from),
+    ends_at: timetable.calendar.instantOf(endsNextDay ? shiftDate(date, 1) : lastDay, to),
   };
+}
+
+export function toNewBlock(timetable: Timetable, { resource_ids, reason, ...when }: BlockForm): NewBlock {
+  const repeat_weekly_until = when.repeat === 'weekly' ? when.last_date : undefined;
+  return { resource_ids, reason, ...spanOf(timetable, when), repeat_weekly_until };
 }

@@ -1,8 +1,10 @@
 import {
   type Block,
+  type Calendar,
   type DeskBooking,
   type Place,
   type SlotStatus,
+  type Span,
   isTooLateToBook,
 } from '@sports-complex/contract';
 import { type CellView, sharesSlot } from '@/availability';
@@ -33,10 +35,12 @@ export function paymentNote(booking: DeskBooking, money: (cents: number) => stri
   return booking.no_show ? `No-show · ${note}` : note;
 }
 
-export function viewOf(cell: DeskCell, money: (cents: number) => string): CellView {
+type Wording = { money: (cents: number) => string; calendar: Calendar };
+
+export function viewOf(cell: DeskCell, slot: Span, { money, calendar }: Wording): CellView {
   switch (cell.kind) {
     case 'free':
-      return { look: 'free', text: 'Free', label: 'free' };
+      return { look: 'free', text: '', icon: 'add', label: 'free' };
     case 'past':
       return { look: 'past', text: 'Past', label: 'past', disabled: true };
     case 'loading':
@@ -44,13 +48,14 @@ export function viewOf(cell: DeskCell, money: (cents: number) => string): CellVi
     case 'block':
       return { look: 'blocked', text: cell.block.reason, label: `blocked, ${cell.block.reason}` };
     case 'booking': {
-      const { player_name, payment_status } = cell.booking;
-      const detail = paymentNote(cell.booking, money);
+      const { player_name, payment_status, starts_at } = cell.booking;
+      const note = paymentNote(cell.booking, money);
       return {
         look: payment_status === 'paid' ? 'tinted' : 'held',
         text: player_name,
-        detail,
-        label: `${player_name}, ${detail}`,
+        // What is owed shows once, so that a long booking doesn't read as two debts.
+        detail: starts_at < slot.starts_at ? `from ${calendar.timeOf(starts_at)}` : note,
+        label: `${player_name}, ${note}`,
       };
     }
   }

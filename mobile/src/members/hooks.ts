@@ -8,7 +8,8 @@ import {
   memberRoutes,
 } from '@sports-complex/contract';
 import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
-import { type PagedQuery, call, usePagedQuery, useWrite } from '@/api';
+import { useState } from 'react';
+import { type PagedQuery, call, newId, usePagedQuery, useWrite } from '@/api';
 
 const LEDGER_PAGE_SIZE = 10;
 
@@ -42,9 +43,12 @@ export function useUpdateMember(id: string): UseMutationResult<Member, Error, Me
   });
 }
 
+/** Good for one change: sending it again after a lost reply doesn't make it twice. */
 export function useChangeCredit(id: string): UseMutationResult<Member, Error, number> {
+  const [headers] = useState(() => ({ 'idempotency-key': newId() }));
   return useWrite(
-    (amount_cents: number) => call(memberRoutes.changeCredit, { params: { id }, body: { amount_cents } }),
+    (amount_cents: number) =>
+      call(memberRoutes.changeCredit, { params: { id }, headers, body: { amount_cents } }),
     {
       outdates: ['members'],
       silent: true,

@@ -44,6 +44,22 @@ test('takes credit off as typed, and shows a refusal beside the amount', async (
   expect(server.calls(memberRoutes.changeCredit)).toMatchObject([{ body: { amount_cents: -6050 } }]);
 });
 
+test('a second try at adding credit carries the key of the first', async () => {
+  const server = await openBo();
+  server.on(memberRoutes.changeCredit, refusal(503, 'unavailable', 'Try again.'));
+  await press('Add credit');
+  fireEvent.changeText(await screen.findByLabelText('Amount'), '40');
+  await press('Add this amount');
+  await screen.findByText('Try again.');
+  await press('Add this amount');
+  await waitFor(() => expect(server.calls(memberRoutes.changeCredit)).toHaveLength(2));
+  const [first, second] = server
+    .calls(memberRoutes.changeCredit)
+    .map(({ headers }) => headers['idempotency-key']);
+  expect(first).toHaveLength(36);
+  expect(second).toBe(first);
+});
+
 test('shows the code that it issues', async () => {
   const server = await openBo();
   server.on(memberRoutes.issueCode, { code: '482913', expires_at: NOW });

@@ -1,1 +1,8 @@
-export { DeskScreen as default } from '@/desk';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { DeskScreen } from '@/desk';
+
+export default function DeskRoute(): ReactElement {
+  const { date } = useLocalSearchParams<{ date?: string }>();
+  return <DeskScreen date={date} />;
+}

@@ -7,18 +7,21 @@ import {
   FormError,
   FormText,
   Screen,
-  goBack,
   submitForm,
+  useDiscardPrompt,
+  useIsDirty,
   useIsSubmitting,
   useZodForm,
 } from '@/components/ui';
+import { CurrencyField, TimeZoneField } from '@/regions';
 import { useComplexChange } from '../hooks';
 
 export function ComplexDetailsScreen(): ReactElement {
   const { name, time_zone, currency } = useComplex();
   const form = useZodForm(complexDetails, { name, time_zone, currency });
   const saving = useIsSubmitting(form);
-  const { apply, prompt } = useComplexChange(() => goBack('/admin'));
+  const { apply, prompt } = useComplexChange(() => form.reset(form.getValues()));
+  useDiscardPrompt(useIsDirty(form));
   const save = submitForm(form, (body) =>
     apply((query) => call(complexRoutes.update, { query, body }), 'Details saved'),
   );
@@ -30,22 +33,8 @@ export function ComplexDetailsScreen(): ReactElement {
       footer={<Button label="Save details" writes loading={saving} onPress={save} />}
     >
       <FormText form={form} name="name" label="Name" autoCapitalize="words" />
-      <FormText
-        form={form}
-        name="time_zone"
-        label="Time zone"
-        hint="Such as Europe/Lisbon. Every day, hour and limit follows it."
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <FormText
-        form={form}
-        name="currency"
-        label="Currency"
-        hint="Such as USD, EUR or BRL. Changing it doesn't convert prices or credit."
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <TimeZoneField form={form} name="time_zone" hint="Every day, hour and limit follows it." />
+      <CurrencyField form={form} name="currency" hint="Changing it doesn't convert prices or credit." />
       <FormError form={form} />
       {prompt}
     </Screen>

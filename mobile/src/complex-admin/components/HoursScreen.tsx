@@ -18,6 +18,7 @@ export function HoursScreen(): ReactElement {
       <View className="gap-2.5">
         {WEEK_FROM_MONDAY.map((weekday) => (
           <ListRow
+            dense
             key={weekday}
             title={WEEKDAY_NAMES[weekday] ?? ''}
             subtitle={describeHours(hours.find((day) => day.weekday === weekday))}

@@ -1,19 +1,28 @@
 import { WEEKDAY_NAMES, complexRoutes, openingHours } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { call } from '@/api';
 import { useComplex } from '@/complex';
-import { FormChoice, FormNumber, FormSheet, FormTime, FormToggle, Text, useZodForm } from '@/components/ui';
+import {
+  FieldRow,
+  FormChoice,
+  FormNumber,
+  FormSheet,
+  FormTime,
+  FormToggle,
+  useZodForm,
+} from '@/components/ui';
 import { useComplexChange } from '../hooks';
 import { DAY_GROUPS, weekdaysIn, withHours } from '../week';
 
 const USUAL_HOURS = { opens: '08:00', closes: '22:00', slot_minutes: 60 };
 
-const dayForm = openingHours
-  .omit({ weekday: true })
-  .extend({ isOpen: z.boolean(), group: z.enum(DAY_GROUPS) });
+const group = z.enum(DAY_GROUPS);
+const dayForm = z.discriminatedUnion('isOpen', [
+  openingHours.omit({ weekday: true }).extend({ isOpen: z.literal(true), group }),
+  z.object({ isOpen: z.literal(false), group }),
+]);
 
 type Props = { weekday: number; onClose(): void };
 
@@ -25,8 +34,8 @@ export function HoursSheet({ weekday, onClose }: Props): ReactElement {
   const isOpen = useWatch({ control: form.control, name: 'isOpen' });
   const { apply, prompt } = useComplexChange(onClose);
 
-  function save({ isOpen, group, ...hours }: z.output<typeof dayForm>): Promise<void> {
-    const items = withHours(week, weekdaysIn(group, weekday), isOpen ? hours : null);
+  function save(day: z.output<typeof dayForm>): Promise<void> {
+    const items = withHours(week, weekdaysIn(day.group, weekday), day.isOpen ? day : null);
     return apply((query) => call(complexRoutes.setHours, { query, body: { items } }), 'Hours saved');
   }
 
@@ -35,19 +44,10 @@ export function HoursSheet({ weekday, onClose }: Props): ReactElement {
       <FormToggle form={form} name="isOpen" label="Open" />
       {isOpen && (
         <>
-          <View className="gap-2">
-            <View className="flex-row gap-3">
-              <View className="flex-1">
-                <FormTime form={form} name="opens" label="Opens" />
-              </View>
-              <View className="flex-1">
-                <FormTime form={form} name="closes" label="Closes" />
-              </View>
-            </View>
-            <Text variant="small" tone="muted">
-              Closing can be at or after midnight.
-            </Text>
-          </View>
+          <FieldRow>
+            <FormTime form={form} name="opens" label="Opens" />
+            <FormTime form={form} name="closes" label="Closes" hint="It can be after midnight." />
+          </FieldRow>
           <FormNumber form={form} name="slot_minutes" label="Slot length (minutes)" />
         </>
       )}

@@ -1,8 +1,7 @@
 import { type DeskBooking, countOf, formatSpan } from '@sports-complex/contract';
-import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 import { useCalendar } from '@/complex';
-import { Button, ListRow, Notice, Sheet } from '@/components/ui';
+import { Badge, Button, ListRow, Notice, Sheet, ShortList } from '@/components/ui';
 
 /** Few enough to leave the buttons in view. */
 const FIRST_LISTED = 4;
@@ -11,8 +10,7 @@ type Props = { open: boolean; bookings: DeskBooking[]; onAnswer(goAhead: boolean
 
 export function StrandingSheet({ open, bookings, onAnswer }: Props): ReactElement {
   const calendar = useCalendar();
-  const [listsAll, setListsAll] = useState(false);
-  const listed = listsAll ? bookings : bookings.slice(0, FIRST_LISTED);
+  const walkIns = bookings.some(({ user_id }) => !user_id) ? ' Tell the walk-ins yourself.' : '';
   const count = countOf(bookings.length, 'booking');
   return (
     <Sheet
@@ -20,38 +18,32 @@ export function StrandingSheet({ open, bookings, onAnswer }: Props): ReactElemen
       title={`This affects ${count}`}
       onClose={() => onAnswer(false)}
       footer={
-        <View className="gap-2">
+        <>
           <Button
             variant="danger"
             label={`Cancel ${count} and go ahead`}
             writes
             onPress={() => onAnswer(true)}
           />
-          <Button variant="ghost" label="Change nothing" onPress={() => onAnswer(false)} />
-        </View>
+          <Button variant="ghost" size="small" label="Change nothing" onPress={() => onAnswer(false)} />
+        </>
       }
     >
       <Notice
         tone="warning"
-        message="Going ahead cancels them, refunds what was paid and tells each member."
+        message={`Going ahead cancels them, refunds what was paid and tells each member.${walkIns}`}
       />
-      <View className="gap-2">
-        {listed.map((booking) => (
+      <ShortList items={bookings} first={FIRST_LISTED}>
+        {(booking) => (
           <ListRow
+            dense
             key={booking.id}
             title={booking.player_name}
             subtitle={`${booking.resource_name} · ${formatSpan(calendar, booking)}`}
+            trailing={!booking.user_id && <Badge label="Walk-in" tone="gold" />}
           />
-        ))}
-      </View>
-      {listed.length < bookings.length && (
-        <Button
-          variant="secondary"
-          size="small"
-          label={`Show all ${bookings.length}`}
-          onPress={() => setListsAll(true)}
-        />
-      )}
+        )}
+      </ShortList>
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
-import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { Image, type ImageProps } from 'expo-image';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { serverUrl } from '@/api';
 import { classes } from '@/lib/classes';
@@ -7,12 +7,17 @@ import { useIsDark } from './Surface';
 import { Text } from './Text';
 
 /** `url` is a path on the server, or a photo on this device that is not uploaded yet. */
-function Picture({ url, label }: { url: string; label: string }): ReactNode {
+function Picture({
+  url,
+  label,
+  onLoad,
+}: { url: string; label: string } & Pick<ImageProps, 'onLoad'>): ReactNode {
   return (
     <Image
       source={{ uri: url.startsWith('/') ? serverUrl(url) : url }}
       accessibilityLabel={label}
       recyclingKey={url}
+      onLoad={onLoad}
       contentFit="cover"
       style={StyleSheet.absoluteFill}
     />
@@ -58,6 +63,10 @@ export function Avatar({
   );
 }
 
+const TALLEST = 3 / 4;
+const WIDEST = 16 / 9;
+
+/** Takes the picture's own shape, within limits, so that a portrait keeps its heads. */
 export function Photo({
   url,
   label,
@@ -67,9 +76,17 @@ export function Photo({
   label: string;
   className?: string;
 }): ReactNode {
+  const [shape, setShape] = useState(4 / 3);
   return (
-    <View className={classes('aspect-[4/3] overflow-hidden rounded-card bg-muted/20', className)}>
-      <Picture url={url} label={label} />
+    <View
+      className={classes('overflow-hidden rounded-card bg-muted/20', className)}
+      style={{ aspectRatio: Math.min(Math.max(shape, TALLEST), WIDEST) }}
+    >
+      <Picture
+        url={url}
+        label={label}
+        onLoad={({ source }) => source.height > 0 && setShape(source.width / source.height)}
+      />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator, Pressable, type View } from 'react-native';
 import { classes } from '@/lib/classes';
 import { Icon, type IconName } from './Icon';
 import { type Tone, useIsDark, useToneColor } from './Surface';
@@ -36,9 +36,15 @@ type Props = Disabling & {
   size?: 'large' | 'small';
   icon?: IconName;
   loading?: boolean;
+  /** Takes the keyboard's focus when it appears, so that Enter presses it. */
+  autoFocus?: boolean;
   accessibilityLabel?: string;
   className?: string;
 };
+
+function focus(button: View | null): void {
+  button?.focus();
+}
 
 export function Button(props: Props): ReactNode {
   const { label, onPress, variant = 'primary', size = 'large', icon, loading = false, className } = props;
@@ -50,6 +56,7 @@ export function Button(props: Props): ReactNode {
   const large = size === 'large';
   return (
     <Pressable
+      ref={props.autoFocus ? focus : undefined}
       role="button"
       aria-label={props.accessibilityLabel ?? label}
       aria-busy={loading}

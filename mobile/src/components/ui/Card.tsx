@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { classes } from '@/lib/classes';
 import { Icon, type IconName, IconTile } from './Icon';
+import { useIsCramped } from './room';
 import { Surface, useIsDark } from './Surface';
 import { Text } from './Text';
 
@@ -56,6 +57,9 @@ export function Card({
 type RowProps = CardProps & {
   title: string;
   subtitle?: string;
+  subtitleLines?: number;
+  /** Lower, for long lists and sheets. */
+  dense?: boolean;
   icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -64,26 +68,31 @@ type RowProps = CardProps & {
 export function ListRow({
   title,
   subtitle,
+  subtitleLines,
+  dense,
   icon,
   leading,
   trailing,
   children,
   ...card
 }: RowProps): ReactNode {
+  // With large type the words take the whole width: the picture goes, and what trails moves under them.
+  const isCramped = useIsCramped();
   return (
-    <Card {...card}>
+    <Card {...card} className={classes(dense && 'py-2.5', card.className)}>
       <View className="flex-row items-center gap-3">
-        {icon ? <IconTile name={icon} /> : leading}
+        {icon ? !isCramped && <IconTile name={icon} /> : leading}
         <View className="flex-1">
           <Text weight="bold">{title}</Text>
           {subtitle ? (
-            <Text variant="small" tone="muted">
+            <Text variant="small" tone="muted" numberOfLines={subtitleLines}>
               {subtitle}
             </Text>
           ) : null}
           {children ? <View className="mt-1.5 gap-1.5">{children}</View> : null}
+          {isCramped && trailing ? <View className="mt-1.5 items-start">{trailing}</View> : null}
         </View>
-        {trailing}
+        {!isCramped && trailing}
         {card.onPress && (
           <Icon name="chevron-forward" size={18} tone={card.variant === 'outline' ? 'primary' : 'muted'} />
         )}

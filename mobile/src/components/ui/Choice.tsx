@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { classes } from '@/lib/classes';
 import { Chip } from './Chip';
 import { Field } from './Field';
+import { useIsCramped } from './room';
 import { useIsDark } from './Surface';
 import { Text } from './Text';
 
@@ -15,12 +16,17 @@ export type ChoiceProps<T> = {
 
 export function Segmented<T>({ label, options, value, onChange }: ChoiceProps<T>): ReactNode {
   const dark = useIsDark();
+  const stacks = useIsCramped() && options.length > 2;
   const chosenTone = dark ? 'ink' : 'inverse';
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className={classes('flex-row rounded-2xl p-1', dark ? 'bg-chrome-raised' : 'bg-primary-tint')}
+      className={classes(
+        'rounded-2xl p-1',
+        !stacks && 'flex-row',
+        dark ? 'bg-chrome-raised' : 'bg-primary-tint',
+      )}
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -32,7 +38,8 @@ export function Segmented<T>({ label, options, value, onChange }: ChoiceProps<T>
             disabled={option.disabled}
             onPress={() => onChange(option.value)}
             className={classes(
-              'min-h-11 flex-1 items-center justify-center rounded-control px-2 py-1 active:opacity-70',
+              'min-h-11 items-center justify-center rounded-control px-2 py-1 active:opacity-70',
+              !stacks && 'flex-1',
               chosen && (dark ? 'bg-gold' : 'bg-primary'),
               option.disabled && 'opacity-50',
             )}

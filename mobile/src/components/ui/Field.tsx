@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { classes } from '@/lib/classes';
+import { useIsCramped } from './room';
 import { Text } from './Text';
 
 export type FieldProps = { label: string; hideLabel?: boolean; error?: string; hint?: string };
@@ -24,6 +25,18 @@ export function Field({
           {note}
         </Text>
       ) : null}
+    </View>
+  );
+}
+
+/** Fields side by side, or one under another where they don't fit. */
+export function FieldRow({ children }: { children: ReactNode }): ReactNode {
+  const isCramped = useIsCramped();
+  return (
+    <View className="flex-row flex-wrap gap-x-3 gap-y-4">
+      {Children.map(children, (field) =>
+        field ? <View className={isCramped ? 'w-full' : 'grow basis-[150px]'}>{field}</View> : null,
+      )}
     </View>
   );
 }

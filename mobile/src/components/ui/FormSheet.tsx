@@ -1,9 +1,12 @@
+import { countOf } from '@sports-complex/contract';
+import { useIsMutating } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { Button } from './Button';
 import { submitForm, useIsDirty, useIsSubmitting } from './form';
 import { FormError } from './FormFields';
 import { Sheet } from './Sheet';
+import { Text } from './Text';
 import { SubmitContext } from './TextField';
 import { useIsDisabled } from './useIsDisabled';
 
@@ -27,8 +30,14 @@ export function FormSheet<Input extends FieldValues, Output>({
   ...sheet
 }: Props<Input, Output>): ReactNode {
   const saving = useIsSubmitting(form);
-  const waits = useIsDisabled({ writes: true, disabled: saving });
+  // A photo that is still on its way belongs in what is saved.
+  const busy = useIsMutating() > 0;
+  const waits = useIsDisabled({ writes: true, disabled: saving || busy });
   const submit = submitForm(form, onSubmit);
+  // The fields at fault may be scrolled out of sight.
+  const faults = Object.keys(useFormState({ control: form.control }).errors).filter(
+    (name) => name !== 'root',
+  );
   return (
     <Sheet
       {...sheet}
@@ -36,8 +45,13 @@ export function FormSheet<Input extends FieldValues, Output>({
       unsaved={useIsDirty(form)}
       footer={
         <>
+          {faults.length > 0 && (
+            <Text variant="small" tone="danger" className="text-center">
+              {countOf(faults.length, 'field')} above to correct
+            </Text>
+          )}
           <FormError form={form} />
-          <Button label={submitLabel} writes loading={saving} onPress={submit} />
+          <Button label={submitLabel} writes disabled={busy} loading={saving} onPress={submit} />
         </>
       }
     >

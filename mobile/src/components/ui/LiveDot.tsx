@@ -14,7 +14,7 @@ export function LiveDot({ live }: { live: boolean }): ReactNode {
   return (
     <View className="flex-row items-center gap-1.5">
       {live ? <Pulse>{dot}</Pulse> : dot}
-      <Text variant="caption" weight="semibold" tone={live ? 'default' : 'muted'}>
+      <Text maxFontSizeMultiplier={1.2} variant="caption" weight="semibold" tone={live ? 'default' : 'muted'}>
         {live ? 'Live' : 'Reconnecting'}
       </Text>
     </View>

@@ -7,7 +7,11 @@ import { Text } from './Text';
 export function OfflineBanner({ detail = 'Showing what was last loaded' }: { detail?: string }): ReactNode {
   if (useIsOnline()) return null;
   return (
-    <View accessible role="alert" className="flex-row items-center justify-center gap-2 bg-gold px-4 py-2">
+    <View
+      accessible
+      role="alert"
+      className="flex-row flex-wrap items-center justify-center gap-x-2 bg-gold px-4 py-2"
+    >
       <Icon name="cloud-offline-outline" size={16} tone="ink" />
       <Text variant="small" weight="bold" tone="ink">
         Offline

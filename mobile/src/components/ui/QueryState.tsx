@@ -17,6 +17,9 @@ export function QueryState<T>({ query, skeleton = <SkeletonList />, children }: 
   if (isApiError(error) && error.status === 404) {
     return <EmptyState icon="search-outline" title="Not found" message={error.message} />;
   }
+  if (isApiError(error) && error.status === 400 && error.field === 'id') {
+    return <EmptyState icon="search-outline" title="Not found" message="Check the link that led here." />;
+  }
   if (data !== undefined) return children(data);
   if (!online) {
     return (

@@ -73,21 +73,21 @@ export function Sheet({ open, title, onClose, footer, tall = false, unsaved, chi
                 }
                 footer={
                   <View
-                    className={classes('gap-2 px-5', Boolean(footer) && 'pt-3')}
+                    className={classes('gap-2 px-5', Boolean(footer) && 'border-t border-line pt-3')}
                     style={{ paddingBottom: bottom + 16 }}
                   >
                     {footer}
                   </View>
                 }
               >
-                <View className="gap-4 px-5 py-1">{children}</View>
+                <View className={classes('gap-4 px-5 py-1', Boolean(footer) && 'pb-4')}>{children}</View>
               </SheetPanel>
             </InSheetContext>
           </Surface>
         </View>
         {unsaved && <LeavePrompt />}
         <ConfirmHost />
-        <ToastHost />
+        <ToastHost overSheet />
       </GestureRoot>
     </Overlay>
   );

@@ -35,8 +35,9 @@ function renderToast({ type, text1, isVisible, onPress }: ToastConfigParams<unkn
 const CONFIG = { success: renderToast, info: renderToast, error: renderToast };
 
 /** A sheet covers the app's own host, so it has one too, and hands its toast back when it closes. */
-export function ToastHost(): ReactNode {
+export function ToastHost({ overSheet }: { overSheet?: boolean }): ReactNode {
   const { top } = useSafeAreaInsets();
   useEffect(() => resumeToast, []);
-  return <Toast config={CONFIG} topOffset={top + 68} />;
+  // It leaves the buttons of a screen's header, or of a sheet's, uncovered.
+  return <Toast config={CONFIG} topOffset={top + (overSheet ? 6 : 68)} />;
 }

@@ -8,7 +8,7 @@ export { ChoiceField, Segmented } from './Choice';
 export { ConfirmHost, confirm } from './Confirm';
 export { DateField, TimeField } from './DateField';
 export { EmptyState } from './EmptyState';
-export { Field } from './Field';
+export { Field, FieldRow } from './Field';
 export { submitForm, useIsDirty, useIsSubmitting, useZodForm } from './form';
 export {
   FormChoice,
@@ -29,10 +29,12 @@ export { MoneyField, NumberField } from './NumberField';
 export { OfflineBanner } from './OfflineBanner';
 export { Pulse } from './Pulse';
 export { LoadMore, QueryState } from './QueryState';
+export { useIsCramped, useIsWide } from './room';
 export { Screen } from './Screen';
 export { goBack } from './ScreenHeader';
 export { Section } from './Section';
 export { Sheet } from './Sheet';
+export { ShortList } from './ShortList';
 export { Skeleton, SkeletonList } from './Skeleton';
 export { Stripes } from './Stripes';
 export { Surface, type Tone } from './Surface';

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { restoreAddress, useUnloadPrompt } from './browser-leaving';
 import { confirm } from './Confirm';
-import { useUnloadPrompt } from './useUnloadPrompt';
 
 export function confirmDiscard(): Promise<boolean> {
   return confirm({
@@ -18,5 +18,6 @@ export function useDiscardPrompt(hasUnsavedChanges: boolean): void {
   useUnloadPrompt(hasUnsavedChanges);
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
+    else restoreAddress(data.action);
   });
 }

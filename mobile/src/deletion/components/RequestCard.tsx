@@ -26,7 +26,7 @@ export function RequestCard({ request }: { request: DeletionRequest }): ReactEle
     const payFirst = owed > 0 ? `Pay them ${money(owed)} first: their balance is closed. ` : '';
     const agreed = await confirm({
       title: `Delete the data of ${name}?`,
-      message: `${payFirst}Their account, bookings, chat and photos go, and their matches show "Deleted player". This can't be undone.`,
+      message: `${payFirst}Their account, upcoming bookings, chat and photos go. Past bookings and matches show "Deleted player". This can't be undone.`,
       confirmLabel: 'Delete for good',
       destructive: true,
     });
@@ -35,8 +35,8 @@ export function RequestCard({ request }: { request: DeletionRequest }): ReactEle
 
   return (
     <Card accessibilityLabel={name}>
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-start gap-x-3 gap-y-2">
+        <View className="shrink grow">
           <Text weight="bold">{name}</Text>
           <Text variant="small" tone="muted">
             {email}

@@ -1,97 +1,109 @@
-import { type Place, deskRoutes } from '@sports-complex/contract';
+import { type ListedEvent, type Place, deskRoutes } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { call, invalidate } from '@/api';
+import { useTimetable } from '@/availability';
+import { useToday } from '@/complex';
+import { useStrandingPrompt } from '@/complex-admin';
 import {
-  Button,
   Chip,
   ChipRow,
+  FieldRow,
   FormChoice,
   FormDate,
-  FormError,
+  FormSheet,
   FormText,
   FormTime,
-  Section,
-  Sheet,
-  Text,
-  submitForm,
+  FormToggle,
   toast,
-  useIsSubmitting,
   useZodForm,
 } from '@/components/ui';
-import { useCalendar, useComplex, useToday } from '@/complex';
-import { useStrandingPrompt } from '@/complex-admin';
+import { useEvents } from '@/events';
 import { DESK_TOPICS } from '../api';
-import { type BlockForm, blockForm, blockFormFor, toNewBlock } from '../block-form';
+import { type BlockForm, blockForm, blockFormFor, toNewBlock, whenOf } from '../block-form';
+import { ResourceChoice } from './ResourceChoice';
 
-const USUAL_REASONS = ['Maintenance', 'Rain', 'Holiday', 'Event', 'Class'];
+const USUAL_REASONS = ['Maintenance', 'Rain', 'Holiday', 'Class', 'Event'];
 const REPEATS: { value: BlockForm['repeat']; label: string }[] = [
   { value: 'once', label: 'One day' },
   { value: 'through', label: 'Several days' },
   { value: 'weekly', label: 'Every week' },
 ];
 
+function EventChips({ onPick }: { onPick(event: ListedEvent): void }): ReactElement {
+  const { data: events = [] } = useEvents('upcoming');
+  return (
+    <ChipRow wrap>
+      {events.map((event) => (
+        <Chip key={event.id} label={event.title} icon="calendar-outline" onPress={() => onPick(event)} />
+      ))}
+    </ChipRow>
+  );
+}
+
 export function BlockSheet({ place, onClose }: { place?: Place; onClose(): void }): ReactElement {
-  const { courts, kiosks } = useComplex();
-  const calendar = useCalendar();
-  const form = useZodForm(blockForm, blockFormFor(calendar, useToday(), place));
-  const saving = useIsSubmitting(form);
-  const repeat = useWatch({ control: form.control, name: 'repeat' });
+  const timetable = useTimetable();
+  const form = useZodForm(blockForm, blockFormFor(timetable.calendar, useToday(), place));
+  const [reason, repeat, allDay] = useWatch({ control: form.control, name: ['reason', 'repeat', 'all_day'] });
   const { field: chosen, fieldState } = useController({ control: form.control, name: 'resource_ids' });
   const stranding = useStrandingPrompt();
-  const save = submitForm(form, async (values) => {
-    const body = toNewBlock(calendar, values);
+
+  async function save(values: BlockForm): Promise<void> {
+    const body = toNewBlock(timetable, values);
     if (!(await stranding.guard((query) => call(deskRoutes.createBlock, { query, body })))) return;
     onClose();
     toast.success('Blocked');
     await invalidate(...DESK_TOPICS);
-  });
-  const toggle = (id: string): void =>
-    chosen.onChange(
-      chosen.value.includes(id) ? chosen.value.filter((other) => other !== id) : [...chosen.value, id],
+  }
+
+  function takeFrom(event: ListedEvent): void {
+    form.reset(
+      { ...form.getValues(), ...whenOf(timetable.calendar, event), reason: event.title },
+      { keepDefaultValues: true },
     );
+  }
 
   return (
-    <Sheet
-      open
-      tall
-      title="Block a time"
-      onClose={onClose}
-      footer={<Button label="Block" writes loading={saving} onPress={save} />}
-    >
-      <FormText form={form} name="reason" label="Reason" hint="Members see this on the grid." />
-      <ChipRow wrap>
-        {USUAL_REASONS.map((reason) => (
-          <Chip
-            key={reason}
-            label={reason}
-            variant="tint"
-            onPress={() => form.setValue('reason', reason, { shouldValidate: true })}
-          />
-        ))}
-      </ChipRow>
-      <Section
-        title="Where"
-        action={{ label: 'All courts', onPress: () => chosen.onChange(courts.map(({ id }) => id)) }}
-      >
+    <FormSheet form={form} tall title="Block a time" submitLabel="Block" onSubmit={save} onClose={onClose}>
+      <View className="gap-2">
+        <FormText form={form} name="reason" label="Reason" placeholder="Members see this" />
         <ChipRow wrap>
-          {[...courts, ...kiosks].map(({ id, name }) => (
-            <Chip key={id} label={name} selected={chosen.value.includes(id)} onPress={() => toggle(id)} />
+          {USUAL_REASONS.map((usual) => (
+            <Chip
+              key={usual}
+              label={usual}
+              selected={usual === reason}
+              onPress={() => form.setValue('reason', usual, { shouldValidate: true })}
+            />
           ))}
         </ChipRow>
-        {fieldState.error && (
-          <Text variant="small" tone="danger">
-            {fieldState.error.message}
-          </Text>
-        )}
-      </Section>
-      <FormChoice form={form} name="repeat" label="How long" options={REPEATS} />
-      <FormDate form={form} name="date" label={repeat === 'once' ? 'Day' : 'First day'} />
-      {repeat !== 'once' && <FormDate form={form} name="last_date" label="Last day" />}
-      <FormTime form={form} name="from" label={repeat === 'through' ? 'From, on the first day' : 'From'} />
-      <FormTime form={form} name="to" label={repeat === 'through' ? 'Until, on the last day' : 'Until'} />
-      <FormError form={form} />
+        {reason === 'Event' && <EventChips onPick={takeFrom} />}
+      </View>
+      <ResourceChoice value={chosen.value} onChange={chosen.onChange} error={fieldState.error?.message} />
+      <FormChoice form={form} name="repeat" label="When" options={REPEATS} />
+      <FieldRow>
+        <FormDate form={form} name="date" label={repeat === 'once' ? 'Day' : 'First day'} />
+        {repeat !== 'once' && <FormDate form={form} name="last_date" label="Last day" />}
+      </FieldRow>
+      <FormToggle form={form} name="all_day" label="All day" />
+      {!allDay && (
+        <FieldRow>
+          <FormTime
+            form={form}
+            name="from"
+            label="From"
+            hint={repeat === 'through' ? 'On the first day' : undefined}
+          />
+          <FormTime
+            form={form}
+            name="to"
+            label="Until"
+            hint={repeat === 'through' ? 'On the last day' : undefined}
+          />
+        </FieldRow>
+      )}
       {stranding.prompt}
-    </Sheet>
+    </FormSheet>
   );
 }

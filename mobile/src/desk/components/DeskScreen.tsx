@@ -1,9 +1,8 @@
 import {
   type Block,
+  type DeskBooking,
   type Place,
-  type ResourceType,
-  type SlotStatus,
-  formatDate,
+  localDate,
   openingDateOf,
   shiftDate,
 } from '@sports-complex/contract';
@@ -11,58 +10,61 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useNow } from '@/api';
-import { GridSkeleton, SlotGrid, placeAt, useGrid, useTimetable } from '@/availability';
-import {
-  Button,
-  DateField,
-  EmptyState,
-  IconButton,
-  LiveDot,
-  QueryState,
-  Screen,
-  Segmented,
-  Sheet,
-  Text,
-} from '@/components/ui';
-import { useMoney } from '@/complex';
+import { useGrid, useTimetable } from '@/availability';
+import { IconButton, LiveDot, QueryState, Screen, useIsWide } from '@/components/ui';
+import { classes } from '@/lib/classes';
 import { useIsLive } from '@/realtime';
 import { useDeskDay } from '../api';
-import { type DeskCell, deskCellAt, viewOf } from '../desk-cell';
+import type { DeskCell } from '../desk-cell';
+import type { DeskFilter } from '../desk-filter';
 import { BlockSheet } from './BlockSheet';
 import { BookingSheet } from './BookingSheet';
 import { DayAccounts } from './DayAccounts';
+import { DeskGrid } from './DeskGrid';
+import { DeskToolbar } from './DeskToolbar';
+import { FindBookingSheet } from './FindBookingSheet';
 import { LiftBlockSheet } from './LiftBlockSheet';
 import { NewBookingSheet } from './NewBookingSheet';
-
-const TYPES: { value: ResourceType; label: string }[] = [
-  { value: 'court', label: 'Courts' },
-  { value: 'kiosk', label: 'Kiosks' },
-];
+import { TakingsBar } from './Takings';
 
 type Task =
-  | { kind: 'book' | 'close'; place: Place }
+  | { kind: 'book' | 'block'; place: Place }
   | { kind: 'booking'; id: string }
   | { kind: 'lift'; block: Block }
-  | { kind: 'date' };
+  | { kind: 'find' };
 
-export function DeskScreen(): ReactElement {
-  const now = useNow();
-  const money = useMoney();
+/** With no `date` it follows the day that is running, across midnight too. */
+export function DeskScreen({ date: linked }: { date?: string }): ReactElement {
   const live = useIsLive();
-  const today = openingDateOf(useTimetable(), now);
-  const [picked, setPicked] = useState<string>();
-  const [type, setType] = useState<ResourceType>('court');
+  const isWide = useIsWide();
+  const today = openingDateOf(useTimetable(), useNow());
+  const [picked, setPicked] = useState(localDate.safeParse(linked).data);
+  const [filter, setFilter] = useState<DeskFilter>('court');
   const [task, setTask] = useState<Task>();
   const date = picked ?? today;
+  const type = filter === 'kiosk' ? 'kiosk' : 'court';
   const grid = useGrid(type, date);
   const day = useDeskDay(date);
+  // Loaded ahead, so that a step or a switch needs no wait.
+  useGrid(type, shiftDate(date, 1));
+  useGrid(type, shiftDate(date, -1));
+  useGrid('kiosk', date);
+
+  const bookings = day.data?.bookings ?? [];
+  const opened = task?.kind === 'booking' ? bookings.find(({ id }) => id === task.id) : undefined;
   const close = (): void => setTask(undefined);
-  const openBooking =
-    task?.kind === 'booking' ? day.data?.bookings.find(({ id }) => id === task.id) : undefined;
+  const openBooking = ({ id }: DeskBooking): void => setTask({ kind: 'booking', id });
+  const block = (place: Place): void => setTask({ kind: 'block', place });
+
+  function show(chosen: string): void {
+    const date = chosen === today ? undefined : chosen;
+    setPicked(date);
+    router.setParams({ date });
+  }
 
   function open(cell: DeskCell, place: Place): void {
     if (cell.kind === 'free') setTask({ kind: 'book', place });
-    if (cell.kind === 'booking') setTask({ kind: 'booking', id: cell.booking.id });
+    if (cell.kind === 'booking') openBooking(cell.booking);
     if (cell.kind === 'block') setTask({ kind: 'lift', block: cell.block });
   }
 
@@ -75,95 +77,43 @@ export function DeskScreen(): ReactElement {
       titleAccessory={<LiveDot live={live} />}
       actions={<IconButton icon="ban-outline" label="Blocks" onPress={() => router.push('/admin/blocks')} />}
       header={
-        <View className="w-full max-w-md flex-row items-center gap-2 self-center">
-          <IconButton icon="chevron-back" label="Day before" onPress={() => setPicked(shiftDate(date, -1))} />
-          <Text variant="heading" className="flex-1 text-center">
-            {date === today ? `Today, ${formatDate(date)}` : formatDate(date)}
-          </Text>
-          <IconButton
-            icon="calendar-outline"
-            label="Choose a day"
-            onPress={() => setTask({ kind: 'date' })}
-          />
-          <IconButton
-            icon="chevron-forward"
-            label="Day after"
-            onPress={() => setPicked(shiftDate(date, 1))}
-          />
-        </View>
+        <DeskToolbar
+          date={date}
+          today={today}
+          filter={filter}
+          onDate={show}
+          onFilter={setFilter}
+          onFind={() => setTask({ kind: 'find' })}
+        />
       }
     >
-      <View className="w-full max-w-md self-center px-5 py-3">
-        <Segmented label="Show" options={TYPES} value={type} onChange={setType} />
-      </View>
-      <QueryState query={grid} skeleton={<GridSkeleton />}>
-        {(shown) => {
-          const columns: { id: string; name: string; statuses: SlotStatus[] }[] =
-            'courts' in shown ? shown.courts : shown.kiosks;
-          const known = { bookings: day.data?.bookings ?? [], blocks: shown.blocks, now };
-          const accounts = (
+      <View className={classes('flex-1 pt-2', !(grid.data && day.data) && 'overflow-hidden p-5')}>
+        <QueryState query={grid}>
+          {(shown) => (
             <QueryState query={day}>
-              {(data) => <DayAccounts day={data} onOpen={({ id }) => setTask({ kind: 'booking', id })} />}
-            </QueryState>
-          );
-          if (columns.length === 0 || shown.slots.length === 0) {
-            return (
-              <View className="p-5">
-                <EmptyState
-                  icon="calendar-clear-outline"
-                  title={columns.length === 0 ? `No ${type}s yet` : 'Closed on this day'}
-                  action={
-                    columns.length === 0
-                      ? { label: `Add a ${type}`, onPress: () => router.push(`/admin/${type}s`) }
-                      : { label: 'Set opening hours', onPress: () => router.push('/admin/hours') }
-                  }
+              {(accounts) => (
+                <DeskGrid
+                  grid={shown}
+                  filter={filter}
+                  bookings={bookings}
+                  onPress={open}
+                  footer={<DayAccounts day={accounts} onOpen={openBooking} />}
                 />
-              </View>
-            );
-          }
-          if (!day.data) return day.isLoading ? <GridSkeleton /> : accounts;
-          return (
-            <SlotGrid
-              label="The desk's day"
-              columns={columns}
-              slots={shown.slots}
-              cellAt={({ id, statuses }, slot, row) =>
-                viewOf(deskCellAt(placeAt(id, slot), statuses[row], known), money)
-              }
-              onPress={({ id, statuses }, slot, row) =>
-                open(deskCellAt(placeAt(id, slot), statuses[row], known), placeAt(id, slot))
-              }
-              footer={accounts}
-            />
-          );
-        }}
-      </QueryState>
+              )}
+            </QueryState>
+          )}
+        </QueryState>
+      </View>
+      {isWide && day.data && <TakingsBar day={day.data} />}
       {task?.kind === 'book' && grid.data && (
-        <NewBookingSheet
-          grid={grid.data}
-          type={type}
-          start={task.place}
-          onBlock={(place) => setTask({ kind: 'close', place })}
-          onClose={close}
-        />
+        <NewBookingSheet grid={grid.data} type={type} start={task.place} onBlock={block} onClose={close} />
       )}
-      {task?.kind === 'close' && <BlockSheet place={task.place} onClose={close} />}
+      {task?.kind === 'block' && <BlockSheet place={task.place} onClose={close} />}
       {task?.kind === 'lift' && <LiftBlockSheet block={task.block} onClose={close} />}
-      {openBooking && (
-        <BookingSheet
-          booking={openBooking}
-          onBlock={(place) => setTask({ kind: 'close', place })}
-          onClose={close}
-        />
+      {task?.kind === 'find' && (
+        <FindBookingSheet date={date} day={day} onOpen={openBooking} onClose={close} />
       )}
-      <Sheet
-        open={task?.kind === 'date'}
-        title="Choose a day"
-        onClose={close}
-        footer={<Button label="Show this day" onPress={close} />}
-      >
-        <DateField label="Day" value={date} onChange={(chosen) => chosen && setPicked(chosen)} />
-      </Sheet>
+      {opened && <BookingSheet booking={opened} onBlock={block} onClose={close} />}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import {
   type Place,
   type ResourceType,
   bookingRoutes,
+  deskRoutes,
   formatLength,
   formatSpan,
   minutesIn,
@@ -10,11 +11,18 @@ import {
 } from '@sports-complex/contract';
 import { type ReactElement, useState } from 'react';
 import { call, errorMessage, newId, useNow, useWrite } from '@/api';
-import { freeLengths } from '@/availability';
-import { Button, ChoiceField, Notice, Sheet, Text } from '@/components/ui';
+import { type PlaceState, freeLengths, stateOfPlace } from '@/availability';
 import { useCalendar, useComplex, useMoney } from '@/complex';
+import { Button, ChoiceField, Notice, Sheet, Text, Toggle, toast } from '@/components/ui';
 import { DESK_TOPICS } from '../api';
-import { type DeskPlayer, PlayerChoice } from './PlayerChoice';
+import { PlayerChoice, type PlayerDraft } from './PlayerChoice';
+
+const OBSTACLES: Record<PlaceState, string | null> = {
+  free: null,
+  taken: 'Slot just taken',
+  started: 'This slot has ended',
+  not_offered: 'This slot is no longer offered',
+};
 
 type Props = { grid: Grid; type: ResourceType; start: Place; onBlock(place: Place): void; onClose(): void };
 
@@ -22,14 +30,15 @@ export function NewBookingSheet({ grid, type, start, onBlock, onClose }: Props):
   const { courts, kiosks } = useComplex();
   const calendar = useCalendar();
   const money = useMoney();
-  const lengths = freeLengths(grid, start, { now: useNow(), asStaff: true });
+  const asker = { now: useNow(), asStaff: true };
   const [end, setEnd] = useState(start.ends_at);
-  const [player, setPlayer] = useState<DeskPlayer>();
+  const [player, setPlayer] = useState<PlayerDraft>({ typed: '' });
+  const [paysNow, setPaysNow] = useState(false);
   const [attempt] = useState(newId);
   const place = { ...start, ends_at: end };
   const book = useWrite(
-    ({ id, name }: DeskPlayer) =>
-      call(bookingRoutes.create, {
+    async ({ id, name }: { id?: string; name: string }) => {
+      const booking = await call(bookingRoutes.create, {
         headers: { 'idempotency-key': attempt },
         body: {
           ...place,
@@ -37,31 +46,57 @@ export function NewBookingSheet({ grid, type, start, onBlock, onClose }: Props):
           pay_method: 'desk',
           ...(id ? { user_id: id } : { walk_in_name: name }),
         },
-      }),
+      });
+      if (paysNow) await call(deskRoutes.markPaid, { params: { id: booking.id }, body: { paid: true } });
+      toast.success(`${booking.resource_name} booked for ${name}`);
+    },
     { outdates: [...DESK_TOPICS], silent: true, onSuccess: onClose },
   );
   const resource = [...courts, ...kiosks].find(({ id }) => id === start.resource_id);
   if (!resource) return null;
 
+  const lengths = freeLengths(grid, start, asker);
+  // Once it has been sent, the booking in the way may be this very one.
+  const obstacle = book.isIdle ? OBSTACLES[stateOfPlace(grid, place, asker)] : null;
+  const price = money(priceOf(resource, place));
   return (
     <Sheet
       open
       tall
       title={resource.name}
+      unsaved={player.typed.trim() !== '' && !obstacle}
       onClose={onClose}
       footer={
-        <Button
-          label={`Book · ${money(priceOf(resource, place))}`}
-          writes
-          disabled={!player}
-          loading={book.isPending}
-          onPress={() => player && book.mutate(player)}
-        />
+        <>
+          {obstacle && <Notice tone="warning" title={obstacle} />}
+          {book.error && <Notice tone="danger" message={errorMessage(book.error)} />}
+          {player.picked ? (
+            <Button
+              autoFocus
+              label={`Book · ${price}`}
+              writes
+              disabled={obstacle !== null}
+              loading={book.isPending}
+              onPress={() => player.picked && book.mutate(player.picked)}
+            />
+          ) : (
+            <Button
+              label="Block this time instead"
+              icon="ban-outline"
+              variant="ghost"
+              size="small"
+              writes
+              onPress={() => onBlock(place)}
+            />
+          )}
+        </>
       }
     >
-      <Text tone="muted">{formatSpan(calendar, place)}</Text>
-      {book.error && <Notice tone="danger" message={errorMessage(book.error)} />}
-      {lengths.length > 1 && (
+      <Text tone="muted">
+        {formatSpan(calendar, place)} · {price}
+      </Text>
+      <PlayerChoice value={player} onChange={setPlayer} />
+      {lengths.some(({ ends_at }) => ends_at !== end) && (
         <ChoiceField
           label="Length"
           options={lengths.map((length) => ({
@@ -72,15 +107,7 @@ export function NewBookingSheet({ grid, type, start, onBlock, onClose }: Props):
           onChange={setEnd}
         />
       )}
-      <PlayerChoice value={player} onChange={setPlayer} />
-      <Button
-        label="Block this time instead"
-        icon="ban-outline"
-        variant="ghost"
-        size="small"
-        writes
-        onPress={() => onBlock(place)}
-      />
+      <Toggle label="Paid now" value={paysNow} onChange={setPaysNow} />
     </Sheet>
   );
 }

@@ -56,14 +56,11 @@ export function MembersScreen(): ReactElement {
                 key={member.id}
                 member={member}
                 trailing={
-                  <Text
-                    variant="small"
-                    weight="bold"
-                    tone={member.credit_cents > 0 ? 'primary' : 'muted'}
-                    tabular
-                  >
-                    {money(member.credit_cents)}
-                  </Text>
+                  member.credit_cents > 0 && (
+                    <Text variant="small" weight="bold" tone="primary" tabular>
+                      {money(member.credit_cents)}
+                    </Text>
+                  )
                 }
                 onPress={() => router.push(`/admin/members/${member.id}`)}
               />

@@ -1,0 +1,57 @@
+import { SPORT_NAMES } from '@sports-complex/contract';
+import { type ReactElement, useState } from 'react';
+import { useComplex } from '@/complex';
+import { Chip, ChipRow, Field } from '@/components/ui';
+import { sportsToTellApart } from '../desk-filter';
+
+/** With more than this, the groups come first and the rest on request. */
+const MOST_LISTED = 12;
+
+type Props = { value: string[]; onChange(ids: string[]): void; error?: string };
+
+/** Courts and kiosks, picked one at a time or by the group. */
+export function ResourceChoice({ value, onChange, error }: Props): ReactElement {
+  const { courts, kiosks } = useComplex();
+  const resources = [...courts, ...kiosks];
+  const [listsAll, setListsAll] = useState(resources.length <= MOST_LISTED);
+  const [pickedFirst] = useState(value);
+  const listed = resources.filter(({ id }) => listsAll || pickedFirst.includes(id));
+  const groups = [
+    { name: 'All courts', members: courts },
+    ...sportsToTellApart(courts).map((sport) => ({
+      name: `All ${SPORT_NAMES[sport].toLowerCase()}`,
+      members: courts.filter((court) => court.sport === sport),
+    })),
+    { name: 'All kiosks', members: kiosks },
+  ].filter(({ members }) => members.length > 1);
+
+  function chipFor(key: string, name: string, ids: string[]): ReactElement {
+    const selected = ids.every((id) => value.includes(id));
+    const others = value.filter((id) => !ids.includes(id));
+    return (
+      <Chip
+        key={key}
+        label={name}
+        variant={ids.length > 1 ? 'tint' : 'plain'}
+        selected={selected}
+        onPress={() => onChange(selected ? others : [...others, ...ids])}
+      />
+    );
+  }
+
+  return (
+    <Field label="Where" error={error}>
+      <ChipRow wrap>
+        {groups.map(({ name, members }) =>
+          chipFor(
+            name,
+            name,
+            members.map(({ id }) => id),
+          ),
+        )}
+        {listed.map(({ id, name }) => chipFor(id, name, [id]))}
+        {!listsAll && <Chip label="One by one" icon="list" onPress={() => setListsAll(true)} />}
+      </ChipRow>
+    </Field>
+  );
+}
