@@ -2,7 +2,8 @@ import { bookingRoutes, complexRoutes } from '@sports-complex/contract';
 import { expect, expectAccessible, test } from './fixtures';
 
 test('staff add a court, with the price as they type it', async ({ club }) => {
-  const page = await club.open(club.staff, '/admin/courts');
+  const page = await club.open(club.staff, '/admin');
+  await page.getByRole('button', { name: 'Add a court' }).click();
   await expect(page.getByText('No courts yet')).toBeVisible();
   await page.getByRole('button', { name: 'Add a court' }).click();
   await page.getByRole('button', { name: 'Save court' }).click();
@@ -11,6 +12,12 @@ test('staff add a court, with the price as they type it', async ({ club }) => {
   await page.getByRole('radio', { name: 'Beach tennis' }).click();
   await page.getByRole('textbox', { name: 'Price per hour' }).fill('40,5');
   await expectAccessible(page);
+
+  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await page.goBack();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(page).toHaveURL(/\/admin\/courts$/);
   await page.getByRole('button', { name: 'Save court' }).click();
 
   await expect(page.getByText('Beach tennis · $40.50 an hour')).toBeVisible();

@@ -5,9 +5,11 @@ test('the desk books a walk-in, takes the money, cancels and pays it back', asyn
   await club.court('Padel 1', { price_per_hour_cents: 4000 });
   const page = await club.open(club.staff, '/admin/desk');
   await page.getByLabel('Padel 1, 11:00, free').click();
-  await page.getByLabel('Who is it for?').fill('Zed Walker');
-  await page.getByText('Walk-in: Zed Walker').click();
-  await page.getByRole('button', { name: 'Book · $40' }).click();
+  await expect(page.getByLabel('Who is it for?')).toBeFocused();
+  await page.keyboard.type('Zed Walker\n');
+  await expect(page.getByRole('button', { name: 'Book · $40' })).toBeFocused();
+  await expectAccessible(page);
+  await page.keyboard.press('Enter');
 
   await page.getByLabel('Padel 1, 11:00, Zed Walker, Owes $40').click();
   await page.getByRole('button', { name: 'Mark $40 paid' }).click();

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { block, spanFields } from './availability';
+import { spanFields } from './availability';
 import { booking } from './bookings';
 import { MAX_RESOURCES, strandingQuery } from './complex';
-import { byId, done, id, line, localDate, pageOf, pageQuery } from './fields';
+import { byId, done, id, instant, line, localDate, pageOf, pageQuery } from './fields';
 import { defineRoutes } from './route';
 
 export const MAX_BLOCK_DAYS = 366;
@@ -37,6 +37,12 @@ export const newBlock = z.object({
   repeat_weekly_until: localDate.optional(),
 });
 export type NewBlock = z.output<typeof newBlock>;
+
+/** What is left of the blocks that were made together. Its span is that of the next one. */
+export const blockSeries = newBlock
+  .omit({ repeat_weekly_until: true })
+  .extend({ id, last_starts_at: instant });
+export type BlockSeries = z.output<typeof blockSeries>;
 
 export const deskRoutes = defineRoutes({
   day: {
@@ -76,10 +82,10 @@ export const deskRoutes = defineRoutes({
   blocks: {
     method: 'GET',
     path: '/admin/blocks',
-    summary: 'Blocks that have not ended, soonest first',
+    summary: 'Each series of blocks that has not ended, soonest first',
     access: 'staff',
     query: pageQuery,
-    reply: pageOf(block),
+    reply: pageOf(blockSeries),
   },
   createBlock: {
     method: 'POST',

@@ -1,7 +1,18 @@
-import { type DeskBooking, type DeskDay, deskRoutes, shiftDate } from '@sports-complex/contract';
-import { type UseQueryOptions, type UseQueryResult, useQuery } from '@tanstack/react-query';
+import {
+  type BlockSeries,
+  type DeskBooking,
+  type DeskDay,
+  deskRoutes,
+  shiftDate,
+} from '@sports-complex/contract';
+import {
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+  useQuery,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { call, queryClient } from '@/api';
+import { type PagedQuery, call, queryClient, usePagedQuery, useWrite } from '@/api';
 
 /** What every change made at the desk outdates. */
 export const DESK_TOPICS = ['desk', 'bookings'] as const;
@@ -24,4 +35,17 @@ export function rememberBooking(changed: DeskBooking): void {
     { queryKey: ['desk', 'day'], type: 'active' },
     (day) => day && { ...day, bookings: day.bookings.map((old) => (old.id === changed.id ? changed : old)) },
   );
+}
+
+export function useBlocks(): PagedQuery<BlockSeries> {
+  return usePagedQuery(['desk', 'block-series'], (cursor) => call(deskRoutes.blocks, { query: { cursor } }));
+}
+
+/** Takes the id of one block or of a series. */
+export function useLiftBlock(onSuccess: () => void): UseMutationResult<unknown, Error, string> {
+  return useWrite((id: string) => call(deskRoutes.removeBlock, { params: { id } }), {
+    outdates: [...DESK_TOPICS],
+    success: 'Block lifted',
+    onSuccess,
+  });
 }

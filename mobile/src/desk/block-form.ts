@@ -64,7 +64,7 @@ export function blockFormFor(calendar: Calendar, today: string, place?: Place): 
 }
 
 /** Midnight, or the closing time if the day's hours run past it. */
-function endOfDay(timetable: Timetable, date: string): string {
+export function endOfDay(timetable: Timetable, date: string): string {
   const midnight = timetable.calendar.instantOf(shiftDate(date, 1), '00:00');
   const closes = openSpan(timetable, date)?.ends_at ?? midnight;
   return closes > midnight ? closes : midnight;

@@ -1,26 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import {
-  type Block,
   type Calendar,
   DAY,
   MAX_BLOCK_DAYS,
   type NewBlock,
-  type Page,
-  type PageQuery,
   type Span,
-  id,
-  instant,
   overlaps,
   shiftDate,
-  toInstant,
 } from '@sports-complex/contract';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import { catalogIn } from '../complex';
 import { malformed, missing, refused } from '../core/errors';
-import type { Services } from '../core/services';
 import type { Write } from '../core/write';
-import { readCursor, toPage } from '../db/paging';
 import { type Consent, reshape } from './reshape';
 
 /** Repeats keep their wall-clock time across clock changes. */
@@ -94,23 +85,4 @@ export async function liftBlock(tx: Write, consent: Consent, blockOrSeriesId: st
         .returning('id')
         .executeTakeFirstOrThrow(() => missing('block')),
   });
-}
-
-export async function listBlocks(
-  { db, clock }: Services,
-  { cursor, limit }: PageQuery,
-): Promise<Page<Block>> {
-  const after = readCursor(cursor, z.tuple([instant, id]));
-  const rows = await db
-    .selectFrom('blocks')
-    .selectAll()
-    .where('ends_at', '>', toInstant(clock.now()))
-    .$if(after !== undefined, (query) =>
-      query.where(sql`(starts_at, id)`, '>', sql`(${after?.[0]}, ${after?.[1]})`),
-    )
-    .orderBy('starts_at')
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
-  return toPage(rows, limit, (row) => [row.starts_at, row.id]);
 }

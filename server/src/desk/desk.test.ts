@@ -51,11 +51,34 @@ test('a weekly block keeps its hour across a clock change, and lifts as a series
     reason: 'Class',
     repeat_weekly_until: '2027-03-18',
   });
-  const starts = async () => (await staff.get('/admin/blocks')).body.items.map(({ starts_at }) => starts_at);
+  const starts = async () =>
+    (await staff.get('/admin/blocks')).body.items.flatMap((item) => [item.starts_at, item.last_starts_at]);
   expect(await starts()).toEqual(['2027-03-11T23:00:00.000Z', '2027-03-18T22:00:00.000Z']);
   expect((await staff.get('/availability?date=2027-03-18')).body.blocks).toMatchObject([{ reason: 'Class' }]);
   await staff.delete(`/admin/blocks/${series.id}`);
   expect(await starts()).toEqual([]);
+});
+
+test('blocks are listed by the series, a page at a time, without retired courts', async () => {
+  const { staff, padel1, tennis1 } = await openComplex(server);
+  const block = (reason, time, resource_ids) =>
+    staff.post('/admin/blocks', {
+      reason,
+      resource_ids,
+      starts_at: at(DAY, time),
+      ends_at: at(DAY, '22:00'),
+    });
+  await block('Nets', '20:00', [tennis1.id]);
+  await block('Rain', '18:00', [padel1.id, tennis1.id]);
+
+  const { body: first } = await staff.get('/admin/blocks?limit=1');
+  expect(first.items).toMatchObject([{ reason: 'Rain', resource_ids: [padel1.id, tennis1.id].sort() }]);
+  expect((await staff.get(`/admin/blocks?limit=1&cursor=${first.next_cursor}`)).body).toMatchObject({
+    items: [{ reason: 'Nets' }],
+    next_cursor: null,
+  });
+  await staff.delete(`/admin/courts/${tennis1.id}`);
+  expect((await staff.get('/admin/blocks')).body.items).toMatchObject([{ resource_ids: [padel1.id] }]);
 });
 
 test("the day's takings and debts follow the desk's marks, and a cancelled walk-in is owed", async () => {

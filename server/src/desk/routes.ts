@@ -3,7 +3,8 @@ import { readBooking } from '../bookings';
 import type { Actor } from '../core/services';
 import { type Write, write } from '../core/write';
 import type { Feature } from '../http/feature';
-import { addBlock, liftBlock, listBlocks } from './blocks';
+import { listBlockSeries } from './block-series';
+import { addBlock, liftBlock } from './blocks';
 import { readDeskDay } from './day';
 import { markNoShow, markPaid, markPaidBack } from './marks';
 import { consentOf } from './reshape';
@@ -24,7 +25,7 @@ export const deskFeature: Feature = {
       mark(call, (tx, booking) => markNoShow(tx, booking, call.body.no_show)),
     );
     route(deskRoutes.markPaidBack, (call) => mark(call, markPaidBack));
-    route(deskRoutes.blocks, ({ query }) => listBlocks(services, query));
+    route(deskRoutes.blocks, ({ query }) => listBlockSeries(services, query));
     route(deskRoutes.createBlock, (call) =>
       write(services, (tx) => addBlock(tx, consentOf(call), call.body)),
     );

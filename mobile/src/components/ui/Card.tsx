@@ -76,23 +76,24 @@ export function ListRow({
   children,
   ...card
 }: RowProps): ReactNode {
-  // With large type the words take the whole width: the picture goes, and what trails moves under them.
+  // What trails moves under the words rather than squeeze them. With large type the icon goes too.
   const isCramped = useIsCramped();
   return (
     <Card {...card} className={classes(dense && 'py-2.5', card.className)}>
       <View className="flex-row items-center gap-3">
         {icon ? !isCramped && <IconTile name={icon} /> : leading}
-        <View className="flex-1">
-          <Text weight="bold">{title}</Text>
-          {subtitle ? (
-            <Text variant="small" tone="muted" numberOfLines={subtitleLines}>
-              {subtitle}
-            </Text>
-          ) : null}
-          {children ? <View className="mt-1.5 gap-1.5">{children}</View> : null}
-          {isCramped && trailing ? <View className="mt-1.5 items-start">{trailing}</View> : null}
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+          <View className={classes('shrink grow', isCramped ? 'basis-full' : 'basis-[110px]')}>
+            <Text weight="bold">{title}</Text>
+            {subtitle ? (
+              <Text variant="small" tone="muted" numberOfLines={subtitleLines}>
+                {subtitle}
+              </Text>
+            ) : null}
+            {children ? <View className="mt-1.5 gap-1.5">{children}</View> : null}
+          </View>
+          {trailing ? <View className="max-w-full flex-row items-center gap-3">{trailing}</View> : null}
         </View>
-        {!isCramped && trailing}
         {card.onPress && (
           <Icon name="chevron-forward" size={18} tone={card.variant === 'outline' ? 'primary' : 'muted'} />
         )}

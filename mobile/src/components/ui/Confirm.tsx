@@ -50,7 +50,7 @@ export function ConfirmHost(): ReactNode {
         <View className="flex-1 items-center justify-center bg-black/60 p-5">
           <View className="max-h-[85%] w-full max-w-[400px] gap-2 rounded-sheet bg-white p-6">
             <ScrollView className="mb-3 grow-0" contentContainerClassName="gap-2">
-              <Text role="heading" aria-level={2} variant="title">
+              <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.4}>
                 {asked.title}
               </Text>
               {asked.message ? <Text tone="muted">{asked.message}</Text> : null}

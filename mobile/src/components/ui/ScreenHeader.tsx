@@ -6,7 +6,7 @@ import { classes } from '@/lib/classes';
 import { IconButton } from './IconButton';
 import { Stripes } from './Stripes';
 import { Surface } from './Surface';
-import { Text } from './Text';
+import { PinnedText, Text } from './Text';
 
 /** After a reload or from a link there is nothing to go back to. */
 export function goBack(fallback: Href = '/'): void {
@@ -41,29 +41,30 @@ export function ScreenHeader({
   const tabVariant = brand ? 'brand' : 'display';
   return (
     <Surface dark>
-      <View style={{ paddingTop: top }}>
-        <Stripes />
-        <View className={classes('w-full gap-3 self-center px-5 py-4', !wide && 'max-w-form')}>
-          <View className="min-h-11 flex-row items-center gap-3">
-            {!tab && <IconButton icon="chevron-back" label="Back" onPress={() => goBack(backTo)} />}
-            <View className={classes('flex-1 flex-row items-center gap-3', !tab && 'justify-center')}>
-              <Text
-                role="heading"
-                variant={tab ? tabVariant : 'heading'}
-                tone={brand ? 'gold' : 'default'}
-                numberOfLines={tab ? 1 : 2}
-                maxFontSizeMultiplier={1.4}
-                className={classes('shrink', tab ? 'pr-1' : 'text-center')}
-              >
-                {title}
-              </Text>
-              {titleAccessory}
+      <PinnedText>
+        <View style={{ paddingTop: top }}>
+          <Stripes />
+          <View className={classes('w-full gap-3 self-center px-5 py-4', !wide && 'max-w-form')}>
+            <View className="min-h-11 flex-row items-center gap-3">
+              {!tab && <IconButton icon="chevron-back" label="Back" onPress={() => goBack(backTo)} />}
+              <View className={classes('flex-1 flex-row items-center gap-3', !tab && 'justify-center')}>
+                <Text
+                  role="heading"
+                  variant={tab ? tabVariant : 'heading'}
+                  tone={brand ? 'gold' : 'default'}
+                  numberOfLines={tab ? 1 : 2}
+                  className={classes('shrink', tab ? 'pr-1' : 'text-center')}
+                >
+                  {title}
+                </Text>
+                {titleAccessory}
+              </View>
+              <View className="min-w-11 flex-row justify-end gap-2">{actions}</View>
             </View>
-            <View className="min-w-11 flex-row justify-end gap-2">{actions}</View>
+            {header}
           </View>
-          {header}
         </View>
-      </View>
+      </PinnedText>
     </Surface>
   );
 }

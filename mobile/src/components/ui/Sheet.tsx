@@ -8,7 +8,7 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { SheetPanel } from './SheetPanel';
 import { Surface } from './Surface';
-import { Text } from './Text';
+import { PinnedText, Text } from './Text';
 import { ToastHost } from './ToastHost';
 import { confirmDiscard, useDiscardPrompt } from './useDiscardPrompt';
 
@@ -58,16 +58,17 @@ export function Sheet({ open, title, onClose, footer, tall = false, unsaved, chi
                 onDragAway={unsaved ? undefined : onClose}
                 heading={
                   <View className="flex-row items-center gap-3 px-5 pb-3">
-                    <Text
-                      role="heading"
-                      aria-level={2}
-                      variant="title"
-                      numberOfLines={3}
-                      maxFontSizeMultiplier={1.4}
-                      className="flex-1"
-                    >
-                      {title}
-                    </Text>
+                    <PinnedText>
+                      <Text
+                        role="heading"
+                        aria-level={2}
+                        variant="title"
+                        numberOfLines={3}
+                        className="flex-1"
+                      >
+                        {title}
+                      </Text>
+                    </PinnedText>
                     <IconButton icon="close" label="Close" onPress={close} />
                   </View>
                 }
@@ -76,7 +77,7 @@ export function Sheet({ open, title, onClose, footer, tall = false, unsaved, chi
                     className={classes('gap-2 px-5', Boolean(footer) && 'border-t border-line pt-3')}
                     style={{ paddingBottom: bottom + 16 }}
                   >
-                    {footer}
+                    <PinnedText>{footer}</PinnedText>{' '}
                   </View>
                 }
               >

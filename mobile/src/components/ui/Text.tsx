@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, createContext, use } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { classes } from '@/lib/classes';
 import { type Tone, useToneColor } from './Surface';
@@ -18,6 +18,15 @@ const VARIANTS = {
 
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 
+const MAX_SCALE = 2;
+const MAX_PINNED_SCALE = 1.4;
+const MaxScaleContext = createContext(MAX_SCALE);
+
+/** Text that stays on screen grows less with large type, to leave room for what scrolls. */
+export function PinnedText({ children }: { children: ReactNode }): ReactNode {
+  return <MaxScaleContext value={MAX_PINNED_SCALE}>{children}</MaxScaleContext>;
+}
+
 type Props = TextProps & {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
@@ -35,10 +44,11 @@ export function Text({
   ...props
 }: Props): ReactNode {
   const color = useToneColor(tone ?? (variant === 'label' ? 'muted' : 'default'));
+  const maxScale = use(MaxScaleContext);
   const { size, font } = VARIANTS[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxScale}
       className={classes(size, weight ? WEIGHTS[weight] : font, className)}
       style={[{ color }, tabular && TABULAR, style]}
       {...props}

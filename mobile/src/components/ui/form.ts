@@ -31,7 +31,11 @@ export function submitForm<Input extends FieldValues, Output>(
       } catch (error) {
         const field = isApiError(error) ? error.field : undefined;
         const isShown = field !== undefined && get(form.getValues(), field) !== undefined;
-        form.setError(isShown ? (field as Path<Input>) : 'root.server', { message: errorMessage(error) });
+        form.setError(
+          isShown ? (field as Path<Input>) : 'root.server',
+          { message: errorMessage(error) },
+          { shouldFocus: isShown },
+        );
       }
     })();
 }

@@ -1,16 +1,15 @@
-import { type Block, deskRoutes } from '@sports-complex/contract';
+import type { BlockSeries } from '@sports-complex/contract';
 import { type ReactElement, useState } from 'react';
-import { call, usePagedQuery } from '@/api';
+import { View } from 'react-native';
 import { Button, EmptyState, LoadMore, QueryState, Screen } from '@/components/ui';
+import { useBlocks } from '../api';
 import { BlockRow } from './BlockRow';
 import { BlockSheet } from './BlockSheet';
-import { LiftBlockSheet } from './LiftBlockSheet';
+import { LiftSeriesSheet } from './LiftBlockSheet';
 
 export function BlocksScreen(): ReactElement {
-  const blocks = usePagedQuery(['desk', 'blocks'], (cursor) =>
-    call(deskRoutes.blocks, { query: { cursor } }),
-  );
-  const [open, setOpen] = useState<Block | 'new'>();
+  const blocks = useBlocks();
+  const [open, setOpen] = useState<BlockSeries | 'new'>();
   const close = (): void => setOpen(undefined);
   return (
     <Screen
@@ -28,7 +27,11 @@ export function BlocksScreen(): ReactElement {
               message="Block courts for maintenance, rain, a holiday, an event or a weekly class."
             />
           ) : (
-            items.map((block) => <BlockRow key={block.id} block={block} onPress={() => setOpen(block)} />)
+            <View className="gap-2.5">
+              {items.map((block) => (
+                <BlockRow key={block.id} block={block} onPress={() => setOpen(block)} />
+              ))}
+            </View>
           )
         }
       </QueryState>
@@ -36,7 +39,7 @@ export function BlocksScreen(): ReactElement {
       {open === 'new' ? (
         <BlockSheet onClose={close} />
       ) : (
-        open && <LiftBlockSheet block={open} onClose={close} />
+        open && <LiftSeriesSheet series={open} onClose={close} />
       )}
     </Screen>
   );

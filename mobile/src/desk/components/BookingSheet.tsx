@@ -1,4 +1,5 @@
 import {
+  DELETED_PLAYER_NAME,
   type DeskBooking,
   type Place,
   bookingRoutes,
@@ -103,7 +104,9 @@ export function BookingSheet({ booking, onBlock, onClose }: Props): ReactElement
         <View className="flex-row flex-wrap gap-1.5">
           <PaymentBadge booking={booking} />
           {paid && <Badge label={booking.pay_method === 'app' ? 'In the app' : 'At the desk'} />}
-          <Badge label={booking.user_id ? 'Member' : 'Walk-in'} />
+          {booking.player_name !== DELETED_PLAYER_NAME && (
+            <Badge label={booking.user_id ? 'Member' : 'Walk-in'} />
+          )}
         </View>
       </ListRow>
       <View className="flex-row flex-wrap gap-2">

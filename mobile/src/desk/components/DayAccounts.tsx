@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { call, useWrite } from '@/api';
 import { useCalendar, useMoney } from '@/complex';
-import { Button, ListRow, Section, ShortList, confirm, useIsWide } from '@/components/ui';
+import { Button, ListRow, Section, ShortList, Text, confirm, useIsWide } from '@/components/ui';
 import { DESK_TOPICS } from '../api';
 import { BookingRow } from './BookingRow';
 import { TakingsCard } from './Takings';
@@ -48,7 +48,7 @@ export function DayAccounts({ day, onOpen }: Props): ReactElement {
   const isWide = useIsWide();
   const debts = day.bookings.filter(({ payment_status }) => payment_status === 'none');
   return (
-    <View className="w-full max-w-form gap-5 self-center py-5 pl-4">
+    <View className="gap-5">
       {!isWide && <TakingsCard day={day} />}
       {day.refunds_owed.length > 0 && (
         <Section title="To pay back">
@@ -57,13 +57,12 @@ export function DayAccounts({ day, onOpen }: Props): ReactElement {
           ))}
         </Section>
       )}
-      {debts.length > 0 && (
-        <Section title="Still to pay">
-          <ShortList key={day.date} items={debts} first={DEBTS_FIRST_LISTED}>
-            {(booking) => <BookingRow key={booking.id} booking={booking} onOpen={onOpen} />}
-          </ShortList>
-        </Section>
-      )}
+      <Section title="Still to pay">
+        {debts.length === 0 && <Text tone="muted">Nobody owes for this day.</Text>}
+        <ShortList key={day.date} items={debts} first={DEBTS_FIRST_LISTED}>
+          {(booking) => <BookingRow key={booking.id} booking={booking} onOpen={onOpen} />}
+        </ShortList>
+      </Section>
     </View>
   );
 }

@@ -29,7 +29,7 @@ export function DeskGrid({ grid, filter, bookings, footer, onPress }: Props): Re
     const noun = filter === 'kiosk' ? 'kiosk' : 'court';
     return (
       <ScrollView>
-        <View className="w-full max-w-form self-center p-5">
+        <View className="w-full max-w-form gap-5 self-center p-5">
           <EmptyState
             icon="calendar-clear-outline"
             title={columns.length === 0 ? `No ${noun}s to book` : 'Closed on this day'}
@@ -39,8 +39,8 @@ export function DeskGrid({ grid, filter, bookings, footer, onPress }: Props): Re
                 : { label: 'Set opening hours', onPress: () => router.push('/admin/hours') }
             }
           />
+          {footer}
         </View>
-        <View className="pr-4">{footer}</View>
       </ScrollView>
     );
   }
@@ -51,7 +51,7 @@ export function DeskGrid({ grid, filter, bookings, footer, onPress }: Props): Re
       slots={grid.slots}
       cellAt={(column, slot, row) => viewOf(cellAt(column, slot, row), slot, { money, calendar })}
       onPress={(column, slot, row) => onPress(cellAt(column, slot, row), placeAt(column.id, slot))}
-      footer={footer}
+      footer={<View className="w-full max-w-form self-center py-5 pl-4">{footer}</View>}
     />
   );
 }

@@ -11,7 +11,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useNow } from '@/api';
 import { useGrid, useTimetable } from '@/availability';
-import { IconButton, LiveDot, QueryState, Screen, useIsWide } from '@/components/ui';
+import { IconButton, LiveDot, QueryState, Screen, Sheet, useIsWide } from '@/components/ui';
 import { classes } from '@/lib/classes';
 import { useIsLive } from '@/realtime';
 import { useDeskDay } from '../api';
@@ -31,7 +31,7 @@ type Task =
   | { kind: 'book' | 'block'; place: Place }
   | { kind: 'booking'; id: string }
   | { kind: 'lift'; block: Block }
-  | { kind: 'find' };
+  | { kind: 'find' | 'accounts' };
 
 /** With no `date` it follows the day that is running, across midnight too. */
 export function DeskScreen({ date: linked }: { date?: string }): ReactElement {
@@ -104,7 +104,12 @@ export function DeskScreen({ date: linked }: { date?: string }): ReactElement {
           )}
         </QueryState>
       </View>
-      {isWide && day.data && <TakingsBar day={day.data} />}
+      {isWide && day.data && <TakingsBar day={day.data} onList={() => setTask({ kind: 'accounts' })} />}
+      {task?.kind === 'accounts' && day.data && (
+        <Sheet open title="Who owes" onClose={close}>
+          <DayAccounts day={day.data} onOpen={openBooking} />
+        </Sheet>
+      )}
       {task?.kind === 'book' && grid.data && (
         <NewBookingSheet grid={grid.data} type={type} start={task.place} onBlock={block} onClose={close} />
       )}

@@ -19,11 +19,12 @@ export function FindBookingSheet({ date, day, onOpen, onClose }: Props): ReactEl
   const [typed, setTyped] = useState('');
   const found = findBookings(day.data?.bookings ?? [], typed, useNow());
   return (
-    <Sheet open tall title={`Bookings on ${formatDate(date)}`} onClose={onClose}>
+    <Sheet open tall title="Find a booking" onClose={onClose}>
       <TextField
         label="Player, guest or court"
         placeholder="Player, guest or court"
         hideLabel
+        hint={formatDate(date)}
         icon="search"
         autoFocus
         autoCorrect={false}

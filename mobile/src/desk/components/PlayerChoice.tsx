@@ -48,7 +48,7 @@ export function PlayerChoice({ value: { typed, picked }, onChange }: Props): Rea
         label="Who is it for?"
         icon="search"
         placeholder="A member or a walk-in"
-        error={members.isError ? "Members can't be searched right now." : undefined}
+        error={members.isError || members.isPaused ? "Members can't be searched right now." : undefined}
         autoFocus
         autoCapitalize="words"
         autoCorrect={false}

@@ -2,6 +2,7 @@ import { SPORT_NAMES } from '@sports-complex/contract';
 import { type ReactElement, useState } from 'react';
 import { useComplex } from '@/complex';
 import { Chip, ChipRow, Field } from '@/components/ui';
+import { describePlaces } from '../block-wording';
 import { sportsToTellApart } from '../desk-filter';
 
 /** With more than this, the groups come first and the rest on request. */
@@ -11,7 +12,8 @@ type Props = { value: string[]; onChange(ids: string[]): void; error?: string };
 
 /** Courts and kiosks, picked one at a time or by the group. */
 export function ResourceChoice({ value, onChange, error }: Props): ReactElement {
-  const { courts, kiosks } = useComplex();
+  const complex = useComplex();
+  const { courts, kiosks } = complex;
   const resources = [...courts, ...kiosks];
   const [listsAll, setListsAll] = useState(resources.length <= MOST_LISTED);
   const [pickedFirst] = useState(value);
@@ -40,7 +42,7 @@ export function ResourceChoice({ value, onChange, error }: Props): ReactElement 
   }
 
   return (
-    <Field label="Where" error={error}>
+    <Field label="Where" error={error} hint={listsAll ? undefined : describePlaces(complex, value)}>
       <ChipRow wrap>
         {groups.map(({ name, members }) =>
           chipFor(

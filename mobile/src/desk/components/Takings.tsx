@@ -2,7 +2,7 @@ import type { DeskDay } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMoney } from '@/complex';
-import { Card, Section, Text, type Tone } from '@/components/ui';
+import { Button, Card, Section, Text, type Tone } from '@/components/ui';
 
 function Totals({ day }: { day: DeskDay }): ReactElement[] {
   const money = useMoney();
@@ -34,14 +34,15 @@ export function TakingsCard({ day }: { day: DeskDay }): ReactElement {
 }
 
 /** A wide screen has room to keep the takings in view. */
-export function TakingsBar({ day }: { day: DeskDay }): ReactElement {
+export function TakingsBar({ day, onList }: { day: DeskDay; onList(): void }): ReactElement {
   return (
     <View
       role="group"
       aria-label="The day's takings"
-      className="flex-row flex-wrap justify-center gap-x-12 border-t border-line px-5 py-3"
+      className="flex-row flex-wrap items-center justify-center gap-x-10 border-t border-line px-5 py-1"
     >
       <Totals day={day} />
+      <Button label="Who owes" icon="list" variant="ghost" size="small" onPress={onList} />
     </View>
   );
 }
