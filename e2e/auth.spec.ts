@@ -30,7 +30,7 @@ test('check 1: from empty data, a new user signs up and lands on Home with its e
   await expectAccessible(desk);
   const setUp = desk.waitForRequest('**/api/v1/setup');
   await button(desk, 'Open the complex').click();
-  expect((await setUp).postDataJSON().complex).toMatchObject({ time_zone: 'Europe/Madrid', currency: 'NZD' });
+  expect((await setUp).postDataJSON().complex).toMatchObject({ time_zone: 'Europe/Madrid', currency: 'EUR' });
   await desk.getByRole('tab', { name: 'Admin' }).click();
   await expect(desk.getByText('Front desk')).toBeVisible();
   await expectAccessible(desk);

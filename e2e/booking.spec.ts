@@ -3,6 +3,7 @@ import {
   BOOKING_LIMIT_MESSAGE,
   KIOSK_LIMIT_MESSAGE,
   accountRoutes,
+  bookingRoutes,
   paymentRoutes,
 } from '@sports-complex/contract';
 import {
@@ -88,8 +89,10 @@ test('check 5: cancelling 13 h ahead refunds, and 11 h ahead is refused', async 
   await page.goto('/bookings');
   await expect(button(page, 'Cancel booking')).toHaveCount(1);
   await button(page, 'Cancel booking').click();
-  await button(page, 'Yes, cancel it').click();
-  await expect(shown(page, /until 12 hours before it starts/)).toBeVisible();
+  await expect(
+    page.getByRole('alert').filter({ hasText: "can't be cancelled. Ask at the desk." }),
+  ).toBeVisible();
+  await expect(ana.call(bookingRoutes.cancel, { params: { id: late.id } })).rejects.toThrow('too_late');
   expect(await upcomingOf(ana)).toMatchObject([{ id: late.id, payment_status: 'paid' }]);
 });
 
@@ -211,6 +214,8 @@ test('a hold counts down, and can be paid, switched to the desk or dropped', asy
   await page.getByRole('radio', { name: 'In the app' }).click();
   await button(page, 'Book · $40').click();
   await expect(shown(page, /Held for (10:0\d|9:\d\d)/)).toBeVisible();
+  await button(page, 'Pay now').click();
+  await expect(page.getByText(/Held for.*You have \$10 of credit/)).toBeVisible();
   await button(page, 'Pay at the desk').click();
   await expect(shown(page, '$40 · pay at the desk')).toBeVisible();
 

@@ -28,3 +28,14 @@ afterEach(() => {
   cleanup();
   queryClient.clear();
 });
+
+// A phone ends the app's timers with its process: the cache's next save, a socket's next try. Jest doesn't.
+const timers: NodeJS.Timeout[] = [];
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply(start, _, parameters) {
+    const timer = Reflect.apply(start, globalThis, parameters);
+    timers.push(timer);
+    return timer;
+  },
+});
+afterAll(() => timers.forEach(clearTimeout));

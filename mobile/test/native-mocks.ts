@@ -20,8 +20,7 @@ jest.mock('expo-crypto', () => ({
 }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 
-// FlashList draws only what fits in its measured size, and nothing is measured here.
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('./whole-list').WholeList }));
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },

@@ -5,6 +5,7 @@ import { type Query, QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { isApiError } from './errors';
+import { serializeReplies } from './stored-replies';
 
 export type AppQueryKey = readonly [Topic | 'status', ...unknown[]];
 
@@ -30,7 +31,11 @@ export const queryClient = new QueryClient({
   },
 });
 
-const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'replies' });
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: 'replies',
+  serialize: serializeReplies,
+});
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister,

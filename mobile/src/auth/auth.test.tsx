@@ -89,12 +89,13 @@ test("set-up starts from the device's zone and its currency, and finds others by
     ],
   });
   launch({ signedOut: <SetUpScreen /> });
+  await screen.findByRole('button', { name: 'Currency: INR, Indian Rupee' });
   await press('Time zone: Asia/Kolkata, India: Mumbai');
   await type('Search', ' brasilia ');
   await press(/America\/Sao Paulo/);
-  await press('Currency: INR, Indian Rupee');
-  await type('Search', 'real');
-  await press(/BRL/);
+  await press('Currency: BRL, Brazilian Real');
+  await type('Search', 'rupee');
+  await press(/INR/);
   expect(screen.getByRole('button', { name: /^Time zone: America\/Sao Paulo/ })).toBeVisible();
-  expect(screen.getByRole('button', { name: /^Currency: BRL/ })).toBeVisible();
+  expect(screen.getByRole('button', { name: /^Currency: INR/ })).toBeVisible();
 });

@@ -17,8 +17,8 @@ import {
 
 type Viewer = Pick<User, 'id' | 'role'>;
 
-export function isUpcoming({ status, ends_at }: Booking, now: number): boolean {
-  return (status === 'held' || status === 'confirmed') && Date.parse(ends_at) > now;
+export function isUpcoming({ status, ends_at, hold_expires_at }: Booking, now: number): boolean {
+  return (status === 'held' || status === 'confirmed') && Date.parse(hold_expires_at ?? ends_at) > now;
 }
 
 export function canMove(booking: Booking, viewer: Viewer, now: number): boolean {

@@ -1,5 +1,6 @@
-export { paymentText, startsInText, whenText } from './booking-text';
+export { countdownText, paymentText, startsInText, whenText } from './booking-text';
 export { BookingScreen } from './components/BookingScreen';
 export { BookingsScreen, NoBookings } from './components/BookingsScreen';
 export { ConfirmScreen } from './components/ConfirmScreen';
-export { fetchUpcoming, openConfirm, useBooking, useUpcomingBookings } from './hooks';
+export { fetchUpcoming, openConfirm, useBooking, useBookings, useUpcomingBookings } from './hooks';
+export { PlaceHeading, Price } from './components/PlaceHeading';

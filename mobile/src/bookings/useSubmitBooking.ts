@@ -46,8 +46,9 @@ export function useSubmitBooking(movedId: string | undefined): UseMutationResult
     outdates: ['bookings', 'me'],
     silent: true,
     onSuccess({ booking, unpaid }) {
+      const made = booking.resource_type === 'court' ? 'Booked' : 'Reserved';
       if (unpaid) toast.info(unpaid);
-      else toast.success(`${movedId ? 'Moved to' : 'Booked'} ${booking.resource_name}`);
+      else toast.success(`${movedId ? 'Moved to' : made} ${booking.resource_name}`);
       if (Platform.OS !== 'web') void notificationAsync(NotificationFeedbackType.Success);
       if (movedId) router.dismissTo('/bookings');
       else router.replace('/bookings');

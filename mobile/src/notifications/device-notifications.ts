@@ -1,15 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notificationLink } from '@sports-complex/contract';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 import type { DeviceNotifications, PushPermission, Reminder } from './types';
 
 const CHANNEL = 'reminders';
+const ASKED_KEY = 'asked-to-notify';
 
-function permissionIn({ granted, status }: Notifications.NotificationPermissionsStatus): PushPermission {
-  return granted ? 'granted' : status;
+async function readPermission(): Promise<PushPermission> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return 'granted';
+  // Android 13 and later answer "denied" before the member has ever been asked.
+  return canAskAgain && !(await AsyncStorage.getItem(ASKED_KEY)) ? 'undetermined' : 'denied';
+}
+
+function openChannel(): Promise<unknown> {
+  return Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: 'Booking reminders',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
 }
 
 async function schedule(reminders: Reminder[]): Promise<void> {
+  await openChannel();
   await Notifications.cancelAllScheduledNotificationsAsync();
   for (const { text, link, inSeconds } of reminders) {
     await Notifications.scheduleNotificationAsync({
@@ -27,15 +40,14 @@ async function schedule(reminders: Reminder[]): Promise<void> {
 let scheduling = Promise.resolve();
 
 export const deviceNotifications: DeviceNotifications = {
-  permission: async () => permissionIn(await Notifications.getPermissionsAsync()),
+  permission: readPermission,
 
   async askPermission() {
     // Android shows its prompt only once a channel exists.
-    await Notifications.setNotificationChannelAsync(CHANNEL, {
-      name: 'Booking reminders',
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-    return permissionIn(await Notifications.requestPermissionsAsync());
+    await openChannel();
+    await Notifications.requestPermissionsAsync();
+    await AsyncStorage.setItem(ASKED_KEY, 'yes');
+    return readPermission();
   },
 
   openSettings: () => Linking.openSettings(),

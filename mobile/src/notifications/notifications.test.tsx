@@ -17,6 +17,7 @@ import {
   InboxScreen,
   NotificationSettings,
   PushPermissionBanner,
+  pushService,
   useNotificationDelivery,
 } from '@/notifications';
 import { ME, NOW, fakeServer, refusal, renderScreen } from '../../test';
@@ -147,8 +148,12 @@ describe("the phone's reminders", () => {
   });
 });
 
-test('denied permission shows the banner and saves no token', async () => {
-  const denied = { granted: false, status: 'denied' } as Notifications.NotificationPermissionsStatus;
+test('a refusal shows the banner and saves no token', async () => {
+  const denied = {
+    granted: false,
+    status: 'denied',
+    canAskAgain: true,
+  } as Notifications.NotificationPermissionsStatus;
   jest.mocked(Notifications.getPermissionsAsync).mockResolvedValue(denied);
   jest.mocked(Notifications.requestPermissionsAsync).mockResolvedValue(denied);
   const server = fakeServer();
@@ -160,4 +165,16 @@ test('denied permission shows the banner and saves no token', async () => {
   );
   expect(await screen.findByText('Notifications are off')).toBeVisible();
   expect(server.calls(accountRoutes.updateMe)).toEqual([]);
+});
+
+test('Android\'s "denied" before the member has been asked is not taken for a refusal', async () => {
+  const denied = {
+    granted: false,
+    status: 'denied',
+    canAskAgain: true,
+  } as Notifications.NotificationPermissionsStatus;
+  jest.mocked(Notifications.getPermissionsAsync).mockResolvedValue(denied);
+  expect(await pushService.permission()).toBe('undetermined');
+  expect(await pushService.register()).toBeNull();
+  expect(await pushService.permission()).toBe('denied');
 });

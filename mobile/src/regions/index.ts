@@ -1,2 +1,2 @@
 export { CurrencyField, TimeZoneField } from './components/RegionFields';
-export { deviceRegion, useRegions } from './regions';
+export { regionOf, useRegions } from './regions';

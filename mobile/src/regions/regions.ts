@@ -12,9 +12,8 @@ export function useRegions(): UseQueryResult<Regions> {
   });
 }
 
-/** A first guess: this device's zone, and the currency of the country that it lies in. */
-export function deviceRegion({ time_zones }: Regions): Omit<ComplexDetails, 'name'> {
-  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-  const zone = time_zones.find(({ aliases }) => aliases.includes(timeZone));
+/** A zone by any of its names, with the currency of the country that it lies in. */
+export function regionOf({ time_zones }: Regions, zoneName: string): Omit<ComplexDetails, 'name'> {
+  const zone = time_zones.find(({ name, aliases }) => name === zoneName || aliases.includes(zoneName));
   return { time_zone: zone?.name ?? 'UTC', currency: zone?.currency ?? 'USD' };
 }

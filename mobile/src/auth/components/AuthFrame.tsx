@@ -23,7 +23,13 @@ export function AuthFrame({ title, subtitle, back, below, children }: Props): Re
           <Surface dark>
             <View className="min-h-11 flex-row items-center gap-3">
               {back && <IconButton icon="chevron-back" label="Back" onPress={() => goBack('/sign-in')} />}
-              <Text variant="brand" tone="gold" className="flex-1">
+              <Text
+                variant="brand"
+                tone="gold"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.3}
+                className="flex-1"
+              >
                 {complexName ?? 'Sports Complex'}
               </Text>
             </View>

@@ -1,5 +1,6 @@
 import { SIGN_IN_CODE_LENGTH } from '@sports-complex/contract';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { OtpInput, type Theme } from 'react-native-otp-entry';
 import { Field } from '@/components/ui';
 import { colors, fonts, radii } from '@/theme';
@@ -26,6 +27,8 @@ export function CodeBoxes({ error, onChange, onFilled }: Props): ReactNode {
         numberOfDigits={SIGN_IN_CODE_LENGTH}
         type="numeric"
         focusColor={colors.primary}
+        // Its blinking asks for a native animation, which a browser warns about.
+        hideStick={Platform.OS === 'web'}
         theme={THEME}
         textInputProps={{ accessibilityLabel: 'Code' }}
         onTextChange={onChange}

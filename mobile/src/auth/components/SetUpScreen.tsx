@@ -1,6 +1,6 @@
 import { type Regions, accountRoutes, setUpFields } from '@sports-complex/contract';
 import type { ReactNode } from 'react';
-import { call, invalidateAll, useServerStatus } from '@/api';
+import { call, canChooseServer, invalidateAll, setServerAddress, useServerStatus } from '@/api';
 import {
   Button,
   FormError,
@@ -12,7 +12,7 @@ import {
   useIsSubmitting,
   useZodForm,
 } from '@/components/ui';
-import { CurrencyField, TimeZoneField, deviceRegion, useRegions } from '@/regions';
+import { CurrencyField, TimeZoneField, regionOf, useRegions } from '@/regions';
 import { signIn } from '@/session';
 import { EMAIL_INPUT, NAME_INPUT, NEW_PASSWORD_INPUT } from '../inputs';
 import { AuthFrame } from './AuthFrame';
@@ -24,7 +24,7 @@ function SetUpForm({ regions }: { regions: Regions }): ReactNode {
     name: '',
     email: '',
     password: '',
-    complex: { name: '', ...deviceRegion(regions) },
+    complex: { name: '', ...regionOf(regions, new Intl.DateTimeFormat().resolvedOptions().timeZone) },
     starter: true,
   });
   const submit = submitForm(form, async (body) => {
@@ -42,7 +42,11 @@ function SetUpForm({ regions }: { regions: Regions }): ReactNode {
         autoCorrect={false}
       />
       <FormText form={form} name="complex.name" label="Complex name" autoCapitalize="words" />
-      <TimeZoneField form={form} name="complex.time_zone" />
+      <TimeZoneField
+        form={form}
+        name="complex.time_zone"
+        onPicked={(zone) => form.setValue('complex.currency', regionOf(regions, zone).currency)}
+      />
       <CurrencyField form={form} name="complex.currency" />
       <FormToggle
         form={form}
@@ -79,6 +83,11 @@ export function SetUpScreen(): ReactNode {
     <AuthFrame
       title="Set up your complex"
       subtitle="This happens once, and makes you its first staff member."
+      below={
+        canChooseServer && (
+          <Button label="Change server" variant="ghost" size="small" onPress={() => setServerAddress('')} />
+        )
+      }
     >
       <QueryState query={useRegions()}>{(regions) => <SetUpForm regions={regions} />}</QueryState>
     </AuthFrame>

@@ -23,9 +23,14 @@ function Alternative({ offer, verb, onTake }: Action & { offer: Offer }): ReactE
   return (
     <View className="flex-row flex-wrap items-center gap-2 rounded-control border border-primary-outline bg-white p-2 pl-3">
       <View className="min-w-24 flex-1">
-        <Text variant="small" weight="bold" tabular>
-          {when}
-        </Text>
+        {/* Where it must wrap, it does so between the day and the times. */}
+        <View className="flex-row flex-wrap gap-x-1.5">
+          {when.split(', ').map((part) => (
+            <Text key={part} variant="small" weight="bold" tabular>
+              {part}
+            </Text>
+          ))}
+        </View>
         <Text variant="caption" tone="muted">
           {offer.resource_name}
           {isInTimeToCancel(offer.starts_at, now) ? '' : " · can't be cancelled"}

@@ -1,10 +1,9 @@
 import { type Booking, bookingRoutes, openingDateOf } from '@sports-complex/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { call, useNow, useWrite } from '@/api';
 import { useTimetable } from '@/availability';
-import { Badge, Card, Chip, ChipRow, IconTile, Text } from '@/components/ui';
+import { Badge, Card, Chip, ChipRow, Text } from '@/components/ui';
 import { useComplex, useMoney } from '@/complex';
 import { useMe } from '@/session';
 import { canMove, canRecordResult, isUpcoming, nextOccurrence } from '../booking-options';
@@ -14,6 +13,7 @@ import { saveCalendarFile } from '../save-calendar-file';
 import { shareAsText } from '../share-as-text';
 import { useCancelPrompt } from '../useCancelPrompt';
 import { HoldActions } from './HoldActions';
+import { PlaceHeading } from './PlaceHeading';
 
 const TONES = { held: 'gold', confirmed: 'success', completed: 'neutral', cancelled: 'danger' } as const;
 
@@ -45,32 +45,25 @@ export function BookingCard({ booking }: { booking: Booking }): ReactElement {
 
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <IconTile
-          name={resource_type === 'court' ? 'tennisball-outline' : 'flame-outline'}
-          muted={!upcoming}
-        />
-        <View className="flex-1">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <Text variant="heading" className="shrink">
-              {booking.resource_name}
-            </Text>
-            <Badge label={statusText(booking)} tone={TONES[booking.status]} />
-          </View>
-          <Text variant="small" weight="semibold" tabular>
-            {whenText(calendar, booking, now)}
-          </Text>
-          <Text variant="small" tone="muted">
-            {payment}
-          </Text>
-        </View>
-      </View>
+      <PlaceHeading
+        type={resource_type}
+        name={booking.resource_name}
+        muted={!upcoming}
+        aside={<Badge label={statusText(booking)} tone={TONES[booking.status]} />}
+      >
+        <Text variant="small" weight="semibold" tabular>
+          {whenText(calendar, booking, now)}
+        </Text>
+        <Text variant="small" tone="muted">
+          {payment}
+        </Text>
+      </PlaceHeading>
       {booking.guests.length > 0 && (
         <Text variant="small" tone="muted">
           With {booking.guests.join(', ')}
         </Text>
       )}
-      {isOn && (
+      {isOn && me.role !== 'staff' && (
         <Text variant="small" tone="muted">
           {cancelTermsText(calendar, booking.starts_at, now)}
         </Text>

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { errorMessage, isApiError, useNow } from '@/api';
 import { freeLengths, stateOfPlace, useGrid, useTimetable } from '@/availability';
-import { Button, EmptyState, ListRow, Notice, Screen, Text } from '@/components/ui';
+import { Button, Card, EmptyState, Notice, Screen, Text, useDiscardPrompt } from '@/components/ui';
 import { useComplex, useMoney } from '@/complex';
 import { remember, usePreferences } from '@/lib/preferences';
 import { useIsStaff } from '@/session';
@@ -15,6 +15,7 @@ import { LengthField } from './LengthField';
 import { LimitWarning } from './LimitWarning';
 import { PaymentField } from './PaymentField';
 import { PlaceGone } from './PlaceGone';
+import { PlaceHeading, Price } from './PlaceHeading';
 
 function NoSuchPlace(): ReactElement {
   return (
@@ -42,11 +43,14 @@ function Confirm({ linked, movedId }: { linked: Place; movedId?: string }): Reac
   const resource_type = court ? 'court' : 'kiosk';
   const { data: grid, dataUpdatedAt } = useGrid(resource_type, openingDateOf(timetable, place.starts_at));
   const submit = useSubmitBooking(movedId);
-  if (!resource) return <NoSuchPlace />;
 
   // Until the reply is known, what took the slot may be this very booking.
   const replyLost = isApiError(submit.error) && submit.error.status === 0;
   const awaitingReply = submit.isPending || submit.isSuccess || replyLost;
+  const named = guests.map((name) => name.trim()).filter(Boolean);
+  useDiscardPrompt(named.length > 0 && !awaitingReply);
+  if (!resource) return <NoSuchPlace />;
+
   const lostRace = isApiError(submit.error, 'slot_taken');
   const stateInGrid = grid && !awaitingReply ? stateOfPlace(grid, place, asker) : 'free';
   const state = lostRace && dataUpdatedAt <= submit.submittedAt ? 'taken' : stateInGrid;
@@ -62,7 +66,6 @@ function Confirm({ linked, movedId }: { linked: Place; movedId?: string }): Reac
   }
   function send(chosen: Place): void {
     setPlace(chosen);
-    const named = guests.map((name) => name.trim()).filter(Boolean);
     submit.mutate({ ...chosen, resource_type, pay_method: payMethod, guests: named });
   }
 
@@ -73,9 +76,13 @@ function Confirm({ linked, movedId }: { linked: Place; movedId?: string }): Reac
       footer={
         <>
           {submit.error && !lostRace && <Notice tone="danger" message={errorMessage(submit.error)} />}
-          <Text variant="small" tone="muted" className="text-center">
-            {cancelTermsText(timetable.calendar, place.starts_at, asker.now)}
-          </Text>
+          {(state !== 'free' || !asker.asStaff) && (
+            <Text variant="small" tone="muted" className="text-center">
+              {state === 'free'
+                ? cancelTermsText(timetable.calendar, place.starts_at, asker.now)
+                : "This slot isn't free. See above."}
+            </Text>
+          )}
           <Button
             label={replyLost ? 'Try again' : `${verb} · ${price}`}
             writes
@@ -86,16 +93,13 @@ function Confirm({ linked, movedId }: { linked: Place; movedId?: string }): Reac
         </>
       }
     >
-      <ListRow
-        icon={court ? 'tennisball-outline' : 'flame-outline'}
-        title={resource.name}
-        subtitle={fullWhenText(timetable.calendar, place, asker.now)}
-        trailing={
-          <Text variant="title" tone="primary" tabular>
-            {price}
+      <Card>
+        <PlaceHeading type={resource_type} name={resource.name} aside={<Price>{price}</Price>}>
+          <Text variant="small" tone="muted" tabular>
+            {fullWhenText(timetable.calendar, place, asker.now)}
           </Text>
-        }
-      />
+        </PlaceHeading>
+      </Card>
       {state !== 'free' && (
         <PlaceGone place={place} state={state} movedId={movedId} verb={verb} onTake={send} />
       )}
@@ -104,7 +108,7 @@ function Confirm({ linked, movedId }: { linked: Place; movedId?: string }): Reac
       {moving && (
         <Notice
           title={`Instead of ${moving.resource_name}`}
-          message={`${fullWhenText(timetable.calendar, moving, asker.now)}. You keep it unless this one is won.${moving.payment_status === 'paid' ? ' Any difference in price is settled with your credit.' : ''}`}
+          message={`${fullWhenText(timetable.calendar, moving, asker.now)}. You keep it if the move fails.${moving.payment_status === 'paid' ? ' Any difference in price is settled with your credit.' : ''}`}
         />
       )}
       {!movedId && (

@@ -1,49 +1,58 @@
-import { bookingRoutes, paymentRoutes } from '@sports-complex/contract';
+import { type PaymentOutcome, bookingRoutes, paymentRoutes } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { call, useNow, useWrite } from '@/api';
-import { Button, ChipRow, Notice } from '@/components/ui';
+import { Button, ChipRow, Notice, toast } from '@/components/ui';
 import { countdownText } from '../booking-text';
+
+const CHOICES = [
+  {
+    label: 'Pay now',
+    variant: 'primary',
+    done: 'Paid from your credit',
+    send: (id: string) => call(paymentRoutes.pay, { body: { booking_id: id } }),
+  },
+  {
+    label: 'Pay at the desk',
+    variant: 'secondary',
+    done: 'Confirmed, to pay at the desk',
+    send: (id: string) => call(bookingRoutes.update, { params: { id }, body: { pay_method: 'desk' } }),
+  },
+  {
+    label: 'Drop',
+    variant: 'danger',
+    done: 'Hold dropped',
+    send: (id: string) => call(bookingRoutes.cancel, { params: { id } }),
+  },
+] as const;
 
 export function HoldActions({ id, expiresAt }: { id: string; expiresAt: string }): ReactElement {
   const now = useNow(1000);
-  const pay = useWrite(() => call(paymentRoutes.pay, { body: { booking_id: id } }), {
-    outdates: ['bookings', 'me'],
-  });
-  const toDesk = useWrite(
-    () => call(bookingRoutes.update, { params: { id }, body: { pay_method: 'desk' } }),
-    { outdates: ['bookings'] },
+  const choose = useWrite(
+    async ({ send }: (typeof CHOICES)[number]): Promise<PaymentOutcome['message']> => {
+      const reply = await send(id);
+      return reply.status === 'pending' ? reply.message : undefined;
+    },
+    { outdates: ['bookings', 'me'], onSuccess: (whyUnpaid, { done }) => whyUnpaid ?? toast.success(done) },
   );
-  const drop = useWrite(() => call(bookingRoutes.cancel, { params: { id } }), { outdates: ['bookings'] });
   return (
     <>
       <Notice
         title={`Held for ${countdownText(expiresAt, now)}`}
-        message={pay.data?.message ?? 'Pay before then, or the slot is freed.'}
+        message={choose.data ?? 'Pay before then, or the slot is freed.'}
       />
       <ChipRow wrap>
-        <Button
-          label="Pay now"
-          size="small"
-          writes
-          loading={pay.isPending}
-          onPress={() => pay.mutate(undefined)}
-        />
-        <Button
-          label="Pay at the desk"
-          size="small"
-          variant="secondary"
-          writes
-          loading={toDesk.isPending}
-          onPress={() => toDesk.mutate(undefined)}
-        />
-        <Button
-          label="Drop"
-          size="small"
-          variant="danger"
-          writes
-          loading={drop.isPending}
-          onPress={() => drop.mutate(undefined)}
-        />
+        {CHOICES.map((choice) => (
+          <Button
+            key={choice.label}
+            writes
+            size="small"
+            label={choice.label}
+            variant={choice.variant}
+            disabled={choose.isPending}
+            loading={choose.isPending && choose.variables === choice}
+            onPress={() => choose.mutate(choice)}
+          />
+        ))}
       </ChipRow>
     </>
   );

@@ -4,22 +4,21 @@ import type { ReactNode } from 'react';
 import { call } from '@/api';
 import { OfferRow, useFreshOffers } from '@/availability';
 import { openConfirm } from '@/bookings';
-import { Section, Skeleton } from '@/components/ui';
+import { QueryState, Section, Skeleton } from '@/components/ui';
 
 export function FreeSoon(): ReactNode {
-  const { data, isLoading, refetch } = useQuery({
+  const query = useQuery({
     queryKey: ['bookings', 'suggestions'],
     queryFn: () => call(bookingRoutes.suggestions),
   });
+  const { data, refetch } = query;
   const offers = useFreshOffers(data?.items, refetch);
-  if (!isLoading && offers.length === 0) return null;
+  if (data && offers.length === 0) return null;
   return (
     <Section title={data?.sport ? `Free soon · ${SPORT_NAMES[data.sport]}` : 'Free soon'}>
-      {isLoading ? (
-        <Skeleton className="h-14" />
-      ) : (
-        <OfferRow offers={offers} onPick={(offer) => openConfirm(offer)} />
-      )}
+      <QueryState query={query} skeleton={<Skeleton className="h-14" />}>
+        {() => <OfferRow offers={offers} onPick={(offer) => openConfirm(offer)} />}
+      </QueryState>
     </Section>
   );
 }

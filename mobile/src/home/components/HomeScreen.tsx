@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { invalidateAll } from '@/api';
-import { NoBookings, useUpcomingBookings } from '@/bookings';
+import { NoBookings, useBookings, useUpcomingBookings } from '@/bookings';
 import { OpenChallenges } from '@/challenges';
-import { Button, Icon, IconButton, Screen, Text } from '@/components/ui';
+import { Button, Icon, IconButton, QueryState, Screen, SkeletonList, Text } from '@/components/ui';
 import { useComplex } from '@/complex';
 import { LatestEvents } from '@/events';
 import { ResultsToConfirm } from '@/matches';
@@ -13,6 +13,7 @@ import { FreeSoon } from './FreeSoon';
 import { NextBooking } from './NextBooking';
 
 export function HomeScreen(): ReactElement {
+  const bookings = useBookings('upcoming');
   const upcoming = useUpcomingBookings();
   return (
     <Screen
@@ -39,7 +40,9 @@ export function HomeScreen(): ReactElement {
             className="min-h-12 flex-row items-center gap-2 rounded-control border border-white/15 bg-chrome-raised px-4 active:opacity-70"
           >
             <Icon name="sparkles" tone="gold" size={18} />
-            <Text tone="muted">Ask the assistant</Text>
+            <Text tone="muted" maxFontSizeMultiplier={1.3}>
+              Ask the assistant
+            </Text>
           </Pressable>
         </View>
       }
@@ -63,7 +66,9 @@ export function HomeScreen(): ReactElement {
           onPress={() => router.push('/kiosks')}
         />
       </View>
-      {upcoming?.length === 0 && <NoBookings />}
+      <QueryState query={bookings} skeleton={<SkeletonList rows={1} />}>
+        {() => upcoming?.length === 0 && <NoBookings />}
+      </QueryState>
       <ResultsToConfirm />
       <OpenChallenges />
       <LatestEvents />

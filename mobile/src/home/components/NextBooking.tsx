@@ -3,25 +3,33 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNow } from '@/api';
-import { paymentText, startsInText, whenText } from '@/bookings';
+import { countdownText, paymentText, startsInText, whenText } from '@/bookings';
 import { Card, Icon, Text } from '@/components/ui';
 import { useCalendar } from '@/complex';
+import { useMe } from '@/session';
+
+/** The header doesn't scroll, so it must leave room for the page. */
+const COMPACT = { maxFontSizeMultiplier: 1.3, numberOfLines: 2 };
 
 export function NextBooking({ booking }: { booking: Booking }): ReactElement {
-  const now = useNow();
+  const { hold_expires_at } = booking;
+  const now = useNow(hold_expires_at ? 1000 : undefined);
   const calendar = useCalendar();
+  const payment = booking.user_id === useMe().id ? paymentText(booking) : 'your opponent pays';
   return (
     <Card variant="primary" onPress={() => router.push(`/bookings/${booking.id}`)}>
       <View className="flex-row items-center gap-3">
         <View className="flex-1 gap-0.5">
-          <Text variant="label" tone="gold">
-            Next booking · {startsInText(booking.starts_at, now)}
+          <Text {...COMPACT} variant="label" tone="gold" tabular>
+            {hold_expires_at
+              ? `Held for ${countdownText(hold_expires_at, now)}`
+              : `Next booking · ${startsInText(booking.starts_at, now)}`}
           </Text>
-          <Text variant="title" tone="inverse">
+          <Text {...COMPACT} numberOfLines={1} variant="title" tone="inverse">
             {booking.resource_name}
           </Text>
-          <Text variant="small" tone="inverse" tabular>
-            {whenText(calendar, booking, now)} · {paymentText(booking)}
+          <Text {...COMPACT} variant="small" tone="inverse" tabular>
+            {whenText(calendar, booking, now)} · {payment}
           </Text>
         </View>
         <Icon name="chevron-forward" tone="inverse" />

@@ -1,20 +1,10 @@
-import { KIOSK_PERIODS, type KioskGrid, formatTimes } from '@sports-complex/contract';
+import { KIOSK_PERIODS, type KioskGrid, countOf, formatTimes } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNow } from '@/api';
 import { DateStrip, placeAt, sharesSlot, useKioskGrid, useShownDate } from '@/availability';
-import { openConfirm, useUpcomingBookings } from '@/bookings';
-import {
-  Badge,
-  Button,
-  Card,
-  EmptyState,
-  IconTile,
-  LiveDot,
-  QueryState,
-  Screen,
-  Text,
-} from '@/components/ui';
+import { PlaceHeading, Price, openConfirm, useUpcomingBookings } from '@/bookings';
+import { Badge, Button, Card, EmptyState, LiveDot, QueryState, Screen, Text } from '@/components/ui';
 import { useCalendar, useMoney } from '@/complex';
 import { playerCell } from '@/courts';
 import { useIsLive } from '@/realtime';
@@ -29,18 +19,11 @@ function KioskCard({ grid, kiosk, move }: CardProps): ReactElement {
   const upcoming = useUpcomingBookings();
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <IconTile name="flame-outline" />
-        <View className="flex-1">
-          <Text variant="heading">{kiosk.name}</Text>
-          <Text variant="small" tone="muted">
-            Up to {kiosk.capacity} people
-          </Text>
-        </View>
-        <Text variant="title" tone="primary" tabular>
-          {price}
+      <PlaceHeading type="kiosk" name={kiosk.name} aside={<Price>{price}</Price>}>
+        <Text variant="small" tone="muted">
+          Up to {countOf(kiosk.capacity, 'person', 'people')}
         </Text>
-      </View>
+      </PlaceHeading>
       {grid.slots.map((slot, index) => {
         const place = placeAt(kiosk.id, slot);
         const own = upcoming?.find((booking) => sharesSlot(booking, place));

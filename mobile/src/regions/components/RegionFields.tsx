@@ -8,7 +8,12 @@ import { type Option, searchOptions } from '../search';
 
 const MAX_SHOWN = 20;
 
-type Bound<I extends FieldValues, O> = { form: UseFormReturn<I, unknown, O>; name: Path<I>; hint?: string };
+type Bound<I extends FieldValues, O> = {
+  form: UseFormReturn<I, unknown, O>;
+  name: Path<I>;
+  hint?: string;
+  onPicked?: (value: string) => void;
+};
 type List = { label: string; placeholder: string; optionsIn: (regions: Regions) => Option[] };
 
 const spaced = (name: string): string => name.replace(/_/g, ' ');
@@ -50,7 +55,13 @@ function Search({ placeholder, optionsIn, onPick }: List & { onPick: (value: str
   );
 }
 
-function RegionField<I extends FieldValues, O>({ form, name, hint, ...list }: Bound<I, O> & List): ReactNode {
+function RegionField<I extends FieldValues, O>({
+  form,
+  name,
+  hint,
+  onPicked,
+  ...list
+}: Bound<I, O> & List): ReactNode {
   const [open, setOpen] = useState(false);
   const { field, fieldState } = useController({ control: form.control, name });
   const regions = useRegions().data;
@@ -59,6 +70,7 @@ function RegionField<I extends FieldValues, O>({ form, name, hint, ...list }: Bo
 
   function pick(value: string): void {
     field.onChange(value);
+    onPicked?.(value);
     setOpen(false);
   }
 

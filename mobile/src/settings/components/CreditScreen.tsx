@@ -20,7 +20,9 @@ export function CreditScreen(): ReactNode {
           <Text variant="label" tone="warning">
             Your balance
           </Text>
-          <Text variant="display">{money(credit_cents)}</Text>
+          <Text variant="display" weight="bold" tabular>
+            {money(credit_cents)}
+          </Text>
           <Text variant="small" tone="muted">
             Paying in the app draws on this, and refunds return to it. Top up at the desk.
           </Text>

@@ -16,8 +16,10 @@ function Identity(): ReactNode {
     <View className="flex-row items-center gap-4 py-1">
       <Avatar name={me.name} url={me.photo_url} size={68} />
       <View className="flex-1 gap-0.5">
-        <Text variant="title">{me.name}</Text>
-        <Text variant="small" tone="muted">
+        <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          {me.name}
+        </Text>
+        <Text variant="small" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {me.email}
         </Text>
         {me.role === 'staff' && <Badge label="Staff" tone="gold" />}

@@ -1,7 +1,14 @@
-import { type NewWatch, SPORT_NAMES, contains, formatSpan, watchRoutes } from '@sports-complex/contract';
+import {
+  type NewWatch,
+  SPORT_NAMES,
+  type Watch,
+  contains,
+  formatSpan,
+  watchRoutes,
+} from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { call, useWrite } from '@/api';
-import { Button, ListRow, Text } from '@/components/ui';
+import { Button, ListRow, Text, toast } from '@/components/ui';
 import { useCalendar } from '@/complex';
 import { useWatches } from '../hooks';
 
@@ -9,12 +16,18 @@ import { useWatches } from '../hooks';
 export function WatchChoice({ wanted, onDone }: { wanted: NewWatch; onDone(): void }): ReactElement {
   const calendar = useCalendar();
   const watch = useWatches().find((other) => other.sport === wanted.sport && contains(other, wanted));
-  const toggle = useWrite<unknown, void>(
-    () =>
-      watch
-        ? call(watchRoutes.remove, { params: { id: watch.id } })
+  const toggle = useWrite<unknown, Watch | undefined>(
+    (existing) =>
+      existing
+        ? call(watchRoutes.remove, { params: { id: existing.id } })
         : call(watchRoutes.create, { body: wanted }),
-    { outdates: ['watches'], onSuccess: onDone },
+    {
+      outdates: ['watches'],
+      onSuccess(_, existing) {
+        toast.success(existing ? 'No longer watching' : "You'll hear if it frees up");
+        onDone();
+      },
+    },
   );
   return (
     <>
@@ -29,7 +42,7 @@ export function WatchChoice({ wanted, onDone }: { wanted: NewWatch; onDone(): vo
         variant={watch ? 'secondary' : 'primary'}
         writes
         loading={toggle.isPending}
-        onPress={() => toggle.mutate()}
+        onPress={() => toggle.mutate(watch)}
       />
     </>
   );

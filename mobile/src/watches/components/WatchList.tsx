@@ -21,7 +21,12 @@ export function WatchList(): ReactNode {
           title={SPORT_NAMES[watch.sport]}
           subtitle={formatSpan(calendar, watch)}
           trailing={
-            <IconButton icon="close" label="Stop watching" writes onPress={() => remove.mutate(watch.id)} />
+            <IconButton
+              icon="close"
+              label={`Stop watching ${formatSpan(calendar, watch)}`}
+              writes
+              onPress={() => remove.mutate(watch.id)}
+            />
           }
         />
       ))}
