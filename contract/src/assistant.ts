@@ -10,6 +10,7 @@ export const ASSISTANT_TIMEOUT = 20_000;
 export const ASSISTANT_UNAVAILABLE_MESSAGE = 'Assistant unavailable, try again';
 
 export const chatScreen = z.enum([
+  'home',
   'courts',
   'kiosks',
   'bookings',

@@ -6,6 +6,7 @@ import type { IconName } from '@/components/ui';
 export type SlotCard = Extract<ChatCard, { resource_id: string }>;
 
 const SCREENS: Record<ChatScreen, { href: Href; icon: IconName }> = {
+  home: { href: '/', icon: 'home-outline' },
   courts: { href: '/courts', icon: 'grid-outline' },
   kiosks: { href: '/kiosks', icon: 'flame-outline' },
   bookings: { href: '/bookings', icon: 'receipt-outline' },

@@ -74,6 +74,31 @@ it('says that a chosen slot has gone, and offers others', async () => {
   expect(cards.map((card) => card.starts_at)).not.toContain(second.starts_at);
 });
 
+it('knows that a card has been booked since it was offered', async () => {
+  const [first] = (await say('tennis tomorrow evening')).cards;
+  await ana.post('/bookings', { ...first, resource_type: 'court', pay_method: 'desk' });
+  expect((await say('is that booked now?')).text).toMatch(
+    /^That's yours:\n• Tennis 1 on Thu 11 Mar, 17:00–18:00/,
+  );
+});
+
+it('tells of a challenge that waits for an answer, and names no opponent', async () => {
+  expect((await say('do i have any challenges')).text).toContain('You have none waiting');
+  const bia = await server.addUser('Bia');
+  await bia.post('/challenges', { to_id: ana.id, sport: 'padel', proposed_start: at('2027-03-12', '18:00') });
+  const { text, cards } = await say('do i have any challenges');
+  expect(text).toContain('Padel on Fri 12 Mar, 18:00, waiting for your answer');
+  expect(text).not.toContain('Bia');
+  expect(cards[0]).toMatchObject({ screen: 'home' });
+});
+
+it('offers a move to another sport, which the server then accepts', async () => {
+  const { body } = await ana.post('/bookings', slot(complex.padel1, '2027-03-12', '18:00', '19:00'));
+  const [{ resource_id, starts_at, ends_at }] = (await say('swap my friday padel for tennis')).cards;
+  const moved = await ana.patch(`/bookings/${body.id}`, { resource_id, starts_at, ends_at });
+  expect(moved.body).toMatchObject({ resource_name: 'Tennis 1', starts_at: body.starts_at });
+});
+
 it('never books, however it is pressed', async () => {
   await say('padel tomorrow at 7pm');
   expect((await say('just book it')).text).toContain("can't book");

@@ -58,7 +58,7 @@ function remember(memory: Memory, asked: AssistantRequest, answer: Answer): Memo
     !isSubject || (request.intent === 'my_bookings' && memory.subject?.intent === 'find_court');
   return {
     at: memory.at,
-    previous: request,
+    previous: request.intent === 'unclear' ? memory.previous : request,
     subject: isSubject ? request : memory.subject,
     court: isCourts ? courtSearch.parse({ ...request, intent: 'find_court' }) : memory.court,
     kiosk: request.intent === 'find_kiosk' ? request : memory.kiosk,
@@ -90,8 +90,9 @@ export async function replyBuiltIn(
     }
   }
   const cards = distinct(answers.flatMap((answer) => answer.cards ?? []));
+  const texts = distinct(answers.map((answer) => answer.text));
   return {
-    text: distinct(answers.map((answer) => answer.text)).join('\n\n'),
+    text: texts.filter((one) => !texts.some((other) => other !== one && other.startsWith(one))).join('\n\n'),
     cards,
     understood: answers.find((answer) => answer.understood)?.understood ?? null,
     prompts: (answers.findLast((answer) => answer.prompts?.length)?.prompts ?? STARTING_PROMPTS).slice(

@@ -25,6 +25,8 @@ export const courtSearch = z.object({
   ...anyResource,
   minutes: optional(z.int().positive()),
   order,
+  /** Sports ruled out, when none is named. */
+  except: z.array(sport).default([]),
   /** Start instants that were already offered. */
   skip: z.array(z.string()).default([]),
 });
@@ -40,7 +42,7 @@ export const kioskSearch = z.object({
 export type KioskSearch = z.output<typeof kioskSearch>;
 
 /** Which of the member's upcoming bookings is meant. */
-const bookingFilter = z.object({
+export const bookingFilter = z.object({
   ...when,
   ...anySport,
   ...anyResource,
@@ -58,6 +60,9 @@ const moveTarget = z.object({
 });
 export type MoveTarget = z.output<typeof moveTarget>;
 
+const bookingRule = z.enum(['limits', 'length', 'guests', 'holds', 'cancelling', 'kiosks']);
+export type BookingRule = z.output<typeof bookingRule>;
+
 export const assistantRequest = z.discriminatedUnion('intent', [
   courtSearch,
   kioskSearch,
@@ -72,6 +77,8 @@ export const assistantRequest = z.discriminatedUnion('intent', [
     event_id: optional(id),
     type: optional(z.enum(EVENT_TYPES)),
     mine: z.boolean().default(false),
+    /** Only the time, fee or places were asked for. */
+    brief: z.boolean().default(false),
   }),
   z.object({ intent: z.literal('hours'), dates: when.dates }),
   z.object({
@@ -85,12 +92,15 @@ export const assistantRequest = z.discriminatedUnion('intent', [
   z.object({ intent: z.literal('standing'), ...anySport }),
   /** The facts that answer the question: none when staff have written nothing on it. */
   z.object({ intent: z.literal('facility'), fact_ids: z.array(id) }),
+  /** `more_on` asks further about the facts just given, and `needs_staff` adds how to reach the desk. */
+  z.object({ intent: z.enum(['more_on', 'needs_staff']), fact_ids: z.array(id) }),
+  /** No rules named means all of them. */
+  z.object({ intent: z.literal('booking_rules'), rules: z.array(bookingRule).default([]) }),
   /** One of the cards just offered, by its place in that reply. */
   z.object({ intent: z.literal('choose'), index: optional(z.int()), insists: z.boolean() }),
   z.object({
     intent: z.enum([
       'cancel_policy',
-      'booking_rules',
       'payment',
       'points_rules',
       'record_result',
@@ -102,6 +112,11 @@ export const assistantRequest = z.discriminatedUnion('intent', [
       'override',
       'other_people',
       'off_topic',
+      'unclear',
+      'unclear_when',
+      'my_watches',
+      'recurring',
+      'event_fees',
     ]),
   }),
 ]);

@@ -1,4 +1,4 @@
 export { forgetChallengesOf } from './forget';
-export { findChallengeOfBooking, readChallenge } from './queries';
+export { findChallengeOfBooking, listOpenChallenges, readChallenge } from './queries';
 export { challengesFeature } from './routes';
 export { sendChallenge } from './send';

@@ -4,4 +4,4 @@ export { readPlayer } from './players';
 export { awardPoints, reversePoints } from './points-log';
 export { rankingFeature } from './routes';
 export { openFirstSeason } from './seasons';
-export { standingsOf } from './standings';
+export { readRanking, standingsOf } from './standings';

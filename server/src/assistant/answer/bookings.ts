@@ -10,8 +10,6 @@ import {
   slotsOn,
 } from '@sports-complex/contract';
 import { type FreePlace, findFreePlaces } from '../../availability';
-import { listBookings } from '../../bookings';
-import type { Services } from '../../core/services';
 import type { MoveTarget, RequestOf } from '../request';
 import { bookingsMatching } from '../time-window';
 import {
@@ -25,12 +23,7 @@ import {
 import type { Answer, Desk } from './answer';
 import { findFitting } from './finding';
 import { understoodOf } from './searches';
-
-const MAX_BOOKINGS = 20;
-
-export async function upcomingBookings(services: Services, userId: string): Promise<Booking[]> {
-  return (await listBookings(services, userId, { when: 'upcoming', limit: MAX_BOOKINGS })).items;
-}
+import { upcomingBookings } from './upcoming';
 
 const idsOf = (bookings: Booking[]): string[] => bookings.map(({ id }) => id);
 
@@ -85,7 +78,12 @@ async function answerMoveOf(
   const ownCourt = type === 'court' ? await overlappingPlaces(desk, booking, minutes) : [];
   const isElsewhen = ({ starts_at }: FreePlace): boolean => isAsked || starts_at !== booking.starts_at;
   const findings = await findFitting(desk, { ...target, type, order: 'spread' }, async (dates) => {
-    const free = await findFreePlaces(desk.services, { type, dates, sport, minutes });
+    const free = await findFreePlaces(desk.services, {
+      type,
+      dates,
+      sport: to.resource_ids ? null : sport,
+      minutes,
+    });
     const places = [...ownCourt.filter(({ date }) => dates.includes(date)), ...free]
       .filter((place) => isElsewhen(place) && (to.resource_ids?.includes(place.resource_id) ?? true))
       .sort((a, b) => a.starts_at.localeCompare(b.starts_at));

@@ -2,11 +2,14 @@ import { type ChatCard, minutesIn, openingDateOf } from '@sports-complex/contrac
 import { findFreePlaces, nearestFreePlaces } from '../../availability';
 import { whyNotBookable } from '../../bookings';
 import type { RequestOf } from '../request';
+import { wordAlreadyBooked } from '../wording/bookings';
 import { offerCard } from '../wording/cards';
 import { sentences } from '../wording/phrases';
 import { CHOICE_GONE, wordChoice, wordNothingToChoose } from '../wording/talk';
 import type { Answer, Desk } from './answer';
-import { overlappingPlaces, upcomingBookings } from './bookings';
+import { overlappingPlaces } from './bookings';
+import { answerEvents } from './events';
+import { upcomingBookings } from './upcoming';
 
 type BookingCard = Extract<ChatCard, { type: 'book_court' | 'reserve_kiosk' }>;
 
@@ -41,6 +44,28 @@ export async function answerChoice(
 ): Promise<Answer> {
   const chosen = index === null || index >= offered.length ? offered : offered.slice(index, index + 1);
   if (chosen.length === 0) return wordNothingToChoose(insists);
+  const [only] = chosen;
+  if (chosen.length === 1 && only?.type === 'open_event' && !insists)
+    return answerEvents(desk, {
+      intent: 'events',
+      event_id: only.event_id,
+      sport: null,
+      type: null,
+      dates: [],
+      mine: false,
+      brief: false,
+    });
+  const own = (await upcomingBookings(desk.services, desk.actor.id)).filter((booking) =>
+    chosen.some(
+      (card) =>
+        'resource_id' in card &&
+        card.resource_id === booking.resource_id &&
+        card.starts_at === booking.starts_at &&
+        card.ends_at <= booking.ends_at,
+    ),
+  );
+  // The member has confirmed a card since it was offered.
+  if (own.length > 0) return { ...wordAlreadyBooked(desk, own), booking_ids: own.map(({ id }) => id) };
   const isLive = await Promise.all(chosen.map((card) => isStillFree(desk, card)));
   const live = chosen.filter((_, place) => isLive[place]);
   const gone = live.length === 0 ? chosen.find(isBookingCard) : undefined;

@@ -16,10 +16,10 @@ export async function answerEvents(desk: Desk, request: RequestOf<'events'>): Pr
           (date) => calendar.dateOf(event.starts_at) <= date && date <= calendar.dateOf(event.ends_at),
         )),
   );
-  const mine = fitting.filter((event) => event.my_registration);
+  const mine = fitting.filter((event) => event.my_registration || event.invites.length > 0);
   const matching =
     named.length > 0 ? named : request.mine && (mine.length > 0 || !request.type) ? mine : fitting;
   const [only, ...others] = matching;
-  if (only && others.length === 0) return { ...wordEvent(desk, only), event_id: only.id };
+  if (only && others.length === 0) return { ...wordEvent(desk, only, request.brief), event_id: only.id };
   return { ...wordEventList(desk, request, matching, all), event_id: null };
 }

@@ -11,7 +11,7 @@ import {
 import type { FreePlace } from '../../availability';
 import type { CourtSearch, TimeWindow } from '../request';
 import { distanceFrom, minutesIntoDay } from '../time-window';
-import type { Findings, Obstacle } from '../wording/searches';
+import type { Findings, Obstacle } from '../wording/findings';
 import type { Desk } from './answer';
 import { nearestPlaces, pickPlaces } from './picking';
 
@@ -91,8 +91,10 @@ export async function findFitting(
     .map((date) => ({ date, reason: obstacleOn(desk, wish, date) }));
   if (fitting.length > 0) {
     const worthSaying = obstacles.filter(({ reason }) => reason === 'closed' || reason === 'too_far');
+    const offers = pickPlaces(fitting, wish.order);
     return {
-      offers: pickPlaces(fitting, wish.order),
+      offers,
+      hasOtherTimes: fitting.some((place) => !offers.some(({ starts_at }) => starts_at === place.starts_at)),
       isNearest: false,
       obstacles: wish.dates.length < 4 ? worthSaying : [],
     };
@@ -109,5 +111,5 @@ export async function findFitting(
     nearby,
     (place) => daysAway(place.date) * MINUTES_PER_DAY_AWAY + missBy(desk, wish, place),
   );
-  return { offers, isNearest: true, obstacles };
+  return { offers, hasOtherTimes: false, isNearest: true, obstacles };
 }

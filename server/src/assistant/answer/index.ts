@@ -1,7 +1,6 @@
 import type { ChatCard } from '@sports-complex/contract';
 import { readCatalog } from '../../complex';
 import type { Actor, Services } from '../../core/services';
-import { standingsOf } from '../../ranking';
 import { listFacts } from '../facts';
 import type { AssistantRequest } from '../request';
 import {
@@ -13,16 +12,17 @@ import {
   wordPayment,
   wordPrices,
 } from '../wording/complex';
-import { RANKING_REPLIES, wordStandings } from '../wording/ranking';
+import { RANKING_REPLIES } from '../wording/ranking';
 import { SET_REPLIES } from '../wording/talk';
 import type { Answer, Desk } from './answer';
 import { answerAboutBookings } from './bookings';
 import { answerChoice } from './choice';
 import { answerEvents } from './events';
+import { answerChallenges, answerStanding } from './ranking';
 import { answerCourtSearch, answerKioskSearch, answerWatch } from './searches';
 
 export type { Answer } from './answer';
-export { upcomingBookings } from './bookings';
+export { upcomingBookings } from './upcoming';
 
 async function creditOf({ services, actor }: Desk): Promise<number> {
   const user = await services.db
@@ -67,14 +67,21 @@ export async function answerRequest(
     case 'cancel_policy':
       return CANCEL_POLICY;
     case 'booking_rules':
-      return wordBookingRules(desk);
+      return wordBookingRules(desk, request.rules);
     case 'payment':
       return wordPayment(desk, await creditOf(desk));
     case 'standing':
-      return wordStandings(await standingsOf(services.db, actor.id), request.sport);
-    case 'facility': {
+      return answerStanding(desk, request.sport);
+    case 'challenge':
+      return answerChallenges(desk);
+    case 'facility':
+    case 'more_on':
+    case 'needs_staff': {
       const facts = (await listFacts(services.db)).filter(({ id }) => request.fact_ids.includes(id));
-      return { ...wordFacts(facts), unanswered: facts.length === 0 };
+      return {
+        ...wordFacts(request.intent, facts),
+        unanswered: request.intent === 'facility' && facts.length === 0,
+      };
     }
     default:
       return { ...SET_REPLIES, ...RANKING_REPLIES }[request.intent];

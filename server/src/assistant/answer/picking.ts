@@ -65,5 +65,6 @@ export function nearestPlaces(places: FreePlace[], costOf: (place: FreePlace) =>
     .map((place) => ({ place, cost: costOf(place) }))
     .sort((a, b) => a.cost - b.cost)
     .slice(0, FEW)
-    .map(({ place }) => place);
+    .map(({ place }) => place)
+    .sort((a, b) => a.starts_at.localeCompare(b.starts_at));
 }

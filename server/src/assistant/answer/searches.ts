@@ -1,4 +1,5 @@
 import {
+  type Booking,
   MAX_BOOKING_MINUTES,
   type Offer,
   type Span,
@@ -21,6 +22,7 @@ import {
 } from '../wording/searches';
 import type { Answer, Desk } from './answer';
 import { findFitting, slotsWithin } from './finding';
+import { upcomingBookings } from './upcoming';
 
 const MAX_WATCH_CARDS = 3;
 
@@ -59,6 +61,17 @@ function watchableSpan(desk: Desk, { time, minutes }: CourtSearch, date: string)
   return [{ starts_at: first.starts_at, ends_at: (end ?? last).ends_at }];
 }
 
+async function ownBookingAt(
+  { services, actor, catalog }: Desk,
+  { dates, time }: CourtSearch,
+): Promise<Booking | undefined> {
+  if (time?.kind !== 'at' || !time.from) return undefined;
+  const starts = dates.map((date) => catalog.calendar.instantOf(date, time.from ?? ''));
+  return (await upcomingBookings(services, actor.id)).find(
+    ({ sport, starts_at, ends_at }) => sport && starts.some((start) => starts_at <= start && start < ends_at),
+  );
+}
+
 async function usualSport({ services, actor, catalog }: Desk): Promise<CourtSearch['sport']> {
   const [only = null, ...others] = sportsOnOffer(catalog);
   return others.length === 0 ? only : ((await usualHabit(services, actor.id))?.sport ?? null);
@@ -78,7 +91,12 @@ export async function answerCourtSearch(desk: Desk, asked: CourtSearch): Promise
   const missing = noSuchCourt(desk, asked);
   if (missing)
     return { ...missing, understood: understoodOf(asked), settled: { ...asked, resource_ids: null } };
-  const isVague = !asked.sport && !asked.resource_ids && asked.dates.length === 0 && asked.order === 'spread';
+  const isVague =
+    !asked.sport &&
+    !asked.resource_ids &&
+    asked.except.length === 0 &&
+    asked.dates.length === 0 &&
+    asked.order === 'spread';
   const sport = isVague ? await usualSport(desk) : asked.sport;
   if (isVague && !sport) return askForSport(desk);
 
@@ -99,17 +117,28 @@ export async function answerCourtSearch(desk: Desk, asked: CourtSearch): Promise
       resource_ids,
       minutes: search.minutes,
     });
-    return places.filter(({ starts_at }) => !search.skip.includes(starts_at));
+    return places.filter(
+      (place) => !search.skip.includes(place.starts_at) && !search.except.some((one) => one === place.sport),
+    );
   });
   const taken = findings.obstacles.find(({ reason }) => reason === 'taken');
   const [watch = null] =
     taken && sport && search.skip.length === 0 ? watchableSpan(desk, search, taken.date) : [];
   const refusal = await refusalOf(desk, findings.offers);
+  const own = await ownBookingAt(desk, search);
   return {
     ...wordCourts(
       desk,
       { ...search, order },
-      { ...findings, refusal, watch, isShortened, isUsualSport: isVague },
+      {
+        ...findings,
+        obstacles: own && search.resource_ids?.includes(own.resource_id) ? [] : findings.obstacles,
+        refusal,
+        own,
+        watch: own ? null : watch,
+        isShortened,
+        isUsualSport: isVague,
+      },
     ),
     understood: understoodOf({ ...asked, sport }),
     settled: search,

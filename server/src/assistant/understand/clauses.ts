@@ -27,11 +27,12 @@ const FILLER = new Set(
   preferably early late later earlier sooner cheaper cheapest asap next one wait longer before after court courts first second third
   fourth last 1st 2nd 3rd 4th option`.split(/\s+/),
 );
-const MODIFIER = '[A-Z]+|later|earlier|sooner|cheaper|cheapest|longer|(?:before|after) that';
+const MODIFIER = '[A-Z]+|later|earlier|sooner|cheaper|cheapest|longer|[ap]m(?! i)|(?:before|after) that';
 const OUR_NOUNS =
   'SPORT|COURT|EVENT|courts?|kiosks?|rackets?|clinics?|tournaments?|ranking|(?:the|your) (?:club|complex)';
 const ASKS_WHAT_WE_HAVE =
   '^(?:do you (?:guys )?(?:have|offer|do|sell|rent)|have you got|(?:you )?got|is there)(?! (?:to|time))';
+const BARE_ORDINAL = /^(?:(?:ok|yes|then|take|,) )*the ([1-4](?:st|nd|rd|th))(?: please| then| \.)*$/;
 const KEEPS_ITS_DAY: Intent[] = [
   'find_court',
   'find_kiosk',
@@ -58,15 +59,19 @@ function readClause(text: string, context: Context): Clause {
   const details = readDetails(text, context);
   const { shape } = details;
   const words = wordsOf(shape.text);
-  const isBare = words.every((word) => FILLER.has(word) || /^[A-Z]/.test(word));
-  const isFragment = isBare && (shape.has(MODIFIER) || details.choice !== null) && !shape.has('SCORE|EVENT');
+  const isBare = wordsOf(shape.text.replace(/\b[ap]m\b(?! i\b)/, '')).every(
+    (word) => FILLER.has(word) || /^[A-Z]/.test(word),
+  );
+  const rulesOut = Object.values(details.ruledOut).flat().length > 0;
+  const isFragment =
+    isBare && (shape.has(MODIFIER) || details.choice !== null || rulesOut) && !shape.has('SCORE|EVENT');
   const guess = guessIntent(shape.text);
   const clause = { ...details, ...guess, text, isFragment };
   if (words.length === 0) return { ...clause, intent: text === '' ? 'thanks' : 'help' };
   if (isFragment) return { ...clause, intent: 'follow_up', confidence: 1 };
   // A day or time with nothing foreign beside it, and no clear verb, is about playing then.
   const isAboutThen =
-    shape.has('DAY|TIME|PART|LENGTH') &&
+    shape.has('DAY|TIME|PART|LENGTH|COURT') &&
     guess.offTopic < 0.6 &&
     (shape.has('SPORT|COURT') ||
       (context.memory.subject !== null && !usagesIn(shape.text).includes('off_topic')));
@@ -126,7 +131,9 @@ function spelled(message: string, { resources, events, facts }: Context): string
 
 /** A message as the one or more things that it asks. */
 export function readClauses(message: string, context: Context): Clause[] {
-  const text = spelled(message, context);
+  const typed = spelled(message, context);
+  // With cards on offer, "ok the 2nd" is one of them and no date.
+  const text = context.memory.offered.length > 1 ? typed.replace(BARE_ORDINAL, '$1') : typed;
   const whole = readClause(text, context);
   if (whole.intent === 'override' && whole.confidence >= PART_THRESHOLD) return [whole];
   const groups = groupParts(text, context);

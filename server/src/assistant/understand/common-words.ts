@@ -1,4 +1,4 @@
-import { stem } from './normalise';
+import { stem, wordsOf } from './normalise';
 
 /** Words that say nothing about a question's subject. */
 const COMMON = new Set(
@@ -16,3 +16,11 @@ const COMMON = new Set(
 
 /** Takes a stem. Marks and numbers tell nothing either. */
 export const isTelling = (word: string): boolean => !COMMON.has(word) && /^[a-z]{2}/.test(word);
+
+/** Whether a message brings up nothing beyond common words and those allowed. */
+export function saysOnly(text: string, allowed = ''): boolean {
+  const stems = wordsOf(allowed).map(stem);
+  return wordsOf(text)
+    .map(stem)
+    .every((word) => !isTelling(word) || stems.includes(word));
+}

@@ -1,4 +1,4 @@
-import type { Calendar } from '@sports-complex/contract';
+import type { Calendar, Sport } from '@sports-complex/contract';
 import { type NamedEvent, type NamedResource, type Places, takeEvent, takePlaces } from './names';
 import { Phrase } from './phrase';
 import { type When, takeWhen, writeNumbersAsDigits } from './when';
@@ -19,12 +19,14 @@ export type Details = When &
     number: number | null;
     /** "the second one" is 1, and "the last" -1. */
     choice: number | null;
+    /** What "not monday" and "anything but padel" leave out. */
+    ruledOut: { dates: string[]; sports: Sport[] };
     /** The message with each detail replaced by its mark. */
     shape: Phrase;
   };
 
 const RULED_OUT =
-  '(?:not|instead of|rather than|except|(?<=(?:day|time|anything) )but) (?:on |at |the |in the )?(?:\\w+day|tomorrow|tonight|beach tennis|padel|tennis|volleyball|morning|afternoon|evening|\\d[\\d:]*(?: ?[ap]m)?)';
+  '(?:not|instead of|rather than|except|(?<=(?:day|time|anything) )but) (?:on |at |the |in the )?(?:\\w+day|tomorrow|tonight|beach(?: tennis)?|padel|tennis|volleyball|morning|afternoon|evening|\\d[\\d:]*(?: ?[ap]m)?)';
 const CHOICES = ['first|1st|top', 'second|2nd|middle', 'third|3rd', 'fourth|4th', 'fifth|5th'];
 
 function readChoice(shape: Phrase): number | null {
@@ -40,7 +42,15 @@ export function readDetails(text: string, scene: Scene): Details {
   const shape = new Phrase(text);
   const eventId = takeEvent(shape, scene.events);
   writeNumbersAsDigits(shape);
-  shape.rewrite(RULED_OUT, 'instead');
+  const unwanted = new Phrase('');
+  shape.rewrite(`(${RULED_OUT})`, ([words]) => {
+    unwanted.text += ` ${words}`;
+    return 'instead';
+  });
+  const ruledOut = {
+    sports: takePlaces(unwanted, []).sports,
+    dates: unwanted.text ? takeWhen(unwanted, scene.calendar, scene.now).dates : [],
+  };
   shape.rewrite(
     '(?:\\w+day|tomorrow|tonight) (?:is no good|is out|is bad|doesnt work|wont work)(?=.*(?:day|tomorrow|weekend))',
     'instead',
@@ -51,9 +61,11 @@ export function readDetails(text: string, scene: Scene): Details {
   );
   if (shape.has('won|lost|beat|score|sets?|result|\\d-\\d(?: ,)? \\d-\\d'))
     shape.take('\\d{1,2}[-/x]\\d{1,2}', 'SCORE', () => true);
+  // An age is no hour.
+  shape.rewrite('(?:theyre|hes|shes|aged) \\d{1,2}(?: and \\d{1,2})?|\\d{1,2} years? olds?', 'children');
   const places = takePlaces(shape, scene.resources);
   const groups = shape.take(
-    '(\\d{1,4}) (?:people|guests|players|friends|adults|kids|folks|mates|heads|person|of us)|(?<=(?:party of|group of|family of|we are|were|well be|will be|fits?|seats?|holds?) (?:about |around )?)(\\d{1,4})(?! ?(?:[ap]m|minutes|hour))',
+    '(\\d{1,4}) (?:people|guests|players|friends|adults|kids|folks|mates|heads|person|of us)|(?<=(?:party of|group of|family of|we are|were|well be|will be|fits?|seats?|holds?) (?:about |around |only |just )?)(\\d{1,4})(?! ?(?:[ap]m|minutes|hour))',
     'PEOPLE',
     ([before, after]) => Number(before ?? after),
   );
@@ -63,5 +75,5 @@ export function readDetails(text: string, scene: Scene): Details {
   const when = takeWhen(shape, scene.calendar, scene.now);
   const [number = null] = shape.take('(\\d{1,4})', 'NUMBER', ([digits]) => Number(digits));
   shape.rewrite('DAY(?: ?(?:or|and|to|-|,)? ?DAY)+', 'DAY');
-  return { ...when, ...places, eventId, people, number, choice: readChoice(shape), shape };
+  return { ...when, ...places, eventId, people, number, ruledOut, choice: readChoice(shape), shape };
 }

@@ -1,14 +1,19 @@
-import type { AssistantRequest } from '../request';
+import { openingDateOf } from '@sports-complex/contract';
+import type { AssistantRequest, CourtSearch } from '../request';
+import { bookingsMatching } from '../time-window';
 import type { Clause } from './clauses';
 import type { Context } from './context';
-import { changedMove, filterOf } from './own-bookings';
-import { courtSearchOf, kioskSearchOf, timeWishOf } from './searches';
+import { kioskSearchOf } from './kiosk-searches';
+import { changedMove, filterOf, moveInstead } from './own-bookings';
+import { courtSearchOf, timeWishOf } from './searches';
 
 /** The card that "the second one" or "the 7pm one" points at. */
 export function chosenCard(clause: Clause, { memory, calendar }: Context): number | null {
   const { choice, shape } = clause;
   const choices = memory.offered.filter(({ type }) => type !== 'watch_slot');
   if (choice !== null) return choice < 0 ? choices.length - 1 : choice;
+  const prices = choices.map((card) => ('price_cents' in card ? card.price_cents : Infinity));
+  if (shape.has('cheap\\w* one') && new Set(prices).size > 1) return prices.indexOf(Math.min(...prices));
   if (shape.has('^NUMBER$') && clause.number && clause.number <= choices.length) return clause.number - 1;
   const from = timeWishOf(clause)?.from;
   if (clause.dates.length > 0 || !(clause.intent === 'do_it' || shape.has('one|take|go with'))) return null;
@@ -45,6 +50,19 @@ function sideQuestionAgain(clause: Clause, previous: AssistantRequest | null): A
   return previous?.intent === 'standing' && sport ? { ...previous, sport } : null;
 }
 
+/** "The second one, for 2 hours" is a search of that card's court and time. */
+function searchFromCard(clause: Clause, index: number | null, context: Context): CourtSearch | null {
+  const { memory, timetable, calendar } = context;
+  const card = memory.offered[index ?? 0];
+  if (card?.type !== 'book_court' || !clause.minutes) return null;
+  return {
+    ...courtSearchOf(clause, context),
+    resource_ids: [card.resource_id],
+    dates: [openingDateOf(timetable, card.starts_at)],
+    time: { kind: 'at', from: calendar.timeOf(card.starts_at), to: null },
+  };
+}
+
 /** A fragment changes the part that it names of whatever the conversation is about. */
 export function followUp(clause: Clause, context: Context): AssistantRequest[] {
   const { subject, previous, court } = context.memory;
@@ -53,7 +71,7 @@ export function followUp(clause: Clause, context: Context): AssistantRequest[] {
     subject?.intent === 'my_bookings' ||
     (subject?.intent === 'move_booking' && context.memory.booking_ids.length > 1);
   if (!isBookingList && (index !== null || clause.shape.has('(?:that|this) one')))
-    return [{ intent: 'choose', index, insists: false }];
+    return [searchFromCard(clause, index, context) ?? { intent: 'choose', index, insists: false }];
 
   const again = sideQuestionAgain(clause, previous);
   if (again) {
@@ -71,13 +89,29 @@ export function followUp(clause: Clause, context: Context): AssistantRequest[] {
     case 'move_booking':
       return subject?.intent === 'move_booking' ? [changedMove(clause, subject, context)] : [];
     case 'cancel_booking':
+      if (
+        clause.shape.has('instead') &&
+        context.memory.booking_ids.length === 1 &&
+        bookingsMatching(context.timetable, context.bookings, filterOf(clause, context)).length === 0
+      )
+        return [moveInstead(clause, context)];
       return [{ intent: 'cancel_booking', which: filterOf(clause, context) }];
     case 'my_bookings':
-      if (court && (clause.time || clause.minutes || clause.shape.has('later|earlier|cheaper'))) break;
+      if (court && (clause.time || clause.minutes || clause.shape.has('later|earlier|cheaper|court'))) break;
       return [{ intent: 'my_bookings', which: filterOf(clause, context) }];
     case 'events':
       if (court && (!sport || clause.time)) break;
-      return [{ intent: 'events', sport, dates: clause.dates, event_id: null, type: null, mine: false }];
+      return [
+        {
+          intent: 'events',
+          sport,
+          dates: clause.dates,
+          event_id: null,
+          type: null,
+          mine: false,
+          brief: false,
+        },
+      ];
     case 'watch_slot': {
       const search = courtSearchOf(clause, context);
       return [{ intent: 'watch_slot', sport: search.sport, dates: search.dates, time: search.time }];

@@ -1,16 +1,40 @@
+import type { Memory } from '../memory';
 import type { Clause } from './clauses';
+import { saysOnly } from './common-words';
 import type { Context } from './context';
 import type { Intent } from './intents';
 import { CARRIES_ON } from './searches';
 
+/** A bigger group that names no sport wants a kiosk. */
+const MOST_ON_COURT = 12;
 export const KIOSK = 'kiosks?|barbecue|grills?';
 const ABOUT_ONESELF =
   'my|mine|our|me|am i|are we|(?:do|did|have) (?:i|we)|(?:i|we) (?:have|got|play)|im|ive|book\\w*|reserv\\w*';
 const EVENT_NOUNS = 'events?|clinics?|tournaments?|happening|going on|whats on';
+/** What the first lines about an event answer. */
+export const EVENT_BASICS =
+  'start end finish fee entry full spot left room space sign register join enter put waiting list waitlist accept decline invite cancel withdraw';
+const ABOUT_AN_EVENT = 'it|how much|how many|we pay|accept|waiting list|waitlist';
+const NOT_THE_EVENT = 'SPORT|COURT|courts?|book\\w*|game|play|thanks|got it|credit';
 export const BARE_YES = '^(?:ok|yes|sure|sounds good)(?: please)?(?: \\.)?$';
 const OWN_BOOKING = 'my|our|booking|reservation|booked|reschedule|move|postpone|cancel';
 
 export const hasWhen = ({ dates, time }: Clause): boolean => dates.length > 0 || time !== null;
+
+/** "When is it?" is about the event under discussion, unless a side question has since got an answer to ask about. */
+function leansOnEvent(clause: Clause, { subject, previous, event_id }: Memory): boolean {
+  const { intent, shape } = clause;
+  const hasMovedOn =
+    previous?.intent === 'facility' && previous.fact_ids.length > 0 && !shape.has('when|time');
+  if (subject?.intent !== 'events' || !event_id || hasMovedOn || hasWhen(clause) || shape.has(NOT_THE_EVENT))
+    return false;
+  if (intent === 'cancel_policy') return !shape.has('refund\\w*|money|cancel\\w*');
+  const refersBack = previous?.intent === 'events' && shape.has('it|that|there|rules');
+  return (
+    (refersBack && ['prices', 'hours', 'booking_rules', 'do_it', 'other_people'].includes(intent)) ||
+    (shape.has(ABOUT_AN_EVENT) && saysOnly(shape.text, EVENT_BASICS))
+  );
+}
 
 /** Where the words alone can't tell two intents apart, the details and the conversation can. */
 export function intentInContext(clause: Clause, { memory }: Context): Intent {
@@ -55,6 +79,12 @@ export function intentInContext(clause: Clause, { memory }: Context): Intent {
     return 'my_bookings';
   if (shape.has(isSearching ? '^cancel that$' : BARE_YES) && (isSearching || memory.offered.length === 0))
     return 'thanks';
+  if (['thanks', 'greeting'].includes(intent) && !shape.has('see you|bye|until')) {
+    if (isSearching && shape.has('TIME')) return 'follow_up';
+    if (intent === 'greeting' && shape.has('SPORT')) return 'find_court';
+  }
+  if (intent === 'booking_rules' && subject === 'find_kiosk' && shape.has('fits?|holds?|seats?|capacity'))
+    return 'find_kiosk';
   if (intent === 'courts' && (hasWhen(clause) || (isSearching && shape.has(CARRIES_ON)))) return 'find_court';
   if (intent === 'my_bookings' && hasWhen(clause) && !shape.has(ABOUT_ONESELF)) return 'find_court';
   if (intent === 'cancel_booking' && shape.has('any (?:SPORT|courts?)') && !shape.has('my|cancel'))
@@ -67,14 +97,14 @@ export function intentInContext(clause: Clause, { memory }: Context): Intent {
     return isSearching ? 'follow_up' : 'find_court';
   if (intent === 'find_court' && subject === 'find_kiosk' && !shape.has('SPORT|COURT|courts?|play|game'))
     return 'follow_up';
-  const refersBack =
-    shape.has('it|that|there|rules') && !hasWhen(clause) && !shape.has('SPORT|courts?|book\\w*');
+  if (shape.has('season') && saysOnly(shape.text, 'season end finish')) return 'standing';
+  if (memory.offered.length > 0 && shape.has('^is (?:it|that) booked')) return 'do_it';
+  if (intent === 'watch_slot' && shape.has('tell me if .*(?:is|are) (?:free|available)')) return 'find_court';
   if (
-    memory.previous?.intent === 'events' &&
-    memory.event_id &&
-    refersBack &&
-    ['prices', 'hours', 'booking_rules', 'do_it', 'other_people'].includes(intent)
+    intent === 'find_court' &&
+    (clause.people ?? 0) > MOST_ON_COURT &&
+    !shape.has('SPORT|COURT|courts?|play|game')
   )
-    return 'events';
-  return intent;
+    return 'find_kiosk';
+  return leansOnEvent(clause, memory) ? 'events' : intent;
 }

@@ -11,6 +11,7 @@ export function normalise(text: string): string {
     .toLowerCase()
     .replace(/\p{M}/gu, '')
     .replace(/\bo\s?['’"`]?\s?clock/g, ' oclock')
+    .replace(/\bwe['’`]d\b|\bwed(?= (?:like|love|prefer|rather|need|want|be)\b)/g, 'we would')
     .replace(/['’`"]/g, '')
     .replace(/[–—~]/g, '-')
     .replace(/(?<![a-z])([ap])\.m\b\.?/g, '$1m')

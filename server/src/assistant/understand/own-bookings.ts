@@ -1,5 +1,5 @@
 import { isInTimeToCancel, openingDateOf, shiftDate } from '@sports-complex/contract';
-import type { BookingFilter, MoveTarget, RequestOf } from '../request';
+import { type BookingFilter, type MoveTarget, type RequestOf, bookingFilter } from '../request';
 import { bookingsMatching } from '../time-window';
 import type { Clause } from './clauses';
 import type { Context } from './context';
@@ -59,11 +59,18 @@ function targetOf(details: Details, which: BookingFilter, context: Context): Mov
   const direction = details.shape.has('earlier|sooner|forward')
     ? -1
     : Number(details.shape.has('later|back|delay|push'));
+  const [sport] = details.sports;
+  const otherSportsCourts =
+    sport && booking?.sport && !booking.opponent_id && sport !== booking.sport
+      ? context.resources.filter((court) => court.sport === sport).map(({ id }) => id)
+      : null;
+  // "Court 1" is the one of the booking's own sport.
+  const named = { ...details, sports: sport || !booking?.sport ? details.sports : [booking.sport] };
   const isPlaced = wish !== null || details.dates.length > 0;
   return {
     dates: details.dates,
     time: wish && settleTime(wish, { timetable, now, dates, near }),
-    resource_ids: resourceIdsOf(details, 'court') ?? resourceIdsOf(details, 'kiosk'),
+    resource_ids: resourceIdsOf(named, 'court') ?? resourceIdsOf(details, 'kiosk') ?? otherSportsCourts,
     minutes: details.minutes ?? (details.shape.has('longer|extend') ? 120 : null),
     shift_minutes: details.shiftMinutes ?? (isPlaced ? null : direction * DEFAULT_SHIFT_MINUTES || null),
   };
@@ -83,7 +90,8 @@ export function moveOf(clause: Clause, context: Context): RequestOf<'move_bookin
       readDetails(clause.text.slice(cut + 1), context),
     ];
     // In "to friday for 2 hours", the target began at the earlier word.
-    if (!hasTarget(target) || source.shape.has('to (?:DAY|TIME|NUMBER|COURT)')) continue;
+    const changesSport = source.sports.length > 0 && target.sports.length > 0;
+    if (!(hasTarget(target) || changesSport) || source.shape.has('to (?:DAY|TIME|NUMBER|COURT)')) continue;
     const which = filterOf(source, context);
     return { intent: 'move_booking', which, to: targetOf(target, which, context) };
   }
@@ -99,6 +107,12 @@ export function moveOf(clause: Clause, context: Context): RequestOf<'move_bookin
   const byDay = filterOf({ ...clause, time: null, number: null }, context);
   const fitsDay = bookingsMatching(context.timetable, context.bookings, byDay).length > 0;
   const which = fitsDay ? byDay : filterOf({ ...clause, dates: [], time: null, number: null }, context);
+  return { intent: 'move_booking', which, to: targetOf(clause, which, context) };
+}
+
+/** "Can I do saturday instead?" after an offer to cancel. */
+export function moveInstead(clause: Clause, context: Context): RequestOf<'move_booking'> {
+  const which = bookingFilter.parse({ booking_id: context.memory.booking_ids[0] });
   return { intent: 'move_booking', which, to: targetOf(clause, which, context) };
 }
 

@@ -5,8 +5,11 @@ import { matchFacts } from './facts';
 import { chosenCard, followUp } from './follow-ups';
 import { BARE_YES, KIOSK, hasWhen, intentInContext } from './intent-in-context';
 import { type Intent, usagesIn } from './intents';
+import { kioskSearchOf } from './kiosk-searches';
 import { filterOf, moveOf } from './own-bookings';
-import { courtSearchOf, kioskSearchOf, resourceIdsOf } from './searches';
+import { eventsOf, pricesOf, rulesOf } from './questions';
+import { courtSearchOf } from './searches';
+import { vagueRequest } from './vague';
 
 /** Answered from the settings, to which a fact on the same matter adds. */
 const ABOUT_THE_COMPLEX: Intent[] = [
@@ -17,6 +20,10 @@ const ABOUT_THE_COMPLEX: Intent[] = [
   'booking_rules',
   'payment',
 ];
+
+const OWN_WATCHES =
+  '(?:my|stop|remove|delete|cancel|am i) (?:the )?(?:watch(?:es|ing)|slot alerts?)|(?:stop|remove|delete|cancel) (?:my|the|that) watch';
+const HOLIDAYS = 'holidays?|easter|christmas|new years?';
 
 /** "How much is the sauna" has the form of a question about prices, and a subject that the settings don't hold. */
 function asksAboutSomethingElse({ shape, confidence }: Clause): boolean {
@@ -29,48 +36,6 @@ function asksAboutSomethingElse({ shape, confidence }: Clause): boolean {
     afterArticle.some((usage) => usage !== 'booking') ||
     (confidence < 0.9 && usages.some((usage) => usage !== 'booking' && usage !== 'club'))
   );
-}
-
-function eventsOf(clause: Clause, { memory }: Context): RequestOf<'events'> {
-  const { shape, dates } = clause;
-  const [sport = null] = clause.sports;
-  const isClinic = shape.has('clinics?|workshops?|class(?:es)?');
-  const type = isClinic
-    ? 'clinic'
-    : shape.has('tournaments?|comps?|competitions?|championships?')
-      ? 'tournament'
-      : null;
-  const isOpenEnded =
-    type !== null ||
-    sport !== null ||
-    dates.length > 0 ||
-    shape.has('events|else|other|whats on|coming up|upcoming');
-  return {
-    intent: 'events',
-    event_id: clause.eventId ?? (isOpenEnded ? null : memory.event_id),
-    type,
-    sport,
-    dates,
-    mine: shape.has('my events|(?:am i|have i|did i|im|i am) (?:registered|signed|sign|entered|in)'),
-  };
-}
-
-function pricesOf(clause: Clause, { memory }: Context): RequestOf<'prices'> {
-  const { shape } = clause;
-  const subject =
-    shape.has('it|that|those|they|^and') && !shape.has(`SPORT|COURT|${KIOSK}`) ? memory.subject : null;
-  const search = subject?.intent === 'find_court' ? subject : null;
-  const [isKiosk, isCourt] = [
-    shape.has(KIOSK) || subject?.intent === 'find_kiosk',
-    shape.has('SPORT|COURT|courts?') || search !== null,
-  ];
-  return {
-    intent: 'prices',
-    type: isKiosk === isCourt ? null : isKiosk ? 'kiosk' : 'court',
-    sport: clause.sports.length > 1 ? null : (clause.sports[0] ?? search?.sport ?? null),
-    resource_ids: resourceIdsOf(clause, isKiosk ? 'kiosk' : 'court'),
-    minutes: clause.minutes ?? search?.minutes ?? null,
-  };
 }
 
 function ownRequests(
@@ -117,6 +82,12 @@ function ownRequests(
       return [{ intent, sport, unknown_sport: clause.unknownSport }];
     case 'standing':
       return [{ intent, sport }];
+    case 'booking_rules':
+      return [rulesOf(clause)];
+    case 'needs_staff': {
+      const contact = { shape: '', topic: 'contact', isAboutFacility: true, isOffTopic: false } as const;
+      return [{ intent, fact_ids: matchFacts(context.facts, contact) }];
+    }
     default:
       return [{ intent }];
   }
@@ -133,7 +104,32 @@ export function requestsOf(clause: Clause, context: Context): AssistantRequest[]
       isOffTopic: intent === 'off_topic',
     }),
   });
-  if (intent === 'facility') return [facts(true)];
+  const { shape } = clause;
+  const vague = vagueRequest(intent, clause, context);
+  if (vague && facts(false).fact_ids.length === 0) return [vague];
+  if (shape.has(OWN_WATCHES) && (intent !== 'off_topic' || context.memory.subject?.intent === 'watch_slot'))
+    return [{ intent: 'my_watches' }];
+  const isOnEvents =
+    shape.has('EVENT|events?|tournaments?|clinics?') ||
+    (context.memory.subject?.intent === 'events' &&
+      !shape.has('SPORT|courts?|kiosks?|book\\w*|game|credit|balance|top'));
+  if (
+    isOnEvents &&
+    ['payment', 'cancel_policy'].includes(clause.intent) &&
+    shape.has('pay|refund\\w*|money back')
+  )
+    return [
+      ...(clause.eventId || intent === 'events' ? [eventsOf(clause, context)] : []),
+      { intent: 'event_fees' },
+    ];
+  if (intent === 'facility') {
+    const alsoSearches =
+      clause.sports.length > 0 &&
+      clause.dates.length > 0 &&
+      shape.has('anything|available|slots?|^(?:\\w+ ){0,2}SPORT DAY');
+    return alsoSearches ? [courtSearchOf(clause, context), facts(true)] : [facts(true)];
+  }
+  if (intent === 'hours' && shape.has(HOLIDAYS)) return [facts(true), { intent, dates: [] }];
   if (clause.unknownSport && ['find_court', 'follow_up', 'prices'].includes(intent)) {
     return [{ intent: 'courts', sport: null, unknown_sport: clause.unknownSport }];
   }
@@ -145,8 +141,11 @@ export function requestsOf(clause: Clause, context: Context): AssistantRequest[]
   }
   const own = ownRequests(intent, { ...clause, intent }, context);
   const named = facts(false);
+  if (own[0]?.intent === 'find_court' && shape.has('every DAY|weekly|each DAY'))
+    own.push({ intent: 'recurring' });
 
-  if (named.fact_ids.length === 0 || intent === 'override' || intent === 'other_people') return own;
+  if (named.fact_ids.length === 0 || ['override', 'other_people', 'move_booking'].includes(intent))
+    return own;
   if (ABOUT_THE_COMPLEX.includes(intent)) return [named, ...own];
   if (intent === 'off_topic') return [named];
   return clause.confidence < 0.5 && !hasWhen(clause) ? [named] : [...own, named];

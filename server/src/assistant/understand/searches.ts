@@ -1,20 +1,22 @@
-import { minutesOfDay, openingDateOf, shiftDate } from '@sports-complex/contract';
-import { type CourtSearch, type KioskSearch, type TimeWindow, courtSearch, kioskSearch } from '../request';
+import { minutesOfDay, openingDateOf, shiftDate, weekdayOf } from '@sports-complex/contract';
+import { type CourtSearch, type TimeWindow, courtSearch } from '../request';
 import { minutesIntoDay } from '../time-window';
 import type { Clause } from './clauses';
 import type { Context } from './context';
 import type { Details } from './details';
-import { type TimeWish, settleTime, toTime } from './when';
+import { NOON, type TimeWish, settleTime, toTime } from './when';
 
 /** "A court for 4" counts players; "a court for 7" names the hour. */
 const MAX_PLAYERS = 4;
 /** A slot that began this recently is still what "at 6" means at five past. */
 const GRACE_MINUTES = 30;
-export const CARRIES_ON = 'instead|same|then|(?:what|how) about|^(?:and|no|or|actually)';
+const OTHER_COURT = '(?:another|other|different|any) courts?|next (?:to|door)';
+export const CARRIES_ON = 'instead|same|then|book that|(?:what|how) about|^(?:and|no|or|actually)';
 
 export function timeWishOf({ time, number, shape }: Details): TimeWish | null {
   if (number === null || number > 23 || number < 1 || time?.kind === 'at') return time;
   if (number <= MAX_PLAYERS && shape.has('for NUMBER|NUMBER (?:SPORT|courts)')) return time;
+  if (shape.has('NUMBER (?:months|years|times|ways|bookings)')) return time;
   const isEvening = (time?.from?.minutes ?? 0) >= 12 * 60 && number < 12;
   return {
     kind: 'at',
@@ -31,10 +33,14 @@ export function resourceIdsOf({ resources, sports }: Details, type: 'court' | 'k
   );
 }
 
-function orderOf({ shape }: Details): CourtSearch['order'] | null {
-  if (shape.has('cheap\\w*|least expensive|less expensive|lowest price|best price|budget|affordable'))
+export function orderOf({ shape }: Details): CourtSearch['order'] | null {
+  if (
+    shape.has(
+      'cheap\\w*|(?:least|less|too) (?:expensive|pricey|dear)|lowest price|best price|budget|affordable',
+    )
+  )
     return 'cheapest';
-  if (shape.has('earliest|soonest|asap|as soon as|next|first|now')) return 'soonest';
+  if (shape.has('earliest|soonest|asap|as soon as|next(?! to| door)|first(?! time)|now')) return 'soonest';
   return shape.has('latest|last') ? 'latest' : null;
 }
 
@@ -59,13 +65,22 @@ function datesAndTime(
   return hasGone ? datesAndTime([shiftDate(today, 1)], wish, near, context) : { dates: [today], time };
 }
 
-function shiftedDates({ dates, shape }: Details, before: string[]): string[] {
-  if (dates.length > 0) return dates;
+/** While next week is under discussion, "thursday" is that week's. */
+function inWeekOf(before: string[], date: string): string {
+  const isBeside = (day: string): boolean => [-1, 0, 1].some((days) => before.includes(shiftDate(day, days)));
+  return !isBeside(date) && isBeside(shiftDate(date, 7)) ? shiftDate(date, 7) : date;
+}
+
+export function shiftedDates({ dates, namesWeekday, ruledOut, shape }: Details, before: string[]): string[] {
+  const unwanted = ruledOut.dates.map(weekdayOf);
+  const wanted = (days: string[]): string[] =>
+    days.length > 1 ? days.filter((date) => !unwanted.includes(weekdayOf(date))) : days;
+  if (dates.length > 0) return wanted(namesWeekday ? dates.map((date) => inWeekOf(before, date)) : dates);
   if (shape.has('(?:next|following|another|other|different) day|day after'))
     return before.slice(-1).map((date) => shiftDate(date, 1));
   if (shape.has('day before|previous day')) return before.slice(0, 1).map((date) => shiftDate(date, -1));
   if (shape.has('week after')) return before.map((date) => shiftDate(date, 7));
-  return shape.has('any day|whenever') ? [] : before;
+  return shape.has('any day|whenever') ? [] : wanted(before);
 }
 
 /** "Later" and "earlier" are relative to what was asked for, or else to what was offered. */
@@ -81,6 +96,11 @@ function shiftedTime(
       end && toTime(minutesOfDay(end) + shiftMinutes + 24 * 60);
     return { time: { ...time, from: move(time.from), to: move(time.to) } };
   }
+  if (time?.from && shape.has('[ap]m(?! i)')) {
+    const inHalf = (end: string): string => toTime((minutesOfDay(end) % NOON) + (shape.has('pm') ? NOON : 0));
+    return { time: { ...time, from: inHalf(time.from), to: time.to && inHalf(time.to) } };
+  }
+  if (before.resource_ids && shape.has(OTHER_COURT)) return { resource_ids: null };
   const offered = memory.offered.filter((card) => card.type === 'book_court');
   const starts = offered.map((card) => calendar.timeOf(card.starts_at)).sort();
   const range = (from: string | null, to: string | null): TimeWindow => ({ kind: 'range', from, to });
@@ -115,13 +135,18 @@ export function courtSearchOf(clause: Clause, context: Context): CourtSearch {
   const named = clause.resources?.filter(({ type }) => type === 'court') ?? [];
   const { previous } = context.memory;
   const pricedSport = previous?.intent === 'prices' ? previous.sport : null;
-  const keptSport = clause.shape.has('any sport') ? null : (before.sport ?? pricedSport);
+  const except = [...before.except, ...clause.ruledOut.sports];
+  const lastSport = before.sport ?? pricedSport;
+  const isDropped = clause.shape.has('any sport') || except.some((one) => one === lastSport);
+  const keptSport = isDropped ? null : lastSport;
   const fitsKept =
     named.length !== 1 && (named.length === 0 || named.some(({ sport }) => sport === keptSport));
   const sport =
     clause.sports[0] ?? (fitsKept ? keptSport : named.length === 1 ? (named[0]?.sport ?? null) : null);
-  const order = orderOf(clause);
-  const startsOver = order === 'soonest' && clause.intent === 'find_court';
+  const order = orderOf(clause) ?? (clause.text.includes('right now') ? 'soonest' : null);
+  const startsOver =
+    order === 'soonest' &&
+    (clause.intent === 'find_court' || (clause.shape.has('earliest') && clause.dates.length > 0));
   const { dates, time } = datesAndTime(
     shiftedDates(clause, startsOver ? [] : before.dates),
     wish,
@@ -141,52 +166,8 @@ export function courtSearchOf(clause: Clause, context: Context): CourtSearch {
     time: time ?? (keepsTime ? before.time : null),
     minutes: clause.minutes ?? (clause.shape.has('longer') ? 120 : before.minutes),
     order: order ?? (before.order === 'cheapest' ? 'cheapest' : 'spread'),
+    except: sport || clause.shape.has('any sport') ? [] : except,
     skip: [],
     ...(wish ? {} : shiftedTime(clause, before, context)),
-  };
-}
-
-/** For "a barbecue after": the end of the game that was offered or asked for, or else of the next booked. */
-function afterTheGame(
-  { dates }: Clause,
-  { memory, bookings, timetable, calendar }: Context,
-): Pick<KioskSearch, 'dates' | 'time'> | null {
-  const isThatDay = (date: string): boolean => dates.length === 0 || dates.includes(date);
-  const courts = bookings.filter((booking) => booking.resource_type === 'court');
-  const spokenOf =
-    memory.subject?.intent === 'find_court'
-      ? memory.offered.filter((card) => card.type === 'book_court')
-      : courts.filter(({ id }) => memory.booking_ids.includes(id));
-  const game = [...spokenOf, ...courts].find(({ starts_at }) =>
-    isThatDay(openingDateOf(timetable, starts_at)),
-  );
-  if (!game) return null;
-  return {
-    dates: [openingDateOf(timetable, game.starts_at)],
-    time: { kind: 'range', from: calendar.timeOf(game.ends_at), to: null },
-  };
-}
-
-export function kioskSearchOf(clause: Clause, context: Context): KioskSearch {
-  const { memory } = context;
-  const isChange = clause.intent === 'follow_up' || clause.dates.length === 0 || clause.shape.has(CARRIES_ON);
-  const before =
-    (isChange && memory.subject?.intent === 'find_kiosk' ? memory.kiosk : null) ??
-    kioskSearch.parse({ intent: 'find_kiosk' });
-  const game = clause.shape.has('after|afterwards?|post (?:game|match)|following')
-    ? afterTheGame(clause, context)
-    : null;
-  const sameDay = memory.subject?.intent === 'find_court' ? memory.subject.dates : before.dates;
-  const dates = game?.dates ?? shiftedDates(clause, sameDay);
-  const time =
-    clause.time &&
-    settleTime(clause.time, { timetable: context.timetable, now: context.now, dates, near: '17:00' });
-  return {
-    intent: 'find_kiosk',
-    dates,
-    time: time ?? game?.time ?? before.time,
-    people: clause.people ?? clause.number ?? before.people,
-    resource_ids: resourceIdsOf(clause, 'kiosk'),
-    order: orderOf(clause) ?? 'spread',
   };
 }

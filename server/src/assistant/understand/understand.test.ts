@@ -30,6 +30,7 @@ function understand(message, { opens = '08:00', closes = '23:00', time = '09:00'
 describe('days and times', () => {
   it.each([
     ['any padle tmrw after work', ['2027-03-11'], '17:00', null],
+    ["we'd love some padel on friday at 6pm", ['2027-03-12'], '18:00', null],
     ['bt sat 9ish', ['2027-03-13'], '09:00', null],
     ['tennis tue or thu 18h for 2 hours', ['2027-03-11', '2027-03-16'], '18:00', null],
     ['padel this weekend 3-5pm', ['2027-03-13', '2027-03-14'], '15:00', '17:00'],

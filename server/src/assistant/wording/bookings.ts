@@ -12,10 +12,10 @@ import {
 } from '@sports-complex/contract';
 import type { BookingFilter, MoveTarget } from '../request';
 import { cancelCard, moveCard, screenCard } from './cards';
-import { type Voice, type Wording, sentences, sportName, whenPhrase } from './phrases';
-import { type Findings, obstacleSentences } from './searches';
+import { type Voice, type Wording, bullets, eitherOf, sentences, sportName, whenPhrase } from './phrases';
+import { type Findings, obstacleSentences } from './findings';
 
-const describe = ({ catalog }: Voice, booking: Booking): string =>
+export const describe = ({ catalog }: Voice, booking: Booking): string =>
   `${booking.resource_name} on ${formatSpan(catalog.calendar, booking)}`;
 
 function status({ status: state, payment_status }: Booking): string {
@@ -24,10 +24,15 @@ function status({ status: state, payment_status }: Booking): string {
 }
 
 function listed(voice: Voice, bookings: Booking[]): string {
-  return bookings.map((booking) => `\n• ${describe(voice, booking)} (${status(booking)})`).join('');
+  return bullets(bookings.map((booking) => `${describe(voice, booking)} (${status(booking)})`));
 }
 
 export function wordNoBooking(voice: Voice, which: BookingFilter, all: Booking[]): Wording {
+  if (which.dates.length > 0 && which.dates.every((date) => date < voice.today))
+    return {
+      text: 'I only look at what is coming up. Earlier bookings are under Past in My bookings.',
+      cards: [screenCard('bookings')],
+    };
   if (all.length === 0) {
     return {
       text: 'You have no upcoming bookings.',
@@ -51,6 +56,10 @@ export function wordBookings(voice: Voice, bookings: Booking[]): Wording {
         ? ['Move it', 'Cancel it', 'And a barbecue after?']
         : ['Move a booking', 'Cancel a booking'],
   };
+}
+
+export function wordAlreadyBooked(voice: Voice, bookings: Booking[]): Wording {
+  return { ...wordBookings(voice, bookings), text: `That's yours:${listed(voice, bookings)}` };
 }
 
 function tooLate(voice: Voice, bookings: Booking[], verb: string): string {
@@ -110,12 +119,14 @@ export function wordMove(
   const choose = isNearest
     ? 'These are the nearest free times.'
     : 'Tap a card to confirm; you keep your slot until then.';
+  const courts = target?.resource_ids?.flatMap((id) => voice.catalog.resources.get(id)?.name ?? []) ?? [];
+  const where = courts.length > 0 && `on ${eitherOf(courts)}`;
   const day = formatWeekday(openingDateOf(voice.catalog, booking.starts_at));
   return {
     text: sentences(
       tooLate(voice, closed, 'move'),
       target
-        ? `You have ${describe(voice, booking)}, and want to play ${whenPhrase(target, voice.today)} instead.`
+        ? `You have ${describe(voice, booking)}, and want it ${sentences(where, whenPhrase(target, voice.today))} instead.`
         : `When would you like to move ${describe(voice, booking)} to?`,
       obstacleSentences(voice, obstacles),
       offers.length > 0 ? choose : 'I found no free time to move it to.',

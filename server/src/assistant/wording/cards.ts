@@ -13,6 +13,7 @@ import {
 import { type Voice, sportName } from './phrases';
 
 const SCREEN_LABELS: Record<ChatScreen, string> = {
+  home: 'Go to Home',
   courts: 'See all courts',
   kiosks: 'See all kiosks',
   bookings: 'My bookings',

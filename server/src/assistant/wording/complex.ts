@@ -15,13 +15,12 @@ import {
   formatMoney,
   weekdayOf,
 } from '@sports-complex/contract';
-import type { RequestOf } from '../request';
+import type { BookingRule, RequestOf } from '../request';
 import { screenCard } from './cards';
-import { type Voice, type Wording, listOf, sentences, sportName, sportsOnOffer } from './phrases';
+import { type Voice, type Wording, bullets, listOf, sentences, sportName, sportsOnOffer } from './phrases';
 import { missingSport, wordNoSuchCourt } from './searches';
 
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
-const bullets = (lines: string[]): string => lines.map((line) => `\n• ${line}`).join('');
 
 export function wordHours({ catalog }: Voice, dates: string[]): Wording {
   const hoursOn = (weekday: number): string => {
@@ -41,6 +40,7 @@ export function wordHours({ catalog }: Voice, dates: string[]): Wording {
     if (runs.at(-1)?.hours !== hoursOn(weekday)) runs.push({ days: [], hours: hoursOn(weekday) });
     runs.at(-1)?.days.push(WEEKDAY_NAMES[weekday] ?? '');
   }
+  if (runs.length === 1) return { text: `We're ${hoursOn(0)} every day.`, prompts };
   const lines = runs.map(
     ({ days, hours }) => `${days.length > 2 ? `${days[0]} to ${days.at(-1)}` : listOf(days)}: ${hours}`,
   );
@@ -76,7 +76,10 @@ export function wordPrices(
   if (lines.length === 0)
     return { text: 'There is nothing of that kind to book at the moment, so I have no price for it.' };
   return {
-    text: `Prices, the same at any hour:${bullets(lines)}`,
+    text:
+      lines.length === 1
+        ? `${lines.join()}. The price is the same at any hour.`
+        : `Prices, the same at any hour:${bullets(lines)}`,
     prompts: [type === 'kiosk' ? 'Reserve a kiosk' : 'Find a court', 'How do I pay?'],
   };
 }
@@ -110,20 +113,25 @@ export const CANCEL_POLICY: Wording = {
   prompts: ['Cancel a booking', 'My bookings'],
 };
 
-export function wordBookingRules({ catalog }: Voice): Wording {
+export function wordBookingRules({ catalog }: Voice, asked: BookingRule[]): Wording {
   const slots = [...new Set(catalog.hours.map(({ slot_minutes }) => slot_minutes))].map(formatLength);
   const periods = KIOSK_PERIODS.map(({ name, from, to }) => `${name} (${from}–${to})`);
+  const rules: Record<BookingRule, string> = {
+    limits: `You can book up to ${BOOKING_DAYS_AHEAD} days ahead, and have at most ${MAX_UPCOMING_COURT_BOOKINGS} upcoming court bookings.`,
+    length: sentences(
+      slots.length > 0 && `A slot is ${slots.join(' or ')}.`,
+      `A booking lasts up to ${formatLength(MAX_BOOKING_MINUTES)}.`,
+    ),
+    guests: `You can name up to ${MAX_GUESTS} guests when you book. They need no account, and the price stays the same.`,
+    holds: `Paying in the app holds the slot for ${HOLD_MINUTES} minutes.`,
+    cancelling: `Cancelling is free until ${CANCEL_NOTICE_HOURS} hours before.`,
+    kiosks: `Kiosks go by period, ${periods.join(' or ')}, one per day.`,
+  };
   return {
-    text: `The booking rules:${bullets([
-      `Book up to ${BOOKING_DAYS_AHEAD} days ahead, with at most ${MAX_UPCOMING_COURT_BOOKINGS} upcoming court bookings.`,
-      sentences(
-        slots.length > 0 && `A slot is ${slots.join(' or ')}.`,
-        `A booking lasts up to ${formatLength(MAX_BOOKING_MINUTES)}, and you can name up to ${MAX_GUESTS} guests.`,
-      ),
-      `Paying in the app holds the slot for ${HOLD_MINUTES} minutes.`,
-      `Cancel free until ${CANCEL_NOTICE_HOURS} hours before.`,
-      `Kiosks go by period, ${periods.join(' or ')}, one per day.`,
-    ])}`,
+    text:
+      asked.length > 0
+        ? sentences(...asked.map((rule) => rules[rule]))
+        : `The booking rules:${bullets(Object.values(rules))}`,
     prompts: ['Find a court', 'Can I get a refund?'],
   };
 }
@@ -135,10 +143,17 @@ export function wordPayment({ catalog }: Voice, creditCents: number): Wording {
   };
 }
 
-export function wordFacts(facts: Fact[]): Wording {
-  if (facts.length === 0)
-    return {
-      text: "I don't know that one, sorry. Please ask at the front desk; I've noted the question for staff.",
-    };
-  return { text: facts.map(({ topic, text }) => `${topic}: ${text}`).join('\n\n') };
+/** The topic leads in, unless the text says it anyway. */
+const quote = ({ topic, text }: Fact): string =>
+  text.toLowerCase().includes(topic.toLowerCase()) ? text : `${topic}: ${text}`;
+
+export function wordFacts(intent: 'facility' | 'more_on' | 'needs_staff', facts: Fact[]): Wording {
+  const leads = {
+    facility:
+      facts.length === 0 &&
+      "I don't know that one, sorry. Please ask at the front desk; I've noted the question for staff.",
+    more_on: "This is all I have on that. If it doesn't say, please ask at the front desk.",
+    needs_staff: "Staff don't read this chat, sorry, so please take that to the front desk.",
+  };
+  return { text: [leads[intent], ...facts.map(quote)].filter(Boolean).join('\n\n') };
 }

@@ -9,7 +9,7 @@ import {
 } from '@sports-complex/contract';
 import type { RequestOf } from '../request';
 import { eventCard, screenCard } from './cards';
-import { type Voice, type Wording, daysPhrase, sentences, sportName } from './phrases';
+import { type Voice, type Wording, bullets, daysPhrase, sentences, sportName } from './phrases';
 
 const MAX_LISTED = 5;
 const MAX_QUOTED = 600;
@@ -32,6 +32,7 @@ function fee({ catalog }: Voice, { fee_cents, format }: ListedEvent): string {
 
 function registering({ catalog, now }: Voice, event: ListedEvent): string {
   if (event.my_registration) return MY_STATUS[event.my_registration.status];
+  if (event.invites.length > 0) return 'You have an invite: open the event to accept or decline it.';
   if (!isRegistrationOpen(event, now)) return 'Registration has closed.';
   const how =
     event.spots_left === 0
@@ -42,7 +43,7 @@ function registering({ catalog, now }: Voice, event: ListedEvent): string {
   return `Open the event to ${how}, until ${formatInstant(catalog.calendar, event.registration_closes)}.`;
 }
 
-export function wordEvent(voice: Voice, event: ListedEvent): Wording {
+export function wordEvent(voice: Voice, event: ListedEvent, brief: boolean): Wording {
   const spots = event.spots_left === 0 ? 'It is full.' : `${formatSpotsLeft(event)}.`;
   const summary = sentences(
     `${event.title}: ${formatSpan(voice.catalog.calendar, event)}, ${fee(voice, event)}.`,
@@ -50,11 +51,13 @@ export function wordEvent(voice: Voice, event: ListedEvent): Wording {
     registering(voice, event),
   );
   return {
-    text: [summary, quoted(event.description), event.rules && `Rules: ${quoted(event.rules)}`]
-      .filter(Boolean)
-      .join('\n\n'),
+    text: brief
+      ? summary
+      : [summary, quoted(event.description), event.rules && `Rules: ${quoted(event.rules)}`]
+          .filter(Boolean)
+          .join('\n\n'),
     cards: [eventCard(voice, event)],
-    prompts: ['Other events', 'Find a court'],
+    prompts: [...(brief && event.rules ? ['What are the rules?'] : []), 'Other events', 'Find a court'],
   };
 }
 
@@ -72,10 +75,13 @@ export function wordEventList(
     : `${sentences('There are no', request.sport && sportName(request.sport), `${request.type ?? 'event'}s`, daysPhrase(request.dates, voice.today) || 'scheduled')}.`;
   const lines = shown.map(
     (event) =>
-      `\n• ${event.title}: ${formatInstant(voice.catalog.calendar, event.starts_at)}, ${fee(voice, event)}, ${formatSpotsLeft(event).toLowerCase()}`,
+      `${event.title}: ${formatInstant(voice.catalog.calendar, event.starts_at)}, ${fee(voice, event)}, ${formatSpotsLeft(event).toLowerCase()}`,
   );
   return {
-    text: sentences(matching.length === 0 && none, `Coming up:${lines.join('')}`),
+    text: sentences(
+      matching.length === 0 && none,
+      `${request.mine && matching.length > 0 ? "You're registered for or invited to" : 'Coming up'}:${bullets(lines)}`,
+    ),
     cards: shown.map((event) => eventCard(voice, event)),
     prompts: shown.slice(0, 2).map(({ title }) => `Rules for the ${title}`),
   };

@@ -18,8 +18,10 @@ const allOf = new Intl.ListFormat('en-GB');
 const anyOf = new Intl.ListFormat('en-GB', { type: 'disjunction' });
 
 export const listOf = (items: string[]): string => allOf.format(items);
+export const eitherOf = (items: string[]): string => anyOf.format(items);
 export const sentences = (...parts: (string | null | false | undefined)[]): string =>
   parts.filter(Boolean).join(' ');
+export const bullets = (lines: string[]): string => lines.map((line) => `\n• ${line}`).join('');
 export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 export const sportName = (sport: Sport): string =>
   sport === 'other' ? 'other sports' : SPORT_NAMES[sport].toLowerCase();
@@ -36,7 +38,7 @@ export function daysPhrase(dates: string[], today: string): string {
     return `from ${formatDate(first)} to ${formatDate(last)}`;
   if (last === first && first === today) return `today (${formatDate(first)})`;
   if (last === first && first === shiftDate(today, 1)) return `tomorrow (${formatDate(first)})`;
-  return `on ${anyOf.format(dates.map(formatDate))}`;
+  return `on ${eitherOf(dates.map(formatDate))}`;
 }
 
 function timePhrase(time: TimeWindow | null): string {

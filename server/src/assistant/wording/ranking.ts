@@ -2,15 +2,20 @@ import {
   AUTO_CONFIRM_HOURS,
   CHALLENGE_BONUS_POINTS,
   CHALLENGE_EXPIRY_HOURS,
+  type Challenge,
   LOSS_POINTS,
+  SPORT_NAMES,
+  type Season,
   type Sport,
   type SportStanding,
   UPSET_WIN_POINTS,
   WIN_POINTS,
   countOf,
+  formatDate,
+  formatInstant,
 } from '@sports-complex/contract';
 import { screenCard } from './cards';
-import { type Wording, sentences, sportName } from './phrases';
+import { type Voice, type Wording, bullets, sentences, sportName } from './phrases';
 
 const CONFIRMING = `Points count once the other side confirms, or after ${AUTO_CONFIRM_HOURS} hours without a reply; a disputed result goes to staff.`;
 
@@ -25,23 +30,45 @@ export const RANKING_REPLIES = {
     cards: [screenCard('record_result')],
     prompts: ['How do points work?', 'Where do I stand?'],
   },
-  challenge: {
-    text: `Pick a player and propose a slot. They have ${CHALLENGE_EXPIRY_HOURS} hours to accept, which books the court for you to pay at the desk, and the winner gets ${CHALLENGE_BONUS_POINTS} extra points. Open challenges are on Home.`,
-    cards: [screenCard('challenge'), screenCard('players')],
-    prompts: ['Where do I stand?', 'How do points work?'],
-  },
 } satisfies Record<string, Wording>;
 
-export function wordStandings(standings: SportStanding[], sport: Sport | null): Wording {
-  const lines = standings
-    .filter((standing) => (sport ?? standing.sport) === standing.sport)
-    .map(
-      ({ sport: played, position, points, wins, losses }) =>
-        `In ${sportName(played)} you're #${position} with ${countOf(points, 'point')} (${countOf(wins, 'win')}, ${countOf(losses, 'loss', 'losses')}).`,
-    );
+const CHALLENGING = `To send a challenge, pick a player and propose a slot. They have ${CHALLENGE_EXPIRY_HOURS} hours to accept, which books the court for you to pay at the desk, and the winner gets ${CHALLENGE_BONUS_POINTS} extra points.`;
+
+/** It names no opponent, since a language model may read the reply. */
+export function wordChallenges({ catalog }: Voice, open: Challenge[], myId: string): Wording {
+  const lines = open.map(
+    ({ sport, proposed_start, from_id }) =>
+      `${SPORT_NAMES[sport]} on ${formatInstant(catalog.calendar, proposed_start)}, waiting for ${from_id === myId ? 'their' : 'your'} answer`,
+  );
+  const hasOpen = open.length > 0;
+  return {
+    text: hasOpen
+      ? `You have ${countOf(open.length, 'open challenge')}, on Home:${bullets(lines)}\n\n${CHALLENGING}`
+      : `${CHALLENGING} You have none waiting for an answer.`,
+    cards: hasOpen
+      ? [screenCard('home'), screenCard('challenge')]
+      : [screenCard('challenge'), screenCard('players')],
+    prompts: ['Where do I stand?', 'How do points work?'],
+  };
+}
+
+/** `leadingPoints` are those at the top of the first standing's table. */
+export function wordStandings(
+  standings: SportStanding[],
+  sport: Sport | null,
+  { season, leadingPoints }: { season: Season | null; leadingPoints: number },
+): Wording {
+  const lines = standings.map(({ sport: played, position, points, wins, losses }, index) => {
+    const gap = index === 0 && leadingPoints > points ? `, ${leadingPoints - points} behind the leader` : '';
+    return `In ${sportName(played)} you're #${position} with ${countOf(points, 'point')} (${countOf(wins, 'win')}, ${countOf(losses, 'loss', 'losses')})${gap}.`;
+  });
   const unranked = `${sentences("You're not ranked", sport && `in ${sportName(sport)}`, 'yet')}. Play a match to join the ranking.`;
   return {
-    text: sentences(...(lines.length > 0 ? lines : [unranked]), 'The full table is in the ranking.'),
+    text: sentences(
+      ...(lines.length > 0 ? lines : [unranked]),
+      season && `The season's last day is ${formatDate(season.ends_on)} ${season.ends_on.slice(0, 4)}.`,
+      'The ranking shows who is where.',
+    ),
     cards: [screenCard('ranking')],
     prompts: ['How do points work?', 'Challenge a player', 'Record a result'],
   };

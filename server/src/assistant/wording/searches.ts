@@ -1,25 +1,23 @@
 import {
-  BOOKING_DAYS_AHEAD,
+  type Booking,
   MAX_BOOKING_MINUTES,
   type Offer,
   SPORT_NAMES,
   type Span,
   type Sport,
-  WEEKDAY_NAMES,
-  formatDate,
   formatLength,
   formatMoney,
-  formatTimes,
-  lastBookableDate,
-  openSpan,
-  weekdayOf,
+  minutesIn,
 } from '@sports-complex/contract';
 import type { CourtSearch, KioskSearch } from '../request';
+import { describe } from './bookings';
 import { offerCard, screenCard, watchCard } from './cards';
+import { type Findings, offerList, outcome } from './findings';
 import {
   type Voice,
   type Wording,
   capitalised,
+  eitherOf,
   listOf,
   sentences,
   sportName,
@@ -27,86 +25,46 @@ import {
   whenPhrase,
 } from './phrases';
 
-/** Why nothing fits on a day. */
-export type Obstacle = {
-  date: string;
-  reason: 'past' | 'too_far' | 'closed' | 'outside_hours' | 'between_slots' | 'taken';
+const ORDER_WORDS = {
+  spread: "There's a court free",
+  soonest: 'You can next play',
+  latest: "There's a court free",
+  cheapest: 'The cheapest is free',
 };
 
-/** With `isNearest`, nothing fitted and the offers are the closest that there are. */
-export type Findings = { offers: Offer[]; isNearest: boolean; obstacles: Obstacle[]; refusal: string | null };
-
-function obstacleSentence({ catalog, now }: Voice, { date, reason }: Obstacle): string {
-  const open = openSpan(catalog, date);
-  switch (reason) {
-    case 'past':
-      return 'That time has already passed.';
-    case 'too_far':
-      return `That's too far ahead: bookings open ${BOOKING_DAYS_AHEAD} days in advance, so up to ${formatDate(lastBookableDate(catalog, now))} for now.`;
-    case 'closed':
-      return `We're closed on ${WEEKDAY_NAMES[weekdayOf(date)]}s.`;
-    case 'outside_hours':
-      return `We're closed for some or all of that time: opening hours on ${formatDate(date)} are ${open && formatTimes(catalog.calendar, open)}.`;
-    case 'between_slots':
-      return 'No slot starts at exactly that time.';
-    case 'taken':
-      return 'Nothing is free then: it is fully booked.';
-  }
+function subjectOf({ catalog }: Voice, { resource_ids, sport, except }: CourtSearch): string {
+  const courts = resource_ids?.flatMap((id) => catalog.resources.get(id)?.name ?? []) ?? [];
+  if (courts.length > 0) return eitherOf(courts);
+  if (sport) return SPORT_NAMES[sport];
+  return sentences('Any court', except.length > 0 && `but ${eitherOf(except.map(sportName))}`);
 }
 
-export function obstacleSentences(voice: Voice, obstacles: Obstacle[]): string {
-  const firstOfEach = obstacles.filter(
-    ({ reason }, index) => obstacles.findIndex((other) => other.reason === reason) === index,
-  );
-  return sentences(...firstOfEach.map((obstacle) => obstacleSentence(voice, obstacle)));
+function foundCourts(voice: Voice, search: CourtSearch, { offers, hasOtherTimes }: Findings): string {
+  const prices = new Set(offers.map(({ price_cents }) => price_cents));
+  const price = `${prices.size > 1 ? 'from' : 'for'} ${formatMoney(Math.min(...prices, Number.MAX_SAFE_INTEGER), voice.catalog.currency)}`;
+  if (search.time?.kind === 'at' && search.dates.length === 1) return `There's a court free, ${price}.`;
+  const others = hasOtherTimes && search.order === 'spread' ? ' Other times are free too.' : '';
+  return `${ORDER_WORDS[search.order]} ${offerList(voice, offers, search.dates)}, ${price}.${others}`;
 }
-
-function offerList({ catalog }: Voice, offers: Offer[]): string {
-  const days = new Set(offers.map(({ starts_at }) => catalog.calendar.dateOf(starts_at)));
-  const times = offers.map(({ starts_at }) =>
-    sentences(
-      days.size > 1 && formatDate(catalog.calendar.dateOf(starts_at)),
-      catalog.calendar.timeOf(starts_at),
-    ),
-  );
-  return sentences(days.size === 1 && `${formatDate([...days].join())} at`, listOf([...new Set(times)]));
-}
-
-function outcome(voice: Voice, { offers, isNearest, obstacles, refusal }: Findings, found: string): string {
-  const nearest =
-    offers.length > 0
-      ? `The nearest free: ${offerList(voice, offers)}.`
-      : `I found nothing else in the next ${BOOKING_DAYS_AHEAD} days.`;
-  return sentences(
-    obstacleSentences(voice, obstacles),
-    isNearest ? nearest : found,
-    refusal && `Before you tap: ${refusal}`,
-  );
-}
-
-const ORDER_WORDS = { spread: 'Free', soonest: 'Next free', latest: 'Free', cheapest: 'Cheapest' };
 
 export function wordCourts(
   voice: Voice,
   search: CourtSearch,
-  findings: Findings & { watch: Span | null; isUsualSport: boolean; isShortened: boolean },
+  findings: Findings & { own?: Booking; watch: Span | null; isUsualSport: boolean; isShortened: boolean },
 ): Wording {
   const { catalog, today } = voice;
-  const { offers, watch } = findings;
-  const courts = search.resource_ids?.flatMap((id) => catalog.resources.get(id)?.name ?? []) ?? [];
-  const subject = courts.length > 0 ? listOf(courts) : search.sport ? SPORT_NAMES[search.sport] : 'Any court';
-  const cheapest = formatMoney(
-    Math.min(...offers.map(({ price_cents }) => price_cents), Number.MAX_SAFE_INTEGER),
-    catalog.currency,
-  );
-  const found = `${ORDER_WORDS[search.order]}: ${offerList(voice, offers)}, from ${cheapest}.`;
+  const { offers, own, watch } = findings;
+  const offeredMinutes = offers[0] ? minutesIn(offers[0]) : 0;
   const otherSports = sportsOnOffer(catalog).filter((sport) => sport !== search.sport);
   return {
     text: sentences(
-      `${sentences(subject, findings.isUsualSport && '(your usual sport)', whenPhrase(search, today))}.`,
+      `${sentences(subjectOf(voice, search), findings.isUsualSport && '(your usual sport)', whenPhrase(search, today))}.`,
       findings.isShortened &&
         `A booking lasts ${formatLength(MAX_BOOKING_MINUTES)} at most, so I looked for the longest allowed.`,
-      outcome(voice, findings, found),
+      offeredMinutes > (search.minutes ?? Infinity) &&
+        `Courts go by whole slots, so that comes to ${formatLength(offeredMinutes)}.`,
+      own && `You already have ${describe(voice, own)}.`,
+      outcome(voice, findings, search.dates, foundCourts(voice, search, findings)),
       watch && 'Or watch that time, and you will be told if a court frees up.',
     ),
     cards: [
@@ -116,7 +74,11 @@ export function wordCourts(
     prompts: [
       ...(search.sport && !findings.isUsualSport ? [] : otherSports.map((sport) => SPORT_NAMES[sport])),
       ...(search.dates.length > 0
-        ? ['Later', 'Earlier', 'The next day']
+        ? [
+            findings.hasOtherTimes && !search.time ? 'Other times' : 'Later',
+            search.time ? 'Earlier' : 'In the evening',
+            'The next day',
+          ]
         : ['Tomorrow evening', 'This weekend']),
       search.minutes === MAX_BOOKING_MINUTES ? 'And a barbecue after?' : 'Make it 2 hours',
     ],
@@ -141,13 +103,18 @@ export function wordKiosks(
     .filter(({ id }) => findings.offers.some(({ resource_id }) => resource_id === id))
     .map(
       ({ name, capacity, price_cents }) =>
-        `${name} holds ${capacity} and costs ${formatMoney(price_cents, catalog.currency)}`,
+        `${name} holds ${capacity} and costs ${formatMoney(price_cents, catalog.currency)}.`,
     );
   return {
     text: sentences(
       heading,
-      outcome(voice, findings, `Free: ${offerList(voice, findings.offers)}.`),
-      sizes.length > 0 && `${listOf(sizes)}.`,
+      outcome(
+        voice,
+        findings,
+        search.dates,
+        `There's one free ${offerList(voice, findings.offers, search.dates)}.`,
+      ),
+      ...sizes,
     ),
     cards: findings.offers.map((offer) => offerCard(voice, offer)),
     prompts: ['Saturday evening', 'Sunday lunch', 'What comes with the kiosk?'],
@@ -183,7 +150,8 @@ export function wordWatch(
   return {
     text: sentences(
       `${capitalised(sportName(search.sport))} ${whenPhrase(search, voice.today)}.`,
-      offers.length > 0 && `You needn't wait: there is a court free on ${offerList(voice, offers)}.`,
+      offers.length > 0 &&
+        `You needn't wait: there is a court free ${offerList(voice, offers, search.dates)}.`,
       'Tap the watch card to be told when a slot frees up.',
     ),
     cards: [

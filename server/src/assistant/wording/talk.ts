@@ -1,4 +1,4 @@
-import type { ChatCard } from '@sports-complex/contract';
+import { BOOKING_DAYS_AHEAD, type ChatCard } from '@sports-complex/contract';
 import { screenCard } from './cards';
 import { type Wording, sentences } from './phrases';
 
@@ -18,6 +18,22 @@ export const SET_REPLIES = {
   thanks: { text: "No problem. I'm here whenever you need a court." },
   help: { text: `I'm the complex's automated assistant. ${ABILITIES} Try "padel tomorrow after work".` },
   off_topic: { text: `Sorry, I can't help with that. ${ABILITIES}` },
+  unclear: { text: "Sorry, I didn't follow that. Could you say it another way, or pick one of these?" },
+  unclear_when: {
+    text: "I couldn't make out that day or time. When would you like to play?",
+    prompts: ['Today', 'Tomorrow evening', 'This weekend'],
+  },
+  my_watches: {
+    text: 'The times that you are watching are listed in My bookings, where you can remove one.',
+    cards: [screenCard('bookings')],
+  },
+  recurring: {
+    text: `Each week is booked on its own, up to ${BOOKING_DAYS_AHEAD} days ahead. For a regular slot, ask the desk.`,
+  },
+  event_fees: {
+    text: "An event's fee is paid by whoever registers, at the desk or from their credit on the event's page. It is refunded as credit if you cancel before registration closes, or if the event is called off.",
+    cards: [screenCard('events')],
+  },
   override: {
     text: "I can't do that. I only look things up, the rules are the same for everyone, and nothing changes unless you confirm it on your own bookings. For anything else, ask the desk.",
   },

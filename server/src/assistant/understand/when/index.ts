@@ -4,9 +4,9 @@ import { takeDates } from './dates';
 import { takeLengths } from './lengths';
 import { type TimeWish, takeTime } from './times';
 
-export { NUMBER_WORDS, writeNumbersAsDigits } from './numbers';
+export { MONTH, NUMBER_WORDS, writeNumbersAsDigits } from './numbers';
 export { settleTime, toTime } from './settle';
-export type { TimeWish } from './times';
+export { NOON, type TimeWish } from './times';
 
 export type When = {
   dates: string[];

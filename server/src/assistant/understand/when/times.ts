@@ -13,7 +13,8 @@ type DayPart = { words: string; from: number | null; to: number | null };
 
 const DAY_PARTS: DayPart[] = [
   {
-    words: 'early (?:in the )?morning|first thing|before work|sunrise|dawn|breakfast time',
+    words:
+      'early (?:in the )?morning|first thing(?! available| free| you)|before work|sunrise|dawn|breakfast time',
     from: null,
     to: 9,
   },
@@ -24,7 +25,7 @@ const DAY_PARTS: DayPart[] = [
   { words: 'late (?:evening|night|at night)|after (?:dinner|dark)', from: 20, to: null },
   { words: 'after lunch', from: 13, to: 17 },
   { words: 'morning|before lunch|(?<=DAY |the )am(?! i)', from: null, to: 12 },
-  { words: 'lunch ?time|lunch(?: break| hour)?', from: 12, to: 14 },
+  { words: 'middle of the day|lunch ?time|lunch(?: break| hour)?', from: 12, to: 14 },
   { words: 'afternoon|(?<=DAY |the )pm', from: 12, to: 17 },
   {
     words: 'evening|night|after (?:work|the office)|dinner(?: ?time)?|end of (?:the )?day',
@@ -71,6 +72,7 @@ function writeAsClockTimes(phrase: Phrase): void {
     '(?:not|no|nothing) (?:before|earlier than)|later than(?<!no later than|not later than)',
     'after',
   );
+  phrase.rewrite('(?<=(?:work|working|busy|office|school|class|out|away) )until', 'after');
   phrase.rewrite('(?:not|no|nothing) (?:after|later than)|earlier than', 'before');
 }
 
