@@ -53,6 +53,9 @@ test('a follow-up changes only the day, and the thread is kept until it is clear
 
   await page.reload();
   await expect(friday.last()).toBeInViewport();
+  await page.setViewportSize({ width: 320, height: 480 });
+  await ask(page, 'tennis on saturday');
+  await expect(page.getByText(/^Tennis on Sat 13 Mar/)).toBeInViewport({ ratio: 1 });
   await page.getByRole('button', { name: 'Clear chat' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Clear' }).click();
   await expect(page.getByText('How can I help?')).toBeVisible();

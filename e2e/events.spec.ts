@@ -1,5 +1,6 @@
 import { eventRoutes, registrationRoutes } from '@sports-complex/contract';
 import { expect, expectAccessible, test } from './fixtures';
+import { addPhoto, expectUprightAndSmall } from './photo-steps';
 
 function addEvent(club, fields) {
   const body = {
@@ -64,6 +65,20 @@ test('check 9: a pair is invited until the partner accepts, and then both are li
   await expect(registered(inviting)).toContainText(['Ana Lima', 'Bo Reis']);
   await button(inviting, 'Pay $60 in the app').click();
   await expect(invited.getByText('The $60 fee is paid.')).toBeVisible();
+
+  await addPhoto(invited, Buffer.from('not a picture'));
+  await expect(invited.getByText(/JPEG/)).toBeVisible();
+  await addPhoto(invited);
+  await expectUprightAndSmall(inviting.getByAltText('Photo by Bo Reis'));
+
+  await invited.goto('/settings');
+  await button(invited, /Name and photo/).click();
+  await addPhoto(invited);
+  await expect(button(invited, 'Change photo')).toBeVisible();
+  await button(invited, 'Save').click();
+  await expect(invited.getByText('Profile saved')).toBeVisible();
+  await inviting.reload();
+  await expectUprightAndSmall(registered(inviting).getByAltText('Bo Reis'));
 });
 
 test('staff add an event and a registrant, mark the fee paid and cancel the event', async ({ club }) => {

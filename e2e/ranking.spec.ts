@@ -1,5 +1,6 @@
 import { bookingRoutes, matchRoutes } from '@sports-complex/contract';
 import { expect, expectAccessible, test } from './fixtures';
+import { addPhoto, expectUprightAndSmall } from './photo-steps';
 
 const STRAIGHT_SETS = [
   { a: 6, b: 4 },
@@ -67,10 +68,14 @@ test('check 6: a confirmed win over a higher-ranked player gives 15 points and r
   await expect(page.getByText('Set 2 is tied. Each set needs a winner.')).toBeVisible();
   await expectAccessible(page);
   await enterSets(page, STRAIGHT_SETS);
+  await addPhoto(page);
+  await expect(button(page, 'Change photo')).toBeVisible();
   await button(page, 'Submit result').click();
   await expect(page.getByText('Waiting for the other side')).toBeVisible();
 
   await button(opponent, /Lost to Ana Lima/).click();
+  await expectUprightAndSmall(opponent.getByAltText('Photo of the match'));
+  await expectAccessible(opponent);
   await button(opponent, 'Confirm').click();
   await expect(page.getByText('15 for beating a higher-ranked side')).toBeVisible();
   await expectAccessible(page);
@@ -120,6 +125,7 @@ test('a challenge goes from sending to a booking, a result and bonus points', as
   await expectAccessible(opponent);
   await button(opponent, 'Accept').click();
   await expect(button(page, /Padel 1.*Wed 10 Mar, 18:00–19:00/)).toBeVisible();
+  await expectAccessible(page);
 
   await club.setClock('2027-03-10T19:00:00.000Z');
   await opponent.reload();

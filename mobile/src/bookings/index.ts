@@ -1,3 +1,4 @@
+export { canRecordResult } from './booking-options';
 export { countdownText, paymentText, startsInText, whenText } from './booking-text';
 export { BookingScreen } from './components/BookingScreen';
 export { BookingsScreen, NoBookings } from './components/BookingsScreen';

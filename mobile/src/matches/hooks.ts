@@ -1,7 +1,7 @@
 import type { Match } from '@sports-complex/contract';
 import { type UseInfiniteQueryResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { usePagedQuery, useWrite } from '@/api';
-import { confirm } from '@/components/ui';
+import { confirm, toast } from '@/components/ui';
 import {
   type MatchAction,
   actOnMatch,
@@ -43,11 +43,17 @@ const QUESTIONS: Partial<Record<MatchAction, Parameters<typeof confirm>[0]>> = {
   removePhoto: { title: 'Remove this photo?', confirmLabel: 'Remove', destructive: true },
 };
 
+/** The disputes queue drops a match once it is ruled on, so the ruling needs saying. */
+const RULINGS: Partial<Record<MatchAction, string>> = { uphold: 'Result confirmed', void: 'Match voided' };
+
 type ActionProps = { writes: true; loading: boolean; disabled: boolean; onPress: () => void };
 
 /** Gives the props of the button for each action on a match. Those that are hard to undo ask first. */
 export function useMatchActions(id: string): (action: MatchAction) => ActionProps {
-  const act = useWrite((action: MatchAction) => actOnMatch(id, action), { outdates: ['matches', 'ranking'] });
+  const act = useWrite((action: MatchAction) => actOnMatch(id, action), {
+    outdates: ['matches', 'ranking'],
+    onSuccess: (_match, action) => RULINGS[action] && toast.success(RULINGS[action]),
+  });
   async function run(action: MatchAction): Promise<void> {
     const question = QUESTIONS[action];
     if (!question || (await confirm(question))) act.mutate(action);

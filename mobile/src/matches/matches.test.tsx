@@ -43,6 +43,20 @@ function enterFirstSet(ours: string, theirs: string) {
 }
 
 describe('Record Result', () => {
+  it('opened with no booking, offers those that still lack a result', async () => {
+    const server = fakeServer();
+    const past = [
+      BOOKING,
+      { ...BOOKING, id: 'recorded', resource_name: 'Padel 2', match_id: MATCH.id },
+      { ...BOOKING, id: 'old', resource_name: 'Padel 3', starts_at: '2027-02-01T18:00:00.000Z' },
+    ];
+    server.on(bookingRoutes.list, ({ query }) => pageOf(query.when === 'past' ? past : []));
+    await renderScreen(<RecordResultScreen />);
+    await press(/Padel 1/);
+    expect(router.setParams).toHaveBeenCalledWith({ booking_id: BOOKING.id });
+    expect(screen.queryByText(/Padel [23]/)).toBeNull();
+  });
+
   it('says what is wrong, then sends the sets that were played', async () => {
     const server = fakeServer();
     server.on(bookingRoutes.read, BOOKING);
@@ -51,6 +65,7 @@ describe('Record Result', () => {
     await renderScreen(<RecordResultScreen bookingId={BOOKING.id} />);
     await press('Submit result');
     await screen.findByText('Add the player or pair that you played against.');
+    screen.getByText('Check their side and the score above.');
     enterFirstSet('6', '');
     await screen.findByText('Give both scores of set 1.');
     enterFirstSet('6', '6');

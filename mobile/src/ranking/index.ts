@@ -1,5 +1,5 @@
 export { FriendsScreen } from './components/FriendsScreen';
-export { PlayerPickerSheet } from './components/PlayerPickerSheet';
+export { PlayerPicker } from './components/PlayerPicker';
 export { PlayerProfileScreen } from './components/PlayerProfileScreen';
 export { PlayerRow } from './components/PlayerRow';
 export { PlayerSearchScreen } from './components/PlayerSearchScreen';

@@ -2,7 +2,7 @@ import { rankingRoutes } from '@sports-complex/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { ME, NOW, fakeServer, renderScreen } from '../../test';
-import { PlayerPickerSheet, PlayerProfileScreen, RankingScreen, SeasonsScreen } from '.';
+import { PlayerPicker, PlayerProfileScreen, RankingScreen, SeasonsScreen } from '.';
 
 const BIA = { id: '00000000-0000-4000-8000-0000000000b1', name: 'Bia Souza', photo_url: null };
 const SEASON = {
@@ -84,9 +84,8 @@ it('searches players in the picker, leaving out those already chosen', async () 
   const server = fakeServer();
   server.on(rankingRoutes.players, pageOf([ME, BIA]));
   const onPick = jest.fn();
-  await renderScreen(
-    <PlayerPickerSheet open title="Partner" excludeIds={[ME.id]} onPick={onPick} onClose={jest.fn()} />,
-  );
+  await renderScreen(<PlayerPicker label="Partner" excludeIds={[ME.id]} onPick={onPick} />);
+  await press('Partner');
   fireEvent.changeText(screen.getByLabelText('Search by name'), ' bia ');
   await waitFor(() => expect(server.calls(rankingRoutes.players).at(-1)?.query).toMatchObject({ q: 'bia' }));
   await press(/Bia Souza/);

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Button, IconButton, QueryState, Screen, confirm } from '@/components/ui';
 import { useChat } from '../useChat';
 import { Composer } from './Composer';
 import { Messages } from './Messages';
-import { ThreadScroller } from './ThreadScroller';
+import { type ReplyPlace, ThreadScroller } from './ThreadScroller';
 import { TypingIndicator } from './TypingIndicator';
 import { UnansweredMessage } from './UnansweredMessage';
 import { Welcome } from './Welcome';
@@ -17,6 +17,7 @@ const CLEAR_QUESTION = {
 
 export function ChatScreen(): ReactElement {
   const { thread, unanswered, isWaiting, send, clear } = useChat();
+  const [reply, setReply] = useState<ReplyPlace>();
   const newest = thread.data?.[0];
   const isEmpty = !newest && unanswered.length === 0;
 
@@ -37,7 +38,11 @@ export function ChatScreen(): ReactElement {
       }
       footer={<Composer prompts={newest?.action?.prompts ?? []} onSend={send} />}
     >
-      <ThreadScroller firstId={thread.data?.at(-1)?.id} lastId={`${newest?.id}${unanswered.at(-1)?.id}`}>
+      <ThreadScroller
+        reply={reply}
+        firstId={thread.data?.at(-1)?.id}
+        lastId={`${newest?.id}${unanswered.at(-1)?.id}`}
+      >
         {thread.hasNextPage && (
           <Button
             variant="ghost"
@@ -49,7 +54,14 @@ export function ChatScreen(): ReactElement {
         )}
         <QueryState query={thread}>
           {(messages) =>
-            isEmpty ? <Welcome onAsk={send} /> : <Messages messages={[...messages].reverse()} />
+            isEmpty ? (
+              <Welcome onAsk={send} />
+            ) : (
+              <Messages
+                messages={[...messages].reverse()}
+                onLastLayout={(place) => setReply((known) => (known?.id === place.id ? known : place))}
+              />
+            )
           }
         </QueryState>
         {unanswered.map((message) => (

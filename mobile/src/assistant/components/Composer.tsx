@@ -2,13 +2,14 @@ import { chatText } from '@sports-complex/contract';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useIsOnline } from '@/api';
-import { Chip, ChipRow, IconButton, TextField } from '@/components/ui';
+import { Chip, ChipRow, IconButton, TextField, useDiscardPrompt } from '@/components/ui';
 
 type Props = { prompts: string[]; onSend(text: string): void };
 
 export function Composer({ prompts, onSend }: Props): ReactElement {
   const [draft, setDraft] = useState('');
   const isOnline = useIsOnline();
+  useDiscardPrompt(draft.trim() !== '');
   const message = chatText.safeParse(draft);
   const error = draft.trim() ? message.error?.issues[0]?.message : undefined;
 

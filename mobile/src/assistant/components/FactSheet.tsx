@@ -1,35 +1,26 @@
-import { type Fact, type UnansweredQuestion, assistantRoutes, factFields } from '@sports-complex/contract';
-import type { ReactElement } from 'react';
-import { call, invalidate, useWrite } from '@/api';
 import {
-  Button,
-  FormError,
-  FormText,
-  Notice,
-  Sheet,
-  confirm,
-  submitForm,
-  toast,
-  useIsSubmitting,
-  useZodForm,
-} from '@/components/ui';
+  type Fact,
+  type FactFields,
+  type UnansweredQuestion,
+  assistantRoutes,
+  factFields,
+} from '@sports-complex/contract';
+import type { ReactElement } from 'react';
+import { call, useWrite } from '@/api';
+import { Button, FormSheet, FormText, Notice, confirm, useZodForm } from '@/components/ui';
 
 /** A fact to edit, or a question that a new one answers, or neither. */
 export type FactSubject = { fact?: Fact; question?: UnansweredQuestion };
 
-type Props = FactSubject & { open: boolean; onClose(): void };
-
-export function FactSheet({ open, fact, question, onClose }: Props): ReactElement {
+export function FactSheet({ fact, question, onClose }: FactSubject & { onClose(): void }): ReactElement {
   const form = useZodForm(factFields, fact ?? { topic: '', text: '' });
-  const saving = useIsSubmitting(form);
-  const save = submitForm(form, async (body) => {
-    await (fact
-      ? call(assistantRoutes.updateFact, { params: { id: fact.id }, body })
-      : call(assistantRoutes.createFact, { body: { ...body, question_id: question?.id } }));
-    await invalidate('facts');
-    toast.success('Fact saved');
-    onClose();
-  });
+  const save = useWrite(
+    (body: FactFields) =>
+      fact
+        ? call(assistantRoutes.updateFact, { params: { id: fact.id }, body })
+        : call(assistantRoutes.createFact, { body: { ...body, question_id: question?.id } }),
+    { outdates: ['facts'], silent: true, success: 'Fact saved', onSuccess: onClose },
+  );
   const removal = useWrite((id: string) => call(assistantRoutes.removeFact, { params: { id } }), {
     outdates: ['facts'],
     success: 'Fact removed',
@@ -43,16 +34,16 @@ export function FactSheet({ open, fact, question, onClose }: Props): ReactElemen
 
   const asked = question?.text ?? fact?.question;
   return (
-    <Sheet
-      open={open}
+    <FormSheet
+      form={form}
       title={fact ? 'Edit fact' : 'New fact'}
       onClose={onClose}
-      footer={<Button label="Save fact" writes loading={saving} onPress={save} />}
+      submitLabel="Save fact"
+      onSubmit={save.mutateAsync}
     >
       {!!asked && <Notice title="A member asked" message={asked} />}
       <FormText form={form} name="topic" label="Topic" hint="A word or two, such as Parking." />
       <FormText form={form} name="text" label="Answer" hint="Members read it as you write it." multiline />
-      <FormError form={form} />
       {fact && (
         <Button
           variant="ghost"
@@ -64,6 +55,6 @@ export function FactSheet({ open, fact, question, onClose }: Props): ReactElemen
           onPress={() => remove(fact)}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,7 +4,6 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { call, invalidate } from '@/api';
 import { Button, EmptyState, ListRow, QueryState, Screen, Segmented, Text } from '@/components/ui';
-import { useEditor } from '@/lib/useEditor';
 import { type FactSubject, FactSheet } from './FactSheet';
 import { UnansweredQuestions } from './UnansweredQuestions';
 
@@ -42,13 +41,13 @@ function Facts({ onEdit }: { onEdit(subject: FactSubject): void }): ReactElement
 
 export function FactsScreen(): ReactElement {
   const [list, setList] = useState<'facts' | 'unanswered'>('facts');
-  const editor = useEditor<FactSubject>();
+  const [editing, setEditing] = useState<FactSubject>();
   return (
     <Screen
       title="Assistant facts"
       backTo="/admin"
       onRefresh={() => invalidate('facts')}
-      footer={<Button label="Add a fact" icon="add" writes onPress={() => editor.edit()} />}
+      footer={<Button label="Add a fact" icon="add" writes onPress={() => setEditing({})} />}
     >
       <Segmented
         label="List"
@@ -60,11 +59,11 @@ export function FactsScreen(): ReactElement {
         ]}
       />
       {list === 'facts' ? (
-        <Facts onEdit={editor.edit} />
+        <Facts onEdit={setEditing} />
       ) : (
-        <UnansweredQuestions onAnswer={(question) => editor.edit({ question })} />
+        <UnansweredQuestions onAnswer={(question) => setEditing({ question })} />
       )}
-      <FactSheet key={editor.key} open={editor.open} {...editor.item} onClose={editor.close} />
+      {editing && <FactSheet {...editing} onClose={() => setEditing(undefined)} />}
     </Screen>
   );
 }

@@ -5,14 +5,23 @@ import { useCalendar, useToday } from '@/complex';
 import { Text } from '@/components/ui';
 import { ActionCard } from './ActionCard';
 import { Bubble } from './Bubble';
+import type { ReplyPlace } from './ThreadScroller';
+
+type Props = { messages: ChatMessage[]; onLastLayout(place: ReplyPlace): void };
 
 /** Oldest first. Each day has a heading, since a reply's "tomorrow" counts from the day it was written. */
-export function Messages({ messages }: { messages: ChatMessage[] }): ReactElement[] {
+export function Messages({ messages, onLastLayout }: Props): ReactElement[] {
   const calendar = useCalendar();
   const today = useToday();
   const dates = messages.map(({ created_at }) => calendar.dateOf(created_at));
   return messages.map(({ id, role, text, action, created_at }, index) => (
-    <View key={id} className="gap-2">
+    <View
+      key={id}
+      className="gap-2"
+      onLayout={({ nativeEvent }) =>
+        index === messages.length - 1 && onLastLayout({ id, ...nativeEvent.layout })
+      }
+    >
       {dates[index] !== dates[index - 1] && (
         <Text variant="caption" tone="muted" weight="semibold" className="text-center">
           {formatDay(calendar.dateOf(created_at), today)}

@@ -2,21 +2,37 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 const NEAR_THE_END = 48;
+const MARGIN = 16;
 
-type Props = { firstId: string | undefined; lastId: string | undefined; children: ReactNode };
+/** Where a reply lay when it first appeared. */
+export type ReplyPlace = { id: string; y: number; height: number };
+
+type Props = {
+  firstId: string | undefined;
+  lastId: string | undefined;
+  reply: ReplyPlace | undefined;
+  children: ReactNode;
+};
 
 /**
  * Follows the end of a thread unless the member has scrolled up, and holds its place when earlier
  * messages load. An inverted list would do this too, but screen readers on the web read one backwards.
  */
-export function ThreadScroller({ firstId, lastId, children }: Props): ReactElement {
+export function ThreadScroller({ firstId, lastId, reply, children }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
-  const seen = useRef({ firstId, height: 0, offset: 0, follows: true });
+  const seen = useRef({ firstId, height: 0, viewHeight: 0, offset: 0, follows: true });
 
   useEffect(() => {
     seen.current.follows = true;
     scroller.current?.scrollToEnd({ animated: false });
   }, [lastId]);
+
+  // A reply taller than the view is shown from its first line.
+  useEffect(() => {
+    if (!reply || reply.height + MARGIN <= seen.current.viewHeight) return;
+    seen.current.follows = false;
+    scroller.current?.scrollTo({ y: reply.y - MARGIN, animated: false });
+  }, [reply]);
 
   function follow(): void {
     if (seen.current.follows) scroller.current?.scrollToEnd({ animated: false });
@@ -36,7 +52,10 @@ export function ThreadScroller({ firstId, lastId, children }: Props): ReactEleme
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
-      onLayout={follow}
+      onLayout={({ nativeEvent }) => {
+        seen.current.viewHeight = nativeEvent.layout.height;
+        follow();
+      }}
       onContentSizeChange={onResize}
       onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
         const isNearTheEnd = contentSize.height - layoutMeasurement.height - contentOffset.y < NEAR_THE_END;

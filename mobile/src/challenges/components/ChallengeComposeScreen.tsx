@@ -27,6 +27,7 @@ import {
   useDiscardPrompt,
 } from '@/components/ui';
 import { useProfile } from '@/ranking';
+import { useMe } from '@/session';
 import { sendChallenge } from '../api';
 import { freeSlotsOf } from '../free-slots';
 import { OpponentField } from './OpponentField';
@@ -44,6 +45,7 @@ export function ChallengeComposeScreen({
   const money = useMoney();
   const now = useNow();
   const linkedOpponent = useProfile(to).data;
+  const mostPlayed = useProfile(useMe().id).data?.standings[0]?.sport;
   const [pickedOpponent, setOpponent] = useState<Player>();
   const [pickedSport, setSport] = useState(linkedSport);
   const [date, setDate] = useShownDate('court');
@@ -62,7 +64,7 @@ export function ChallengeComposeScreen({
   // Each choice holds only while the live grid still offers it.
   const opponent = pickedOpponent ?? linkedOpponent;
   const sports = SPORTS.filter((one) => courts.some((court) => court.active && court.sport === one));
-  const sport = sports.find((one) => one === pickedSport) ?? sports[0];
+  const sport = sports.find((one) => one === (pickedSport ?? mostPlayed)) ?? sports[0];
   const slots = grid.data ? freeSlotsOf(grid.data, sport, now) : [];
   const slot = slots.find(({ starts_at }) => starts_at === startsAt);
   const court = slot?.courts.find(({ id }) => id === courtId);

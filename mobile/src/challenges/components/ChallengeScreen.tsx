@@ -53,14 +53,6 @@ function Details({ challenge }: { challenge: Challenge }): ReactElement {
   return (
     <>
       <Notice {...statusNotice(challenge, isMine, calendar)} />
-      <Section title={isMine ? 'You challenged' : 'Challenged by'}>
-        <PlayerRow player={rival} onPress={() => router.push(`/players/${rival.id}`)} />
-        {message !== '' && (
-          <Card variant="outline">
-            <Text>“{message}”</Text>
-          </Card>
-        )}
-      </Section>
       {booking_id ? (
         <ChallengeBooking bookingId={booking_id} />
       ) : (
@@ -72,6 +64,14 @@ function Details({ challenge }: { challenge: Challenge }): ReactElement {
           />
         </Section>
       )}
+      <Section title={isMine ? 'You challenged' : 'Challenged by'}>
+        <PlayerRow player={rival} onPress={() => router.push(`/players/${rival.id}`)} />
+        {message !== '' && (
+          <Card variant="outline">
+            <Text>“{message}”</Text>
+          </Card>
+        )}
+      </Section>
       {(status === 'declined' || status === 'expired') && (
         <Button
           label="Propose another slot"

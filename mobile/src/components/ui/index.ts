@@ -43,3 +43,4 @@ export { TextField } from './TextField';
 export { ToastHost } from './ToastHost';
 export { Toggle } from './Toggle';
 export { useDiscardPrompt } from './useDiscardPrompt';
+export { usePullToRefresh } from './usePullToRefresh';

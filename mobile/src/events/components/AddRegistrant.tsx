@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useWrite } from '@/api';
 import { Button, Card } from '@/components/ui';
 import { registrationsApi } from '../api';
-import { PlayerChoice } from './PlayerChoice';
+import { PickedPlayer } from './PickedPlayer';
 
 export function AddRegistrant({ event }: { event: ListedEvent }): ReactElement {
   const [player, setPlayer] = useState<Player | null>(null);
@@ -20,26 +20,26 @@ export function AddRegistrant({ event }: { event: ListedEvent }): ReactElement {
     onSuccess: () => startWith(null),
   });
 
+  const first = <PickedPlayer label="Add a player" player={player} excludeIds={[]} onChange={startWith} />;
+  if (!player) return first;
   return (
-    <Card>
-      <PlayerChoice label="Add a player" player={player} excludeIds={[]} onChange={startWith} />
-      {player && event.format === 'pair' && (
-        <PlayerChoice
+    <Card variant="outline">
+      {first}
+      {event.format === 'pair' && (
+        <PickedPlayer
           label="Add their partner"
           player={partner}
           excludeIds={[player.id]}
           onChange={setPartner}
         />
       )}
-      {player && (
-        <Button
-          label={event.spots_left > 0 ? 'Add to the event' : 'Add to the waitlist'}
-          size="small"
-          writes
-          loading={add.isPending}
-          onPress={() => add.mutate(player.id)}
-        />
-      )}
+      <Button
+        label={event.spots_left > 0 ? 'Add to the event' : 'Add to the waitlist'}
+        size="small"
+        writes
+        loading={add.isPending}
+        onPress={() => add.mutate(player.id)}
+      />
     </Card>
   );
 }

@@ -52,7 +52,7 @@ export function EventAlbum({ event }: { event: ListedEvent }): ReactElement {
         }
       </QueryState>
       <LoadMore query={photos} />
-      {canAdd && <PhotoField label="Your photo" url={null} onChange={(url) => url && add.mutate(url)} />}
+      {canAdd && <PhotoField label="Share yours" url={null} onChange={(url) => url && add.mutate(url)} />}
     </Section>
   );
 }

@@ -74,7 +74,12 @@ function EventForm({ title, draft, onSave }: FormProps): ReactElement {
     <Screen
       title={title}
       backTo="/admin/events"
-      footer={<Button label="Save event" writes loading={isSubmitting} onPress={submit} />}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button label="Save event" writes loading={isSubmitting} onPress={submit} />
+        </>
+      }
     >
       <FormText form={form} name="title" label="Title" />
       <FormChoice form={form} name="type" label="Type" options={TYPE_OPTIONS} />
@@ -111,7 +116,6 @@ function EventForm({ title, draft, onSave }: FormProps): ReactElement {
       />
       <FormText form={form} name="description" label="Description" multiline />
       <FormText form={form} name="rules" label="Rules" multiline />
-      <FormError form={form} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { EmptyState, LoadMore, QueryState, Segmented } from '@/components/ui';
+import { EmptyState, LoadMore, QueryState, Segmented, usePullToRefresh } from '@/components/ui';
 import type { When } from '../api';
 import { useEvents } from '../hooks';
 import { EventRow } from './EventRow';
@@ -15,13 +15,8 @@ type Props = { banner?: ReactNode; emptyMessage: string; onOpen(id: string): voi
 
 export function EventList({ banner, emptyMessage, onOpen }: Props): ReactElement {
   const [when, setWhen] = useState<When>('upcoming');
-  const [refreshing, setRefreshing] = useState(false);
   const events = useEvents(when);
-
-  function refresh(): void {
-    setRefreshing(true);
-    void events.refetch().then(() => setRefreshing(false));
-  }
+  const pull = usePullToRefresh(events.refetch);
 
   const empty =
     when === 'upcoming' ? (
@@ -45,8 +40,7 @@ export function EventList({ banner, emptyMessage, onOpen }: Props): ReactElement
       )}
       contentContainerStyle={{ padding: 20 }}
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshing={refreshing}
-      onRefresh={refresh}
+      {...pull}
       ListHeaderComponent={
         <View className="gap-4 pb-4">
           {banner}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNow } from '@/api';
 import { useCalendar } from '@/complex';
-import { Badge, type IconName, ListRow, Text } from '@/components/ui';
+import { Badge, type IconName, ListRow } from '@/components/ui';
 import { STATUS_BADGES, formatAvailability, formatKind, formatWhen } from '../wording';
 
 const ICONS: Record<EventType, IconName> = {
@@ -21,12 +21,9 @@ export function EventRow({ event, onOpen }: Props): ReactElement {
     <ListRow
       icon={ICONS[event.type]}
       title={event.title}
-      subtitle={formatWhen(calendar, event)}
+      subtitle={`${formatWhen(calendar, event)}\n${formatKind(event)}`}
       onPress={() => onOpen(event.id)}
     >
-      <Text variant="small" tone="muted">
-        {formatKind(event)}
-      </Text>
       <View className="flex-row flex-wrap gap-2">
         <Badge label={formatAvailability(event, now)} tone="primary" />
         {event.my_registration && <Badge {...STATUS_BADGES[event.my_registration.status]} />}

@@ -6,7 +6,7 @@ import { Button, toast } from '@/components/ui';
 import { useMe } from '@/session';
 import { registrationsApi } from '../api';
 import { STATUS_HEADLINES } from '../wording';
-import { PlayerChoice } from './PlayerChoice';
+import { PickedPlayer } from './PickedPlayer';
 
 export function RegisterBar({ event }: { event: ListedEvent }): ReactElement {
   const me = useMe();
@@ -17,7 +17,7 @@ export function RegisterBar({ event }: { event: ListedEvent }): ReactElement {
   });
   return (
     <View className="gap-3">
-      <PlayerChoice
+      <PickedPlayer
         label={event.format === 'pair' ? 'Pick a partner' : 'Invite a partner'}
         player={partner}
         excludeIds={[me.id]}
@@ -25,7 +25,8 @@ export function RegisterBar({ event }: { event: ListedEvent }): ReactElement {
       />
       <Button
         label={event.spots_left > 0 ? 'Register' : 'Join the waitlist'}
-        variant="gold"
+        // With an invite on the page, accepting it is the main action.
+        variant={event.invites.length > 0 ? 'outline' : 'gold'}
         writes
         loading={register.isPending}
         onPress={() => register.mutate()}

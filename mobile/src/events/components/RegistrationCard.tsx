@@ -11,11 +11,11 @@ import { View } from 'react-native';
 import { useNow, useWrite } from '@/api';
 import { useCalendar } from '@/complex';
 import { Badge, Button, Card, Text, confirm } from '@/components/ui';
+import { PlayerPicker } from '@/ranking';
 import { useMe } from '@/session';
 import { registrationsApi } from '../api';
 import { STATUS_BADGES, STATUS_HEADLINES, isOver } from '../wording';
 import { FeeStatus } from './FeeStatus';
-import { PlayerChoice } from './PlayerChoice';
 
 type Props = { event: ListedEvent; registration: Registration };
 
@@ -83,11 +83,10 @@ export function RegistrationCard(props: Props): ReactElement {
       {details.length > 0 && <Text>{details.join(' ')}</Text>}
       <FeeStatus registration={registration} />
       {areInvitesOpen(event, now) && !registration.partner_accepted && (
-        <PlayerChoice
+        <PlayerPicker
           label={registration.partner ? 'Invite someone else' : 'Invite a partner'}
-          player={null}
           excludeIds={[me.id]}
-          onChange={(partner) => partner && invite.mutate(partner.id)}
+          onPick={(partner) => invite.mutate(partner.id)}
         />
       )}
       {!isOver(event, now) && (

@@ -14,7 +14,8 @@ export function MatchRow({ match, playerId, trailing, children }: Props): ReactE
   const won = side === match.winner;
   return (
     <ListRow
-      icon={won ? 'trophy-outline' : 'tennisball-outline'}
+      // Four names and the points leave a small phone no room for an icon.
+      icon={trailing ? undefined : won ? 'trophy-outline' : 'tennisball-outline'}
       title={`${won ? 'Beat' : 'Lost to'} ${namesOn(match, otherSide(side))}`}
       subtitle={`${formatSets(match.sets, side)}\n${SPORT_NAMES[match.sport]} · ${formatDate(calendar.dateOf(match.played_at))}`}
       trailing={trailing}

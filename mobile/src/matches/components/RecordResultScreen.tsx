@@ -7,6 +7,7 @@ import { useChallenge } from '@/challenges';
 import { EmptyState, QueryState, Screen, SkeletonList } from '@/components/ui';
 import { useProfile } from '@/ranking';
 import { useMe } from '@/session';
+import { PlayedBookings } from './PlayedBookings';
 import { ResultForm } from './ResultForm';
 
 function Frame({ children }: { children: ReactNode }): ReactElement {
@@ -83,7 +84,7 @@ export function RecordResultScreen({
   if (challengeId) return <ForChallenge id={challengeId} />;
   return (
     <Frame>
-      <NothingToRecord why="Open a past court booking to record its result." />
+      <PlayedBookings />
     </Frame>
   );
 }

@@ -6,10 +6,10 @@ import {
   type Sport,
   formatSpan,
 } from '@sports-complex/contract';
+import { useIsMutating } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController, useFormState } from 'react-hook-form';
-import { View } from 'react-native';
 import { useWrite } from '@/api';
 import { useCalendar } from '@/complex';
 import {
@@ -51,6 +51,10 @@ export function ResultForm({ booking, sport, rival }: Props): ReactElement {
   const photo = useController({ control, name: 'photo_url' });
   const takenIds = idsOf([...ours.field.value, ...theirs.field.value]);
   const isSubmitting = useIsSubmitting(form);
+  const isSending = useIsMutating() > 0;
+  const faults = [theirs.fieldState.error && 'their side', sets.fieldState.error && 'the score'].filter(
+    Boolean,
+  );
   const { isDirty } = useFormState({ control });
   useDiscardPrompt(isDirty && !isSubmitting);
   const record = useWrite(recordMatch, {
@@ -74,10 +78,16 @@ export function ResultForm({ booking, sport, rival }: Props): ReactElement {
       title="Record result"
       backTo="/bookings"
       footer={
-        <View className="gap-2">
+        <>
+          {faults.length > 0 && (
+            <Text variant="small" tone="danger" className="text-center">
+              Check {faults.join(' and ')} above.
+            </Text>
+          )}
           <FormError form={form} />
-          <Button label="Submit result" writes loading={isSubmitting} onPress={submit} />
-        </View>
+          {/* It also waits for a photo that is still uploading. */}
+          <Button label="Submit result" writes loading={isSubmitting || isSending} onPress={submit} />
+        </>
       }
     >
       <ListRow

@@ -12,20 +12,23 @@ import { useCalendar } from '@/complex';
 import { Avatar, Icon, Text } from '@/components/ui';
 import { namesOn, playersOf } from '../sides';
 
+/** With more sets than this, the names need the photos' room. */
+const MOST_SETS_WITH_PHOTOS = 3;
+
 function SideLine({ match, side }: { match: Match; side: Side }): ReactElement {
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row items-center gap-1">
       <View className="flex-1 gap-2">
         {playersOf(match, side).map(({ id, name, photo_url }) => (
           <View key={id} className="flex-row items-center gap-2">
-            <Avatar name={name} url={photo_url} size={32} />
+            {match.sets.length <= MOST_SETS_WITH_PHOTOS && <Avatar name={name} url={photo_url} size={32} />}
             <Text weight={side === match.winner ? 'bold' : 'regular'} numberOfLines={2} className="flex-1">
               {name}
             </Text>
           </View>
         ))}
       </View>
-      {side === match.winner && <Icon name="trophy" size={16} tone="primary" />}
+      {side === match.winner && <Icon name="trophy" size={14} tone="primary" />}
       {match.sets.map((set, index) => (
         <Text
           key={index}

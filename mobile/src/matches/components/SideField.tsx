@@ -1,7 +1,7 @@
 import { MAX_SIDE_PLAYERS, type Player } from '@sports-complex/contract';
-import { type ReactElement, useState } from 'react';
-import { Button, IconButton, Notice, Section } from '@/components/ui';
-import { PlayerPickerSheet, PlayerRow } from '@/ranking';
+import type { ReactElement } from 'react';
+import { IconButton, Notice, Section } from '@/components/ui';
+import { PlayerPicker, PlayerRow } from '@/ranking';
 
 type Props = {
   title: string;
@@ -23,7 +23,6 @@ export function SideField({
   error,
   onChange,
 }: Props): ReactElement {
-  const [picking, setPicking] = useState(false);
   return (
     <Section title={title}>
       {players.map((player) => (
@@ -42,22 +41,13 @@ export function SideField({
         />
       ))}
       {players.length < MAX_SIDE_PLAYERS && (
-        <Button
+        <PlayerPicker
           label={addLabel}
-          icon="add"
-          variant="secondary"
-          size="small"
-          onPress={() => setPicking(true)}
+          excludeIds={takenIds}
+          onPick={(player) => onChange([...players, player])}
         />
       )}
       {error && <Notice tone="danger" message={error} />}
-      <PlayerPickerSheet
-        open={picking}
-        title={addLabel}
-        excludeIds={takenIds}
-        onPick={(player) => onChange([...players, player].slice(0, MAX_SIDE_PLAYERS))}
-        onClose={() => setPicking(false)}
-      />
     </Section>
   );
 }

@@ -11,10 +11,11 @@ import { SeasonRecord } from './SeasonRecord';
 function Actions({ player, sport }: { player: PlayerProfile; sport?: Sport }): ReactElement {
   const setFriend = useSetFriend();
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         label="Challenge"
         variant="gold"
+        size="small"
         icon="flash"
         writes
         className="grow"
@@ -25,6 +26,7 @@ function Actions({ player, sport }: { player: PlayerProfile; sport?: Sport }): R
       <Button
         label={player.is_friend ? 'Remove friend' : 'Add friend'}
         variant="secondary"
+        size="small"
         icon={player.is_friend ? 'person-remove-outline' : 'person-add-outline'}
         writes
         className="grow"

@@ -19,7 +19,6 @@ import {
   Screen,
   Segmented,
   SkeletonList,
-  Text,
 } from '@/components/ui';
 import { useRanking } from '../hooks';
 import { SeasonPicker } from './SeasonPicker';
@@ -37,7 +36,7 @@ function EmptyRanking({ page, scope }: { page: RankingPage; scope: RankingScope 
     return (
       <EmptyState
         icon="trophy-outline"
-        title="Nobody was ranked here"
+        title={`Nobody was ranked here in ${page.season.name}`}
         message="Try another sport or season."
       />
     );
@@ -71,7 +70,6 @@ export function RankingScreen(): ReactElement {
   const sport = picked ?? opening;
   const isOpeningView = sport === opening && scope === 'all' && !season_id;
   const ranking = useRanking(isOpeningView ? { scope } : { sport, scope, season_id });
-  const season = ranking.data?.season;
   const sports = SPORTS.filter(
     (one) => one === opening || one === sport || season_id || courts.some((court) => court.sport === one),
   );
@@ -101,11 +99,10 @@ export function RankingScreen(): ReactElement {
         </ChipRow>
       }
     >
-      <View className="flex-1 px-5 pt-4">
-        <Segmented label="Players shown" options={SCOPES} value={scope} onChange={setScope} />
-        <Text variant="label" className="py-3">
-          {season ? `${season.name}${season.active ? '' : ' · ended'}` : ' '}
-        </Text>
+      <View className="flex-1 px-5 pt-1">
+        <View className="pb-3">
+          <Segmented label="Players shown" options={SCOPES} value={scope} onChange={setScope} />
+        </View>
         <QueryState query={ranking} skeleton={<SkeletonList rows={5} />}>
           {(page) =>
             page.items.length === 0 ? (

@@ -1,35 +1,27 @@
 import { FlashList } from '@shopify/flash-list';
 import type { RankingPage } from '@sports-complex/contract';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useIsOnline } from '@/api';
-import { LoadMore, Text } from '@/components/ui';
+import { LoadMore, Text, usePullToRefresh } from '@/components/ui';
 import { StandingRow } from './StandingRow';
 
 type Props = { page: RankingPage; query: UseInfiniteQueryResult<RankingPage>; footer: ReactElement | null };
 
-function ColumnHeads(): ReactElement {
+function TableHead({ season }: Pick<RankingPage, 'season'>): ReactElement {
   return (
-    <View aria-hidden className="flex-row gap-3 rounded-t-card bg-white/5 px-4 py-3">
-      <Text variant="label" className="min-w-6 text-center">
-        #
-      </Text>
+    <View className="flex-row gap-3 rounded-t-card bg-white/5 px-4 py-3">
       <Text variant="label" className="flex-1">
-        Player
+        {season?.name}
+        {season?.active === false && ' · ended'}
       </Text>
       <Text variant="label">Points</Text>
     </View>
   );
 }
 
-export function StandingsTable({ page: { items, sport, me }, query, footer }: Props): ReactElement {
-  const isOnline = useIsOnline();
-  const [refreshing, setRefreshing] = useState(false);
-  function refresh(): void {
-    setRefreshing(true);
-    void query.refetch().finally(() => setRefreshing(false));
-  }
+export function StandingsTable({ page: { items, sport, season, me }, query, footer }: Props): ReactElement {
+  const pull = usePullToRefresh(query.refetch);
   return (
     <>
       <FlashList
@@ -38,7 +30,7 @@ export function StandingsTable({ page: { items, sport, me }, query, footer }: Pr
         // A new leader must appear at the top, not above the rows in view.
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
-        ListHeaderComponent={ColumnHeads}
+        ListHeaderComponent={<TableHead season={season} />}
         ListFooterComponent={
           <View className="gap-3 py-3">
             <LoadMore query={query} />
@@ -46,8 +38,7 @@ export function StandingsTable({ page: { items, sport, me }, query, footer }: Pr
           </View>
         }
         onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
-        onRefresh={isOnline ? refresh : undefined}
-        refreshing={refreshing}
+        {...pull}
         renderItem={({ item, index }) => (
           <StandingRow
             row={item}
@@ -68,7 +59,7 @@ export function StandingsTable({ page: { items, sport, me }, query, footer }: Pr
           />
         ) : (
           <Text variant="small" tone="muted" className="text-center">
-            Play a match to join the ranking
+            {season?.active ? 'Play a match to join the ranking' : 'You were not ranked in this season'}
           </Text>
         )}
       </View>

@@ -1,22 +1,12 @@
 import { SEASON_DAYS, type Season, seasonDetails, shiftDate } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useWrite } from '@/api';
 import { useToday } from '@/complex';
-import {
-  Button,
-  FormDate,
-  FormError,
-  FormText,
-  Notice,
-  submitForm,
-  useIsSubmitting,
-  useZodForm,
-} from '@/components/ui';
+import { FormDate, FormSheet, FormText, Notice, useZodForm } from '@/components/ui';
 import { saveSeason } from '../api';
 
 /** With no `season`, it opens the next one. */
-export function SeasonForm({ season, onSaved }: { season?: Season; onSaved: () => void }): ReactElement {
+export function SeasonSheet({ season, onClose }: { season?: Season; onClose: () => void }): ReactElement {
   const today = useToday();
   const form = useZodForm(
     seasonDetails,
@@ -26,23 +16,25 @@ export function SeasonForm({ season, onSaved }: { season?: Season; onSaved: () =
     outdates: ['ranking'],
     silent: true,
     success: season ? 'Season saved' : 'The new season is open',
-    onSuccess: onSaved,
+    onSuccess: onClose,
   });
-  const submit = submitForm(form, async (body) => void (await save.mutateAsync({ id: season?.id, body })));
-  const isSubmitting = useIsSubmitting(form);
   return (
-    <View className="gap-4">
-      <FormText form={form} name="name" label="Name" />
-      <FormDate form={form} name="starts_on" label="Starts on" />
-      <FormDate form={form} name="ends_on" label="Ends on" />
+    <FormSheet
+      form={form}
+      title={season ? 'Edit season' : 'Next season'}
+      submitLabel={season ? 'Save' : 'Open this season'}
+      onSubmit={(body) => save.mutateAsync({ id: season?.id, body })}
+      onClose={onClose}
+    >
       {!season && (
         <Notice
           tone="warning"
           message="The active season ends at once and everyone starts from zero. Its ranking stays readable, but it can't be reopened."
         />
       )}
-      <FormError form={form} />
-      <Button label={season ? 'Save' : 'Open this season'} writes loading={isSubmitting} onPress={submit} />
-    </View>
+      <FormText form={form} name="name" label="Name" />
+      <FormDate form={form} name="starts_on" label="Starts on" />
+      <FormDate form={form} name="ends_on" label="Ends on" />
+    </FormSheet>
   );
 }
