@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
+import { sql } from 'kysely';
 import pg from 'pg';
 import { inject } from 'vitest';
+import { write } from '../src/core/write';
 import { openInMemory } from '../src/db/embedded';
 import { openPostgres } from '../src/db/postgres';
 
@@ -26,4 +28,11 @@ export async function openTestDatabase() {
   const { url, drop } = await createPostgresDatabase();
   const database = openPostgres(url);
   return { ...database, close: () => database.close().then(drop) };
+}
+
+/** Runs statements with no trigger or foreign key in the way, and drops the server's caches. */
+export async function runAsReplica(services, statements) {
+  const script = sql`set local session_replication_role = replica; ${sql.join(statements, sql`;`)}`;
+  await write(services, (tx) => script.execute(tx.db));
+  services.signals.onUp();
 }

@@ -11,7 +11,7 @@ import { readSettings } from '../src/core/settings';
 import { write } from '../src/core/write';
 import { searchKey } from '../src/db/search-key';
 import { postToLedger } from '../src/payments';
-import { openTestDatabase } from './database';
+import { openTestDatabase, runAsReplica } from './database';
 import { connect } from './socket';
 
 /** Wednesday 10 March 2027, 09:00 in São Paulo, the test complex's zone. */
@@ -21,7 +21,8 @@ export const START = '2027-03-10T12:00:00.000Z';
 export async function startServer({ env = {}, database = undefined, standIn = undefined } = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), 'sports-complex-test-'));
   const clock = new SettableClock();
-  clock.set(Date.parse(START), { frozen: true });
+  const resetClock = () => clock.set(Date.parse(START), { frozen: true });
+  resetClock();
   const settings = readSettings({ DATA_DIR: dataDir, RATE_LIMITS: 'off', SETUP_CODE: '123456', ...env });
   const { app, services } = await buildApp({
     settings,
@@ -66,15 +67,14 @@ export async function startServer({ env = {}, database = undefined, standIn = un
   }
 
   async function wipe() {
-    clock.set(Date.parse(START), { frozen: true });
+    resetClock();
     const { rows } = await sql`select tablename from pg_tables where schemaname = 'public'
       and tablename <> 'revision' and tablename not like 'kysely%'`.execute(services.db);
-    // Deleting a few rows is far quicker than truncating. As a replica, no trigger or foreign key objects.
-    const deletes = rows.map((row) => sql`delete from ${sql.id(row.tablename)}`);
-    await write(services, (tx) =>
-      sql`set local session_replication_role = replica; ${sql.join(deletes, sql`;`)}`.execute(tx.db),
+    // Deleting a few rows is far quicker than truncating.
+    await runAsReplica(
+      services,
+      rows.map((row) => sql`delete from ${sql.id(row.tablename)}`),
     );
-    services.signals.onUp();
   }
 
   return {
@@ -86,6 +86,7 @@ export async function startServer({ env = {}, database = undefined, standIn = un
     client,
     addUser,
     wipe,
+    resetClock,
     nobody: client(),
     /** Freezes the clock at an instant and applies the deadlines due by then. */
     setClock: (now) => client().post('/stand-in/clock', { now: new Date(now).toISOString(), frozen: true }),

@@ -9,7 +9,7 @@ import { uploadPicture } from './photos';
 export const tomorrow = (time) => at('2027-03-11', time);
 export const span = (from, to) => ({ starts_at: tomorrow(from), ends_at: tomorrow(to) });
 
-async function idOf(call) {
+export async function idOf(call) {
   const { status, body } = await call;
   expect(status, body.message).toBe(200);
   return body.id ?? body.items[0].id;
@@ -85,6 +85,7 @@ export async function openWorld(server) {
     owner: await server.addUser('Olga Quintana', { credit: 50_000 }),
     rival: await server.addUser('Rui'),
     stranger: await server.addUser('Sam'),
+    made,
     id: (thing) => made.get(thing) ?? made.set(thing, MAKERS[thing](world)).get(thing),
   };
   return world;

@@ -49,10 +49,10 @@ export async function announceVacated(tx: Write, places: Place[]): Promise<Place
   return cells.filter(({ status }) => status === 'free');
 }
 
-async function bookableCells(tx: Write): Promise<Map<string, Cell>> {
+async function bookableCells(tx: Write, resourceIds?: string[]): Promise<Map<string, Cell>> {
   const catalog = await catalogIn(tx);
   const dates = bookableDates(catalog, tx.now);
-  const rows = [...catalog.resources.keys()].map((id) => slotsOf(catalog, id, dates));
+  const rows = (resourceIds ?? [...catalog.resources.keys()]).map((id) => slotsOf(catalog, id, dates));
   const spans = rows.flatMap(([first, ...rest]) =>
     first ? { ...first, ends_at: (rest.at(-1) ?? first).ends_at } : [],
   );
@@ -67,14 +67,18 @@ async function bookableCells(tx: Write): Promise<Map<string, Cell>> {
   );
 }
 
-/** Runs a change to blocks, hours or courts, announces its effect on the bookable days, and returns the freed cells. */
+/**
+ * Runs a change to blocks, hours or courts, announces its effect on the bookable days, and returns the freed cells.
+ * `resourceIds` are those that it can touch, when that is not all of them.
+ */
 export async function announceEffectOf<T>(
   tx: Write,
   change: () => Promise<T>,
+  resourceIds?: string[],
 ): Promise<{ result: T; freed: Place[] }> {
-  const before = await bookableCells(tx);
+  const before = await bookableCells(tx, resourceIds);
   const result = await change();
-  const after = [...(await bookableCells(tx))].filter(
+  const after = [...(await bookableCells(tx, resourceIds))].filter(
     ([key, cell]) => before.get(key)?.status !== cell.status,
   );
   // Cells that are new have no place in anyone's grid yet; the refetch brings them.

@@ -29,7 +29,8 @@ export function selectBookings(db: Db) {
 /** Held or confirmed, and not yet over. */
 export function isUpcomingAt(now: number): Expression<SqlBool> {
   const at = toInstant(now);
-  return sql`(status in ('held', 'confirmed') and ends_at > ${at} and coalesce(hold_expires_at > ${at}, true))`;
+  // As an OR, each status can use its own index, and history is never read.
+  return sql`((status = 'held' or status = 'confirmed') and ends_at > ${at} and coalesce(hold_expires_at > ${at}, true))`;
 }
 
 /** The booking as the next sweep will leave it, so that nothing depends on when that runs. */

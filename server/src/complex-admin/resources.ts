@@ -34,13 +34,14 @@ export async function addResource<T extends ResourceType>(
   if (catalog.resources.size >= MAX_RESOURCES) {
     throw refused('too_many', `A complex can have ${MAX_RESOURCES} courts and kiosks at most.`);
   }
+  const id = crypto.randomUUID();
   return reshape(tx, consent, {
+    resourceIds: [id],
     async apply() {
-      const { id } = await tx.db
+      await tx.db
         .insertInto('resources')
-        .values({ ...fields, type, rate_cents: price_per_hour_cents ?? price_cents ?? 0 })
-        .returning('id')
-        .executeTakeFirstOrThrow();
+        .values({ ...fields, id, type, rate_cents: price_per_hour_cents ?? price_cents ?? 0 })
+        .execute();
       catalogChanged(tx);
       return find(await catalogIn(tx), type, id);
     },
@@ -61,6 +62,7 @@ export async function changeResource<T extends ResourceType>(
   const strands =
     fields.retired || fields.active === false || (fields.sport && fields.sport !== before.sport);
   await reshape(tx, consent, {
+    resourceIds: [id],
     async apply() {
       const rate_cents = price_per_hour_cents ?? price_cents;
       await tx.db
@@ -71,10 +73,7 @@ export async function changeResource<T extends ResourceType>(
       catalogChanged(tx);
       tx.outdate('everyone', 'bookings');
     },
-    stranded: {
-      why: `the ${type} is no longer available`,
-      among: (upcoming) => upcoming.filter((booking) => strands && booking.resource_id === id),
-    },
+    stranded: strands ? { why: `the ${type} is no longer available` } : undefined,
   });
   return Object.assign({}, before, changes);
 }

@@ -1,7 +1,7 @@
 import {
   type ComplexDetails,
-  type DeskBooking,
   type OpeningHours,
+  type Place,
   WEEKDAY_NAMES,
   contains,
   minutesOfDay,
@@ -35,9 +35,9 @@ function checkWeek(week: OpeningHours[]): void {
   });
 }
 
-function fitsHours(catalog: Catalog, booking: DeskBooking): boolean {
+function fitsHours(catalog: Catalog, booking: Place): boolean {
   const spans =
-    booking.resource_type === 'kiosk'
+    catalog.resources.get(booking.resource_id)?.type === 'kiosk'
       ? slotsOn(catalog, 'kiosk', catalog.calendar.dateOf(booking.starts_at))
       : [openSpan(catalog, openingDateOf(catalog, booking.starts_at))];
   return spans.some((span) => span && contains(span, booking));
@@ -74,7 +74,10 @@ export async function changeDetails(
   consent: Consent,
   changes: Partial<ComplexDetails>,
 ): Promise<ComplexDetails> {
-  const details = checkDetails({ ...(await catalogIn(tx)), ...changes });
-  await changeTimetable(tx, consent, () => tx.db.updateTable('complex').set(details).execute());
+  const before = await catalogIn(tx);
+  const details = checkDetails({ ...before, ...changes });
+  const save = (): Promise<unknown> => tx.db.updateTable('complex').set(details).execute();
+  if (details.time_zone === before.time_zone) await save().then(() => catalogChanged(tx));
+  else await changeTimetable(tx, consent, save);
   return details;
 }

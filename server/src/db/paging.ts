@@ -1,4 +1,5 @@
-import type { Page } from '@sports-complex/contract';
+import type { Page, PageQuery } from '@sports-complex/contract';
+import { type SelectQueryBuilder, type Simplify, sql } from 'kysely';
 import { z } from 'zod';
 import { malformed } from '../core/errors';
 
@@ -27,3 +28,19 @@ export function readCursor<T>(cursor: string | undefined, key: z.ZodType<T>): T 
 }
 
 export const positionKey = z.int().min(0);
+
+/** One page of a table that has a `position` column, which counts up as rows are added. */
+export async function pageByPosition<DB, TB extends keyof DB, Row extends { position: number }>(
+  query: SelectQueryBuilder<DB, TB, Row>,
+  { cursor, limit }: PageQuery,
+  first: 'newest' | 'oldest',
+): Promise<Page<Simplify<Row>>> {
+  const position = sql.ref('position');
+  const last = readCursor(cursor, positionKey);
+  const rest = last === undefined ? query : query.where(position, first === 'newest' ? '<' : '>', last);
+  const rows = await rest
+    .orderBy(position, first === 'newest' ? 'desc' : 'asc')
+    .limit(limit + 1)
+    .execute();
+  return toPage(rows, limit, (row) => row.position);
+}

@@ -8,10 +8,11 @@ import {
   overlaps,
   shiftDate,
 } from '@sports-complex/contract';
-import { sql } from 'kysely';
+import { type Expression, type ExpressionBuilder, type SqlBool, sql } from 'kysely';
 import { catalogIn } from '../complex';
 import { malformed, missing, refused } from '../core/errors';
 import type { Write } from '../core/write';
+import type { Tables } from '../db/schema';
 import { type Consent, reshape } from './reshape';
 
 /** Repeats keep their wall-clock time across clock changes. */
@@ -49,8 +50,11 @@ export async function addBlock(
   const resourceIds = [...new Set(block.resource_ids)];
   if (!resourceIds.every((resourceId) => resources.has(resourceId))) throw missing('court or kiosk');
   const spans = spansOf(calendar, block);
+  if (spans.every((span) => span.ends_at <= tx.instant))
+    throw refused('in_the_past', 'That time has passed.', 'ends_at');
   const seriesId = randomUUID();
   await reshape(tx, consent, {
+    resourceIds,
     apply: () =>
       sql`
         insert into blocks (series_id, reason, resource_id, starts_at, ends_at)
@@ -61,28 +65,19 @@ export async function addBlock(
       ),
     stranded: {
       why: block.reason,
-      among: (upcoming) =>
-        upcoming.filter(
-          (booking) =>
-            resourceIds.includes(booking.resource_id) && spans.some((span) => overlaps(span, booking)),
-        ),
+      among: (upcoming) => upcoming.filter((booking) => spans.some((span) => overlaps(span, booking))),
     },
   });
   return { ...block, id: seriesId };
 }
 
 export async function liftBlock(tx: Write, consent: Consent, blockOrSeriesId: string): Promise<void> {
+  const isLifted = (eb: ExpressionBuilder<Tables, 'blocks'>): Expression<SqlBool> =>
+    eb('id', '=', blockOrSeriesId).or(eb('series_id', '=', blockOrSeriesId).and('ends_at', '>', tx.instant));
+  const blocked = await tx.db.selectFrom('blocks').select('resource_id').distinct().where(isLifted).execute();
+  if (blocked.length === 0) throw missing('block');
   await reshape(tx, consent, {
-    apply: () =>
-      tx.db
-        .deleteFrom('blocks')
-        .where((eb) =>
-          eb.or([
-            eb('id', '=', blockOrSeriesId),
-            eb('series_id', '=', blockOrSeriesId).and('ends_at', '>', tx.instant),
-          ]),
-        )
-        .returning('id')
-        .executeTakeFirstOrThrow(() => missing('block')),
+    resourceIds: blocked.map(({ resource_id }) => resource_id),
+    apply: () => tx.db.deleteFrom('blocks').where(isLifted).execute(),
   });
 }

@@ -134,3 +134,17 @@ test('a booking after midnight is on the desk of the day on which the complex op
   const countOn = async (date) => (await staff.get(`/admin/desk?date=${date}`)).body.bookings.length;
   expect([await countOn(DAY), await countOn('2027-03-13')]).toEqual([1, 0]);
 });
+
+test('a block that has already ended is refused, unless a repeat of it is still to come', async () => {
+  const { staff, padel1 } = await openComplex(server);
+  const block = {
+    resource_ids: [padel1.id],
+    starts_at: at('2027-03-09', '10:00'),
+    ends_at: at('2027-03-09', '11:00'),
+    reason: 'Class',
+  };
+  expect(await staff.post('/admin/blocks', block)).toMatchObject({ status: 422, body: { field: 'ends_at' } });
+  expect((await staff.post('/admin/blocks', { ...block, repeat_weekly_until: '2027-03-16' })).status).toBe(
+    200,
+  );
+});

@@ -2,7 +2,7 @@ import type { EventPhoto, Page, PageQuery } from '@sports-complex/contract';
 import { forbidden, missing, refused } from '../core/errors';
 import type { Actor } from '../core/services';
 import type { Write } from '../core/write';
-import { positionKey, readCursor, toPage } from '../db/paging';
+import { pageByPosition } from '../db/paging';
 import type { Db } from '../db/schema';
 import { removePhoto, requireOwnPhoto } from '../photos';
 import { findEntryOf, requireEvent } from './records';
@@ -17,20 +17,10 @@ function selectPhotos(db: Db) {
     .select('users.name as user_name');
 }
 
-export async function listAlbum(
-  db: Db,
-  eventId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Page<EventPhoto>> {
+export async function listAlbum(db: Db, eventId: string, page: PageQuery): Promise<Page<EventPhoto>> {
   await requireEvent(db, eventId);
-  const rows = await selectPhotos(db)
-    .where('event_id', '=', eventId)
-    .where('users.hidden', '=', false)
-    .where('position', '<', readCursor(cursor, positionKey) ?? Number.MAX_SAFE_INTEGER)
-    .orderBy('position', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return toPage(rows, limit, (row) => row.position);
+  const photos = selectPhotos(db).where('event_id', '=', eventId).where('users.hidden', '=', false);
+  return pageByPosition(photos, page, 'newest');
 }
 
 export async function addToAlbum(tx: Write, actor: Actor, eventId: string, url: string): Promise<EventPhoto> {

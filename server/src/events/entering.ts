@@ -1,6 +1,6 @@
 import { type ApiError, missing, refused } from '../core/errors';
 import type { Write } from '../core/write';
-import { fillPlaces } from './places';
+import { seatIfFree } from './places';
 import { type Entry, type EventRow, findEntryOf, requireEntry } from './records';
 
 export function registrationClosed(): ApiError {
@@ -56,7 +56,7 @@ export async function enter(
     })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await fillPlaces(tx, event, id);
+  await seatIfFree(tx, id);
   tx.outdate('everyone', 'events');
   return requireEntry(tx.db, id);
 }

@@ -13,7 +13,7 @@ import type { Write } from '../core/write';
 import { notify, notifyPlayers } from '../notifications';
 import { removeAlbum } from './album';
 import { noticesToMembers, refundNote } from './notices';
-import { countPlacesHeld, lapseInvites, promoteWaitlist, releasePlaces } from './places';
+import { countPlacesHeld, lapseInvites, promoteWaitlists, releasePlaces } from './places';
 import { liveEntriesOf, requireEvent } from './records';
 import { reminderTime } from './reminders';
 
@@ -80,7 +80,7 @@ export async function updateEvent(tx: Write, id: string, changes: Partial<EventF
       entries.flatMap((entry) => noticesToMembers(entry, { kind: 'event_changed', text })),
     );
   }
-  await promoteWaitlist(tx, id);
+  await promoteWaitlists(tx, [id]);
   tx.outdate('everyone', 'events');
 }
 

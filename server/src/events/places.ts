@@ -1,12 +1,12 @@
 import { toInstant } from '@sports-complex/contract';
-import { sql } from 'kysely';
+import { type RawBuilder, type SqlBool, sql } from 'kysely';
 import type { Deadline } from '../core/deadlines';
 import type { Write } from '../core/write';
 import type { Db } from '../db/schema';
 import { notify } from '../notifications';
 import { refundFees } from './fees';
 import { noticesToMembers } from './notices';
-import { type Entry, type EventRow, INVITE_HOLD, findEntries, requireEvent } from './records';
+import { type Entry, INVITE_HOLD, findEntries } from './records';
 
 export async function countPlacesHeld(db: Db, eventId: string): Promise<number> {
   const { count } = await db
@@ -18,37 +18,40 @@ export async function countPlacesHeld(db: Db, eventId: string): Promise<number> 
   return count;
 }
 
-/** Gives the free places to the waitlist in its order, or to the one registration named. Returns who got one. */
-export async function fillPlaces(tx: Write, event: EventRow, onlyId?: string): Promise<Entry[]> {
-  const free = event.capacity - (await countPlacesHeld(tx.db, event.id));
-  const nextInLine = tx.db
-    .selectFrom('registrations')
-    .select('id')
-    .where('event_id', '=', event.id)
-    .where('status', '=', 'waitlisted')
-    .$if(onlyId !== undefined, (query) => query.where('id', '=', onlyId ?? null))
-    .orderBy('position')
-    .limit(Math.max(free, 0));
-  const promoted = await tx.db
-    .updateTable('registrations')
-    .set({
-      held_since: tx.instant,
-      status: sql`case when partner_accepted or ${event.format === 'single'} then 'confirmed' else 'invited' end`,
-    })
-    .where('id', 'in', nextInLine)
-    .returning('id')
-    .execute();
-  if (promoted.length === 0) return [];
-  const ids = promoted.map(({ id }) => id);
-  return findEntries(tx.db, (eb) => eb('registrations.id', 'in', ids));
+/** Gives each event's free places to those of its waitlist that `among` picks, in order. Returns their ids. */
+async function fillPlaces(tx: Write, among: RawBuilder<SqlBool>): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    with waiting as (
+      select registrations.id, event_id, format, capacity, row_number() over (partition by event_id order by position) as turn
+      from registrations join events on events.id = event_id
+      where status = 'waitlisted' and ${among}
+    ),
+    held as (
+      select event_id, count(*) as places from registrations
+      where event_id = any(array(select event_id from waiting)) and status in ('invited', 'confirmed')
+      group by event_id
+    )
+    update registrations
+    set held_since = ${tx.instant},
+      status = case when partner_accepted or format = 'single' then 'confirmed' else 'invited' end
+    from waiting left join held using (event_id)
+    where registrations.id = waiting.id and turn <= capacity - coalesce(places, 0)
+    returning registrations.id`.execute(tx.db);
+  return rows.map(({ id }) => id);
 }
 
-export async function promoteWaitlist(tx: Write, eventId: string): Promise<void> {
-  const event = await requireEvent(tx.db, eventId);
-  if (tx.instant >= event.starts_at) return;
-  const notices = (await fillPlaces(tx, event)).flatMap((entry) => {
+/** Gives a new registration a place, if one is free. */
+export async function seatIfFree(tx: Write, registrationId: string): Promise<void> {
+  await fillPlaces(tx, sql`registrations.id = ${registrationId}`);
+}
+
+export async function promoteWaitlists(tx: Write, eventIds: string[]): Promise<void> {
+  const ids = await fillPlaces(tx, sql`event_id = any(${eventIds}::uuid[]) and starts_at > ${tx.instant}`);
+  if (ids.length === 0) return;
+  const promoted = await findEntries(tx.db, (eb) => eb('registrations.id', 'in', ids));
+  const notices = promoted.flatMap((entry) => {
     const standing = entry.status === 'confirmed' ? 'You are in.' : 'It is yours once your partner accepts.';
-    const text = `A place opened up in ${event.title}. ${standing}`;
+    const text = `A place opened up in ${entry.title}. ${standing}`;
     return noticesToMembers(entry, { kind: 'waitlist_promoted', text, urgent: true });
   });
   await notify(tx, notices);
@@ -67,7 +70,10 @@ export async function releasePlaces(
     .where('id', '=', sql<string>`any(${entries.map(({ id }) => id)}::uuid[])`)
     .execute();
   if (refund) await refundFees(tx, entries, refund.by);
-  for (const eventId of new Set(entries.map(({ event_id }) => event_id))) await promoteWaitlist(tx, eventId);
+  await promoteWaitlists(
+    tx,
+    entries.map(({ event_id }) => event_id),
+  );
   tx.outdate('everyone', 'events');
 }
 

@@ -1,7 +1,7 @@
 import type { Match, MatchStatus, Page, PageQuery, Player } from '@sports-complex/contract';
 import { sql } from 'kysely';
 import { missing } from '../core/errors';
-import { positionKey, readCursor, toPage } from '../db/paging';
+import { pageByPosition } from '../db/paging';
 import type { Db } from '../db/schema';
 
 function selectMatches(db: Db) {
@@ -29,29 +29,18 @@ export function listOverdue(db: Db, now: string): Promise<Match[]> {
     .execute();
 }
 
-export async function listMatchesOf(
+export function listMatchesOf(
   db: Db,
   userId: string,
   statuses: MatchStatus[],
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<Match>> {
-  const before = readCursor(cursor, positionKey);
-  const rows = await selectMatches(db)
+  const matches = selectMatches(db)
     .where(sql<boolean>`(side_a || side_b) @> array[${userId}::uuid]`)
-    .where('status', 'in', statuses)
-    .$if(before !== undefined, (query) => query.where('position', '<', before ?? 0))
-    .orderBy('position', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return toPage(rows, limit, (row) => row.position);
+    .where('status', 'in', statuses);
+  return pageByPosition(matches, page, 'newest');
 }
 
-export async function listDisputes(db: Db, { cursor, limit }: PageQuery): Promise<Page<Match>> {
-  const rows = await selectMatches(db)
-    .where('status', '=', 'disputed')
-    .where('position', '>', readCursor(cursor, positionKey) ?? 0)
-    .orderBy('position')
-    .limit(limit + 1)
-    .execute();
-  return toPage(rows, limit, (row) => row.position);
+export function listDisputes(db: Db, page: PageQuery): Promise<Page<Match>> {
+  return pageByPosition(selectMatches(db).where('status', '=', 'disputed'), page, 'oldest');
 }

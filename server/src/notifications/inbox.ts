@@ -1,22 +1,14 @@
 import type { Notification, Page, PageQuery } from '@sports-complex/contract';
 import type { Write } from '../core/write';
-import { positionKey, readCursor, toPage } from '../db/paging';
+import { pageByPosition } from '../db/paging';
 import type { Db } from '../db/schema';
 
-export async function listNotifications(
-  db: Db,
-  userId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Page<Notification>> {
-  const rows = await db
-    .selectFrom('notifications')
-    .selectAll()
-    .where('user_id', '=', userId)
-    .where('position', '<', readCursor(cursor, positionKey) ?? Number.MAX_SAFE_INTEGER)
-    .orderBy('position', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return toPage(rows, limit, (row) => row.position);
+export function listNotifications(db: Db, userId: string, page: PageQuery): Promise<Page<Notification>> {
+  return pageByPosition(
+    db.selectFrom('notifications').selectAll().where('user_id', '=', userId),
+    page,
+    'newest',
+  );
 }
 
 export function countUnread(db: Db, userId: string): Promise<{ count: number }> {

@@ -1,7 +1,7 @@
 import type { LedgerEntry, Page, PageQuery } from '@sports-complex/contract';
 import { sql } from 'kysely';
 import type { Write } from '../core/write';
-import { positionKey, readCursor, toPage } from '../db/paging';
+import { pageByPosition } from '../db/paging';
 import type { Db } from '../db/schema';
 
 export type Posting = Pick<LedgerEntry, 'kind' | 'amount_cents' | 'description'> & {
@@ -35,20 +35,12 @@ export async function postToLedger(tx: Write, ...postings: Posting[]): Promise<b
   return rows.length === entries.length;
 }
 
-export async function listLedger(
-  db: Db,
-  userId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Page<LedgerEntry>> {
-  const rows = await db
+export function listLedger(db: Db, userId: string, page: PageQuery): Promise<Page<LedgerEntry>> {
+  const entries = db
     .selectFrom('ledger')
     .leftJoin('users as maker', 'maker.id', 'ledger.made_by')
     .selectAll('ledger')
     .select('maker.name as made_by_name')
-    .where('user_id', '=', userId)
-    .where('position', '<', readCursor(cursor, positionKey) ?? Number.MAX_SAFE_INTEGER)
-    .orderBy('position', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return toPage(rows, limit, (row) => row.position);
+    .where('user_id', '=', userId);
+  return pageByPosition(entries, page, 'newest');
 }

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import type { Page, PageQuery, UnansweredQuestion } from '@sports-complex/contract';
 import { sql } from 'kysely';
 import type { Write } from '../../core/write';
-import { positionKey, readCursor, toPage } from '../../db/paging';
+import { pageByPosition } from '../../db/paging';
 import type { Db } from '../../db/schema';
 import { anonymise, wordsOf } from './anonymise';
 
@@ -30,18 +30,8 @@ export async function recordUnanswered(
   tx.outdate('staff', 'facts');
 }
 
-export async function listUnanswered(
-  db: Db,
-  { cursor, limit }: PageQuery,
-): Promise<Page<UnansweredQuestion>> {
-  const rows = await db
-    .selectFrom('unanswered_questions')
-    .select(['id', 'text', 'times_asked', 'last_asked_at', 'position'])
-    .where('position', '<', readCursor(cursor, positionKey) ?? Number.MAX_SAFE_INTEGER)
-    .orderBy('position', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return toPage(rows, limit, (row) => row.position);
+export function listUnanswered(db: Db, page: PageQuery): Promise<Page<UnansweredQuestion>> {
+  return pageByPosition(db.selectFrom('unanswered_questions').selectAll(), page, 'newest');
 }
 
 /** Takes a question off the list. Undefined when a colleague already has. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ASSISTANT_TIMEOUT } from '@sports-complex/contract';
-import { afterAll, beforeEach, expect, it } from 'vitest';
+import { afterAll, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { at, openComplex, slot } from '../../../test/complex';
 import { startModelServer } from '../../../test/model-server';
 import { useServer } from '../../../test/server';
@@ -129,18 +129,18 @@ it('does not offer a slot that was taken while the model was thinking', async ()
   expect(reply).toMatchObject(await builtInReply(QUESTION));
 });
 
-it(
-  'answers inside 20 s when the model hangs, on a socket opened meanwhile',
-  { timeout: 40_000 },
-  async () => {
-    const started = performance.now();
-    const id = randomUUID();
-    const reached = new Promise((before) => (model.script = [{ before, hang: true }]));
-    socket.send({ type: 'chat.message', id, text: QUESTION });
-    await reached;
-    socket.socket.close();
-    const reply = await (await ana.connect()).next({ reply_to: id });
-    expect(reply.cards[0].type).toBe('book_court');
-    expect(performance.now() - started).toBeLessThan(ASSISTANT_TIMEOUT);
-  },
-);
+it('answers inside 20 s when the model hangs, on a socket opened meanwhile', async () => {
+  const deadline = new AbortController();
+  const timeout = vi.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(deadline.signal);
+  onTestFinished(() => timeout.mockRestore());
+  const id = randomUUID();
+  const reached = new Promise((before) => (model.script = [{ before, hang: true }]));
+  socket.send({ type: 'chat.message', id, text: QUESTION });
+  await reached;
+  expect(timeout.mock.calls[0][0]).toBeLessThanOrEqual(ASSISTANT_TIMEOUT - 5000);
+
+  socket.socket.close();
+  const later = await ana.connect();
+  deadline.abort(new DOMException('Timed out', 'TimeoutError'));
+  expect((await later.next({ reply_to: id })).cards[0].type).toBe('book_court');
+});

@@ -7,24 +7,16 @@ import type {
   PageQuery,
 } from '@sports-complex/contract';
 import type { Write } from '../../core/write';
-import { positionKey, readCursor, toPage } from '../../db/paging';
+import { pageByPosition } from '../../db/paging';
 import type { Db } from '../../db/schema';
 import { forgetQuestionsOf } from '../facts';
 
-export async function listThread(
-  db: Db,
-  userId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Page<ChatMessage>> {
-  const rows = await db
-    .selectFrom('chat_messages')
-    .selectAll()
-    .where('user_id', '=', userId)
-    .where('position', '<', readCursor(cursor, positionKey) ?? Number.MAX_SAFE_INTEGER)
-    .orderBy('position', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return toPage(rows, limit, (row) => row.position);
+export function listThread(db: Db, userId: string, page: PageQuery): Promise<Page<ChatMessage>> {
+  return pageByPosition(
+    db.selectFrom('chat_messages').selectAll().where('user_id', '=', userId),
+    page,
+    'newest',
+  );
 }
 
 /** The stored reply to a message, or the reply that has this id itself. */
