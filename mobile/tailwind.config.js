@@ -13,8 +13,8 @@ module.exports = {
       ),
       borderRadius: Object.fromEntries(Object.entries(radii).map(([role, size]) => [role, `${size}px`])),
       maxWidth: { form: '640px', dialog: '540px' },
-      keyframes: { appear: { from: { opacity: '0' } } },
-      animation: { appear: 'appear 150ms ease-out' },
+      keyframes: { appear: { from: { opacity: '0' } }, highlight: { from: { opacity: '0.8' } } },
+      animation: { appear: 'appear 150ms ease-out', highlight: 'highlight 1200ms ease-in-out' },
     },
   },
 };

@@ -71,7 +71,8 @@ type DayStates = Record<string, DaySummary['state']>;
  */
 export function useDayStates(type: ResourceType, shown: string, sport?: Sport | null): DayStates {
   const now = useNow();
-  const distance = (date: string): number => Math.abs(Date.parse(date) - Date.parse(shown));
+  const [firstShown] = useState(shown);
+  const distance = (date: string): number => Math.abs(Date.parse(date) - Date.parse(firstShown));
   const nearestFirst = [...useBookableDates()].sort((a, b) => distance(a) - distance(b));
   const { isSuccess } = useGrid(type, shown);
   return useQueries({

@@ -1,7 +1,7 @@
 export { DateStrip } from './components/DateStrip';
 export { GridSkeleton } from './components/GridSkeleton';
 export { OfferRow } from './components/OfferRow';
-export type { CellView } from './components/SlotCell';
+export type { CellView } from './cell-view';
 export { SlotGrid } from './components/SlotGrid';
 export {
   useCourtGrid,

@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useIsStaff } from '@/session';
 import { TabBar } from './TabBar';
+import { MOUNTS_ON_FIRST_VISIT, TabScene } from './TabScene';
 
 export function TabsLayout(): ReactNode {
   const isStaff = useIsStaff();
@@ -9,7 +10,8 @@ export function TabsLayout(): ReactNode {
     <Tabs
       detachInactiveScreens
       backBehavior="history"
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, lazy: MOUNTS_ON_FIRST_VISIT }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="index" />

@@ -5,7 +5,7 @@ import {
   formatDate,
   formatWeekday,
 } from '@sports-complex/contract';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, memo, useEffect, useRef, useState } from 'react';
 import { Pressable, ScrollView } from 'react-native';
 import { Text } from '@/components/ui';
 import { useToday } from '@/complex';
@@ -27,10 +27,10 @@ type DayProps = {
   isToday: boolean;
   mark: string | null;
   selected: boolean;
-  onPress: () => void;
+  onPick: (date: string) => void;
 };
 
-function Day({ date, isToday, mark, selected, onPress }: DayProps): ReactElement {
+const Day = memo(function Day({ date, isToday, mark, selected, onPick }: DayProps) {
   const name = isToday ? 'Today' : formatWeekday(date);
   const day = Number(date.slice(8));
   return (
@@ -38,7 +38,7 @@ function Day({ date, isToday, mark, selected, onPress }: DayProps): ReactElement
       role="tab"
       aria-selected={selected}
       aria-label={mark ? `${name} ${day} ${mark}` : isToday ? `${name} ${day}` : formatDate(date)}
-      onPress={onPress}
+      onPress={() => onPick(date)}
       style={{ minWidth: DAY_WIDTH }}
       className={`min-h-[60px] items-center justify-center rounded-control px-1 active:opacity-70 ${selected ? 'bg-gold' : 'bg-chrome-raised'}`}
     >
@@ -55,7 +55,7 @@ function Day({ date, isToday, mark, selected, onPress }: DayProps): ReactElement
       )}
     </Pressable>
   );
-}
+});
 
 type Props = {
   date: string;
@@ -97,7 +97,7 @@ export function DateStrip({ date, onChange, type = 'court', sport }: Props): Rea
           isToday={day === today}
           mark={MARKS[states[day] ?? 'open']}
           selected={day === date}
-          onPress={() => onChange(day)}
+          onPick={onChange}
         />
       ))}
     </ScrollView>

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useImperativeHandle, useRef, useState } from 'react';
 import { Animated, type NativeScrollEvent, type NativeSyntheticEvent, ScrollView, View } from 'react-native';
 import { colors } from '@/theme';
 import { END_PADDING, TIME_COLUMN_WIDTH } from '../grid-window';
@@ -11,18 +11,22 @@ export function GridScroller({
   heading,
   times,
   footer,
-  opening,
+  openingY,
+  ref,
   onScroll,
   children,
 }: GridScrollerProps): ReactElement {
   const [scrollX] = useState(() => new Animated.Value(0));
   const rows = useRef<ScrollView>(null);
-  const open = (): void => rows.current?.scrollTo({ y: opening.y, animated: false });
-  const openedKey = useRef(opening.key);
-  useEffect(() => {
-    if (openedKey.current !== opening.key) open();
-    openedKey.current = opening.key;
-  });
+  const scrollToY = (y: number): void => rows.current?.scrollTo({ y, animated: false });
+  useImperativeHandle(ref, () => ({ scrollToY }));
+
+  // A phone can't scroll to rows that it has not laid out yet. The footer's size changes too, and must move nothing.
+  const laidOutHeight = useRef<number>(undefined);
+  function openOnNewRows(): void {
+    if (laidOutHeight.current !== content.height) scrollToY(openingY);
+    laidOutHeight.current = content.height;
+  }
 
   const followSideways = Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
     useNativeDriver: true,
@@ -49,7 +53,7 @@ export function GridScroller({
           ref={rows}
           nestedScrollEnabled
           scrollEventThrottle={16}
-          onContentSizeChange={open}
+          onContentSizeChange={openOnNewRows}
           onScroll={({ nativeEvent }) => onScroll({ y: nativeEvent.contentOffset.y })}
         >
           <View className="flex-row">

@@ -1,4 +1,4 @@
-import { type CSSProperties, type ReactElement, useLayoutEffect, useRef } from 'react';
+import { type CSSProperties, type ReactElement, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { colors } from '@/theme';
 import { END_PADDING, TIME_COLUMN_WIDTH } from '../grid-window';
@@ -23,16 +23,17 @@ export function GridScroller({
   heading,
   times,
   footer,
-  opening,
+  openingY,
+  ref,
   onScroll,
   children,
 }: GridScrollerProps): ReactElement {
   const box = useRef<HTMLDivElement>(null);
-  const openedKey = useRef<string>(undefined);
+  const [firstY] = useState(openingY);
   useLayoutEffect(() => {
-    if (openedKey.current !== opening.key) box.current?.scrollTo({ top: opening.y });
-    openedKey.current = opening.key;
-  }, [opening.key, opening.y]);
+    box.current?.scrollTo({ top: firstY });
+  }, [firstY]);
+  useImperativeHandle(ref, () => ({ scrollToY: (top) => box.current?.scrollTo({ top }) }), []);
 
   return (
     <div

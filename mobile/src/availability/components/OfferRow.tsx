@@ -6,13 +6,11 @@ import { useCalendar, useMoney, useToday } from '@/complex';
 
 type Props = {
   offers: Offer[];
-  /** Offers on this day show only their time. */
-  impliedDate?: string;
   onPick: (offer: Offer) => void;
 };
 
 /** A few free places side by side, one tap each. */
-export function OfferRow({ offers, impliedDate, onPick }: Props): ReactElement {
+export function OfferRow({ offers, onPick }: Props): ReactElement {
   const calendar = useCalendar();
   const today = useToday();
   const money = useMoney();
@@ -21,7 +19,7 @@ export function OfferRow({ offers, impliedDate, onPick }: Props): ReactElement {
       {offers.map((offer) => {
         const date = calendar.dateOf(offer.starts_at);
         const day = date === today ? 'Today' : formatWeekday(date);
-        const when = `${date === impliedDate ? '' : `${day} `}${calendar.timeOf(offer.starts_at)}`;
+        const when = `${day} ${calendar.timeOf(offer.starts_at)}`;
         return (
           <Pressable
             key={offer.resource_id + offer.starts_at}

@@ -11,6 +11,7 @@ import {
 import { View, useWindowDimensions } from 'react-native';
 import { now } from '@/api';
 import { Text } from '@/components/ui';
+import { type CellView, MAX_GRID_FONT_SCALE } from '../cell-view';
 import {
   END_PADDING,
   type Offset,
@@ -21,7 +22,8 @@ import {
   columnWidthFor,
 } from '../grid-window';
 import { GridScroller } from './GridScroller';
-import { type CellView, MAX_GRID_FONT_SCALE, SlotCell } from './SlotCell';
+import type { GridScrollerHandle } from './scroller-props';
+import { SlotCell } from './SlotCell';
 
 type Column = { id: string; name: string };
 
@@ -111,6 +113,17 @@ export function SlotGrid<C extends Column>({
     if (next.row !== anchor.row || next.column !== anchor.column) setAnchor(next);
   }
 
+  // Another day keeps the hours in view, to compare them, unless they are past or its rows differ.
+  const scroller = useRef<GridScrollerHandle>(null);
+  const firstStart = slots[0]?.starts_at;
+  const rowTimes = slots.map(({ time }) => time).join();
+  const opened = useRef({ firstStart, rowTimes });
+  useLayoutEffect(() => {
+    const isPast = opened.current.firstStart !== firstStart && offset.current.y < openingY;
+    if (isPast || opened.current.rowTimes !== rowTimes) scroller.current?.scrollToY(openingY);
+    opened.current = { firstStart, rowTimes };
+  }, [firstStart, rowTimes, openingY]);
+
   // Cells get one lasting handler, or each would be redrawn with every change to any of them.
   const latest = useRef({ columns, slots, onPress });
   useLayoutEffect(() => {
@@ -132,7 +145,8 @@ export function SlotGrid<C extends Column>({
       <GridScroller
         label={label}
         content={{ width: columns.length * columnWidth, height: slots.length * ROW_HEIGHT }}
-        opening={{ key: `${slots[0]?.starts_at}`, y: openingY }}
+        ref={scroller}
+        openingY={openingY}
         onScroll={follow}
         heading={columns.map((column) => (
           <ColumnHeading
@@ -142,8 +156,8 @@ export function SlotGrid<C extends Column>({
             width={columnWidth}
           />
         ))}
-        times={slots.map(({ starts_at, time }) => (
-          <RowHeading key={starts_at} time={time} />
+        times={slots.map(({ time }, row) => (
+          <RowHeading key={row} time={time} />
         ))}
         footer={footer && <View style={{ width: viewport.width - END_PADDING }}>{footer}</View>}
       >
@@ -154,7 +168,8 @@ export function SlotGrid<C extends Column>({
           const view = cellAt(column, slot, row);
           return (
             <SlotCell
-              key={column.id + slot.starts_at}
+              key={`${column.id} ${row}`}
+              startsAt={slot.starts_at}
               {...view}
               label={`${column.name}, ${slot.time}, ${view.label}`}
               column={columnIndex}

@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import type { Offset, Size } from '../grid-window';
+
+export type GridScrollerHandle = { scrollToY(y: number): void };
 
 export type GridScrollerProps = {
   label: string;
@@ -10,8 +12,9 @@ export type GridScrollerProps = {
   /** Stays at the left. */
   times: ReactNode;
   footer: ReactNode;
-  /** Scrolls to `y` at first, and again each time that `key` changes. */
-  opening: { key: string; y: number };
+  /** Where it is scrolled to at first. */
+  openingY: number;
+  ref: Ref<GridScrollerHandle>;
   onScroll: (offset: Partial<Offset>) => void;
   children: ReactNode;
 };
