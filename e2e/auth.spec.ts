@@ -32,7 +32,7 @@ test('check 1: from empty data, a new user signs up and lands on Home with its e
   await button(desk, 'Open the complex').click();
   expect((await setUp).postDataJSON().complex).toMatchObject({ time_zone: 'Europe/Madrid', currency: 'EUR' });
   await desk.getByRole('tab', { name: 'Admin' }).click();
-  await expect(desk.getByText('Front desk')).toBeVisible();
+  await expect(desk.getByRole('button', { name: /^Desk/ })).toBeVisible();
   await expectAccessible(desk);
 
   const page = await blank.open(null);

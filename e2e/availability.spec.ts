@@ -1,6 +1,7 @@
-import { bookingRoutes, complexRoutes, deskRoutes } from '@sports-complex/contract';
+import { bookingRoutes, complexRoutes, deskRoutes, shiftDate } from '@sports-complex/contract';
 import { FRIDAY, TODAY, book, button, hourOn, shown } from './booking-steps';
-import { expect, test } from './fixtures';
+import { expect, setUpClub, test } from './fixtures';
+import { startCommand } from './servers';
 
 test('a watched time tells the player when it frees, and the notice opens Booking Confirm', async ({
   club,
@@ -73,4 +74,35 @@ test('a grid of 40 courts opens at the current hour, draws only a window, and ke
   await expect(grid.getByText('Court 49')).toBeInViewport();
   await expect(grid.getByText('22:30')).toBeInViewport();
   expect(await grid.getByRole('button').count()).toBeLessThan(300);
+
+  await page.getByRole('tab', { name: 'Thu 11 Mar' }).click();
+  await expect(page.getByRole('tab', { name: 'Thu 11 Mar', selected: true })).toBeVisible();
+  await expect(button(page, 'Court 49, 22:30, free')).toBeInViewport();
+  await grid.evaluate((box) => box.scrollTo(0, 0));
+  await expect(button(page, 'Court 10, 06:00, free')).toBeInViewport();
+  await page.getByRole('tab', { name: 'Today 10' }).click();
+  await expect(button(page, 'Court 10, 14:30, free')).toBeInViewport();
+
+  // A covered tab is out of the keyboard's path.
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await expect(page.getByLabel('Courts by time')).toBeHidden();
+});
+
+test('the grid says that it is not live while the server is down, and catches up after its restart', async ({
+  serve,
+}) => {
+  const server = await startCommand();
+  const club = await setUpClub(serve(server));
+  const court = await club.court('Padel 1');
+  const date = shiftDate(new Date().toISOString().slice(0, 10), 2);
+  const page = await club.open(await club.player('Ana Lima'), `/courts?date=${date}`);
+  await expect(button(page, 'Padel 1, 12:00, free')).toBeVisible();
+  await expect(shown(page, /^Live$/)).toBeVisible();
+
+  await server.kill();
+  await expect(shown(page, /^Live$/)).toBeHidden();
+  await server.start();
+  await book(club.staff, hourOn(court, date, '12:00'));
+  await expect(button(page, 'Padel 1, 12:00, booked')).toBeVisible({ timeout: 30_000 });
+  await expect(shown(page, /^Live$/)).toBeVisible();
 });

@@ -10,7 +10,8 @@ import {
   statusRoutes,
 } from '@sports-complex/contract';
 import axe from 'axe-core';
-import { type Call, caller, startStandIn } from './stand-in';
+import { type Call, caller } from './caller';
+import { type Server, startStandIn } from './servers';
 
 export { expect };
 
@@ -41,8 +42,7 @@ function memberOf(site: Site, { token, user }: SignedIn, password = PASSWORD): M
   return { id: user.id, name: user.name, email: user.email, password, token, call: caller(site.url, token) };
 }
 
-async function setUpClub(site: Site) {
-  await site.setClock(START);
+export async function setUpClub(site: Site) {
   const complex = { name: 'Arena Sol', time_zone: 'UTC', currency: 'USD' };
   const account = { name: 'Front Desk', email: 'desk@example.com', password: PASSWORD };
   const staff = memberOf(
@@ -90,7 +90,8 @@ function enterDemo(site: Site) {
 }
 
 type Fixtures = {
-  serve: (...flags: string[]) => Promise<Site>;
+  /** Stops the server with the test, which fails on any error in a page's console. */
+  serve: (server: Server) => Site;
   /** A server that nobody has set up yet. */
   blank: Site;
   /** Set up, with staff and opening hours but no courts. */
@@ -104,7 +105,7 @@ export const test = base.extend<Options & Fixtures>({
 
   async serve({ browser, host }, use) {
     const contexts: BrowserContext[] = [];
-    const servers: { stop(): Promise<void> }[] = [];
+    const servers: Server[] = [];
     const faults: string[] = [];
 
     const opener: Opener = async (url, member, path) => {
@@ -127,8 +128,7 @@ export const test = base.extend<Options & Fixtures>({
       return page;
     };
 
-    await use(async (...flags) => {
-      const server = await startStandIn(flags);
+    await use((server) => {
       servers.push(server);
       return visit(server.url, opener);
     });
@@ -138,9 +138,12 @@ export const test = base.extend<Options & Fixtures>({
     expect(faults, 'errors in the browser console').toEqual([]);
   },
 
-  blank: async ({ serve }, use) => use(await serve('--empty')),
-  club: async ({ blank }, use) => use(await setUpClub(blank)),
-  demo: async ({ serve }, use) => use(enterDemo(await serve())),
+  blank: async ({ serve }, use) => use(serve(await startStandIn({ empty: true }))),
+  club: async ({ blank }, use) => {
+    await blank.setClock(START);
+    await use(await setUpClub(blank));
+  },
+  demo: async ({ serve }, use) => use(enterDemo(serve(await startStandIn({ empty: false })))),
 });
 
 /** Fails on any serious or critical fault that axe finds. */

@@ -18,9 +18,10 @@ export function now(): number {
 }
 
 export function useNow(everyMs = 30_000): number {
-  const [time, setTime] = useState(now);
+  const offset = useDevice(({ clockOffset }) => clockOffset);
+  const [time, setTime] = useState(Date.now);
   useEffect(() => {
-    const tick = (): void => setTime(now());
+    const tick = (): void => setTime(Date.now());
     const timer = setInterval(tick, everyMs);
     const foreground = AppState.addEventListener('change', tick);
     const unsubscribe = useDevice.subscribe(tick);
@@ -30,5 +31,5 @@ export function useNow(everyMs = 30_000): number {
       unsubscribe();
     };
   }, [everyMs]);
-  return time;
+  return time + offset;
 }

@@ -4,7 +4,7 @@ import { isTelling } from './common-words';
 import type { Topic } from './intents';
 import { normalise, stem, wordsOf } from './normalise';
 import { isTypoOf } from './spelling';
-import topicWords from './topic-words.json';
+import topicWords from './topic-words.json' with { type: 'json' };
 
 const TOPIC_STEMS = Object.entries(topicWords).map(([topic, words]) => ({
   topic,

@@ -1,4 +1,4 @@
-import shorthand from './shorthand.json';
+import shorthand from './shorthand.json' with { type: 'json' };
 
 const LONG_FORMS = new Map(
   Object.entries(shorthand).flatMap(([long, shorts]) => shorts.map((short) => [short, long] as const)),

@@ -3,10 +3,10 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { recall } from '../memory';
 import { assistantRequest } from '../request';
-import booking from './examples/booking.json';
-import club from './examples/club.json';
-import complex from './examples/complex.json';
-import talk from './examples/talk.json';
+import booking from './examples/booking.json' with { type: 'json' };
+import club from './examples/club.json' with { type: 'json' };
+import complex from './examples/complex.json' with { type: 'json' };
+import talk from './examples/talk.json' with { type: 'json' };
 import { readClauses, requestsOf } from '.';
 
 /** Wednesday 10 March 2027. */
