@@ -57,3 +57,28 @@ it('closes the weekend and leaves the other days as they were', async () => {
     COMPLEX.hours.filter(({ weekday }) => weekday >= 1 && weekday <= 5),
   );
 });
+
+it('closes a day even if a hidden field was left empty', async () => {
+  const server = fakeServer();
+  server.on(complexRoutes.setHours, { items: [], next_cursor: null });
+  await renderScreen(<HoursScreen />, STAFF);
+  await press(/Monday/);
+  fireEvent.changeText(screen.getByLabelText('Slot length (minutes)'), '');
+  await press('Save hours');
+  await screen.findByText('1 field above to correct');
+  fireEvent.press(screen.getByRole('switch', { name: 'Open' }));
+  await press('Save hours');
+  await screen.findAllByText('Hours saved');
+  expect(server.calls(complexRoutes.setHours)[0]?.body.items).toHaveLength(6);
+});
+
+it('removes a court once staff agree', async () => {
+  const server = fakeServer();
+  server.on(complexRoutes.removeCourt, { ok: true });
+  await renderScreen(<CourtsAdminScreen />, STAFF);
+  await press(/Padel 1/);
+  await press('Remove this court');
+  await press('Remove');
+  await screen.findAllByText('Padel 1 removed');
+  expect(server.calls(complexRoutes.removeCourt)).toMatchObject([{ params: { id: court.id } }]);
+});

@@ -129,6 +129,15 @@ test('notices that the second hour has gone, and still books the first', async (
   expect(await button('Book · $40')).toBeEnabled();
 });
 
+test('says that a member is suspended before anything is sent', async () => {
+  const server = await openDesk();
+  server.on(memberRoutes.list, { items: [{ ...ME, suspended: true }], next_cursor: null });
+  await press('Padel 2, 12:00, free');
+  await enterName('ana');
+  expect(screen.getByText('This member is suspended')).toBeTruthy();
+  expect(await button('Book · $40')).toBeDisabled();
+});
+
 test('finds a booking by a name typed without its accent, and marks it paid', async () => {
   const server = await openDesk({ bookings: [DESK_BOOKING, ZED] });
   await button(/^Padel 1, 09:00/);

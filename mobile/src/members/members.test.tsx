@@ -60,6 +60,13 @@ test('a second try at adding credit carries the key of the first', async () => {
   expect(second).toBe(first);
 });
 
+test('a mistyped link is not found, with no retry', async () => {
+  fakeServer().on(memberRoutes.read, refusal(400, 'malformed', 'That is not a valid id', { field: 'id' }));
+  await renderScreen(<MemberScreen id="zzz" />, asStaff);
+  expect(await screen.findByText('Not found')).toBeTruthy();
+  expect(screen.queryByText('Try again')).toBeNull();
+});
+
 test('shows the code that it issues', async () => {
   const server = await openBo();
   server.on(memberRoutes.issueCode, { code: '482913', expires_at: NOW });

@@ -76,12 +76,12 @@ export function ListRow({
   children,
   ...card
 }: RowProps): ReactNode {
-  // What trails moves under the words rather than squeeze them. With large type the icon goes too.
+  // What trails moves under the words rather than squeeze them. With large type the picture goes too.
   const isCramped = useIsCramped();
   return (
     <Card {...card} className={classes(dense && 'py-2.5', card.className)}>
       <View className="flex-row items-center gap-3">
-        {icon ? !isCramped && <IconTile name={icon} /> : leading}
+        {!isCramped && (icon ? <IconTile name={icon} /> : leading)}
         <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
           <View className={classes('shrink grow', isCramped ? 'basis-full' : 'basis-[110px]')}>
             <Text weight="bold">{title}</Text>

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { Surface } from './Surface';
-import { Text } from './Text';
+import { PinnedText, Text } from './Text';
 
 type Question = {
   title: string;
@@ -50,18 +50,22 @@ export function ConfirmHost(): ReactNode {
         <View className="flex-1 items-center justify-center bg-black/60 p-5">
           <View className="max-h-[85%] w-full max-w-[400px] gap-2 rounded-sheet bg-white p-6">
             <ScrollView className="mb-3 grow-0" contentContainerClassName="gap-2">
-              <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.4}>
-                {asked.title}
-              </Text>
+              <PinnedText>
+                <Text role="heading" aria-level={2} variant="title">
+                  {asked.title}
+                </Text>
+              </PinnedText>
               {asked.message ? <Text tone="muted">{asked.message}</Text> : null}
             </ScrollView>
-            <Button
-              writes={asked.writes ?? true}
-              label={asked.confirmLabel}
-              variant={asked.destructive ? 'danger' : 'primary'}
-              onPress={() => answer(true)}
-            />
-            <Button label={asked.cancelLabel ?? 'Not now'} variant="ghost" onPress={() => answer(false)} />
+            <PinnedText>
+              <Button
+                writes={asked.writes ?? true}
+                label={asked.confirmLabel}
+                variant={asked.destructive ? 'danger' : 'primary'}
+                onPress={() => answer(true)}
+              />
+              <Button label={asked.cancelLabel ?? 'Not now'} variant="ghost" onPress={() => answer(false)} />
+            </PinnedText>
           </View>
         </View>
       </Surface>

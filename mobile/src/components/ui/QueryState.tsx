@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { errorMessage, isApiError, useIsOnline } from '@/api';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -7,11 +7,13 @@ import { SkeletonList } from './Skeleton';
 type Props<T> = {
   query: { data: T | undefined; error: unknown; isFetching: boolean; refetch: () => unknown };
   skeleton?: ReactNode;
+  /** Shown in place of a list with nothing in it. */
+  empty?: ComponentProps<typeof EmptyState>;
   children: (data: T) => ReactNode;
 };
 
 /** Cached data is shown whatever went wrong since, unless the server says that the thing is gone. */
-export function QueryState<T>({ query, skeleton = <SkeletonList />, children }: Props<T>): ReactNode {
+export function QueryState<T>({ query, skeleton = <SkeletonList />, empty, children }: Props<T>): ReactNode {
   const online = useIsOnline();
   const { data, error } = query;
   if (isApiError(error) && error.status === 404) {
@@ -20,6 +22,7 @@ export function QueryState<T>({ query, skeleton = <SkeletonList />, children }: 
   if (isApiError(error) && error.status === 400 && error.field === 'id') {
     return <EmptyState icon="search-outline" title="Not found" message="Check the link that led here." />;
   }
+  if (empty && Array.isArray(data) && data.length === 0) return <EmptyState {...empty} />;
   if (data !== undefined) return children(data);
   if (!online) {
     return (

@@ -1,13 +1,14 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Platform, RefreshControl, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from '@/lib/keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsOnline } from '@/api';
 import { classes } from '@/lib/classes';
 import { colors } from '@/theme';
 import { OfflineBanner } from './OfflineBanner';
 import { type HeaderProps, ScreenHeader } from './ScreenHeader';
 import { Surface } from './Surface';
+import { PinnedText } from './Text';
+import { usePullToRefresh } from './usePullToRefresh';
 
 const FILL = { flex: 1 };
 
@@ -28,14 +29,7 @@ function ScrollingBody({
   onRefresh,
   children,
 }: Pick<Props, 'dark' | 'onRefresh' | 'children'>): ReactNode {
-  const [refreshing, setRefreshing] = useState(false);
-  const online = useIsOnline();
-
-  function refresh(): void {
-    setRefreshing(true);
-    void onRefresh?.().finally(() => setRefreshing(false));
-  }
-
+  const pull = usePullToRefresh(async () => onRefresh?.());
   return (
     <KeyboardAwareScrollView
       style={FILL}
@@ -44,13 +38,7 @@ function ScrollingBody({
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={
-        onRefresh && (
-          <RefreshControl
-            refreshing={refreshing && online}
-            onRefresh={refresh}
-            tintColor={dark ? colors.gold : colors.primary}
-          />
-        )
+        onRefresh && <RefreshControl {...pull} tintColor={dark ? colors.gold : colors.primary} />
       }
     >
       {children}
@@ -66,7 +54,9 @@ export function Screen({ dark, scroll = true, footer, onRefresh, children, ...he
   const fill = dark ? 'bg-chrome' : 'bg-white';
   const footerBar = footer ? (
     <View className={fill}>
-      <View className="w-full max-w-form gap-2 self-center px-5 pb-4 pt-3">{footer}</View>
+      <View className="w-full max-w-form gap-2 self-center px-5 pb-4 pt-3">
+        <PinnedText>{footer}</PinnedText>
+      </View>
     </View>
   ) : null;
 

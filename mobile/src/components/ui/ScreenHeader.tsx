@@ -47,7 +47,12 @@ export function ScreenHeader({
           <View className={classes('w-full gap-3 self-center px-5 py-4', !wide && 'max-w-form')}>
             <View className="min-h-11 flex-row items-center gap-3">
               {!tab && <IconButton icon="chevron-back" label="Back" onPress={() => goBack(backTo)} />}
-              <View className={classes('flex-1 flex-row items-center gap-3', !tab && 'justify-center')}>
+              <View
+                className={classes(
+                  'flex-1 flex-row flex-wrap items-center gap-x-3',
+                  !tab && 'justify-center',
+                )}
+              >
                 <Text
                   role="heading"
                   variant={tab ? tabVariant : 'heading'}

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { type ToastKind, resumeToast } from '@/lib/toast';
 import { Icon, type IconName } from './Icon';
-import type { Tone } from './Surface';
-import { Surface } from './Surface';
+import { useIsWide } from './room';
+import { Surface, type Tone } from './Surface';
 import { Text } from './Text';
 
 const KINDS: Record<ToastKind, { name: IconName; tone: Tone }> = {
@@ -37,7 +37,8 @@ const CONFIG = { success: renderToast, info: renderToast, error: renderToast };
 /** A sheet covers the app's own host, so it has one too, and hands its toast back when it closes. */
 export function ToastHost({ overSheet }: { overSheet?: boolean }): ReactNode {
   const { top } = useSafeAreaInsets();
+  const isWide = useIsWide();
   useEffect(() => resumeToast, []);
   // It leaves the buttons of a screen's header, or of a sheet's, uncovered.
-  return <Toast config={CONFIG} topOffset={top + (overSheet ? 6 : 68)} />;
+  return <Toast config={CONFIG} topOffset={top + (overSheet || isWide ? 6 : 68)} />;
 }

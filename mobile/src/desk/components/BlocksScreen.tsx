@@ -1,7 +1,7 @@
 import type { BlockSeries } from '@sports-complex/contract';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { Button, EmptyState, LoadMore, QueryState, Screen } from '@/components/ui';
+import { Button, LoadMore, QueryState, Screen } from '@/components/ui';
 import { useBlocks } from '../api';
 import { BlockRow } from './BlockRow';
 import { BlockSheet } from './BlockSheet';
@@ -18,22 +18,21 @@ export function BlocksScreen(): ReactElement {
       onRefresh={blocks.refetch}
       footer={<Button label="Block a time" icon="add" writes onPress={() => setOpen('new')} />}
     >
-      <QueryState query={blocks}>
-        {(items) =>
-          items.length === 0 ? (
-            <EmptyState
-              icon="ban-outline"
-              title="Nothing is blocked"
-              message="Block courts for maintenance, rain, a holiday, an event or a weekly class."
-            />
-          ) : (
-            <View className="gap-2.5">
-              {items.map((block) => (
-                <BlockRow key={block.id} block={block} onPress={() => setOpen(block)} />
-              ))}
-            </View>
-          )
-        }
+      <QueryState
+        query={blocks}
+        empty={{
+          icon: 'ban-outline',
+          title: 'Nothing is blocked',
+          message: 'Block courts for maintenance, rain, a holiday, an event or a weekly class.',
+        }}
+      >
+        {(items) => (
+          <View className="gap-2.5">
+            {items.map((block) => (
+              <BlockRow key={block.id} block={block} onPress={() => setOpen(block)} />
+            ))}
+          </View>
+        )}
       </QueryState>
       <LoadMore query={blocks} />
       {open === 'new' ? (

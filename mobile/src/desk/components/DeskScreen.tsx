@@ -12,7 +12,6 @@ import { View } from 'react-native';
 import { useNow } from '@/api';
 import { useGrid, useTimetable } from '@/availability';
 import { IconButton, LiveDot, QueryState, Screen, Sheet, useIsWide } from '@/components/ui';
-import { classes } from '@/lib/classes';
 import { useIsLive } from '@/realtime';
 import { useDeskDay } from '../api';
 import type { DeskCell } from '../desk-cell';
@@ -87,7 +86,7 @@ export function DeskScreen({ date: linked }: { date?: string }): ReactElement {
         />
       }
     >
-      <View className={classes('flex-1 pt-2', !(grid.data && day.data) && 'overflow-hidden p-5')}>
+      <View className={grid.data && day.data ? 'flex-1 pt-2' : 'w-full max-w-form flex-1 self-center p-5'}>
         <QueryState query={grid}>
           {(shown) => (
             <QueryState query={day}>

@@ -57,14 +57,15 @@ export function NewBookingSheet({ grid, type, start, onBlock, onClose }: Props):
 
   const lengths = freeLengths(grid, start, asker);
   // Once it has been sent, the booking in the way may be this very one.
-  const obstacle = book.isIdle ? OBSTACLES[stateOfPlace(grid, place, asker)] : null;
+  const slotFault = book.isIdle ? OBSTACLES[stateOfPlace(grid, place, asker)] : null;
+  const obstacle = player.picked?.suspended ? 'This member is suspended' : slotFault;
   const price = money(priceOf(resource, place));
   return (
     <Sheet
       open
       tall
       title={resource.name}
-      unsaved={player.typed.trim() !== '' && !obstacle}
+      unsaved={player.typed.trim() !== '' && !slotFault}
       onClose={onClose}
       footer={
         <>
@@ -95,7 +96,13 @@ export function NewBookingSheet({ grid, type, start, onBlock, onClose }: Props):
       <Text tone="muted">
         {formatSpan(calendar, place)} · {price}
       </Text>
-      <PlayerChoice value={player} onChange={setPlayer} />
+      <PlayerChoice
+        value={player}
+        onChange={(draft) => {
+          setPlayer(draft);
+          if (book.isError) book.reset();
+        }}
+      />
       {lengths.some(({ ends_at }) => ends_at !== end) && (
         <ChoiceField
           label="Length"

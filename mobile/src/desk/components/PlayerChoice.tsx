@@ -8,7 +8,7 @@ import { Avatar, Badge, Button, ListRow, TextField } from '@/components/ui';
 const MATCHES_SHOWN = 4;
 
 /** What is typed, and once it is picked, a member or (with no id) a walk-in. */
-export type PlayerDraft = { typed: string; picked?: { id?: string; name: string } };
+export type PlayerDraft = { typed: string; picked?: { id?: string; name: string; suspended?: boolean } };
 
 type Props = { value: PlayerDraft; onChange(draft: PlayerDraft): void };
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { PagedQuery } from '@/api';
 import { useCalendar, useMoney } from '@/complex';
-import { EmptyState, ListRow, LoadMore, QueryState, Section, Text } from '@/components/ui';
+import { ListRow, LoadMore, QueryState, Section, Text } from '@/components/ui';
 
 function EntryRow({ entry }: { entry: LedgerEntry }): ReactElement {
   const calendar = useCalendar();
@@ -33,14 +33,11 @@ type Props = { ledger: PagedQuery<LedgerEntry>; emptyMessage: string };
 export function CreditHistory({ ledger, emptyMessage }: Props): ReactElement {
   return (
     <Section title="Credit history">
-      <QueryState query={ledger}>
-        {(entries) =>
-          entries.length === 0 ? (
-            <EmptyState icon="wallet-outline" title="No credit yet" message={emptyMessage} />
-          ) : (
-            entries.map((entry) => <EntryRow key={entry.id} entry={entry} />)
-          )
-        }
+      <QueryState
+        query={ledger}
+        empty={{ icon: 'wallet-outline', title: 'No credit yet', message: emptyMessage }}
+      >
+        {(entries) => entries.map((entry) => <EntryRow key={entry.id} entry={entry} />)}
       </QueryState>
       <LoadMore query={ledger} />
     </Section>

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useMoney } from '@/complex';
-import { EmptyState, LoadMore, QueryState, Screen, Segmented, Text, TextField } from '@/components/ui';
+import { LoadMore, QueryState, Screen, Segmented, Text, TextField } from '@/components/ui';
 import { useMembers } from '../hooks';
 import { MemberRow } from './MemberRow';
 
@@ -40,17 +40,17 @@ export function MembersScreen(): ReactElement {
         />
         <Segmented label="Which members" options={FILTERS} value={filter} onChange={setFilter} />
       </View>
-      <QueryState query={members}>
+      <QueryState
+        query={members}
+        empty={{
+          icon: 'people-outline',
+          title: 'No members match',
+          message: 'People appear here once they sign up.',
+          action: { label: 'Show everyone', onPress: showEveryone },
+        }}
+      >
         {(items) => (
           <View className="gap-2.5">
-            {items.length === 0 && (
-              <EmptyState
-                icon="people-outline"
-                title="No members match"
-                message="People appear here once they sign up."
-                action={{ label: 'Show everyone', onPress: showEveryone }}
-              />
-            )}
             {items.map((member) => (
               <MemberRow
                 key={member.id}
