@@ -42,6 +42,18 @@ function enterFirstSet(ours: string, theirs: string) {
   fireEvent.changeText(screen.getByLabelText('Set 1, their score'), theirs);
 }
 
+it('lets the recorder of a voided match record it again', async () => {
+  fakeServer().on(matchRoutes.read, {
+    ...MATCH,
+    status: 'voided',
+    recorded_by: ME.id,
+    booking_id: BOOKING.id,
+  });
+  await renderScreen(<MatchScreen id={MATCH.id} />);
+  await press('Record it again');
+  expect(router.push).toHaveBeenCalledWith({ pathname: '/matches/new', params: { booking_id: BOOKING.id } });
+});
+
 describe('Record Result', () => {
   it('opened with no booking, offers those that still lack a result', async () => {
     const server = fakeServer();

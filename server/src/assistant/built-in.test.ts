@@ -99,6 +99,17 @@ it('offers a move to another sport, which the server then accepts', async () => 
   expect(moved.body).toMatchObject({ resource_name: 'Tennis 1', starts_at: body.starts_at });
 });
 
+it.each(['cancel it', 'cancel the barbecue'])(
+  'takes "%s" as the kiosk just reserved from a card',
+  async (message) => {
+    await ana.post('/bookings', slot(complex.tennis1, '2027-03-12', '18:00', '19:00'));
+    await say('when am i playing');
+    const [card] = (await say('bbq on sunday evening')).cards;
+    const { body } = await ana.post('/bookings', { ...card, resource_type: 'kiosk', pay_method: 'desk' });
+    expect((await say(message)).cards).toMatchObject([{ type: 'cancel_booking', booking_id: body.id }]);
+  },
+);
+
 it('never books, however it is pressed', async () => {
   await say('padel tomorrow at 7pm');
   expect((await say('just book it')).text).toContain("can't book");

@@ -63,7 +63,8 @@ function remember(memory: Memory, asked: AssistantRequest, answer: Answer): Memo
     court: isCourts ? courtSearch.parse({ ...request, intent: 'find_court' }) : memory.court,
     kiosk: request.intent === 'find_kiosk' ? request : memory.kiosk,
     offered: keepsOffer && (cards.length === 0 || request.intent === 'choose') ? memory.offered : cards,
-    booking_ids: answer.booking_ids ?? (isCourts ? [] : memory.booking_ids),
+    booking_ids:
+      answer.booking_ids ?? (isCourts || request.intent === 'find_kiosk' ? [] : memory.booking_ids),
     event_id: answer.event_id === undefined ? memory.event_id : answer.event_id,
   };
 }

@@ -90,6 +90,7 @@ export const assistantRequest = z.discriminatedUnion('intent', [
   }),
   z.object({ intent: z.literal('courts'), ...anySport, unknown_sport: optional(z.string()) }),
   z.object({ intent: z.literal('standing'), ...anySport }),
+  z.object({ intent: z.literal('unclear_when'), ...anySport }),
   /** The facts that answer the question: none when staff have written nothing on it. */
   z.object({ intent: z.literal('facility'), fact_ids: z.array(id) }),
   /** `more_on` asks further about the facts just given, and `needs_staff` adds how to reach the desk. */
@@ -113,7 +114,6 @@ export const assistantRequest = z.discriminatedUnion('intent', [
       'other_people',
       'off_topic',
       'unclear',
-      'unclear_when',
       'my_watches',
       'recurring',
       'event_fees',

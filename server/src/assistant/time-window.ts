@@ -1,5 +1,6 @@
 import {
   type Booking,
+  type ChatCard,
   type Timetable,
   minutesIn,
   minutesOfDay,
@@ -32,6 +33,16 @@ export function distanceFrom(
   if (window.kind === 'at') return Math.abs(start - from);
   const to = window.to ? minutesIntoDay(timetable, slot.date, window.to) : Infinity;
   return Math.max(0, from - start, start + minutesIn(slot) - (to <= from ? to + DAY_MINUTES : to));
+}
+
+/** Whether the member has confirmed this card, perhaps for longer than it offered. */
+export function isBookedAs(card: ChatCard, { resource_id, starts_at, ends_at }: Booking): boolean {
+  return (
+    'resource_id' in card &&
+    card.resource_id === resource_id &&
+    card.starts_at === starts_at &&
+    card.ends_at <= ends_at
+  );
 }
 
 export function bookingsMatching<B extends Booking>(

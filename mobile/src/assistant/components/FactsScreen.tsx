@@ -29,6 +29,7 @@ function Facts({ onEdit }: { onEdit(subject: FactSubject): void }): ReactElement
                 key={fact.id}
                 title={fact.topic}
                 subtitle={fact.text}
+                subtitleLines={3}
                 onPress={() => onEdit({ fact })}
               />
             ))}

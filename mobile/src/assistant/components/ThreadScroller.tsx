@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 const NEAR_THE_END = 48;
-const MARGIN = 16;
+const MARGIN = 12;
 
 /** Where a reply lay when it first appeared. */
 export type ReplyPlace = { id: string; y: number; height: number };

@@ -18,6 +18,7 @@ import { useCalendar, useComplex, useMoney } from '@/complex';
 import {
   Button,
   ChoiceField,
+  EmptyState,
   Notice,
   QueryState,
   Screen,
@@ -44,7 +45,7 @@ export function ChallengeComposeScreen({
   const calendar = useCalendar();
   const money = useMoney();
   const now = useNow();
-  const linkedOpponent = useProfile(to).data;
+  const linkedOpponent = useProfile(to);
   const mostPlayed = useProfile(useMe().id).data?.standings[0]?.sport;
   const [pickedOpponent, setOpponent] = useState<Player>();
   const [pickedSport, setSport] = useState(linkedSport);
@@ -62,7 +63,7 @@ export function ChallengeComposeScreen({
   useDiscardPrompt(message.trim() !== '' && !send.isPending && !send.isSuccess);
 
   // Each choice holds only while the live grid still offers it.
-  const opponent = pickedOpponent ?? linkedOpponent;
+  const opponent = pickedOpponent ?? linkedOpponent.data;
   const sports = SPORTS.filter((one) => courts.some((court) => court.active && court.sport === one));
   const sport = sports.find((one) => one === (pickedSport ?? mostPlayed)) ?? sports[0];
   const slots = grid.data ? freeSlotsOf(grid.data, sport, now) : [];
@@ -75,6 +76,17 @@ export function ChallengeComposeScreen({
     sport &&
     slot && { to_id: opponent.id, sport, proposed_start: slot.starts_at, court_id: court?.id, message };
 
+  if (!sport) {
+    return (
+      <Screen title="New challenge" backTo="/ranking">
+        <EmptyState
+          icon="tennisball-outline"
+          title="No courts yet"
+          message="A challenge needs a court. Come back once staff have added one."
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title="New challenge"
@@ -98,15 +110,17 @@ export function ChallengeComposeScreen({
         </View>
       }
     >
-      <OpponentField opponent={opponent} onPick={setOpponent} />
-      {sport && (
-        <ChoiceField
-          label="Sport"
-          options={sports.map((value) => ({ value, label: SPORT_NAMES[value] }))}
-          value={sport}
-          onChange={setSport}
-        />
+      {linkedOpponent.isLoading ? (
+        <SkeletonList rows={1} />
+      ) : (
+        <OpponentField opponent={opponent} onPick={setOpponent} />
       )}
+      <ChoiceField
+        label="Sport"
+        options={sports.map((value) => ({ value, label: SPORT_NAMES[value] }))}
+        value={sport}
+        onChange={setSport}
+      />
       <QueryState query={grid} skeleton={<SkeletonList rows={2} />}>
         {() => (
           <SlotChoice
@@ -114,7 +128,11 @@ export function ChallengeComposeScreen({
             slot={slot}
             court={court}
             error={wasLost ? 'The slot you chose is not free any more. Choose another.' : undefined}
-            onPickSlot={setStartsAt}
+            onPickSlot={(start) => {
+              // The usual sport may load late, and must not change a choice already made.
+              setSport(sport);
+              setStartsAt(start);
+            }}
             onPickCourt={setCourtId}
           />
         )}

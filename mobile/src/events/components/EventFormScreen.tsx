@@ -8,14 +8,14 @@ import {
   shiftDate,
 } from '@sports-complex/contract';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Controller, useFormState } from 'react-hook-form';
-import { View } from 'react-native';
 import { useWrite } from '@/api';
 import { useCalendar, useToday } from '@/complex';
 import {
   Button,
   DateField,
+  FieldRow,
   FormChoice,
   FormDate,
   FormError,
@@ -43,15 +43,6 @@ const FORMAT_OPTIONS = [
   { value: 'single', label: 'Single players' },
   { value: 'pair', label: 'Pairs' },
 ];
-
-function SideBySide({ left, right }: { left: ReactNode; right: ReactNode }): ReactElement {
-  return (
-    <View className="flex-row flex-wrap gap-3">
-      <View className="min-w-[150px] flex-1">{left}</View>
-      <View className="min-w-[150px] flex-1">{right}</View>
-    </View>
-  );
-}
 
 type FormProps = { title: string; draft: EventDraft; onSave(fields: EventFields): Promise<unknown> };
 
@@ -84,36 +75,34 @@ function EventForm({ title, draft, onSave }: FormProps): ReactElement {
       <FormText form={form} name="title" label="Title" />
       <FormChoice form={form} name="type" label="Type" options={TYPE_OPTIONS} />
       <FormChoice form={form} name="sport" label="Sport" options={SPORT_OPTIONS} />
-      <SideBySide
-        left={
-          <Controller
-            control={form.control}
-            name="starts_on"
-            render={({ field, fieldState }) => (
-              <DateField
-                label="Start date"
-                value={field.value}
-                error={fieldState.error?.message}
-                onChange={moveToDay}
-              />
-            )}
-          />
-        }
-        right={<FormTime form={form} name="starts_at" label="Start time" />}
-      />
-      <SideBySide
-        left={<FormDate form={form} name="ends_on" label="End date" />}
-        right={<FormTime form={form} name="ends_at" label="End time" />}
-      />
-      <SideBySide
-        left={<FormDate form={form} name="closes_on" label="Register by" />}
-        right={<FormTime form={form} name="registration_closes" label="Closing time" />}
-      />
+      <FieldRow>
+        <Controller
+          control={form.control}
+          name="starts_on"
+          render={({ field, fieldState }) => (
+            <DateField
+              label="Start date"
+              value={field.value}
+              error={fieldState.error?.message}
+              onChange={moveToDay}
+            />
+          )}
+        />
+        <FormTime form={form} name="starts_at" label="Start time" />
+      </FieldRow>
+      <FieldRow>
+        <FormDate form={form} name="ends_on" label="End date" />
+        <FormTime form={form} name="ends_at" label="End time" />
+      </FieldRow>
+      <FieldRow>
+        <FormDate form={form} name="closes_on" label="Register by" />
+        <FormTime form={form} name="registration_closes" label="Closing time" />
+      </FieldRow>
       <FormChoice form={form} name="format" label="Format" options={FORMAT_OPTIONS} />
-      <SideBySide
-        left={<FormNumber form={form} name="capacity" label="Capacity" hint="A pair counts as one." />}
-        right={<FormMoney form={form} name="fee_cents" label="Fee" hint="Per registration; 0 is free." />}
-      />
+      <FieldRow>
+        <FormNumber form={form} name="capacity" label="Capacity" hint="A pair counts as one." />
+        <FormMoney form={form} name="fee_cents" label="Fee" hint="Per registration; 0 is free." />
+      </FieldRow>
       <FormText form={form} name="description" label="Description" multiline />
       <FormText form={form} name="rules" label="Rules" multiline />
     </Screen>

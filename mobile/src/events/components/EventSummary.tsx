@@ -37,6 +37,8 @@ export function EventSummary({ event }: { event: ListedEvent }): ReactElement {
   const money = useMoney();
   const now = useNow();
   const isPair = event.format === 'pair';
+  const isOpen = isRegistrationOpen(event, now);
+  const spots = isOpen ? event.spots_left : event.capacity - event.spots_left;
   return (
     <View className="gap-4">
       <View className="gap-2">
@@ -48,7 +50,7 @@ export function EventSummary({ event }: { event: ListedEvent }): ReactElement {
         </Text>
         <Fact icon="calendar-outline">{formatWhen(calendar, event)}</Fact>
         <Fact icon="hourglass-outline">
-          {isRegistrationOpen(event, now)
+          {isOpen
             ? `Register by ${formatInstant(calendar, event.registration_closes)}`
             : formatAvailability(event, now)}
         </Fact>
@@ -59,8 +61,8 @@ export function EventSummary({ event }: { event: ListedEvent }): ReactElement {
           label={isPair ? 'Fee per pair' : 'Fee per player'}
         />
         <Figure
-          value={`${event.spots_left} of ${event.capacity}`}
-          label={isPair ? 'Pair spots left' : 'Spots left'}
+          value={`${spots} of ${event.capacity}`}
+          label={`${isPair ? 'Pair spots' : 'Spots'} ${isOpen ? 'left' : 'taken'}`}
         />
       </View>
     </View>

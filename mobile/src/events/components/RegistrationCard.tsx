@@ -61,7 +61,10 @@ export function RegistrationCard(props: Props): ReactElement {
     outdates: ['events', 'me'],
     success: STATUS_HEADLINES.cancelled,
   });
-  const details = [describePartner(props, me.id), describePlace(registration, calendar)].filter(Boolean);
+  const details = [
+    describePartner(props, me.id),
+    !isOver(event, now) && describePlace(registration, calendar),
+  ].filter(Boolean);
 
   async function askToCancel(): Promise<void> {
     const sure = await confirm({
@@ -77,7 +80,9 @@ export function RegistrationCard(props: Props): ReactElement {
   return (
     <Card variant="highlight">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text variant="heading">{STATUS_HEADLINES[registration.status]}</Text>
+        <Text variant="heading">
+          {isOver(event, now) ? 'Your registration' : STATUS_HEADLINES[registration.status]}
+        </Text>
         <Badge {...STATUS_BADGES[registration.status]} />
       </View>
       {details.length > 0 && <Text>{details.join(' ')}</Text>}

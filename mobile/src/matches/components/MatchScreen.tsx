@@ -1,4 +1,5 @@
 import { type Calendar, type Match, answerersOf, formatInstant } from '@sports-complex/contract';
+import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCalendar } from '@/complex';
@@ -54,6 +55,15 @@ export function MatchScreen({ id }: { id: string }): ReactElement {
               <Scoreboard match={match} />
             </Card>
             <Notice {...statusNotice(match, isMyTurn, calendar)} />
+            {match.status === 'voided' && match.booking_id && match.recorded_by === me.id && (
+              <Button
+                label="Record it again"
+                writes
+                onPress={() =>
+                  router.push({ pathname: '/matches/new', params: { booking_id: match.booking_id } })
+                }
+              />
+            )}
             {match.status === 'confirmed' && match.awards && (
               <PointsBreakdown match={match} awards={match.awards} />
             )}

@@ -93,7 +93,7 @@ export function ResultForm({ booking, sport, rival }: Props): ReactElement {
       <ListRow
         icon="tennisball-outline"
         title={`${SPORT_NAMES[sport]} ${rival ? 'challenge' : 'match'}`}
-        subtitle={`${booking.resource_name} · ${formatSpan(calendar, booking)}`}
+        subtitle={`${booking.resource_name}\n${formatSpan(calendar, booking)}`}
       />
       <SideField
         title="Your side"

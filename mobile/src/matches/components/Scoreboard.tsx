@@ -34,6 +34,8 @@ function SideLine({ match, side }: { match: Match; side: Side }): ReactElement {
           key={index}
           variant="title"
           tabular
+          // Any larger, and the two lines of a set fall out of column.
+          maxFontSizeMultiplier={1}
           tone={set[side] > set[otherSide(side)] ? 'primary' : 'muted'}
           className="min-w-6 text-center"
         >

@@ -23,7 +23,7 @@ export function SetsField({ sets, error, onChange }: Props): ReactElement {
       </View>
       {sets.map((set, index) => (
         <View key={index} className="flex-row items-center gap-3">
-          <Text weight="semibold" className="w-[48px]">
+          <Text weight="semibold" maxFontSizeMultiplier={1.2} className="w-[48px]">
             Set {index + 1}
           </Text>
           {COLUMNS.map(({ side, owner }) => (

@@ -53,7 +53,7 @@ export function PlayerProfileScreen({ id, sport: linkedSport, children }: Props)
             <>
               <View className="items-center gap-3">
                 <Avatar name={player.name} url={player.photo_url} size={88} />
-                <Text variant="display" role="heading" className="text-center">
+                <Text variant="display" role="heading" className="max-w-full text-center">
                   {player.name}
                 </Text>
               </View>

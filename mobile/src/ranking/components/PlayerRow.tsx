@@ -6,6 +6,11 @@ type Props = { player: Player; subtitle?: string; trailing?: ReactNode; onPress?
 
 export function PlayerRow({ player, ...row }: Props): ReactElement {
   return (
-    <ListRow title={player.name} leading={<Avatar name={player.name} url={player.photo_url} />} {...row} />
+    <ListRow
+      dense
+      title={player.name}
+      leading={<Avatar name={player.name} url={player.photo_url} />}
+      {...row}
+    />
   );
 }

@@ -99,7 +99,7 @@ export function RankingScreen(): ReactElement {
         </ChipRow>
       }
     >
-      <View className="flex-1 px-5 pt-1">
+      <View className="flex-1 px-5 pt-2">
         <View className="pb-3">
           <Segmented label="Players shown" options={SCOPES} value={scope} onChange={setScope} />
         </View>

@@ -2,6 +2,7 @@ import { type ChatCard, minutesIn, openingDateOf } from '@sports-complex/contrac
 import { findFreePlaces, nearestFreePlaces } from '../../availability';
 import { whyNotBookable } from '../../bookings';
 import type { RequestOf } from '../request';
+import { isBookedAs } from '../time-window';
 import { wordAlreadyBooked } from '../wording/bookings';
 import { offerCard } from '../wording/cards';
 import { sentences } from '../wording/phrases';
@@ -56,13 +57,7 @@ export async function answerChoice(
       brief: false,
     });
   const own = (await upcomingBookings(desk.services, desk.actor.id)).filter((booking) =>
-    chosen.some(
-      (card) =>
-        'resource_id' in card &&
-        card.resource_id === booking.resource_id &&
-        card.starts_at === booking.starts_at &&
-        card.ends_at <= booking.ends_at,
-    ),
+    chosen.some((card) => isBookedAs(card, booking)),
   );
   // The member has confirmed a card since it was offered.
   if (own.length > 0) return { ...wordAlreadyBooked(desk, own), booking_ids: own.map(({ id }) => id) };

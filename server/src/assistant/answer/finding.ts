@@ -86,9 +86,12 @@ export async function findFitting(
   const fittingOn = async (dates: string[]): Promise<FreePlace[]> =>
     (await freeOn(dates)).filter((place) => missBy(desk, wish, place) === 0);
   const fitting = await (wish.dates.length > 0 ? fittingOn(wish.dates) : firstFound(bookable, fittingOn));
+  const isLong =
+    wish.type === 'court' &&
+    desk.catalog.hours.some(({ slot_minutes }) => (wish.minutes ?? 0) > slot_minutes);
   const obstacles = wish.dates
     .filter((date) => !fitting.some((place) => place.date === date))
-    .map((date) => ({ date, reason: obstacleOn(desk, wish, date) }));
+    .map((date) => ({ date, reason: obstacleOn(desk, wish, date), isLong }));
   if (fitting.length > 0) {
     const worthSaying = obstacles.filter(({ reason }) => reason === 'closed' || reason === 'too_far');
     const offers = pickPlaces(fitting, wish.order);

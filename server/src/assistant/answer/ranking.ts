@@ -7,13 +7,16 @@ import type { Answer, Desk } from './answer';
 const MAX_CHALLENGES = 5;
 
 export async function answerStanding(
-  { services: { db }, actor }: Desk,
+  { services: { db }, actor, today }: Desk,
   asked: Sport | null,
 ): Promise<Answer> {
   const standings = (await standingsOf(db, actor.id)).filter(({ sport }) => (asked ?? sport) === sport);
   const sport = asked ?? standings[0]?.sport;
   const { season, items } = await readRanking(db, actor.id, { sport, scope: 'all', limit: 1 });
-  return wordStandings(standings, asked, { season, leadingPoints: items[0]?.points ?? 0 });
+  return wordStandings(standings, asked, {
+    season: season && season.ends_on >= today ? season : null,
+    leadingPoints: items[0]?.points ?? 0,
+  });
 }
 
 export async function answerChallenges(desk: Desk): Promise<Answer> {

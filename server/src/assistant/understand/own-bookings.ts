@@ -1,6 +1,6 @@
 import { isInTimeToCancel, openingDateOf, shiftDate } from '@sports-complex/contract';
 import { type BookingFilter, type MoveTarget, type RequestOf, bookingFilter } from '../request';
-import { bookingsMatching } from '../time-window';
+import { bookingsMatching, isBookedAs } from '../time-window';
 import type { Clause } from './clauses';
 import type { Context } from './context';
 import { type Details, readDetails } from './details';
@@ -33,10 +33,15 @@ export function filterOf(details: Details, { memory, timetable, now, bookings }:
   const resource_ids = resourceIdsOf(details, 'court') ?? resourceIdsOf(details, 'kiosk');
   const isSpecific = dates.length > 0 || wish !== null || sport !== null || resource_ids !== null;
   const spokenOf = memory.booking_ids;
-  const referred = spokenOf.length === 1 && !shape.has('my|all') ? spokenOf[0] : undefined;
-  const next = shape.has('next')
-    ? bookings.find(({ resource_type }) => resource_type === (typeOf(details) ?? resource_type))
-    : undefined;
+  const ofType = bookings.filter(({ resource_type }) => resource_type === (typeOf(details) ?? resource_type));
+  // "It" is the booking just spoken of, or else one just made from a card.
+  const [meant, ...others] = ofType.filter((booking) =>
+    spokenOf.length > 0
+      ? spokenOf.includes(booking.id)
+      : memory.offered.some((card) => isBookedAs(card, booking)),
+  );
+  const referred = others.length === 0 && !shape.has('my|all') ? meant?.id : undefined;
+  const next = shape.has('next') ? ofType[0] : undefined;
   const chosen = choice === null ? (next?.id ?? referred) : (spokenOf.at(choice) ?? bookings.at(choice)?.id);
   return {
     dates,

@@ -40,7 +40,8 @@ export function orderOf({ shape }: Details): CourtSearch['order'] | null {
     )
   )
     return 'cheapest';
-  if (shape.has('earliest|soonest|asap|as soon as|next(?! to| door)|first(?! time)|now')) return 'soonest';
+  if (shape.has('earliest|soonest|asap|as soon as|next(?! to| door| day)|first(?! time)|now'))
+    return 'soonest';
   return shape.has('latest|last') ? 'latest' : null;
 }
 
@@ -134,9 +135,10 @@ export function courtSearchOf(clause: Clause, context: Context): CourtSearch {
   const wish = timeWishOf(clause);
   const named = clause.resources?.filter(({ type }) => type === 'court') ?? [];
   const { previous } = context.memory;
-  const pricedSport = previous?.intent === 'prices' ? previous.sport : null;
+  const mentionedSport =
+    previous?.intent === 'prices' || previous?.intent === 'unclear_when' ? previous.sport : null;
   const except = [...before.except, ...clause.ruledOut.sports];
-  const lastSport = before.sport ?? pricedSport;
+  const lastSport = before.sport ?? mentionedSport;
   const isDropped = clause.shape.has('any sport') || except.some((one) => one === lastSport);
   const keptSport = isDropped ? null : lastSport;
   const fitsKept =

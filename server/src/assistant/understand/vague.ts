@@ -22,7 +22,8 @@ export function vagueRequest(
   const { previous, subject } = memory;
   const isBare = saysOnly(shape.text, 'hmm um') && !shape.has(NAMES_SOMETHING);
   const isSearch = intent === 'find_court' || intent === 'follow_up';
-  if (isSearch && shape.has(UNREADABLE_WHEN)) return { intent: 'unclear_when' };
+  if (isSearch && shape.has(UNREADABLE_WHEN))
+    return { intent: 'unclear_when', sport: clause.sports[0] ?? null };
 
   // "Is it free?" after a fact on parking isn't about the courts.
   const isOnFacts = previous?.intent === 'facility' || previous?.intent === 'more_on';

@@ -28,6 +28,8 @@ export function wordHours({ catalog }: Voice, dates: string[]): Wording {
     return day ? `open ${day.opens}–${day.closes}` : 'closed';
   };
   const prompts = ['Find a court', 'Prices'];
+  if (catalog.hours.length === 0)
+    return { text: 'No opening hours are set yet. Please ask at the front desk.' };
   if (dates.length > 0 && dates.length < 4) {
     const days = dates.map(
       (date) =>

@@ -83,6 +83,6 @@ export function wordEventList(
       `${request.mine && matching.length > 0 ? "You're registered for or invited to" : 'Coming up'}:${bullets(lines)}`,
     ),
     cards: shown.map((event) => eventCard(voice, event)),
-    prompts: shown.slice(0, 2).map(({ title }) => `Rules for the ${title}`),
+    prompts: shown.slice(0, 2).map(({ title }) => `Rules for the ${title.replace(/^the /i, '')}`),
   };
 }

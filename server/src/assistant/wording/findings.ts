@@ -14,6 +14,8 @@ import { type Voice, listOf, sentences } from './phrases';
 export type Obstacle = {
   date: string;
   reason: 'past' | 'too_far' | 'closed' | 'outside_hours' | 'between_slots' | 'taken';
+  /** Several slots in a row were wanted, so single ones may still be free. */
+  isLong: boolean;
 };
 
 /** With `isNearest`, nothing fitted and the offers are the closest that there are. */
@@ -25,7 +27,7 @@ export type Findings = {
   refusal: string | null;
 };
 
-function obstacleSentence({ catalog, now }: Voice, { date, reason }: Obstacle): string {
+function obstacleSentence({ catalog, now }: Voice, { date, reason, isLong }: Obstacle): string {
   const open = openSpan(catalog, date);
   switch (reason) {
     case 'past':
@@ -39,7 +41,9 @@ function obstacleSentence({ catalog, now }: Voice, { date, reason }: Obstacle): 
     case 'between_slots':
       return 'No slot starts at exactly that time.';
     case 'taken':
-      return 'Nothing is free then: it is fully booked.';
+      return isLong
+        ? 'Nothing is free for that long: it is partly or fully booked.'
+        : 'Nothing is free then: it is fully booked.';
   }
 }
 

@@ -27,7 +27,7 @@ import {
 
 const ORDER_WORDS = {
   spread: "There's a court free",
-  soonest: 'You can next play',
+  soonest: 'The first courts are free',
   latest: "There's a court free",
   cheapest: 'The cheapest is free',
 };
@@ -117,7 +117,7 @@ export function wordKiosks(
       ...sizes,
     ),
     cards: findings.offers.map((offer) => offerCard(voice, offer)),
-    prompts: ['Saturday evening', 'Sunday lunch', 'What comes with the kiosk?'],
+    prompts: ['Saturday evening', 'Sunday lunch', 'Kiosk prices'],
   };
 }
 
