@@ -1,17 +1,11 @@
-import { readdirSync } from 'node:fs';
 import { bookingRoutes, eventRoutes } from '@sports-complex/contract';
 import { expect, expectAccessible, test } from './fixtures';
+import { SCREENS } from './screens';
 
 /** Each of these needs a whole flow to reach, and its feature's own test makes it. */
 const REACHED_BY_FLOWS = /^\/(matches|challenges)\/\[id\]/;
 
-const SCREENS = readdirSync(new URL('../mobile/app/(app)', import.meta.url), {
-  recursive: true,
-  encoding: 'utf8',
-})
-  .filter((file) => file.endsWith('.tsx') && !file.includes('_layout'))
-  .map((file) => `/${file}`.replace('/(tabs)', '').replace(/(\/index)?\.tsx$/, '') || '/')
-  .filter((path) => !REACHED_BY_FLOWS.test(path));
+const OPENED = SCREENS.filter((path) => !REACHED_BY_FLOWS.test(path));
 
 for (const role of ['player', 'staff'] as const) {
   test(`every ${role} screen opens from its address at 320 px, with no serious accessibility fault`, async ({
@@ -24,7 +18,7 @@ for (const role of ['player', 'staff'] as const) {
     const page = await demo.open(member, '/');
     await page.setViewportSize({ width: 320, height: 640 });
 
-    for (const screen of SCREENS.filter((path) => path.startsWith('/admin') === (role === 'staff'))) {
+    for (const screen of OPENED.filter((path) => path.startsWith('/admin') === (role === 'staff'))) {
       const id = screen.includes('events') ? event.id : screen.includes('bookings') ? booking.id : player.id;
       const path = screen.replace('[id]', id);
       await page.goto(path);
