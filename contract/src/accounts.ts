@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { complexDetails } from './complex';
-import { done, line, text } from './fields';
+import { asOneLine, done, line, text } from './fields';
 import { NOTIFICATION_KINDS, notificationKind } from './notifications';
 import { photoUrl } from './photos';
 import { defineRoutes } from './route';
@@ -16,12 +16,14 @@ const CODE_MESSAGE = `Enter the ${SIGN_IN_CODE_LENGTH} digits of your code`;
 const LONG_PASSWORD_MESSAGE = `A password can have at most ${MAX_PASSWORD_LENGTH} characters`;
 
 const name = line('Your name', 60);
+/** In any script, but with nothing that could make one address read as a list or as a name. */
+const EMAIL = /^(?!\.|.*\.[.@])[^\s\p{Cc}\p{Cs}@<>()[\]\\,;:"]+@([a-z\dß-\ud7ff-]+\.)+[a-z\dß-\ud7ff-]{2,}$/u;
 const email = z
   .string(EMAIL_MESSAGE)
-  .trim()
+  .overwrite(asOneLine)
   .toLowerCase()
   .max(254, EMAIL_MESSAGE)
-  .regex(z.regexes.email, EMAIL_MESSAGE);
+  .regex(EMAIL, EMAIL_MESSAGE);
 const knownPassword = z.string('Enter your password').max(MAX_PASSWORD_LENGTH, LONG_PASSWORD_MESSAGE);
 const newPassword = z
   .string('Choose a password')
@@ -47,7 +49,7 @@ export const logInFields = z.object({ email, password: knownPassword.min(1, 'Ent
 export type LogInFields = z.output<typeof logInFields>;
 
 /** An address with no account answers 422 `name_required`, and its code stays good, until a name comes too. */
-export const codeFields = z.object({ email, code, name: name.optional() });
+export const codeFields = z.object({ email, code, name: name.nullish() });
 export type CodeFields = z.output<typeof codeFields>;
 
 export const profileChanges = z

@@ -42,7 +42,7 @@ export const guestNames = z
 export const newBooking = place.extend({
   resource_type: resourceType,
   pay_method: payMethod,
-  guests: guestNames.default([]),
+  guests: guestNames.nullish().transform((names) => names ?? []),
   /** Staff only: the member to book for. */
   user_id: id.optional(),
   /** Staff only: someone with no account to book for. */

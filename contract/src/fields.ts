@@ -19,9 +19,19 @@ export const byId = z.object({ id });
 /** Nearly every instant is already so, and printing a date is slow. */
 const UTC_WITH_MILLIS = /\.\d{3}Z$/;
 
+const INSTANT_MESSAGE = 'Give an instant such as 2027-03-10T18:00:00Z';
+
+/** Java leaves out seconds that are zero, and strftime the offset's colon. */
+function inLongForm(value: string): string {
+  if (UTC_WITH_MILLIS.test(value)) return value;
+  return value.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
 /** Any ISO 8601 instant goes in; UTC with milliseconds comes out, so instants compare as text. */
-export const instant = z.iso
-  .datetime({ offset: true, error: 'Give an instant such as 2027-03-10T18:00:00Z' })
+export const instant = z
+  .string(INSTANT_MESSAGE)
+  .overwrite(inLongForm)
+  .check(z.iso.datetime({ offset: true, error: INSTANT_MESSAGE }))
   .overwrite((value) => (UTC_WITH_MILLIS.test(value) ? value : (new Date(value).toJSON() ?? value)))
   .refine(hasUsableYear, YEAR_MESSAGE);
 
@@ -56,11 +66,16 @@ export function text(label: string, maxLength: number): z.ZodString {
     .refine((value) => !/[\0\p{Cs}]/u.test(value), `${label} has a character that can't be saved`);
 }
 
+/** Marks that come along unseen with pasted text, or that turn the text after them around. Joiners stay. */
+const INVISIBLE_MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
+
+export function asOneLine(typed: string): string {
+  return typed.replace(INVISIBLE_MARKS, '').replace(/\s+/g, ' ').trim().normalize();
+}
+
 /** One required line, such as a name. */
 export function line(label: string, maxLength: number): z.ZodString {
-  return text(label, maxLength)
-    .overwrite((value) => value.replace(/\s+/g, ' ').normalize())
-    .min(1, `${label} is required`);
+  return text(label, maxLength).overwrite(asOneLine).min(1, `${label} is required`);
 }
 
 /** A call sent again with the same key, as after a lost reply, changes nothing more. */

@@ -33,7 +33,7 @@ export const paymentRoutes = defineRoutes({
     path: '/payments',
     summary: 'Pay for a booking or an event registration',
     body: z
-      .object({ booking_id: id.optional(), registration_id: id.optional() })
+      .object({ booking_id: id.nullish(), registration_id: id.nullish() })
       .refine((body) => !body.booking_id !== !body.registration_id, 'Give booking_id or registration_id'),
     reply: paymentOutcome,
   },

@@ -7,11 +7,12 @@ import { bundleServer } from '../../scripts/bundle-server';
 /** Makes one empty database that each test file opens a copy of, which is quicker than making its own. */
 export default async function setUp({ provide }) {
   const folder = mkdtempSync(join(tmpdir(), 'sports-complex-tests-'));
-  const pglite = await PGlite.create();
+  const pglite = await PGlite.create(join(folder, 'database'));
   const snapshot = join(folder, 'empty.tar');
   writeFileSync(snapshot, Buffer.from(await (await pglite.dumpDataDir('none')).arrayBuffer()));
   await pglite.close();
   provide('emptySnapshot', snapshot);
+  provide('emptyDatabase', join(folder, 'database'));
 
   // Inside the checkout, where the bundle finds its libraries.
   mkdirSync('dist', { recursive: true });

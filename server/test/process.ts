@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { API_PREFIX } from '@sports-complex/contract';
@@ -10,6 +10,13 @@ import { connect } from './socket';
 export function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'sports-complex-process-'));
   onTestFinished(() => rmSync(folder, { recursive: true, force: true, maxRetries: 10 }));
+  return folder;
+}
+
+/** A DATA_DIR with an empty database in it, which spares a start the seconds of making one. */
+export function readyDataDir() {
+  const folder = scratchFolder();
+  cpSync(inject('emptyDatabase'), join(folder, 'database'), { recursive: true });
   return folder;
 }
 

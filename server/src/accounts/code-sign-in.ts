@@ -54,7 +54,7 @@ export async function requestCode(services: Services, email: string, ip: string)
   }
 }
 
-async function findOrCreateAccount(tx: Write, email: string, name?: string): Promise<Account> {
+async function findOrCreateAccount(tx: Write, email: string, name?: string | null): Promise<Account> {
   const account = await findAccount(tx.db, email);
   if (account) return account;
   if (name) return createAccount(tx, { name, email, email_verified: true });

@@ -1,26 +1,12 @@
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
 import { HOUR, MINUTE } from '@sports-complex/contract';
-import { SMTPServer } from 'smtp-server';
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { START, useServer } from '../../test/server';
+import { REJECTED, useSmtp } from '../../test/smtp';
 
-const REJECTED = 'rejected@example.com';
-const mails = [];
-const smtp = new SMTPServer({
-  disabledCommands: ['AUTH', 'STARTTLS'],
-  disableReverseLookup: true,
-  onRcptTo: ({ address }, _session, done) => done(address === REJECTED ? new Error('No such mailbox') : null),
-  async onData(stream, { envelope }, done) {
-    mails.push({ to: envelope.rcptTo.map(({ address }) => address), text: await text(stream) });
-    done();
-  },
-});
-await once(smtp.listen(0, '127.0.0.1'), 'listening');
-afterAll(() => smtp.close());
+const { mails, SMTP_URL } = await useSmtp();
 
 const server = useServer({
-  env: { SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`, RATE_LIMITS: 'on', LOG_LEVEL: 'error' },
+  env: { SMTP_URL, RATE_LIMITS: 'on', LOG_LEVEL: 'error' },
 });
 
 // Throttles outlive the emptying of the database, so each test has its own address.
@@ -46,6 +32,11 @@ describe('a code', () => {
     expect(mails.at(-1).to).toEqual([email]);
     const replies = await Promise.all([verify(code.replace(/^.../, '$& ')), verify(` ${code}`)]);
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 401]);
+  });
+
+  it('reaches an address with accents', async () => {
+    expect((await request('José@München.de')).body.sent).toBe(true);
+    expect(mails.at(-1).to).toEqual(['josé@münchen.de']);
   });
 
   it('makes an account for a new address, once it has a name', async () => {

@@ -1,3 +1,4 @@
+import { asOneLine } from '@sports-complex/contract';
 import type { Services } from '../core/services';
 import { StartupError } from '../core/startup-error';
 import { write } from '../core/write';
@@ -6,7 +7,7 @@ import { storeCode } from './codes';
 
 /** For the command line: makes the account staff, lifts a suspension, and returns a one-time sign-in code. */
 export function restoreOwnerAccess(services: Services, typedEmail: string): Promise<string> {
-  const email = typedEmail.trim().toLowerCase();
+  const email = asOneLine(typedEmail).toLowerCase();
   return write(services, async (tx) => {
     const account = await findAccount(tx.db, email);
     if (!account) throw new StartupError(`No account has the address ${email}. Sign up with it first.`);

@@ -20,10 +20,14 @@ export function selectBookings(db: Db) {
   return db
     .selectFrom('bookings')
     .innerJoin('resources', 'resources.id', 'bookings.resource_id')
-    .leftJoin('users', 'users.id', 'bookings.user_id')
+
     .selectAll('bookings')
     .select(['resources.type as resource_type', 'resources.name as resource_name', 'resources.sport'])
-    .select(sql<string>`coalesce(walk_in_name, users.name)`.as('player_name'));
+    .select(
+      sql<string>`coalesce(walk_in_name, (select name from users where users.id = user_id))`.as(
+        'player_name',
+      ),
+    );
 }
 
 /** Held or confirmed, and not yet over. */
@@ -73,17 +77,23 @@ export async function listBookings(
   const now = clock.now();
   const direction = when === 'upcoming' ? 'asc' : 'desc';
   const after = readCursor(cursor, pageKey);
-  const rows = await selectBookings(db)
-    .where((eb) => eb.or([eb('user_id', '=', userId), eb('opponent_id', '=', userId)]))
+  const inOrder = db
+    .selectFrom('bookings')
+    .select('id')
     .$if(when === 'upcoming', (query) => query.where(isUpcomingAt(now)))
     .$if(when === 'past', (query) => query.where((eb) => eb.not(isUpcomingAt(now))))
     .$if(after !== undefined, (query) =>
-      query.where(
-        sql`(starts_at, bookings.id)`,
-        direction === 'asc' ? '>' : '<',
-        sql`(${after?.[0]}, ${after?.[1]})`,
-      ),
+      query.where(sql`(starts_at, id)`, direction === 'asc' ? '>' : '<', sql`(${after?.[0]}, ${after?.[1]})`),
     )
+    .orderBy('starts_at', direction)
+    .orderBy('id', direction)
+    .limit(limit + 1);
+  // A page from each of two indexes, since an OR would read the member's whole history.
+  const [own, asOpponent] = (['user_id', 'opponent_id'] as const).map((column) =>
+    inOrder.where(column, '=', userId),
+  );
+  const rows = await selectBookings(db)
+    .where('bookings.id', '=', sql<string>`any(array(${own} union all ${asOpponent}))`)
     .orderBy('starts_at', direction)
     .orderBy('bookings.id', direction)
     .limit(limit + 1)

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { version } from '../../../package.json';
-import { OWNER, run, scratchFolder, setUpComplex, startProcess } from '../../test/process';
+import { OWNER, readyDataDir, run, scratchFolder, setUpComplex, startProcess } from '../../test/process';
 import { openEmbedded } from '../db/embedded';
 import { describeAddress } from './announce';
 
@@ -55,10 +55,11 @@ test('an unreachable database, an unusable folder and missing data each get one 
 });
 
 test('beside a running server, a second is refused while backup and restore-access work', async () => {
-  const env = { DATA_DIR: scratchFolder() };
+  const env = { DATA_DIR: readyDataDir() };
   const server = await startProcess(env);
   expect(server.printed.stdout).toContain('Set-up code: 123456');
   const { owner } = await setUpComplex(server);
+  expect((await server.as().post('/stand-in/clock', { now: '2030-01-01T00:00:00Z' })).status).toBe(404);
   expectOneLine(await run(['start'], env), 'Another process is using the data');
 
   const file = join(scratchFolder(), 'saved.tar.gz');

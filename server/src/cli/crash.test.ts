@@ -8,6 +8,7 @@ import {
   eventually,
   launch,
   preload,
+  readyDataDir,
   scratchFolder,
   setUpComplex,
   startProcess,
@@ -86,7 +87,7 @@ const REPORT_LOG_SYNCS = `
 const AN_HOUR_LATER = 'const { now } = Date; Date.now = () => now() + 3_600_000;';
 
 test('commits are synced, SIGTERM drains, and a deadline missed while down applies on start', async () => {
-  const env = { DATA_DIR: scratchFolder() };
+  const env = { DATA_DIR: readyDataDir() };
   const server = await startProcess(env, preload(REPORT_LOG_SYNCS));
   const { owner, slotAt, addPlayer } = await setUpComplex(server);
   const player = await addPlayer('ana');

@@ -8,6 +8,7 @@ import {
 } from '@sports-complex/contract';
 import { type ExpressionOrFactory, type SqlBool, sql } from 'kysely';
 import { profileChanged } from '../accounts';
+import { isUpcomingAt } from '../bookings';
 import { missing } from '../core/errors';
 import type { Services } from '../core/services';
 import type { Write } from '../core/write';
@@ -24,10 +25,14 @@ async function findRequests(
   filter: RequestFilter,
   limit: number,
 ): Promise<(DeletionRequest & { position: number })[]> {
-  const prepaid = sql<number>`(
-    select coalesce(sum(price_cents), 0) from bookings
-    where user_id = users.id and status = 'confirmed' and payment_status = 'paid' and ends_at > ${toInstant(now)}
-  ) + (
+  // Summed for everyone in one pass: upcoming bookings are few, while each member's history is long.
+  const paidBookings = db
+    .selectFrom('bookings')
+    .select((eb) => ['user_id as payer_id', eb.fn.sum('price_cents').as('cents')])
+    .where(isUpcomingAt(now))
+    .where('payment_status', '=', 'paid')
+    .groupBy('user_id');
+  const prepaid = sql<number>`coalesce(paid.cents, 0) + (
     select coalesce(sum(paid_cents), 0) from registrations join events on events.id = event_id
     where user_id = users.id and status <> 'cancelled' and not refunded and ends_at > ${toInstant(now)}
   )`;
@@ -35,6 +40,7 @@ async function findRequests(
     .selectFrom('deletion_requests')
     .where(filter)
     .innerJoin('users', 'users.id', 'user_id')
+    .leftJoin(paidBookings.as('paid'), 'payer_id', 'user_id')
     .selectAll('deletion_requests')
     .select(['name', 'email', 'credit_cents', prepaid.as('prepaid_cents')])
     .orderBy('position')

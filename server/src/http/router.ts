@@ -42,6 +42,11 @@ export function bearerToken(request: FastifyRequest): string {
   return token;
 }
 
+/** `?sport=` is how many clients leave a filter out. */
+function dropBlanks(query: Record<string, unknown>): void {
+  for (const name in query) if (query[name] === '') query[name] = undefined;
+}
+
 export function createRouter(app: FastifyInstance, services: Services, tag: string): Router {
   return <R extends Route>(route: R, handle: (call: Call<R>) => Promise<Answer<R>>): void => {
     const parts = {
@@ -68,6 +73,7 @@ export function createRouter(app: FastifyInstance, services: Services, tag: stri
       },
       preValidation(request, _reply, next) {
         request.body ??= {};
+        dropBlanks(request.query as Record<string, unknown>);
         next();
       },
       async handler(request, reply) {

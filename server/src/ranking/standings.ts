@@ -14,8 +14,11 @@ const DEFAULT_SPORT: Sport = 'padel';
 
 export type Table = { season_id: string; sport: Sport };
 
-/** The entries that hold a position: a player who asked to be deleted holds none. */
-const listed = sql`(select * from ranking_entries where user_id not in (select id from users where hidden))`;
+/**
+ * The entries that hold a position: a player who asked to be deleted holds none.
+ * NOT IN would be planned as a join, which loses the index's order.
+ */
+const listed = sql`(select * from ranking_entries where user_id in (select id from users where hidden) is false)`;
 
 /** The position of the entry named `own`. Counting along the index is quicker than numbering the whole table. */
 const ownPosition = sql`1 + (
@@ -76,11 +79,15 @@ function everyoneAfter(table: Table, after: number, count: number): RawBuilder<u
     from (select * from ${entriesIn(table)} as entry order by merit desc offset ${after} limit ${count}) as cut`;
 }
 
+/** Numbers the whole table from its index alone, as an array, which is quicker than a window function. */
 function friendsAfter(table: Table, userId: string, after: number, count: number): RawBuilder<unknown> {
   return sql`
-    select * from (select *, row_number() over (order by merit desc) as position from ${entriesIn(table)} as entry) as ranked
+    select *
+    from unnest(array(select user_id from ${entriesIn(table)} as entry order by merit desc))
+      with ordinality as ranked (user_id, position)
+    join ${entriesIn(table)} as entry using (user_id)
     where position > ${after}
-      and (user_id = ${userId} or user_id in (select friend_id from friendships where user_id = ${userId}))
+      and user_id = any(array(select friend_id from friendships where user_id = ${userId}) || ${userId}::uuid)
     order by position limit ${count}`;
 }
 

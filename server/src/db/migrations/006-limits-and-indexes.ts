@@ -19,5 +19,7 @@ create function words_of(search_name text) returns text[] language sql immutable
   $$ select string_to_array(translate(search_name, '-''’.,', '     '), ' ') $$;
 create index users_by_name_word on users using gin (words_of(search_name)) with (fastupdate = off);
 create index users_staff on users (id) where role = 'staff';
+drop index ranking_entries_in_order;
+create index ranking_entries_in_order on ranking_entries (season_id, sport, merit desc) include (user_id);
 create index matches_with_photo on matches (recorded_by) where photo_url is not null;
 `;
