@@ -155,6 +155,11 @@ test('a booking is two taps from Home, and a past one can be booked again', asyn
   await expect(button(page, 'Record result')).toBeVisible();
   await button(page, 'Book again').click();
   await expect(shown(page, 'Wed 17 Mar · 10:00–11:00')).toBeVisible();
+  await button(page, 'Book · $40').click();
+  await expectMyBookings(page);
+  await expect(page.getByRole('radio', { name: 'Upcoming' })).toBeChecked();
+  await button(page, /^Back$/).click();
+  await expect(shown(page, /Next booking/)).toBeVisible();
 });
 
 test('a slot lost while confirming offers others, one tap each, and keeps the guests', async ({ club }) => {
@@ -165,6 +170,8 @@ test('a slot lost while confirming offers others, one tap each, and keeps the gu
   await button(page, 'Add a guest').click();
   await page.getByRole('textbox', { name: 'Guest 1' }).fill('Carla');
   await page.getByRole('radio', { name: '2 hours' }).click();
+  await button(page, /^Back$/).click();
+  await button(page, 'Keep editing').click();
 
   await book(await club.player('Bruno Reis'), slot);
   await expect(shown(page, 'Slot just taken')).toBeVisible();

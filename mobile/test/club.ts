@@ -12,7 +12,7 @@ import { fakeServer } from './fake-server';
 import { COMPLEX, ME, NOW } from './fixtures';
 
 export const [PADEL_1, PADEL_2] = COMPLEX.courts;
-const TIMETABLE = { calendar: calendarFromOffsets(COMPLEX.utc_offsets), hours: COMPLEX.hours };
+export const TIMETABLE = { calendar: calendarFromOffsets(COMPLEX.utc_offsets), hours: COMPLEX.hours };
 export const SLOT = {
   resource_id: PADEL_1.id,
   starts_at: '2027-03-10T18:00:00.000Z',

@@ -2,12 +2,20 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
+import { Animated } from 'react-native';
 import { queryClient } from '@/api';
 
 configure({ asyncUtilTimeout: 10_000 });
 
 // Replies arrive between a test's steps, where React would otherwise warn about each one.
 notifyManager.setNotifyFunction((notify) => void act(notify));
+
+// A toast's slide would do the same with each frame, so it arrives at once.
+Object.assign(Animated, {
+  spring: (value: Animated.Value, { toValue }: { toValue: number }) => ({
+    start: () => value.setValue(toValue),
+  }),
+});
 
 beforeEach(async () => {
   jest.clearAllMocks();

@@ -52,6 +52,7 @@ jest.mock('expo-router', () => {
     dismissTo: jest.fn(),
     back: jest.fn(),
     setParams: jest.fn(),
+    canDismiss: jest.fn(() => true),
     canGoBack: jest.fn(() => true),
   };
   return {

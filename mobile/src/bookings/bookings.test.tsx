@@ -1,14 +1,12 @@
 import { availabilityRoutes, bookingRoutes, paymentRoutes } from '@sports-complex/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Share } from 'react-native';
-import { queryClient } from '@/api';
 import { clearChangeLog } from '@/availability/change-log';
 import { CourtsScreen } from '@/courts';
 import { remember } from '@/lib/preferences';
 import { refusal, renderScreen } from '../../test';
 import { BOOKING, PADEL_2, SLOT, club, freeGrid, gate } from '../../test/club';
-import { BookingsScreen, ConfirmScreen } from '.';
+import { ConfirmScreen } from '.';
 
 const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 
@@ -73,7 +71,7 @@ describe('Booking Confirm', () => {
     await screen.findByText('Slot just taken');
 
     await press('Book · $40, Padel 2, Today, 18:00–19:00');
-    await waitFor(() => expect(router.replace).toHaveBeenCalledWith('/bookings'));
+    await waitFor(() => expect(router.dismissTo).toHaveBeenCalledWith('/bookings'));
     expect(server.calls(bookingRoutes.create)).toMatchObject([
       { body: { ...SLOT, resource_id: PADEL_2.id, guests: ['Carla'], pay_method: 'app' } },
     ]);
@@ -111,7 +109,7 @@ describe('Booking Confirm', () => {
     await waitFor(() => expect(server.calls(bookingRoutes.create)).toHaveLength(1));
     await announce('booked');
     await reply.open();
-    await waitFor(() => expect(router.replace).toHaveBeenCalledWith('/bookings'));
+    await waitFor(() => expect(router.dismissTo).toHaveBeenCalledWith('/bookings'));
     expect(screen.queryByText('Slot just taken')).toBeNull();
     expect(server.calls(availabilityRoutes.nearby)).toEqual([]);
   });
@@ -124,7 +122,7 @@ describe('Booking Confirm', () => {
     await screen.findByText('The server is busy.');
     server.on(bookingRoutes.create, BOOKING);
     await press(/Book · \$40|Try again/);
-    await waitFor(() => expect(router.replace).toHaveBeenCalledWith('/bookings'));
+    await waitFor(() => expect(router.dismissTo).toHaveBeenCalledWith('/bookings'));
     const keys = server.calls(bookingRoutes.create).map(({ headers }) => headers['idempotency-key']);
     expect(keys).toEqual([expect.any(String), keys[0]]);
   });
@@ -142,7 +140,7 @@ describe('Booking Confirm', () => {
 
     server.on(bookingRoutes.create, BOOKING);
     await press('Try again');
-    await waitFor(() => expect(router.replace).toHaveBeenCalledWith('/bookings'));
+    await waitFor(() => expect(router.dismissTo).toHaveBeenCalledWith('/bookings'));
     const [first, ...retries] = server.calls(bookingRoutes.create);
     expect(retries).toEqual([first]);
   });
@@ -153,9 +151,28 @@ describe('Booking Confirm', () => {
     server.on(bookingRoutes.create, () => replies.shift()!);
     await openConfirm();
     await press('Book · $40');
-    await waitFor(() => expect(router.replace).toHaveBeenCalledWith('/bookings'));
+    await waitFor(() => expect(router.dismissTo).toHaveBeenCalledWith('/bookings'));
     const keys = server.calls(bookingRoutes.create).map(({ headers }) => headers['idempotency-key']);
     expect(new Set(keys).size).toBe(2);
+  });
+
+  it('sends a double tap under one key', async () => {
+    const { server } = club();
+    await openConfirm();
+    const book = screen.getByRole('button', { name: 'Book · $40' });
+    await act(async () => [book, book].forEach((button) => fireEvent.press(button)));
+    await waitFor(() => expect(router.dismissTo).toHaveBeenCalledWith('/bookings'));
+    const keys = server.calls(bookingRoutes.create).map(({ headers }) => headers['idempotency-key']);
+    expect(new Set(keys).size).toBe(1);
+  });
+
+  it('stops offering 2 hours when the second is taken', async () => {
+    const { server } = club();
+    await openConfirm();
+    const next = { ...SLOT, starts_at: SLOT.ends_at, ends_at: '2027-03-10T20:00:00.000Z' };
+    server.push({ type: 'slot.changed', ...next, status: 'booked', revision: 2 });
+    await waitFor(() => expect(screen.queryByText('2 hours')).toBeNull());
+    expect(screen.getByRole('button', { name: 'Book · $40' })).toBeEnabled();
   });
 
   it('pays in the app by holding first', async () => {
@@ -168,36 +185,5 @@ describe('Booking Confirm', () => {
     await waitFor(() =>
       expect(server.calls(paymentRoutes.pay)).toMatchObject([{ body: { booking_id: BOOKING.id } }]),
     );
-  });
-});
-
-describe('a booking', () => {
-  it('is shared as text', async () => {
-    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-    club().server.on(bookingRoutes.list, {
-      items: [{ ...BOOKING, guests: ['Carla', 'Rui'] }],
-      next_cursor: null,
-    });
-    await renderScreen(<BookingsScreen />);
-    await press('Share');
-    expect(share).toHaveBeenCalledWith({
-      message: 'Padel 1 at Arena Sol: Wed 10 Mar, 18:00–19:00. With Carla, Rui.',
-    });
-  });
-
-  it.each([
-    ['keeps its 2 hours where they are free', 'Padel 2, 12:00', '14:00'],
-    ['shortens to one slot where only that is free', 'Padel 2, 21:00', '22:00'],
-  ])('that is moved %s', async (_, cell, end) => {
-    const twoHours = { ...BOOKING, ends_at: '2027-03-10T20:00:00.000Z' };
-    club().server.on(bookingRoutes.list, { items: [twoHours], next_cursor: null });
-    await renderScreen(<CourtsScreen move={BOOKING.id} />);
-    await screen.findByLabelText(`${cell}, free, $40`);
-    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-    fireEvent.press(screen.getByLabelText(`${cell}, free, $40`));
-    expect(router.push).toHaveBeenCalledWith({
-      pathname: '/book',
-      params: expect.objectContaining({ move: BOOKING.id, ends_at: `2027-03-10T${end}:00.000Z` }),
-    });
   });
 });

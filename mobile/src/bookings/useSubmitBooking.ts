@@ -50,8 +50,7 @@ export function useSubmitBooking(movedId: string | undefined): UseMutationResult
       if (unpaid) toast.info(unpaid);
       else toast.success(`${movedId ? 'Moved to' : made} ${booking.resource_name}`);
       if (Platform.OS !== 'web') void notificationAsync(NotificationFeedbackType.Success);
-      if (movedId) router.dismissTo('/bookings');
-      else router.replace('/bookings');
+      router.dismissTo('/bookings');
     },
   });
 }

@@ -1,7 +1,8 @@
 import { MINUTE, bookingRoutes, toInstant } from '@sports-complex/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { queryClient } from '@/api';
 import { ME, NOW, refusal, renderScreen } from '../../test';
-import { BOOKING, club } from '../../test/club';
+import { BOOKING, PADEL_2, SLOT, club } from '../../test/club';
 import { HomeScreen } from '.';
 
 jest.mock('@/challenges', () => ({ OpenChallenges: () => null }));
@@ -41,4 +42,19 @@ test('bookings that fail to load offer a retry', async () => {
   server.on(bookingRoutes.list, { items: [BOOKING], next_cursor: null });
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
   expect(await screen.findByText(/^Next booking/)).toBeVisible();
+});
+
+test('an offered slot that is taken gives way to another', async () => {
+  const { server, announce } = club();
+  const offer = { ...SLOT, resource_name: 'Padel 1', sport: 'padel' as const, price_cents: 4000 };
+  server.on(bookingRoutes.suggestions, { sport: 'padel', items: [offer] });
+  await renderScreen(<HomeScreen />);
+  await screen.findByText('Padel 1');
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  server.on(bookingRoutes.suggestions, {
+    sport: 'padel',
+    items: [{ ...offer, resource_id: PADEL_2.id, resource_name: 'Padel 2' }],
+  });
+  await announce('booked');
+  expect(await screen.findByText('Padel 2')).toBeVisible();
 });

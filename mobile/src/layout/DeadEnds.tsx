@@ -10,7 +10,7 @@ export function NotFoundScreen(): ReactNode {
       <EmptyState
         icon="compass-outline"
         title="There is nothing at this address"
-        action={{ label: 'Go to Home', onPress: () => router.replace('/') }}
+        action={{ label: 'Go to Home', onPress: () => router.dismissTo('/') }}
       />
     </Screen>
   );

@@ -1,15 +1,20 @@
-import { renderHook } from '@testing-library/react-native';
+import { renderHook, screen } from '@testing-library/react-native';
 import { useLinkingURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { setToken } from '@/api';
+import { renderScreen } from '../../test';
 import { openPendingLink, useKeepPendingLink } from './pending-link';
 
 jest.mock('expo-linking', () => ({ useLinkingURL: jest.fn() }));
 
-function openedAfter(url: string, token: string | null) {
+function open(url: string, token: string | null) {
   setToken(token);
   jest.mocked(useLinkingURL).mockReturnValue(url);
   renderHook(() => useKeepPendingLink(true));
+}
+
+function openedBySigningIn() {
+  setToken('fresh');
   openPendingLink();
   openPendingLink();
   return jest.mocked(router.navigate).mock.calls.flat();
@@ -23,9 +28,20 @@ test.each([
   ['https://arena.example.com/', []],
   ['https://arena.example.com/code?email=ana', []],
 ])('signing in from %s opens %j, once', (url, opened) => {
-  expect(openedAfter(url, null)).toEqual(opened);
+  open(url, null);
+  expect(openedBySigningIn()).toEqual(opened);
 });
 
-test('a link opened while signed in is not kept for the next member', () => {
-  expect(openedAfter('sportscomplex://events/7', 'token')).toEqual([]);
+test('a link outlasts a session that turns out to have ended', () => {
+  open('sportscomplex://events/7', 'expired');
+  openPendingLink();
+  expect(router.navigate).not.toHaveBeenCalled();
+  expect(openedBySigningIn()).toEqual(['/events/7']);
+});
+
+test('a link opened in a good session is not kept for the next member', async () => {
+  open('sportscomplex://events/7', 'test-token');
+  await renderScreen(null);
+  screen.unmount();
+  expect(openedBySigningIn()).toEqual([]);
 });

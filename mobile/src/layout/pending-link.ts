@@ -2,24 +2,30 @@ import { useLinkingURL } from 'expo-linking';
 import { type Href, router } from 'expo-router';
 import { useEffect } from 'react';
 import { currentToken } from '@/api';
+import { onServerMessage } from '@/realtime';
 
 /** A web origin, or a phone's `sportscomplex://`, where the path begins at once. */
 const ORIGIN = /^(https?:\/\/[^/?#]+|[\w+.-]+:)[/\\]*/;
 const LEADS_NOWHERE = /^\/(sign-in|sign-up|code|set-up)?\/?([?#]|$)/;
 
-let pending: string | null = null;
+/** `token` is the session that the link was opened in, which the server may yet refuse. */
+let pending: { path: string; token: string | null } | null = null;
 
-/** Keeps the link that a signed-out member opens, since the guard turns it into Sign in. */
+/** Keeps a link until a session is known to be good, since the guard turns it into Sign in otherwise. */
 export function useKeepPendingLink(isDeviceLoaded: boolean): void {
   const url = useLinkingURL();
   useEffect(() => {
-    if (!isDeviceLoaded || !url || currentToken()) return;
+    if (!isDeviceLoaded || !url) return;
     const path = url.replace(ORIGIN, '/');
-    if (!LEADS_NOWHERE.test(path)) pending = path;
+    if (!LEADS_NOWHERE.test(path)) pending = { path, token: currentToken() };
+    return onServerMessage(() => {
+      if (pending?.token === currentToken()) pending = null;
+    });
   }, [isDeviceLoaded, url]);
 }
 
 export function openPendingLink(): void {
-  if (pending) router.navigate(pending as Href);
+  if (!pending || pending.token === currentToken()) return;
+  router.navigate(pending.path as Href);
   pending = null;
 }

@@ -23,7 +23,7 @@ function NoSuchPlace(): ReactElement {
       <EmptyState
         icon="grid-outline"
         title="That slot is no longer offered"
-        action={{ label: 'Find a court', onPress: () => router.replace('/courts') }}
+        action={{ label: 'Find a court', onPress: () => router.dismissTo('/courts') }}
       />
     </Screen>
   );

@@ -2,9 +2,18 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { invalidateAll } from '@/api';
-import { NoBookings, useBookings, useUpcomingBookings } from '@/bookings';
+import { NO_BOOKINGS, useBookings, useUpcomingBookings } from '@/bookings';
 import { OpenChallenges } from '@/challenges';
-import { Button, Icon, IconButton, QueryState, Screen, SkeletonList, Text } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  Icon,
+  IconButton,
+  QueryState,
+  Screen,
+  SkeletonList,
+  Text,
+} from '@/components/ui';
 import { useComplex } from '@/complex';
 import { LatestEvents } from '@/events';
 import { ResultsToConfirm } from '@/matches';
@@ -67,7 +76,7 @@ export function HomeScreen(): ReactElement {
         />
       </View>
       <QueryState query={bookings} skeleton={<SkeletonList rows={1} />}>
-        {() => upcoming?.length === 0 && <NoBookings />}
+        {() => upcoming?.length === 0 && <EmptyState {...NO_BOOKINGS} />}
       </QueryState>
       <ResultsToConfirm />
       <OpenChallenges />

@@ -3,17 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { call, invalidate, useWrite } from '@/api';
 import { useCalendar } from '@/complex';
-import {
-  Badge,
-  Card,
-  EmptyState,
-  IconButton,
-  IconTile,
-  LoadMore,
-  QueryState,
-  Screen,
-  Text,
-} from '@/components/ui';
+import { Badge, Card, IconButton, IconTile, LoadMore, QueryState, Screen, Text } from '@/components/ui';
 import { useInbox, useUnreadCount } from '../hooks';
 import { KINDS } from '../kinds';
 import { openNotice } from '../links';
@@ -57,23 +47,22 @@ export function InboxScreen(): ReactNode {
         )
       }
     >
-      <QueryState query={inbox}>
-        {(notices) =>
-          notices.length === 0 ? (
-            <EmptyState
-              icon="notifications-outline"
-              title="Nothing here yet"
-              message="Reminders, invites, challenges and results arrive here."
-            />
-          ) : (
-            <View className="gap-2.5">
-              {notices.map((notice) => (
-                <NoticeRow key={notice.id} notice={notice} />
-              ))}
-              <LoadMore query={inbox} />
-            </View>
-          )
-        }
+      <QueryState
+        query={inbox}
+        empty={{
+          icon: 'notifications-outline',
+          title: 'Nothing here yet',
+          message: 'Reminders, invites, challenges and results arrive here.',
+        }}
+      >
+        {(notices) => (
+          <View className="gap-2.5">
+            {notices.map((notice) => (
+              <NoticeRow key={notice.id} notice={notice} />
+            ))}
+            <LoadMore query={inbox} />
+          </View>
+        )}
       </QueryState>
     </Screen>
   );

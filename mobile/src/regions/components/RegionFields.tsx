@@ -36,11 +36,17 @@ function Search({ placeholder, optionsIn, onPick }: List & { onPick: (value: str
         {(regions) => {
           const found = searchOptions(optionsIn(regions), typed);
           if (found.length === 0)
-            return <EmptyState icon="search-outline" title="Nothing found" message={placeholder} />;
+            return (
+              <EmptyState
+                icon="search-outline"
+                title="Nothing found"
+                message={`Try a ${placeholder.toLowerCase()}.`}
+              />
+            );
           return (
             <View className="gap-2">
               {found.slice(0, MAX_SHOWN).map(({ value, title, subtitle }) => (
-                <ListRow key={value} title={title} subtitle={subtitle} onPress={() => onPick(value)} />
+                <ListRow key={value} dense title={title} subtitle={subtitle} onPress={() => onPick(value)} />
               ))}
               {found.length > MAX_SHOWN && (
                 <Text variant="small" tone="muted" className="text-center">
@@ -77,6 +83,8 @@ function RegionField<I extends FieldValues, O>({
   return (
     <Field label={list.label} hint={hint} error={fieldState.error?.message}>
       <ListRow
+        dense
+        subtitleLines={1}
         title={title}
         subtitle={chosen?.subtitle}
         accessibilityLabel={`${list.label}: ${title}, ${chosen?.subtitle ?? 'change it'}`}
@@ -104,22 +112,10 @@ function currencyOptions({ currencies }: Regions): Option[] {
 
 export function TimeZoneField<I extends FieldValues, O>(bound: Bound<I, O>): ReactNode {
   return (
-    <RegionField
-      {...bound}
-      label="Time zone"
-      placeholder="Type a country or a large city"
-      optionsIn={zoneOptions}
-    />
+    <RegionField {...bound} label="Time zone" placeholder="Country or large city" optionsIn={zoneOptions} />
   );
 }
 
 export function CurrencyField<I extends FieldValues, O>(bound: Bound<I, O>): ReactNode {
-  return (
-    <RegionField
-      {...bound}
-      label="Currency"
-      placeholder="Type its name or code"
-      optionsIn={currencyOptions}
-    />
-  );
+  return <RegionField {...bound} label="Currency" placeholder="Name or code" optionsIn={currencyOptions} />;
 }

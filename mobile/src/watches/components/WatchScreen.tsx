@@ -9,12 +9,12 @@ export function WatchScreen({ params }: { params: unknown }): ReactElement {
   return (
     <Screen title="Watch a time" backTo="/courts">
       {wanted ? (
-        <WatchChoice wanted={wanted} onDone={() => router.replace('/bookings')} />
+        <WatchChoice wanted={wanted} onDone={() => router.dismissTo('/bookings')} />
       ) : (
         <EmptyState
           icon="notifications-outline"
           title="Tap a booked slot to watch it"
-          action={{ label: 'Open the courts', onPress: () => router.replace('/courts') }}
+          action={{ label: 'Open the courts', onPress: () => router.dismissTo('/courts') }}
         />
       )}
     </Screen>
