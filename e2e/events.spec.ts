@@ -1,5 +1,6 @@
 import { eventRoutes, registrationRoutes } from '@sports-complex/contract';
 import { expect, expectAccessible, test } from './fixtures';
+import { button } from './locators';
 import { addPhoto, expectUprightAndSmall } from './photo-steps';
 
 function addEvent(club, fields) {
@@ -18,7 +19,6 @@ function addEvent(club, fields) {
   return club.staff.call(eventRoutes.create, { body });
 }
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const registered = (page) => page.getByRole('list', { name: 'Registered players' }).getByRole('listitem');
 
 test('check 8: a waitlisted player is confirmed and notified when a registrant cancels', async ({ club }) => {

@@ -1,5 +1,6 @@
 import { bookingRoutes, matchRoutes } from '@sports-complex/contract';
 import { expect, expectAccessible, test } from './fixtures';
+import { button } from './locators';
 import { addPhoto, expectUprightAndSmall } from './photo-steps';
 
 const STRAIGHT_SETS = [
@@ -33,7 +34,6 @@ async function enterSets(page, sets) {
   }
 }
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const standing = (page, position, name, points) =>
   button(page, new RegExp(`^${position} ${name} .* ${points}$`));
 

@@ -3,27 +3,31 @@ import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { call, invalidate } from '@/api';
-import { Button, EmptyState, ListRow, QueryState, Screen, Segmented, Text } from '@/components/ui';
+import { Button, ListRow, QueryState, Screen, Segmented, Text } from '@/components/ui';
 import { type FactSubject, FactSheet } from './FactSheet';
 import { UnansweredQuestions } from './UnansweredQuestions';
 
 function Facts({ onEdit }: { onEdit(subject: FactSubject): void }): ReactElement {
-  const facts = useQuery({ queryKey: ['facts', 'list'], queryFn: () => call(assistantRoutes.facts) });
+  const facts = useQuery({
+    queryKey: ['facts', 'list'],
+    queryFn: () => call(assistantRoutes.facts),
+    select: ({ items }) => items,
+  });
   return (
     <>
       <Text variant="small" tone="muted">
         The assistant answers from these at once. It already knows the hours, prices and booking rules.
       </Text>
-      <QueryState query={facts}>
-        {({ items }) => (
+      <QueryState
+        query={facts}
+        empty={{
+          icon: 'sparkles-outline',
+          title: 'No facts yet',
+          message: 'Start with what members ask the desk: parking, racket rental, showers, lessons.',
+        }}
+      >
+        {(items) => (
           <View className="gap-2.5">
-            {items.length === 0 && (
-              <EmptyState
-                icon="sparkles-outline"
-                title="No facts yet"
-                message="Start with what members ask the desk: parking, racket rental, showers, lessons."
-              />
-            )}
             {items.map((fact) => (
               <ListRow
                 key={fact.id}

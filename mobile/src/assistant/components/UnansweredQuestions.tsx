@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { call, usePagedQuery, useWrite } from '@/api';
 import { useCalendar } from '@/complex';
-import { Button, Card, EmptyState, LoadMore, QueryState, Text } from '@/components/ui';
+import { Button, Card, LoadMore, QueryState, Text } from '@/components/ui';
 
 export function UnansweredQuestions({
   onAnswer,
@@ -18,16 +18,16 @@ export function UnansweredQuestions({
     outdates: ['facts'],
   });
   return (
-    <QueryState query={questions}>
+    <QueryState
+      query={questions}
+      empty={{
+        icon: 'chatbubbles-outline',
+        title: 'Nothing unanswered',
+        message: "Questions that the assistant can't answer show here, without names.",
+      }}
+    >
       {(items) => (
         <View className="gap-2.5">
-          {items.length === 0 && (
-            <EmptyState
-              icon="chatbubbles-outline"
-              title="Nothing unanswered"
-              message="Questions that the assistant can't answer show here, without names."
-            />
-          )}
           {items.map((question) => (
             <Card key={question.id}>
               <View className="gap-1">

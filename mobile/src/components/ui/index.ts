@@ -38,7 +38,7 @@ export { ShortList } from './ShortList';
 export { Skeleton, SkeletonList } from './Skeleton';
 export { Stripes } from './Stripes';
 export { Surface, type Tone } from './Surface';
-export { Text } from './Text';
+export { PinnedText, Text } from './Text';
 export { TextField } from './TextField';
 export { ToastHost } from './ToastHost';
 export { Toggle } from './Toggle';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { EmptyState, QueryState, Section, Skeleton } from '@/components/ui';
+import { QueryState, Section, Skeleton } from '@/components/ui';
 import { useEvents } from '../hooks';
 import { openEvent } from '../navigation';
 import { EventRow } from './EventRow';
@@ -15,17 +15,17 @@ export function LatestEvents(): ReactElement {
       title="Latest events"
       action={hasMore ? { label: 'See all', onPress: () => router.navigate('/events') } : undefined}
     >
-      <QueryState query={events} skeleton={<Skeleton className="h-24" />}>
+      <QueryState
+        query={events}
+        skeleton={<Skeleton className="h-24" />}
+        empty={{
+          icon: 'calendar-outline',
+          title: 'No events scheduled',
+          message: 'Tournaments, clinics and socials will show here.',
+        }}
+      >
         {(items) =>
-          items.length === 0 ? (
-            <EmptyState
-              icon="calendar-outline"
-              title="No events scheduled"
-              message="Tournaments, clinics and socials will show here."
-            />
-          ) : (
-            items.slice(0, SHOWN).map((event) => <EventRow key={event.id} event={event} onOpen={openEvent} />)
-          )
+          items.slice(0, SHOWN).map((event) => <EventRow key={event.id} event={event} onOpen={openEvent} />)
         }
       </QueryState>
     </Section>

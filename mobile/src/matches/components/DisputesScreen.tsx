@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button, Card, EmptyState, LoadMore, QueryState, Screen } from '@/components/ui';
+import { Button, Card, LoadMore, QueryState, Screen } from '@/components/ui';
 import { useDisputes } from '../hooks';
 import { recorderOf } from '../sides';
 import { Scoreboard } from './Scoreboard';
@@ -10,17 +10,17 @@ export function DisputesScreen(): ReactElement {
   const disputes = useDisputes();
   return (
     <Screen title="Disputes" backTo="/admin" onRefresh={disputes.refetch}>
-      <QueryState query={disputes}>
+      <QueryState
+        query={disputes}
+        empty={{
+          icon: 'checkmark-done-outline',
+          title: 'No disputes',
+          message: "To void a confirmed match, open it from a player's profile.",
+          action: { label: 'Find a player', onPress: () => router.push('/players') },
+        }}
+      >
         {(matches) => (
           <>
-            {matches.length === 0 && (
-              <EmptyState
-                icon="checkmark-done-outline"
-                title="No disputes"
-                message="To void a confirmed match, open it from a player's profile."
-                action={{ label: 'Find a player', onPress: () => router.push('/players') }}
-              />
-            )}
             {matches.map((match) => (
               <Card key={match.id}>
                 <Scoreboard match={match} />

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { EmptyState, IconButton, LoadMore, QueryState, Screen } from '@/components/ui';
+import { IconButton, LoadMore, QueryState, Screen } from '@/components/ui';
 import { useFriends, useSetFriend } from '../hooks';
 import { PlayerRow } from './PlayerRow';
 
@@ -16,34 +16,33 @@ export function FriendsScreen(): ReactElement {
       onRefresh={friends.refetch}
       actions={<IconButton icon="person-add-outline" label="Add a friend" onPress={findPlayer} />}
     >
-      <QueryState query={friends}>
-        {(players) =>
-          players.length === 0 ? (
-            <EmptyState
-              icon="people-outline"
-              title="No friends yet"
-              message="Add the people you play with to see where they stand."
-              action={{ label: 'Find a player', onPress: findPlayer }}
-            />
-          ) : (
-            <View className="gap-2">
-              {players.map((player) => (
-                <View key={player.id} className="flex-row items-center gap-2">
-                  <View className="flex-1">
-                    <PlayerRow player={player} onPress={() => router.push(`/players/${player.id}`)} />
-                  </View>
-                  <IconButton
-                    icon="person-remove-outline"
-                    label={`Remove ${player.name} from friends`}
-                    writes
-                    onPress={() => setFriend.mutate({ id: player.id, isFriend: false })}
-                  />
+      <QueryState
+        query={friends}
+        empty={{
+          icon: 'people-outline',
+          title: 'No friends yet',
+          message: 'Add the people you play with to see where they stand.',
+          action: { label: 'Find a player', onPress: findPlayer },
+        }}
+      >
+        {(players) => (
+          <View className="gap-2">
+            {players.map((player) => (
+              <View key={player.id} className="flex-row items-center gap-2">
+                <View className="flex-1">
+                  <PlayerRow player={player} onPress={() => router.push(`/players/${player.id}`)} />
                 </View>
-              ))}
-              <LoadMore query={friends} />
-            </View>
-          )
-        }
+                <IconButton
+                  icon="person-remove-outline"
+                  label={`Remove ${player.name} from friends`}
+                  writes
+                  onPress={() => setFriend.mutate({ id: player.id, isFriend: false })}
+                />
+              </View>
+            ))}
+            <LoadMore query={friends} />
+          </View>
+        )}
       </QueryState>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import type { Season } from '@sports-complex/contract';
 import { type ReactElement, useState } from 'react';
-import { Button, EmptyState, QueryState, Screen, Text } from '@/components/ui';
+import { Button, QueryState, Screen, Text } from '@/components/ui';
 import { useSeasons } from '../hooks';
 import { SeasonList } from './SeasonList';
 import { SeasonSheet } from './SeasonSheet';
@@ -16,18 +16,15 @@ export function SeasonsScreen(): ReactElement {
       footer={<Button label="Open the next season" writes onPress={() => setEditing({})} />}
     >
       <Text tone="muted">A season stays active, even past its end date, until you open the next.</Text>
-      <QueryState query={seasons}>
-        {(items) =>
-          items.length === 0 ? (
-            <EmptyState
-              icon="trophy-outline"
-              title="No seasons yet"
-              message="Open one to start the ranking."
-            />
-          ) : (
-            <SeasonList seasons={items} onPick={(season) => setEditing({ season })} />
-          )
-        }
+      <QueryState
+        query={seasons}
+        empty={{
+          icon: 'trophy-outline',
+          title: 'No seasons yet',
+          message: 'Open one to start the ranking.',
+        }}
+      >
+        {(items) => <SeasonList seasons={items} onPick={(season) => setEditing({ season })} />}
       </QueryState>
       {editing && <SeasonSheet {...editing} onClose={() => setEditing(undefined)} />}
     </Screen>

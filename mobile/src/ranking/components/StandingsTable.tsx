@@ -3,7 +3,7 @@ import type { RankingPage } from '@sports-complex/contract';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { LoadMore, Text, usePullToRefresh } from '@/components/ui';
+import { LoadMore, PinnedText, Text, usePullToRefresh } from '@/components/ui';
 import { StandingRow } from './StandingRow';
 
 type Props = { page: RankingPage; query: UseInfiniteQueryResult<RankingPage>; footer: ReactElement | null };
@@ -50,13 +50,16 @@ export function StandingsTable({ page: { items, sport, season, me }, query, foot
       />
       <View className="py-3">
         {me ? (
-          <StandingRow
-            row={me}
-            sport={sport}
-            isMe
-            title="You"
-            className="rounded-card border border-gold/40"
-          />
+          <PinnedText>
+            {' '}
+            <StandingRow
+              row={me}
+              sport={sport}
+              isMe
+              title="You"
+              className="rounded-card border border-gold/40"
+            />
+          </PinnedText>
         ) : (
           <Text variant="small" tone="muted" className="text-center">
             {season?.active ? 'Play a match to join the ranking' : 'You were not ranked in this season'}

@@ -13,8 +13,8 @@ const ABOUT_ONESELF =
 const EVENT_NOUNS = 'events?|clinics?|tournaments?|happening|going on|whats on';
 /** What the first lines about an event answer. */
 export const EVENT_BASICS =
-  'start end finish fee entry full spot left room space sign register join enter put waiting list waitlist accept decline invite cancel withdraw';
-const ABOUT_AN_EVENT = 'it|how much|how many|we pay|accept|waiting list|waitlist';
+  'start end finish fee entry full spot left room space sign register join enter put waiting list waitlist accept decline invite partner someone cancel withdraw';
+const ABOUT_AN_EVENT = 'it|how much|how many|we pay|accept|partner|invite|waiting list|waitlist';
 const NOT_THE_EVENT = 'SPORT|COURT|courts?|book\\w*|game|play|thanks|got it|credit';
 export const BARE_YES = '^(?:ok|yes|sure|sounds good)(?: please)?(?: \\.)?$';
 const OWN_BOOKING = 'my|our|booking|reservation|booked|reschedule|move|postpone|cancel';
@@ -83,8 +83,14 @@ export function intentInContext(clause: Clause, { memory }: Context): Intent {
     if (isSearching && shape.has('TIME')) return 'follow_up';
     if (intent === 'greeting' && shape.has('SPORT')) return 'find_court';
   }
-  if (intent === 'booking_rules' && subject === 'find_kiosk' && shape.has('fits?|holds?|seats?|capacity'))
+  if (subject === 'find_kiosk' && shape.has('how many .*(?:fits?|holds?|seats?)|capacity'))
     return 'find_kiosk';
+  if (intent === 'override' && isSearching && shape.has('the (?:NUMBER|TIME)') && saysOnly(shape.text))
+    return 'follow_up';
+  if (intent === 'prices' && shape.has('cheapest') && hasWhen(clause) && !shape.has(KIOSK))
+    return 'find_court';
+  if (intent === 'cancel_policy' && subject === 'cancel_booking' && shape.has('how (?:do|can) i cancel'))
+    return 'cancel_booking';
   if (intent === 'courts' && (hasWhen(clause) || (isSearching && shape.has(CARRIES_ON)))) return 'find_court';
   if (intent === 'my_bookings' && hasWhen(clause) && !shape.has(ABOUT_ONESELF)) return 'find_court';
   if (intent === 'cancel_booking' && shape.has('any (?:SPORT|courts?)') && !shape.has('my|cancel'))

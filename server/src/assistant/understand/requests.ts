@@ -23,6 +23,7 @@ const ABOUT_THE_COMPLEX: Intent[] = [
 
 const OWN_WATCHES =
   '(?:my|stop|remove|delete|cancel|am i) (?:the )?(?:watch(?:es|ing)|slot alerts?)|(?:stop|remove|delete|cancel) (?:my|the|that) watch';
+const AND_A_COURT = '(?:and|plus|also) an? (?:SPORT )?court';
 const HOLIDAYS = 'holidays?|easter|christmas|new years?';
 
 /** "How much is the sauna" has the form of a question about prices, and a subject that the settings don't hold. */
@@ -52,7 +53,12 @@ function ownRequests(
         ? followUp(clause, context)
         : [courtSearchOf(clause, context)];
     case 'find_kiosk':
-      return [kioskSearchOf(clause, context)];
+      return [
+        kioskSearchOf(clause, context),
+        ...(clause.shape.has(AND_A_COURT)
+          ? [courtSearchOf({ ...clause, time: null, number: null }, context)]
+          : []),
+      ];
     case 'follow_up':
       return clause.sports.length > 1
         ? ownRequests('find_court', clause, context)
