@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type ServerMessage, type Topic, toInstant } from '@sports-complex/contract';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import pLimit from 'p-limit';
 import { SIGNAL_CHANNEL } from '../db/connection';
 import { PLAN_ONCE, type Queries } from '../db/queries';
@@ -67,13 +67,12 @@ export async function write<T>(services: Services, change: (tx: Write) => Promis
   async function inTransaction(db: Db): Promise<{ tx: Write; result: T }> {
     const { rows } = await TAKE_LOCK.execute(db);
     const tx = new Write(services, db, services.clock.now(), Number(rows[0]?.value));
-    const result = await change(tx);
-    const payloads = packSignals(tx.signals(), receipt);
-    await sql`${PLAN_ONCE} select pg_notify(${SIGNAL_CHANNEL}, unnest(${payloads}::text[]))`.execute(db);
-    return { tx, result };
+    return { tx, result: await change(tx) };
   }
+  const announce = ({ tx }: { tx: Write }): RawBuilder<unknown> =>
+    sql`${PLAN_ONCE} select pg_notify(${SIGNAL_CHANNEL}, unnest(${packSignals(tx.signals(), receipt)}::text[]))`;
   const { tx, result } = await services.signals.hearing(receipt, () =>
-    writeQueue(services)(() => services.transaction(inTransaction)),
+    writeQueue(services)(() => services.transaction(inTransaction, announce)),
   );
   for (const effect of tx.afterCommit) effect();
   return result;

@@ -23,6 +23,14 @@ describe('a transaction', () => {
     expect(await thousands()).toBe(2);
   });
 
+  it('commits nothing if its closing statement fails', async () => {
+    const before = await thousands();
+    await expect(server.services.transaction(bump, () => sql`select 1 / 0`)).rejects.toThrow(
+      'division by zero',
+    );
+    expect(await thousands()).toBe(before);
+  });
+
   it('refuses a statement that comes after its end', async () => {
     const ended = await server.services.transaction(async (db) => {
       await sql`select`.execute(db);

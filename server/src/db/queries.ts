@@ -1,4 +1,4 @@
-import { Kysely, PostgresDialect, type PostgresPoolClient, sql } from 'kysely';
+import { Kysely, PostgresDialect, type PostgresPoolClient, type RawBuilder, sql } from 'kysely';
 import type pg from 'pg';
 import type { Db, Tables } from './schema';
 
@@ -6,8 +6,11 @@ type Pool = { connect(): Promise<pg.PoolClient>; end(): Promise<void> };
 
 export type Queries = {
   db: Db;
-  /** Unlike Kysely's own, it sends statements without waiting for earlier ones. Rolls back if `work` throws. */
-  transaction<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  /**
+   * Unlike Kysely's own, it sends statements without waiting for earlier ones. Rolls back if `work` throws.
+   * The statement that `closingOf` gives shares the commit's round trip.
+   */
+  transaction<T>(work: (db: Db) => Promise<T>, closingOf?: (result: T) => RawBuilder<unknown>): Promise<T>;
 };
 
 const PLAN_MARK = '/* plan once */';
@@ -39,7 +42,7 @@ export function queriesOn(pool: Pool): Queries {
     return lend(client, () => client.release());
   }
 
-  async function transaction<T>(work: (db: Db) => Promise<T>): Promise<T> {
+  const transaction: Queries['transaction'] = async (work, closingOf) => {
     const client = await pool.connect();
     const shared = lend(client, () => {});
     const db = builderOn(
@@ -49,7 +52,8 @@ export function queriesOn(pool: Pool): Queries {
     try {
       // Destroyed with the work, so that a stray query fails rather than joins someone else's transaction.
       const [, result] = await Promise.all([client.query('begin'), work(db).finally(() => db.destroy())]);
-      await client.query('commit');
+      const closing = closingOf?.(result).compile(db);
+      await Promise.all([closing && shared.query(closing.sql, closing.parameters), client.query('commit')]);
       return result;
     } catch (error) {
       await client.query('rollback');
@@ -57,7 +61,7 @@ export function queriesOn(pool: Pool): Queries {
     } finally {
       client.release();
     }
-  }
+  };
 
   return { db: builderOn(connect, () => pool.end()), transaction };
 }

@@ -2,7 +2,15 @@ import { type ReactElement, memo, useEffect, useState } from 'react';
 import { Animated, Pressable, StyleSheet, Text, View } from 'react-native';
 import { Icon } from '@/components/ui';
 import { colors } from '@/theme';
-import { CELL_BOX, type CellFaceProps, DETAIL_TYPE, LOOKS, MAX_GRID_FONT_SCALE, frameOf, linesOf } from '../cell-view';
+import {
+  CELL_BOX,
+  type CellFaceProps,
+  DETAIL_TYPE,
+  LOOKS,
+  MAX_GRID_FONT_SCALE,
+  frameOf,
+  linesOf,
+} from '../cell-view';
 
 const HIGHLIGHT_MILLIS = 1200;
 
@@ -35,16 +43,22 @@ export const CellFace = memo(function CellFace(cell: CellFaceProps) {
       {cell.highlight > 0 && <Highlight key={cell.highlight} />}
       <View className="max-w-full flex-row items-center gap-1">
         {cell.icon && <Icon name={cell.icon} size={13} tone={tone} />}
-        <Text
-          numberOfLines={linesOf(cell)}
-          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-          className={`shrink text-center ${type} ${ink}`}
-        >
-          {cell.text}
-        </Text>
+        {cell.text ? (
+          <Text
+            numberOfLines={linesOf(cell)}
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            className={`shrink text-center ${type} ${ink}`}
+          >
+            {cell.text}
+          </Text>
+        ) : null}
       </View>
       {cell.detail ? (
-        <Text numberOfLines={1} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} className={`${DETAIL_TYPE} ${ink}`}>
+        <Text
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+          className={`${DETAIL_TYPE} ${ink}`}
+        >
           {cell.detail}
         </Text>
       ) : null}

@@ -15,17 +15,25 @@ export const CellFace = memo(function CellFace(cell: CellFaceProps) {
       className={`flex flex-col [contain:strict] ${CELL_BOX} ${box} ${ink}`}
     >
       {cell.highlight > 0 && (
-        <span key={cell.highlight} data-testid="highlight" className="absolute inset-0 animate-highlight bg-gold opacity-0" />
+        <span
+          key={cell.highlight}
+          data-testid="highlight"
+          className="absolute inset-0 animate-highlight bg-gold opacity-0"
+        />
       )}
-      <span className={`relative max-w-full ${type} ${linesOf(cell) > 1 ? 'line-clamp-2 break-words' : 'truncate'}`}>
+      <span
+        className={`relative max-w-full ${type} ${linesOf(cell) > 1 ? 'line-clamp-2 break-words' : 'truncate'}`}
+      >
         {cell.icon && (
-          <span className="mr-1 align-[-2px]">
+          <span className={cell.text ? 'mr-1 align-[-2px]' : 'align-[-2px]'}>
             <Icon name={cell.icon} size={13} tone={tone} />
           </span>
         )}
         {cell.text}
       </span>
-      {cell.detail ? <span className={`relative max-w-full truncate ${DETAIL_TYPE}`}>{cell.detail}</span> : null}
+      {cell.detail ? (
+        <span className={`relative max-w-full truncate ${DETAIL_TYPE}`}>{cell.detail}</span>
+      ) : null}
     </button>
   );
 });

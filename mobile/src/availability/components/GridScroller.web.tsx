@@ -1,4 +1,11 @@
-import { type CSSProperties, type ReactElement, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import {
+  type CSSProperties,
+  type ReactElement,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import { colors } from '@/theme';
 import { END_PADDING, TIME_COLUMN_WIDTH } from '../grid-window';
@@ -45,13 +52,16 @@ export function GridScroller({
       onScroll={({ currentTarget }) => onScroll({ x: currentTarget.scrollLeft, y: currentTarget.scrollTop })}
     >
       <div style={{ width: TIME_COLUMN_WIDTH + content.width + END_PADDING, minWidth: '100%' }}>
-        <div style={{ ...PINNED, top: 0, zIndex: 2, display: 'flex' }}>
-          <div style={PINNED_COLUMN} />
-          {heading}
-        </div>
-        <div style={{ display: 'flex' }}>
-          <div style={PINNED_COLUMN}>{times}</div>
-          <View style={content}>{children}</View>
+        {/* The heading is pinned only inside this, so it leaves with the last row. */}
+        <div>
+          <div style={{ ...PINNED, top: 0, zIndex: 2, display: 'flex' }}>
+            <div style={PINNED_COLUMN} />
+            {heading}
+          </div>
+          <div style={{ display: 'flex' }}>
+            <div style={PINNED_COLUMN}>{times}</div>
+            <View style={content}>{children}</View>
+          </div>
         </div>
         <div style={{ position: 'sticky', left: 0, width: 'fit-content' }}>{footer}</div>
       </div>
