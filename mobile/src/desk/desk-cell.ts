@@ -40,7 +40,7 @@ type Wording = { money: (cents: number) => string; calendar: Calendar };
 export function viewOf(cell: DeskCell, slot: Span, { money, calendar }: Wording): CellView {
   switch (cell.kind) {
     case 'free':
-      return { look: 'free', text: '', icon: 'add', label: 'free' };
+      return { look: 'free', text: '+', label: 'free' };
     case 'past':
       return { look: 'past', text: 'Past', label: 'past', disabled: true };
     case 'loading':
