@@ -6,7 +6,7 @@ import { write } from '../src/core/write';
 import { openInMemory } from '../src/db/embedded';
 import { openPostgres } from '../src/db/postgres';
 
-/** With TEST_DATABASE_URL set, every test runs on PostgreSQL, where races are real. */
+/** With TEST_DATABASE_URL set, every test runs on PostgreSQL, where races are real. It needs a superuser. */
 export const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
 async function administer(statement) {
@@ -23,8 +23,10 @@ export async function createPostgresDatabase() {
   return { url: url.href, drop: () => administer(`drop database ${name} with (force)`) };
 }
 
+export const emptySnapshot = () => new Blob([readFileSync(inject('emptySnapshot'))]);
+
 export async function openTestDatabase() {
-  if (!onPostgres) return openInMemory(new Blob([readFileSync(inject('emptySnapshot'))]));
+  if (!onPostgres) return openInMemory(emptySnapshot());
   const { url, drop } = await createPostgresDatabase();
   const database = openPostgres(url);
   return { ...database, close: () => database.close().then(drop) };

@@ -26,7 +26,8 @@ export function eventually(check) {
 
 /** The bundled command as a process of its own, which ends with the test. */
 export function launch(args, env = {}, nodeFlags = []) {
-  const child = spawn(process.execPath, [...nodeFlags, inject('command'), ...args], {
+  // These processes end before the optimising compiler would pay for itself.
+  const child = spawn(process.execPath, ['--liftoff-only', ...nodeFlags, inject('command'), ...args], {
     env: { PORT: '0', HOST: '127.0.0.1', RATE_LIMITS: 'off', SETUP_CODE: '123456', ...env },
   });
   const printed = { stdout: '', stderr: '' };

@@ -113,6 +113,13 @@ describe('confirming and disputing', () => {
       expect((await bia.post(`/matches/${id}/dispute`)).body.code).toBe('match_confirmed');
   });
 
+  it('names a lone opponent once in the notice of a dispute', async () => {
+    await bia.post(`/matches/${(await pending(ana, bia)).id}/dispute`);
+    expect((await latestNotice(ana)).text).toBe(
+      'Your Padel win over Bia (6–4, 6–3) is disputed. Staff will decide it.',
+    );
+  });
+
   it('leaves a disputed match to staff, never to the timer or a partner', async () => {
     const match = await pending(ana, [bia, caio]);
     expect((await bia.post(`/matches/${match.id}/dispute`)).body.status).toBe('disputed');

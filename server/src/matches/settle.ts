@@ -62,12 +62,13 @@ export async function disputeMatch(tx: Write, actor: Actor, id: string): Promise
   if (match.status !== 'pending') throw closed(match.status);
   if (match.confirms_at <= tx.instant) throw closed('confirmed');
   const disputer = namesOf(match, [actor.id]);
-  await tellPlayers(
-    tx,
-    match,
-    actor.id,
-    (side) => `${disputer} disputed your ${describeFor(match, side)}. Staff will decide it.`,
-  );
+  await tellPlayers(tx, match, actor.id, (side) => {
+    const result = describeFor(match, side);
+    // With one opponent, the result already says who it was.
+    const news =
+      answerersOf(match).length > 1 ? `${disputer} disputed your ${result}` : `Your ${result} is disputed`;
+    return `${news}. Staff will decide it.`;
+  });
   const players = [...match.side_a, ...match.side_b];
   const text = `${disputer} disputed a result. Confirm or void it.`;
   await notifyStaff(

@@ -183,7 +183,10 @@ describe('seasons', () => {
     await ana.post(`/matches/${straddling.id}/confirm`);
     expect(await tableOf(ana)).toEqual(['Bia 10', 'Ana 2']);
     expect(await tableOf(ana, `sport=padel&season_id=${old.season_id}`)).toEqual(['Ana 10', 'Bia 2']);
-    expect((await ana.get('/seasons')).body.items.map(({ active }) => active)).toEqual([true, false]);
+    expect((await ana.get('/seasons')).body.items).toMatchObject([
+      { active: true },
+      { active: false, ends_on: '2027-03-10' },
+    ]);
   });
 
   it('keep the matches confirmed in them, also for a void', async () => {

@@ -1,4 +1,5 @@
 import { SEASON_DAYS, type Season, type SeasonDetails, shiftDate } from '@sports-complex/contract';
+import { sql } from 'kysely';
 import { catalogIn } from '../complex';
 import { missing } from '../core/errors';
 import type { Write } from '../core/write';
@@ -21,7 +22,10 @@ export function readSeason(db: Db, id: string): Promise<Season> {
 }
 
 export async function openSeason(tx: Write, details: SeasonDetails): Promise<Season> {
-  await tx.db.updateTable('seasons').set({ active: false }).where('active', '=', true).execute();
+  const today = (await catalogIn(tx)).calendar.dateOf(tx.now);
+  // A season that is cut short ends today.
+  const ends_on = sql<string>`greatest(starts_on, least(ends_on, ${today}))`;
+  await tx.db.updateTable('seasons').set({ active: false, ends_on }).where('active', '=', true).execute();
   tx.outdate('everyone', 'ranking');
   return tx.db
     .insertInto('seasons')

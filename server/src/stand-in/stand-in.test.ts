@@ -1,12 +1,18 @@
 import { API_PREFIX, accountRoutes } from '@sports-complex/contract';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { emptySnapshot } from '../../test/database';
 import { readSettings } from '../core/settings';
 import { buildStandIn } from '.';
 
 function useStandIn({ empty }) {
   let app;
   beforeAll(async () => {
-    ({ app } = await buildStandIn({ settings: readSettings({}), empty, cannedAssistant: false }));
+    ({ app } = await buildStandIn({
+      settings: readSettings({}),
+      empty,
+      cannedAssistant: false,
+      snapshot: emptySnapshot(),
+    }));
   });
   afterAll(() => app.close());
   return async (path, { payload = undefined, token = '' } = {}) => {
