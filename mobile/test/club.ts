@@ -9,33 +9,12 @@ import {
 } from '@sports-complex/contract';
 import { act } from '@testing-library/react-native';
 import { fakeServer } from './fake-server';
-import { COMPLEX, ME, NOW } from './fixtures';
+import { COMPLEX, DESK_BOOKING } from './fixtures';
 
 export const [PADEL_1, PADEL_2] = COMPLEX.courts;
 export const TIMETABLE = { calendar: calendarFromOffsets(COMPLEX.utc_offsets), hours: COMPLEX.hours };
-export const SLOT = {
-  resource_id: PADEL_1.id,
-  starts_at: '2027-03-10T18:00:00.000Z',
-  ends_at: '2027-03-10T19:00:00.000Z',
-};
-export const BOOKING: Booking = {
-  ...SLOT,
-  id: '00000000-0000-4000-8000-0000000000b1',
-  user_id: ME.id,
-  opponent_id: null,
-  resource_type: 'court',
-  resource_name: 'Padel 1',
-  sport: 'padel',
-  guests: [],
-  status: 'confirmed',
-  cancel_reason: null,
-  pay_method: 'desk',
-  payment_status: 'none',
-  price_cents: 4000,
-  hold_expires_at: null,
-  match_id: null,
-  created_at: NOW,
-};
+export const BOOKING: Booking = DESK_BOOKING;
+export const SLOT = { resource_id: PADEL_1.id, starts_at: BOOKING.starts_at, ends_at: BOOKING.ends_at };
 
 export function freeGrid(date: string, revision = 1): CourtGrid {
   const slots = slotsOn(TIMETABLE, 'court', date);
