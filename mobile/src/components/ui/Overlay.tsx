@@ -11,7 +11,8 @@ export function Overlay({ label, onClose, children }: Props): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       // On the web a modal has no role, Escape or focus trap until its own fade ends, so CSS fades it there.
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      // iOS may refuse a modal while another fades out, and one sheet often replaces another.
+      animationType={Platform.OS === 'android' ? 'fade' : 'none'}
       aria-label={label}
       onRequestClose={onClose}
     >
