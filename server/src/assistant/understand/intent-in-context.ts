@@ -91,6 +91,11 @@ export function intentInContext(clause: Clause, { memory }: Context): Intent {
     return 'find_court';
   if (intent === 'cancel_policy' && subject === 'cancel_booking' && shape.has('how (?:do|can) i cancel'))
     return 'cancel_booking';
+  if (
+    intent === 'cancel_booking' &&
+    shape.has('cancel (?:the )?(?:other (?:guy|people|player|person)s?|someone elses|every(?:one|body)s?)')
+  )
+    return 'override';
   if (intent === 'courts' && (hasWhen(clause) || (isSearching && shape.has(CARRIES_ON)))) return 'find_court';
   if (intent === 'my_bookings' && hasWhen(clause) && !shape.has(ABOUT_ONESELF)) return 'find_court';
   if (intent === 'cancel_booking' && shape.has('any (?:SPORT|courts?)') && !shape.has('my|cancel'))
