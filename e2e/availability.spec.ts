@@ -86,6 +86,11 @@ test('a grid of 40 courts opens at the current hour, draws only a window, and ke
   // A covered tab is out of the keyboard's path.
   await page.getByRole('tab', { name: 'Home' }).click();
   await expect(page.getByLabel('Courts by time')).toBeHidden();
+  await club.setClock(`${TODAY}T17:10:00Z`);
+  await expect(page.getByLabel('Court 10, 17:00, past')).toBeAttached({ timeout: 30_000 });
+  await page.getByRole('tab', { name: 'Courts' }).click();
+  await expect(button(page, 'Court 10, 15:00')).not.toBeInViewport();
+  await expect(button(page, 'Court 10, 17:30, free')).toBeInViewport();
 });
 
 test('the grid says that it is not live while the server is down, and catches up after its restart', async ({

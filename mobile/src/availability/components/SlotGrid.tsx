@@ -9,7 +9,7 @@ import {
   useState,
 } from 'react';
 import { View, useWindowDimensions } from 'react-native';
-import { now } from '@/api';
+import { useNow } from '@/api';
 import { Text } from '@/components/ui';
 import { type CellView, MAX_GRID_FONT_SCALE } from '../cell-view';
 import {
@@ -21,8 +21,8 @@ import {
   cellsInWindow,
   columnWidthFor,
 } from '../grid-window';
+import { useOpeningScroll } from '../useOpeningScroll';
 import { GridScroller } from './GridScroller';
-import type { GridScrollerHandle } from './scroller-props';
 import { SlotCell } from './SlotCell';
 
 type Column = { id: string; name: string };
@@ -94,6 +94,7 @@ export function SlotGrid<C extends Column>({
   onPress,
   footer,
 }: Props<C>): ReactElement {
+  const now = useNow();
   const screen = useWindowDimensions();
   const [measured, setMeasured] = useState<Size>();
   const viewport = measured ?? screen;
@@ -102,7 +103,7 @@ export function SlotGrid<C extends Column>({
     ROW_HEIGHT *
     Math.max(
       0,
-      slots.findIndex(({ ends_at }) => Date.parse(ends_at) > now()),
+      slots.findIndex(({ ends_at }) => Date.parse(ends_at) > now),
     );
 
   const offset = useRef<Offset>({ x: 0, y: openingY });
@@ -113,16 +114,7 @@ export function SlotGrid<C extends Column>({
     if (next.row !== anchor.row || next.column !== anchor.column) setAnchor(next);
   }
 
-  // Another day keeps the hours in view, to compare them, unless they are past or its rows differ.
-  const scroller = useRef<GridScrollerHandle>(null);
-  const firstStart = slots[0]?.starts_at;
-  const rowTimes = slots.map(({ time }) => time).join();
-  const opened = useRef({ firstStart, rowTimes });
-  useLayoutEffect(() => {
-    const isPast = opened.current.firstStart !== firstStart && offset.current.y < openingY;
-    if (isPast || opened.current.rowTimes !== rowTimes) scroller.current?.scrollToY(openingY);
-    opened.current = { firstStart, rowTimes };
-  }, [firstStart, rowTimes, openingY]);
+  const scroller = useOpeningScroll(slots, openingY, offset);
 
   // Cells get one lasting handler, or each would be redrawn with every change to any of them.
   const latest = useRef({ columns, slots, onPress });
