@@ -59,6 +59,13 @@ test('a follow-up changes only the day, and the thread is kept until it is clear
   await page.getByRole('button', { name: 'Clear chat' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Clear' }).click();
   await expect(page.getByText('How can I help?')).toBeVisible();
+
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Ask the assistant' }).click();
+  await ask(page, 'where do I stand?');
+  await page.getByRole('button', { name: 'Open the ranking' }).click();
+  await expect(page.getByRole('heading', { name: 'Ranking' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Ranking', includeHidden: true })).toHaveCount(1);
 });
 
 test('a card whose slot is taken or has passed says so, and offers others', async ({ club }) => {

@@ -21,7 +21,7 @@ for (const role of ['player', 'staff'] as const) {
     for (const screen of OPENED.filter((path) => path.startsWith('/admin') === (role === 'staff'))) {
       const id = screen.includes('events') ? event.id : screen.includes('bookings') ? booking.id : player.id;
       const path = screen.replace('[id]', id);
-      await page.goto(path);
+      await page.goto(path === '/move' ? `${path}?move=${booking.id}` : path);
       await expect(page.getByRole('heading').first(), path).toBeVisible();
       await expect(page.getByRole('progressbar'), path).toHaveCount(0);
       expect(new URL(page.url()).pathname).toBe(path);

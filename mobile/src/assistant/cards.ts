@@ -1,17 +1,18 @@
 import type { ChatCard, ChatScreen } from '@sports-complex/contract';
-import type { Href } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import type { IconName } from '@/components/ui';
+import { openTab } from '@/lib/open-tab';
 
 /** A card for one court or kiosk at one time. */
 export type SlotCard = Extract<ChatCard, { resource_id: string }>;
 
-const SCREENS: Record<ChatScreen, { href: Href; icon: IconName }> = {
-  home: { href: '/', icon: 'home-outline' },
-  courts: { href: '/courts', icon: 'grid-outline' },
+const SCREENS: Record<ChatScreen, { href: Href; icon: IconName; isTab?: true }> = {
+  home: { href: '/', icon: 'home-outline', isTab: true },
+  courts: { href: '/courts', icon: 'grid-outline', isTab: true },
   kiosks: { href: '/kiosks', icon: 'flame-outline' },
   bookings: { href: '/bookings', icon: 'receipt-outline' },
-  events: { href: '/events', icon: 'calendar-outline' },
-  ranking: { href: '/ranking', icon: 'trophy-outline' },
+  events: { href: '/events', icon: 'calendar-outline', isTab: true },
+  ranking: { href: '/ranking', icon: 'trophy-outline', isTab: true },
   players: { href: '/players', icon: 'search-outline' },
   friends: { href: '/friends', icon: 'people-outline' },
   record_result: { href: '/matches/new', icon: 'create-outline' },
@@ -34,7 +35,7 @@ export function iconOf(card: ChatCard): IconName {
   return card.type === 'open_screen' ? SCREENS[card.screen].icon : ICONS[card.type];
 }
 
-export function hrefOf(card: ChatCard): Href {
+function hrefOf(card: ChatCard): Href {
   switch (card.type) {
     case 'book_court':
     case 'reserve_kiosk':
@@ -55,4 +56,9 @@ export function hrefOf(card: ChatCard): Href {
     case 'open_screen':
       return SCREENS[card.screen].href;
   }
+}
+
+export function openCard(card: ChatCard): void {
+  if (card.type === 'open_screen' && SCREENS[card.screen].isTab) openTab(hrefOf(card));
+  else router.navigate(hrefOf(card));
 }

@@ -4,21 +4,15 @@ import type { ReactElement } from 'react';
 import { useNow } from '@/api';
 import { useUpcomingBookings } from '@/bookings';
 import { useCalendar } from '@/complex';
-import { hrefOf, iconOf } from '../cards';
+import { openTab } from '@/lib/open-tab';
+import { iconOf, openCard } from '../cards';
 import { CardRow } from './CardRow';
 import { LiveSlotCard } from './LiveSlotCard';
 
 type CardProps<T extends ChatCard['type']> = { card: Extract<ChatCard, { type: T }> };
 
 function LinkCard({ card, detail = card.detail }: { card: ChatCard; detail?: string }): ReactElement {
-  return (
-    <CardRow
-      icon={iconOf(card)}
-      title={card.label}
-      detail={detail}
-      onPress={() => router.navigate(hrefOf(card))}
-    />
-  );
+  return <CardRow icon={iconOf(card)} title={card.label} detail={detail} onPress={() => openCard(card)} />;
 }
 
 function CancelCard({ card }: CardProps<'cancel_booking'>): ReactElement {
@@ -47,7 +41,7 @@ function WatchCard({ card }: CardProps<'watch_slot'>): ReactElement {
       icon={iconOf(card)}
       title={card.label}
       detail="Time has passed · see the courts"
-      onPress={() => router.navigate({ pathname: '/courts', params: { sport: card.sport } })}
+      onPress={() => openTab({ pathname: '/courts', params: { sport: card.sport } })}
     />
   );
 }

@@ -17,7 +17,7 @@ import { useNow } from '@/api';
 import { type PlaceState, stateOfPlace, useGrid, useTimetable } from '@/availability';
 import { useUpcomingBookings } from '@/bookings';
 import { useCalendar, useComplex, useMoney } from '@/complex';
-import { type SlotCard, hrefOf, iconOf } from '../cards';
+import { type SlotCard, iconOf, openCard } from '../cards';
 import { CardRow } from './CardRow';
 import { OtherSlots } from './OtherSlots';
 
@@ -90,7 +90,7 @@ function SlotRow({ card, date, now, grid }: Props & { grid?: Grid }): ReactEleme
         icon={iconOf(card)}
         title={resource ? `${VERBS[card.type]} ${title}` : title}
         detail={[day, length, resource && money(priceOf(resource, card))].filter(Boolean).join(' · ')}
-        onPress={() => router.navigate(hrefOf(card))}
+        onPress={() => openCard(card)}
       />
     );
   }

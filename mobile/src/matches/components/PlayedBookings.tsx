@@ -5,6 +5,7 @@ import { useNow } from '@/api';
 import { canRecordResult, useBookings, useUpcomingBookings } from '@/bookings';
 import { useCalendar } from '@/complex';
 import { EmptyState, ListRow, LoadMore, QueryState, Section } from '@/components/ui';
+import { openTab } from '@/lib/open-tab';
 
 /** The bookings that still lack a result, one under way included. */
 export function PlayedBookings(): ReactElement {
@@ -23,7 +24,7 @@ export function PlayedBookings(): ReactElement {
                 icon="trophy-outline"
                 title="No result to record"
                 message={`A result belongs to a court that you booked in the last ${RESULT_WINDOW / DAY} days. If someone else booked, they record it.`}
-                action={{ label: 'Find a court', onPress: () => router.navigate('/courts') }}
+                action={{ label: 'Find a court', onPress: () => openTab('/courts') }}
               />
             ) : (
               <Section title="Which game was it?">
