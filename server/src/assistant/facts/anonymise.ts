@@ -14,10 +14,10 @@ export function wordsOf(text: string): string[] {
 /** Those of the words that are in a member's name, and whether each is anyone's first name. */
 async function findNames(db: Db, words: string[]): Promise<Map<string, boolean>> {
   const { rows } = await sql<{ word: string; is_first: boolean }>`
-    select word, bool_or(place = 1) as is_first
-    from users, unnest(words_of(search_name)) with ordinality as part (word, place)
-    where words_of(search_name) && ${words}::text[] and word = any(${words}::text[])
-    group by word`.execute(db);
+    with named as materialized (select name_words from users where name_words && ${words}::text[])
+    select word, exists (select from named where name_words[1] = word) as is_first
+    from unnest(${words}::text[]) as word
+    where exists (select from named where word = any(name_words) offset 0)`.execute(db);
   return new Map(rows.map(({ word, is_first }) => [word, is_first]));
 }
 

@@ -15,9 +15,9 @@ drop index notifications_by_user;
 create index notifications_by_named_user on notifications using gin (named_user_ids)
   where named_user_ids <> '{}';
 
-create function words_of(search_name text) returns text[] language sql immutable as
-  $$ select string_to_array(translate(search_name, '-''’.,', '     '), ' ') $$;
-create index users_by_name_word on users using gin (words_of(search_name)) with (fastupdate = off);
+alter table users add column name_words text[]
+  generated always as (string_to_array(translate(search_name, '-''’.,', '     '), ' ')) stored;
+create index users_by_name_word on users using gin (name_words) with (fastupdate = off);
 create index users_staff on users (id) where role = 'staff';
 drop index ranking_entries_in_order;
 create index ranking_entries_in_order on ranking_entries (season_id, sport, merit desc) include (user_id);
