@@ -90,7 +90,7 @@ function enterDemo(site: Site) {
 }
 
 type Fixtures = {
-  /** Stops the server with the test, which fails on any error in a page's console. */
+  /** Stops the server with the test, which fails on any error or warning in a page's console. */
   serve: (server: Server) => Site;
   /** A server that nobody has set up yet. */
   blank: Site;
@@ -122,7 +122,8 @@ export const test = base.extend<Options & Fixtures>({
       const page = await context.newPage();
       page.on('pageerror', (error) => faults.push(String(error.stack)));
       page.on('console', (message) => {
-        if (message.type() === 'error' && !NETWORK_NOISE.test(message.text())) faults.push(message.text());
+        if (['error', 'warning'].includes(message.type()) && !NETWORK_NOISE.test(message.text()))
+          faults.push(message.text());
       });
       await page.goto(path);
       return page;
@@ -135,7 +136,7 @@ export const test = base.extend<Options & Fixtures>({
 
     await Promise.all(contexts.map((context) => context.close()));
     await Promise.all(servers.map((server) => server.stop()));
-    expect(faults, 'errors in the browser console').toEqual([]);
+    expect(faults, 'errors and warnings in the browser console').toEqual([]);
   },
 
   blank: async ({ serve }, use) => use(serve(await startStandIn({ empty: true }))),

@@ -5,6 +5,8 @@ module.exports = {
   content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Otherwise every element of the page carries fifty variables, which slows each change of style.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     extend: {
       colors,

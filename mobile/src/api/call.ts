@@ -10,6 +10,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 import { authHeaders, currentToken, serverUrl, setToken } from './device';
 import { ApiError, isApiError } from './errors';
+import { newId } from './ids';
 
 const TIMEOUT_MS = 10_000;
 const UPLOAD_TIMEOUT_MS = 60_000;
@@ -88,11 +89,13 @@ export function onSlowWrite(ask: () => Promise<boolean>): () => void {
 
 /** The very same request goes again, Idempotency-Key and all. A slow read has its screen's own retry. */
 async function sendOfferingRetry<R extends Route>(route: R, request: Request): Promise<RouteReply<R>> {
+  if (route.method === 'GET') return send(route, request);
+  const keyed = { ...request, headers: { 'idempotency-key': newId(), ...request.headers } };
   try {
-    return await send(route, request);
+    return await send(route, keyed);
   } catch (error) {
-    if (route.method === 'GET' || !isApiError(error, 'timeout') || !(await wantsRetry?.())) throw error;
-    return sendOfferingRetry(route, request);
+    if (!isApiError(error, 'timeout') || !(await wantsRetry?.())) throw error;
+    return sendOfferingRetry(route, keyed);
   }
 }
 

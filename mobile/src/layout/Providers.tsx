@@ -8,7 +8,7 @@ import { ConfirmHost, ToastHost, confirm } from '@/components/ui';
 function askToRetry(): Promise<boolean> {
   return confirm({
     title: 'This is taking too long',
-    message: "The server hasn't answered, so this may or may not have gone through.",
+    message: "The server hasn't answered, so this may have gone through. Trying again won't do it twice.",
     confirmLabel: 'Try again',
   });
 }

@@ -4,12 +4,14 @@ import {
   type RouteReply,
   type RouteRequest,
   errorBody,
+  idempotencyHeader,
 } from '@sports-complex/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { forbidden, notSignedIn } from '../core/errors';
 import type { Actor, Services } from '../core/services';
 import { authenticate } from '../core/sessions';
 import { limitCalls } from './rate-limits';
+import { answerOnce } from './repeats';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -78,7 +80,11 @@ export function createRouter(app: FastifyInstance, services: Services, tag: stri
       },
       async handler(request, reply) {
         const { params, query, headers, body, actor } = request;
-        const answer = await handle({ params, query, headers, body, actor, request } as unknown as Call<R>);
+        const run = (): Promise<Answer<R>> =>
+          handle({ params, query, headers, body, actor, request } as unknown as Call<R>);
+        const answer = await (route.headers === idempotencyHeader
+          ? run()
+          : answerOnce(services, request, run));
         reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
         if (!(answer instanceof PreparedJson)) return answer;
         return reply.type('application/json; charset=utf-8').send(answer.bytes);
