@@ -28,7 +28,7 @@ export const LOOKS = {
   },
 } satisfies Record<string, { box: string; ink: string; type: string; tone: Tone }>;
 
-export const CELL_BOX = 'absolute items-center justify-center overflow-hidden rounded-control px-1 active:opacity-60';
+export const CELL_BOX = 'absolute rounded-control px-1 active:opacity-60';
 export const DETAIL_TYPE = 'font-body text-[12px] leading-[16px]';
 
 /** Only plain values, so that a cell is redrawn only when what it shows changes. */
@@ -52,7 +52,11 @@ export type CellFaceProps = CellView & {
   onPress: (column: number, row: number) => void;
 };
 
-export function frameOf({ column, row, width }: CellFaceProps): Record<'left' | 'top' | 'width' | 'height', number> {
+export function frameOf({
+  column,
+  row,
+  width,
+}: CellFaceProps): Record<'left' | 'top' | 'width' | 'height', number> {
   return { left: column * width, top: row * ROW_HEIGHT, width: width - GAP, height: ROW_HEIGHT - GAP };
 }
 

@@ -1,6 +1,7 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
+import { classes } from '@/lib/classes';
 
 export const MOUNTS_ON_FIRST_VISIT = false;
 
@@ -12,5 +13,9 @@ export function TabScene({ children }: { children: ReactElement }): ReactNode {
   const { key } = useRoute();
   const isOpen = useNavigationState(({ routes, index }) => routes[index]?.key === key);
   const isIdle = useDeferredValue(true, false);
-  return <View className={isOpen ? 'flex-1' : 'invisible flex-1'}>{(isOpen || isIdle) && children}</View>;
+  const [wasOpen, setWasOpen] = useState(isOpen);
+  if (isOpen && !wasOpen) setWasOpen(true);
+  // A new tab must be laid out, for its lists to fill. After that the browser can set it aside whole.
+  const hidden = wasOpen ? '[content-visibility:hidden]' : 'invisible';
+  return <View className={classes('flex-1', !isOpen && hidden)}>{(isOpen || isIdle) && children}</View>;
 }

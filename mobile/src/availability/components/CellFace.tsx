@@ -38,20 +38,18 @@ export const CellFace = memo(function CellFace(cell: CellFaceProps) {
       disabled={cell.disabled}
       onPress={() => cell.onPress(cell.column, cell.row)}
       style={frameOf(cell)}
-      className={`${CELL_BOX} ${box}`}
+      className={`items-center justify-center overflow-hidden ${CELL_BOX} ${box}`}
     >
       {cell.highlight > 0 && <Highlight key={cell.highlight} />}
       <View className="max-w-full flex-row items-center gap-1">
         {cell.icon && <Icon name={cell.icon} size={13} tone={tone} />}
-        {cell.text ? (
-          <Text
-            numberOfLines={linesOf(cell)}
-            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-            className={`shrink text-center ${type} ${ink}`}
-          >
-            {cell.text}
-          </Text>
-        ) : null}
+        <Text
+          numberOfLines={linesOf(cell)}
+          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+          className={`shrink text-center ${type} ${ink}`}
+        >
+          {cell.text}
+        </Text>
       </View>
       {cell.detail ? (
         <Text

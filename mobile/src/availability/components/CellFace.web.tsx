@@ -1,10 +1,30 @@
-import { memo } from 'react';
+import { type ReactElement, memo } from 'react';
 import { Icon } from '@/components/ui';
 import { CELL_BOX, type CellFaceProps, DETAIL_TYPE, LOOKS, frameOf, linesOf } from '../cell-view';
 
-/** Plain elements: a change of day redraws a hundred cells, and React Native's own cost a browser far more. */
+/** So many characters fit any cell, and need no element to clip them. */
+const ALWAYS_FITS = 6;
+
+function ClippedText(cell: CellFaceProps): ReactElement {
+  return (
+    <>
+      <span className={linesOf(cell) > 1 ? 'line-clamp-2 break-words' : 'block truncate'}>
+        {cell.icon && (
+          <span className="mr-1 align-[-2px]">
+            <Icon name={cell.icon} size={13} tone={LOOKS[cell.look].tone} />
+          </span>
+        )}
+        {cell.text}
+      </span>
+      {cell.detail ? <span className={`block truncate ${DETAIL_TYPE}`}>{cell.detail}</span> : null}
+    </>
+  );
+}
+
+/** As few plain elements as will do: a change of day redraws a hundred cells, and each element costs. */
 export const CellFace = memo(function CellFace(cell: CellFaceProps) {
-  const { box, ink, type, tone } = LOOKS[cell.look];
+  const { box, ink, type } = LOOKS[cell.look];
+  const isBare = cell.text.length <= ALWAYS_FITS && !cell.icon && !cell.detail;
   return (
     <button
       type="button"
@@ -12,28 +32,16 @@ export const CellFace = memo(function CellFace(cell: CellFaceProps) {
       disabled={cell.disabled}
       onClick={() => cell.onPress(cell.column, cell.row)}
       style={frameOf(cell)}
-      className={`flex flex-col [contain:strict] ${CELL_BOX} ${box} ${ink}`}
+      className={`${CELL_BOX} ${box} ${ink} ${type}`}
     >
+      {isBare ? cell.text : <ClippedText {...cell} />}
       {cell.highlight > 0 && (
         <span
           key={cell.highlight}
           data-testid="highlight"
-          className="absolute inset-0 animate-highlight bg-gold opacity-0"
+          className="absolute inset-0 animate-highlight rounded-control bg-gold opacity-0 mix-blend-multiply"
         />
       )}
-      <span
-        className={`relative max-w-full ${type} ${linesOf(cell) > 1 ? 'line-clamp-2 break-words' : 'truncate'}`}
-      >
-        {cell.icon && (
-          <span className={cell.text ? 'mr-1 align-[-2px]' : 'align-[-2px]'}>
-            <Icon name={cell.icon} size={13} tone={tone} />
-          </span>
-        )}
-        {cell.text}
-      </span>
-      {cell.detail ? (
-        <span className={`relative max-w-full truncate ${DETAIL_TYPE}`}>{cell.detail}</span>
-      ) : null}
     </button>
   );
 });
