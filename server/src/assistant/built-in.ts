@@ -12,6 +12,8 @@ import { STARTING_PROMPTS } from './wording/talk';
 export type BuiltInReply = AssistantReply & { memory: Memory; unanswered: boolean };
 
 const MAX_PROMPTS = 4;
+/** What follows one of these still refers to the answer before it. */
+const ASIDES: AssistantRequest['intent'][] = ['unclear', 'thanks'];
 const SUBJECTS: AssistantRequest['intent'][] = [
   'find_court',
   'find_kiosk',
@@ -58,9 +60,10 @@ function remember(memory: Memory, asked: AssistantRequest, answer: Answer): Memo
     !isSubject || (request.intent === 'my_bookings' && memory.subject?.intent === 'find_court');
   return {
     at: memory.at,
-    previous: request.intent === 'unclear' ? memory.previous : request,
+    previous: ASIDES.includes(request.intent) ? memory.previous : request,
     subject: isSubject ? request : memory.subject,
     court: isCourts ? courtSearch.parse({ ...request, intent: 'find_court' }) : memory.court,
+    sport: memory.sport,
     kiosk: request.intent === 'find_kiosk' ? request : memory.kiosk,
     offered: keepsOffer && (cards.length === 0 || request.intent === 'choose') ? memory.offered : cards,
     booking_ids:
@@ -89,6 +92,7 @@ export async function replyBuiltIn(
       answers.push(answer);
       memory = remember(memory, request, answer);
     }
+    memory = { ...memory, sport: clause.sports[0] ?? memory.sport };
   }
   const cards = distinct(answers.flatMap((answer) => answer.cards ?? []));
   const texts = distinct(answers.map((answer) => answer.text));

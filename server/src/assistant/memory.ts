@@ -1,4 +1,4 @@
-import { HOUR, chatCard, id } from '@sports-complex/contract';
+import { HOUR, chatCard, id, sport } from '@sports-complex/contract';
 import { z } from 'zod';
 import { assistantRequest, courtSearch, kioskSearch } from './request';
 
@@ -13,6 +13,8 @@ const memory = z.object({
   previous: assistantRequest.nullable(),
   court: courtSearch.nullable(),
   kiosk: kioskSearch.nullable(),
+  /** The sport last named, in a message of any kind. */
+  sport: sport.nullable(),
   /** The cards that "the second one" chooses from. */
   offered: z.array(chatCard),
   /** The bookings and the event that were last spoken of. */
@@ -30,6 +32,7 @@ export function recall(stored: unknown, now: number): Memory {
     previous: null,
     court: null,
     kiosk: null,
+    sport: null,
     offered: [],
     booking_ids: [],
     event_id: null,

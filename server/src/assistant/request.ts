@@ -25,6 +25,8 @@ export const courtSearch = z.object({
   ...anyResource,
   minutes: optional(z.int().positive()),
   order,
+  /** How many courts must be free at once. */
+  courts: z.int().positive().default(1),
   /** Sports ruled out, when none is named. */
   except: z.array(sport).default([]),
   /** Start instants that were already offered. */
@@ -87,6 +89,8 @@ export const assistantRequest = z.discriminatedUnion('intent', [
     ...anyResource,
     type: optional(resourceType),
     minutes: optional(z.int().positive()),
+    /** How many share the price. */
+    people: optional(z.int().positive()),
   }),
   z.object({ intent: z.literal('courts'), ...anySport, unknown_sport: optional(z.string()) }),
   z.object({ intent: z.literal('standing'), ...anySport }),

@@ -20,6 +20,7 @@ import { answerChoice } from './choice';
 import { answerEvents } from './events';
 import { answerChallenges, answerStanding } from './ranking';
 import { answerCourtSearch, answerKioskSearch, answerWatch } from './searches';
+import { upcomingBookings } from './upcoming';
 
 export type { Answer } from './answer';
 export { upcomingBookings } from './upcoming';
@@ -31,6 +32,13 @@ async function creditOf({ services, actor }: Desk): Promise<number> {
     .where('id', '=', actor.id)
     .executeTakeFirst();
   return user?.credit_cents ?? 0;
+}
+
+async function unpaidOf({ services, actor }: Desk): Promise<number> {
+  const unpaid = (await upcomingBookings(services, actor.id)).filter(
+    ({ user_id, payment_status }) => user_id === actor.id && payment_status !== 'paid',
+  );
+  return unpaid.reduce((sum, { price_cents }) => sum + price_cents, 0);
 }
 
 /** Answers from live data, and only reads. `offered` holds the cards that a `choose` request picks from. */
@@ -69,7 +77,7 @@ export async function answerRequest(
     case 'booking_rules':
       return wordBookingRules(desk, request.rules);
     case 'payment':
-      return wordPayment(desk, await creditOf(desk));
+      return wordPayment(desk, await creditOf(desk), await unpaidOf(desk));
     case 'standing':
       return answerStanding(desk, request.sport);
     case 'challenge':

@@ -16,6 +16,14 @@ function groupBy<T>(items: T[], keyOf: (item: T) => string): T[][] {
   return [...groups.values()];
 }
 
+/** The places at whose time so many courts of their sport are free. */
+export function freeTogether(places: FreePlace[], courts: number): FreePlace[] {
+  if (courts === 1) return places;
+  return groupBy(places, ({ starts_at, sport }) => starts_at + sport)
+    .filter((group) => group.length >= courts)
+    .flat();
+}
+
 function evenly<T>(items: T[], count: number, offset = 0): T[] {
   if (items.length <= count) return items;
   return Array.from(

@@ -22,6 +22,7 @@ import {
 } from '../wording/searches';
 import type { Answer, Desk } from './answer';
 import { findFitting, slotsWithin } from './finding';
+import { freeTogether } from './picking';
 import { upcomingBookings } from './upcoming';
 
 const MAX_WATCH_CARDS = 3;
@@ -117,7 +118,7 @@ export async function answerCourtSearch(desk: Desk, asked: CourtSearch): Promise
       resource_ids,
       minutes: search.minutes,
     });
-    return places.filter(
+    return freeTogether(places, search.courts).filter(
       (place) => !search.skip.includes(place.starts_at) && !search.except.some((one) => one === place.sport),
     );
   });

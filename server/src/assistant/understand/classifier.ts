@@ -1,24 +1,39 @@
 import { stem, wordsOf } from './normalise';
+import wordClasses from './word-classes.json' with { type: 'json' };
 
-type Example<Label> = { text: string; label: Label };
-export type Classifier<Label> = (text: string) => Map<Label, number>;
+type Example<Label> = { text: string; label: Label; context: string | null };
+export type Classifier<Label> = (text: string, context: string | null) => Map<Label, number>;
 
 type Vector = { ids: number[]; values: number[] };
 
-const EPOCHS = 10;
-const LEARNING_RATE = 3;
+const EPOCHS = 5;
+const LEARNING_RATE = 4.5;
 const NEGLIGIBLE_ERROR = 0.004;
 /** A word has a dozen character n-grams, which would otherwise drown it. */
-const CHARACTER_WEIGHT = 0.4;
+const CHARACTER_WEIGHT = 0.5;
+const CLASS_WEIGHT = 1.3;
+const CONTEXT_WEIGHT = 0.7;
 
-/** Word 1–2-grams and character 3–5-grams, each with its weight. */
-function featuresOf(text: string): Map<string, number> {
+/** What is learned of one word of a class carries over to the others. */
+const CLASSES = new Map(
+  Object.entries(wordClasses).flatMap(([name, words]) =>
+    wordsOf(words).map((word) => [stem(word), name] as const),
+  ),
+);
+const OPENING_CHATTER =
+  /^(?:(?:ok|so|um|uh|er|oh|ah|hmm|well|and|also|btw|actually|sorry|hi|hey|hiya|hello|yo|lol|haha|ugh|cool|great|thanks|just wondering|i was wondering(?: if)?|quick question|[.,]) )+(?=\w+ \w)/;
+
+/** Word 1–2-grams, word classes, character 3–5-grams, and the context alone and with each word. Each has its weight. */
+function featuresOf(text: string, context: string | null): Map<string, number> {
   const features = new Map<string, number>();
-  const words = wordsOf(text);
+  const words = wordsOf(text.replace(OPENING_CHATTER, ''));
   const stems = ['^', ...words.map(stem), '$'];
   stems.slice(1).forEach((word, index) => features.set(`${stems[index]} ${word}`, 0.8));
-  for (const word of words) {
-    features.set(`=${stem(word)}`, 1);
+  if (context) for (const word of stems.slice(0, -1)) features.set(`@${context} ${word}`, CONTEXT_WEIGHT);
+  for (const [index, word] of words.entries()) {
+    const root = stems[index + 1] ?? '';
+    features.set(`=${root}`, 1);
+    if (CLASSES.has(root)) features.set(`#${CLASSES.get(root)}`, CLASS_WEIGHT);
     if (word !== word.toLowerCase()) continue;
     const padded = `<${word}>`;
     for (let size = 3; size <= 5; size++) {
@@ -40,8 +55,8 @@ function shuffled<T>(items: T[], round: number): T[] {
 export function train<Label>(examples: readonly Example<Label>[]): Classifier<Label> {
   const labels = [...new Set(examples.map(({ label }) => label))];
   const width = labels.length;
-  const documents = examples.map(({ text, label }) => ({
-    features: featuresOf(text),
+  const documents = examples.map(({ text, label, context }) => ({
+    features: featuresOf(text, context),
     target: labels.indexOf(label),
   }));
   const seen = new Map<string, { id: number; count: number }>();
@@ -62,12 +77,12 @@ export function train<Label>(examples: readonly Example<Label>[]): Classifier<La
     for (const [name, weight] of features) {
       const entry = seen.get(name);
       const value = weight * (1 + Math.log(examples.length / (1 + (entry?.count ?? 0))));
-      squares += value * value;
+      if (!name.startsWith('@')) squares += value * value;
       if (!entry) continue;
       ids.push(entry.id * width);
       values.push(value);
     }
-    return { ids, values: values.map((value) => value / Math.sqrt(squares)) };
+    return { ids, values: values.map((value) => value / Math.sqrt(squares || 1)) };
   }
 
   function predict({ ids, values }: Vector): Float64Array {
@@ -99,8 +114,8 @@ export function train<Label>(examples: readonly Example<Label>[]): Classifier<La
     const rate = LEARNING_RATE * (1 - epoch / (EPOCHS + 2));
     for (const { vector, target } of shuffled(rows, epoch)) learn(vector, target, rate);
   }
-  return (text) => {
-    const predicted = predict(vectorOf(featuresOf(text)));
+  return (text, context) => {
+    const predicted = predict(vectorOf(featuresOf(text, context)));
     return new Map(labels.map((label, index) => [label, predicted[index] ?? 0]));
   };
 }

@@ -5,6 +5,7 @@ import { type Guess, type Intent, guessIntent, intentModel, usagesIn } from './i
 import { nameWords } from './names';
 import { normalise, wordsOf } from './normalise';
 import { correctSpelling } from './spelling';
+import { threadOf } from './threads';
 
 /** One question or instruction within a message. */
 export type Clause = Details &
@@ -42,17 +43,23 @@ const KEEPS_ITS_DAY: Intent[] = [
   'hours',
   'record_result',
 ];
+const HALVES_OF_A_MOVE: Intent[] = ['my_bookings', 'cancel_booking', 'find_court', 'follow_up'];
+const SURE_MOVE = 0.8;
 const ASIDES: Intent[] = ['greeting', 'thanks', 'help', 'do_it', 'follow_up', 'off_topic'];
 
 /** Our own nouns vouch for a message, and words that only off-topic examples use count against it. */
-function isInScope({ shape }: Details, { intent, confidence, offTopic }: Guess): boolean {
+function isInScope(
+  { shape }: Details,
+  { intent, confidence, offTopic }: Guess,
+  isInThread: boolean,
+): boolean {
   if (shape.has(OUR_NOUNS)) return offTopic < 0.85;
   const usages = usagesIn(shape.text);
   if (usages.includes('off_topic')) return confidence > Math.max(2 * THRESHOLD, 2.5 * offTopic);
   if (intent === 'facility' && usages.includes('facility')) return confidence > offTopic / 2;
   const mayBeOurs = intent === 'facility' || shape.has('DAY|TIME|book\\w*|game|match|play\\w*');
   if (usages.includes('unknown')) return confidence > (mayBeOurs ? 1 : 1.5) * Math.max(THRESHOLD, offTopic);
-  return confidence > Math.max(THRESHOLD / 2, offTopic / 2);
+  return confidence > Math.max(THRESHOLD, offTopic) * (isInThread ? 0.5 : 1);
 }
 
 function readClause(text: string, context: Context): Clause {
@@ -65,7 +72,8 @@ function readClause(text: string, context: Context): Clause {
   const rulesOut = Object.values(details.ruledOut).flat().length > 0;
   const isFragment =
     isBare && (shape.has(MODIFIER) || details.choice !== null || rulesOut) && !shape.has('SCORE|EVENT');
-  const guess = guessIntent(shape.text);
+  const thread = threadOf(context.memory);
+  const guess = guessIntent(shape.text, thread);
   const clause = { ...details, ...guess, text, isFragment };
   if (words.length === 0) return { ...clause, intent: text === '' ? 'thanks' : 'help' };
   if (isFragment) return { ...clause, intent: 'follow_up', confidence: 1 };
@@ -77,7 +85,7 @@ function readClause(text: string, context: Context): Clause {
       (context.memory.subject !== null && !usagesIn(shape.text).includes('off_topic')));
   if (isAboutThen && guess.confidence < 1.5 * THRESHOLD && !KEEPS_ITS_DAY.includes(guess.intent))
     return { ...clause, intent: 'follow_up' };
-  if (isInScope(details, guess)) return clause;
+  if (isInScope(details, guess, thread !== null)) return clause;
   return {
     ...clause,
     intent: guess.offTopic < 0.6 && shape.has(ASKS_WHAT_WE_HAVE) ? 'facility' : 'off_topic',
@@ -137,6 +145,9 @@ export function readClauses(message: string, context: Context): Clause[] {
   const whole = readClause(text, context);
   if (whole.intent === 'override' && whole.confidence >= PART_THRESHOLD) return [whole];
   const groups = groupParts(text, context);
+  // "I booked padel but meant tennis" has two halves and one request.
+  const isOneMove = groups.every(({ lead }) => HALVES_OF_A_MOVE.includes(lead.intent));
+  if (whole.intent === 'move_booking' && whole.confidence > SURE_MOVE && isOneMove) return [whole];
   const led = groups.slice(0, MAX_CLAUSES).map(({ lead, text: groupText }) => {
     const { intent, topic, confidence } = lead;
     return { ...readClause(groupText, context), intent, topic, confidence };

@@ -1,6 +1,7 @@
-import type { Calendar, Sport } from '@sports-complex/contract';
+import { type Calendar, type Sport, shiftDate } from '@sports-complex/contract';
 import { type NamedEvent, type NamedResource, type Places, takeEvent, takePlaces } from './names';
 import { Phrase } from './phrase';
+import { dropCorrected, sayPlainly } from './rewording';
 import { type When, takeWhen, writeNumbersAsDigits } from './when';
 
 /** What a message is read against: the complex's own names, and its clock. */
@@ -15,6 +16,8 @@ export type Details = When &
   Places & {
     eventId: string | null;
     people: number | null;
+    /** "two courts" */
+    courts: number | null;
     /** A number whose meaning depends on the conversation: "for 8" is an hour for a court, people for a kiosk. */
     number: number | null;
     /** "the second one" is 1, and "the last" -1. */
@@ -37,20 +40,28 @@ function readChoice(shape: Phrase): number | null {
   return index < 0 ? null : index;
 }
 
-/** Takes normalised text. Names go first, since "Padel 2" and "Friday Social" hold a number and a day. */
-export function readDetails(text: string, scene: Scene): Details {
-  const shape = new Phrase(text);
-  const eventId = takeEvent(shape, scene.events);
-  writeNumbersAsDigits(shape);
+function takeRuledOut(shape: Phrase, { calendar, now }: Scene): Details['ruledOut'] {
   const unwanted = new Phrase('');
   shape.rewrite(`(${RULED_OUT})`, ([words]) => {
     unwanted.text += ` ${words}`;
     return 'instead';
   });
-  const ruledOut = {
-    sports: takePlaces(unwanted, []).sports,
-    dates: unwanted.text ? takeWhen(unwanted, scene.calendar, scene.now).dates : [],
-  };
+  if (!unwanted.text) return { sports: [], dates: [] };
+  const { sports } = takePlaces(unwanted, []);
+  const { dates, namesWeekday } = takeWhen(unwanted, calendar, now);
+  // "Not monday" rules out every Monday, and "not today" only today.
+  const weeks = namesWeekday ? [0, 1, 2, 3] : [0];
+  return { sports, dates: dates.flatMap((date) => weeks.map((week) => shiftDate(date, 7 * week))) };
+}
+
+/** Takes normalised text. Names go first, since "Padel 2" and "Friday Social" hold a number and a day. */
+export function readDetails(text: string, scene: Scene): Details {
+  const shape = new Phrase(text);
+  const eventId = takeEvent(shape, scene.events);
+  writeNumbersAsDigits(shape);
+  dropCorrected(shape);
+  sayPlainly(shape);
+  const ruledOut = takeRuledOut(shape, scene);
   shape.rewrite(
     '(?:\\w+day|tomorrow|tonight) (?:is no good|is out|is bad|doesnt work|wont work)(?=.*(?:day|tomorrow|weekend))',
     'instead',
@@ -63,9 +74,17 @@ export function readDetails(text: string, scene: Scene): Details {
     shape.take('\\d{1,2}[-/x]\\d{1,2}', 'SCORE', () => true);
   // An age is no hour.
   shape.rewrite('(?:theyre|hes|shes|aged) \\d{1,2}(?: and \\d{1,2})?|\\d{1,2} years? olds?', 'children');
+  let courts: number | null = null;
+  shape.rewrite(
+    '(?<!at |after |than )([2-6]) ((?:beach tennis |padel |tennis |beach )?courts)',
+    ([count, noun = '']) => {
+      courts = Number(count);
+      return noun;
+    },
+  );
   const places = takePlaces(shape, scene.resources);
   const groups = shape.take(
-    '(\\d{1,4}) (?:people|guests|players|friends|adults|kids|folks|mates|heads|person|of us)|(?<=(?:party of|group of|family of|we are|were|well be|will be|fits?|seats?|holds?) (?:about |around |only |just )?)(\\d{1,4})(?! ?(?:[ap]m|minutes|hour))',
+    '(\\d{1,4}) (?:people|ways|friend|guests|players|friends|adults|kids|folks|mates|heads|person|of us)|(?<=(?:split between|between the|party of|group of|family of|we are|were|well be|will be|fits?|seats?|holds?) (?:about |around |only |just )?)(\\d{1,4})(?! ?(?:[ap]m|minutes|hour))',
     'PEOPLE',
     ([before, after]) => Number(before ?? after),
   );
@@ -75,5 +94,5 @@ export function readDetails(text: string, scene: Scene): Details {
   const when = takeWhen(shape, scene.calendar, scene.now);
   const [number = null] = shape.take('(\\d{1,4})', 'NUMBER', ([digits]) => Number(digits));
   shape.rewrite('DAY(?: ?(?:or|and|to|-|,)? ?DAY)+', 'DAY');
-  return { ...when, ...places, eventId, people, number, ruledOut, choice: readChoice(shape), shape };
+  return { ...when, ...places, eventId, people, courts, number, ruledOut, choice: readChoice(shape), shape };
 }

@@ -12,6 +12,8 @@ export function chosenCard(clause: Clause, { memory, calendar }: Context): numbe
   const { choice, shape } = clause;
   const choices = memory.offered.filter(({ type }) => type !== 'watch_slot');
   if (choice !== null) return choice < 0 ? choices.length - 1 : choice;
+  if (shape.has('(?:the|that) (?:later|earlier) one') && choices.length > 1)
+    return shape.has('later') ? choices.length - 1 : 0;
   const prices = choices.map((card) => ('price_cents' in card ? card.price_cents : Infinity));
   if (shape.has('cheap\\w* one') && new Set(prices).size > 1) return prices.indexOf(Math.min(...prices));
   if (shape.has('^NUMBER$') && clause.number && clause.number <= choices.length) return clause.number - 1;

@@ -28,7 +28,7 @@ function leansOnEvent(clause: Clause, { subject, previous, event_id }: Memory): 
     previous?.intent === 'facility' && previous.fact_ids.length > 0 && !shape.has('when|time');
   if (subject?.intent !== 'events' || !event_id || hasMovedOn || hasWhen(clause) || shape.has(NOT_THE_EVENT))
     return false;
-  if (intent === 'cancel_policy') return !shape.has('refund\\w*|money|cancel\\w*');
+  if (intent === 'cancel_policy') return !shape.has('refund\\w*|money|cancel\\w*(?! that| it)');
   const refersBack = previous?.intent === 'events' && shape.has('it|that|there|rules');
   return (
     (refersBack && ['prices', 'hours', 'booking_rules', 'do_it', 'other_people'].includes(intent)) ||
@@ -104,10 +104,14 @@ export function intentInContext(clause: Clause, { memory }: Context): Intent {
   if (intent === 'find_court' && shape.has('(?:where|when|what time) do (?:i|we) play')) return 'my_bookings';
   if (intent === 'my_bookings' && shape.has('^(?:please )?cancel')) return 'cancel_booking';
   if (intent === 'events' && clause.time?.kind === 'at' && !shape.has(EVENT_NOUNS)) return 'find_court';
+  if (intent === 'more_on' && shape.has('book') && shape.has('DAY|TIME|NUMBER')) return 'find_court';
   if (intent === 'do_it' && (hasWhen(clause) || clause.sports.length > 0))
     return isSearching ? 'follow_up' : 'find_court';
-  if (intent === 'find_court' && subject === 'find_kiosk' && !shape.has('SPORT|COURT|courts?|play|game'))
-    return 'follow_up';
+  if (['find_court', 'follow_up'].includes(intent) && !shape.has('SPORT|COURT|courts?|play|game')) {
+    if (subject === 'find_kiosk') return 'follow_up';
+    if (memory.previous?.intent === 'prices' && memory.previous.type === 'kiosk' && hasWhen(clause))
+      return 'find_kiosk';
+  }
   if (shape.has('season') && saysOnly(shape.text, 'season end finish')) return 'standing';
   if (memory.offered.length > 0 && shape.has('^is (?:it|that) booked')) return 'do_it';
   if (intent === 'watch_slot' && shape.has('tell me if .*(?:is|are) (?:free|available)')) return 'find_court';

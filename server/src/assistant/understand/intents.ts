@@ -6,15 +6,17 @@ import booking from './examples/booking.json' with { type: 'json' };
 import club from './examples/club.json' with { type: 'json' };
 import complex from './examples/complex.json' with { type: 'json' };
 import facility from './examples/facility.json' with { type: 'json' };
+import inContext from './examples/in-context.json' with { type: 'json' };
 import offTopic from './examples/off-topic.json' with { type: 'json' };
 import talk from './examples/talk.json' with { type: 'json' };
 import { normalise, stem, wordsOf } from './normalise';
 import { isTypoOf } from './spelling';
+import type { Thread } from './threads';
 import { NUMBER_WORDS } from './when';
 
 const EXAMPLES = { ...booking, ...complex, ...club, ...talk, ...facility, ...offTopic };
 
-type Label = keyof typeof EXAMPLES;
+type Label = keyof typeof EXAMPLES | keyof typeof inContext.facility | keyof typeof inContext.watch;
 /** The topics of the one intent that staff's facts answer. */
 export type Topic = keyof typeof facility;
 export type Intent = Exclude<Label, Topic> | 'facility';
@@ -60,9 +62,19 @@ let model: Model | undefined;
 const isTopic = (label: Label): label is Topic => label in facility;
 
 function trainModel(): Model {
-  const examples = Object.entries(EXAMPLES).flatMap(([label, texts]) =>
-    texts.map((text) => ({ label: label as Label, text: normalise(text) })),
-  );
+  const labelled = (group: Record<string, string[]>): { label: Label; text: string }[] =>
+    Object.entries(group).flatMap(([label, texts]) =>
+      texts.map((text) => ({ label: label as Label, text: normalise(text) })),
+    );
+  // Some examples that stand alone are put in each thread, which teaches that members change the subject.
+  const threads = Object.keys(inContext);
+  const alone = labelled(EXAMPLES);
+  const examples = [
+    ...alone.map((one, index) => ({ ...one, context: threads[index % (3 * threads.length)] ?? null })),
+    ...Object.entries(inContext).flatMap(([context, group]) =>
+      labelled(group).map((one) => ({ ...one, context })),
+    ),
+  ];
   const usages = new Map<string, Usage>();
   const groups = {
     off_topic: offTopic,
@@ -71,12 +83,12 @@ function trainModel(): Model {
     booking: { ...booking, ...complex },
   };
   for (const [usage, group] of Object.entries(groups)) {
-    const words = examples.filter(({ label }) => label in group).flatMap(({ text }) => wordsOf(text));
+    const words = alone.filter(({ label }) => label in group).flatMap(({ text }) => wordsOf(text));
     for (const word of new Set(words)) usages.set(stem(word), usage as Usage);
   }
   return {
     classify: train(
-      examples.map(({ label, text }) => ({ label, text: readDetails(text, EXAMPLE_SCENE).shape.text })),
+      examples.map((one) => ({ ...one, text: readDetails(one.text, EXAMPLE_SCENE).shape.text })),
     ),
     vocabulary: new Set([...NUMBER_WORDS, ...examples.flatMap(({ text }) => wordsOf(text))]),
     usages,
@@ -111,8 +123,8 @@ function topicOf(shape: string, topics: [Topic, number][]): Topic | null {
 }
 
 /** The best real intent. "Off topic" doesn't compete: it only takes probability from the others. */
-export function guessIntent(shape: string): Guess {
-  const scores = intentModel().classify(shape);
+export function guessIntent(shape: string, thread: Thread | null): Guess {
+  const scores = intentModel().classify(shape, thread);
   const ranked = [...scores].filter(([label]) => label !== 'off_topic').sort(([, a], [, b]) => b - a);
   const [label, confidence] = ranked[0] ?? ['off_topic', 0];
   return {

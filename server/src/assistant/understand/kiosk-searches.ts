@@ -32,7 +32,7 @@ export function kioskSearchOf(clause: Clause, context: Context): KioskSearch {
   const before =
     (isChange && memory.subject?.intent === 'find_kiosk' ? memory.kiosk : null) ??
     kioskSearch.parse({ intent: 'find_kiosk' });
-  const game = clause.shape.has('after|afterwards?|post (?:game|match)|following')
+  const game = clause.shape.has('after|afterwards?|and then|post (?:game|match)|following')
     ? afterTheGame(clause, context)
     : null;
   const sameDay = memory.subject?.intent === 'find_court' ? memory.subject.dates : before.dates;

@@ -7,7 +7,10 @@ export type NamedEvent = { id: string; title: string };
 
 const SPORT_WORDS: [Sport, string][] = [
   ['volleyball', '(?:beach |sand )?volleyball(?: ball)?'],
-  ['beach_tennis', '(?:beach|sand) tennis|(?<!the )beach|(?:sand|beach)(?= courts?)'],
+  [
+    'beach_tennis',
+    '(?:beach|sand) tennis|(?<!the )beach|(?:sand|beach)(?= courts?)|(?<=^|about |on |on the |no )sand(?! socks| \\d)',
+  ],
   ['padel', '(?:padel|(?<!\\ba )paddle)(?: tennis)?'],
   ['tennis', 'tennis'],
 ];

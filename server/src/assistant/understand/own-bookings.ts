@@ -10,8 +10,9 @@ import { settleTime } from './when';
 const DEFAULT_SHIFT_MINUTES = 60;
 /** Where "my friday game" ends and "to saturday" begins. */
 const TURNING_POINTS = [
-  / (?:to|into|until|become|for) (?!(?:move|change|push|shift|switch|swap|reschedule|rebook|play|postpone|bring|make|do|me|us)\b)/g,
+  / (?:to|into|until|become|for|meant|should be|should have been) (?!(?:move|change|push|shift|switch|swap|reschedule|rebook|play|postpone|bring|make|do|me|us)\b)/g,
   / (?:move|make|do|push|switch|reschedule) (?:it|that) /g,
+  / (?:book|rebook|have|take|get|do|play) /g,
 ];
 
 function typeOf({ shape }: Details): BookingFilter['type'] {
@@ -81,8 +82,12 @@ function targetOf(details: Details, which: BookingFilter, context: Context): Mov
   };
 }
 
-function hasTarget({ dates, time, number, resources, minutes }: Details): boolean {
-  return dates.length > 0 || [time, number, resources, minutes].some((detail) => detail !== null);
+function hasTarget({ dates, time, number, resources, minutes, shape }: Details): boolean {
+  return (
+    dates.length > 0 ||
+    shape.has('earlier|later') ||
+    [time, number, resources, minutes].some((detail) => detail !== null)
+  );
 }
 
 export function moveOf(clause: Clause, context: Context): RequestOf<'move_booking'> {

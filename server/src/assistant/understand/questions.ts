@@ -3,7 +3,7 @@ import type { Clause } from './clauses';
 import { saysOnly } from './common-words';
 import type { Context } from './context';
 import { EVENT_BASICS, KIOSK } from './intent-in-context';
-import { resourceIdsOf } from './searches';
+import { ANY_SPORT, resourceIdsOf } from './searches';
 
 const BRIEF_QUESTION =
   'when|what time|how much|fee|pay|full|spots?|left|sign\\w*|waitlist|waiting|accept|cancel|withdraw';
@@ -59,12 +59,14 @@ export function eventsOf(clause: Clause, { memory }: Context): RequestOf<'events
 
 export function pricesOf(clause: Clause, { memory }: Context): RequestOf<'prices'> {
   const { shape } = clause;
-  const refersBack = !shape.has(`SPORT|COURT|${KIOSK}|prices|rates|fees|list|all|courts`);
+  const refersBack = !shape.has(
+    `SPORT|COURT|${KIOSK}|prices|rates|fees|list|all(?! in)|altogether|both|courts|${ANY_SPORT}`,
+  );
   const subject = refersBack ? memory.subject : null;
   const priced = refersBack && memory.previous?.intent === 'prices' ? memory.previous : null;
   const search = priced?.sport ? priced : subject?.intent === 'find_court' ? subject : null;
   const [isKiosk, isCourt] = [
-    shape.has(KIOSK) || subject?.intent === 'find_kiosk',
+    shape.has(KIOSK) || (priced ? priced.type === 'kiosk' : subject?.intent === 'find_kiosk'),
     shape.has('SPORT|COURT|courts?') || search !== null,
   ];
   return {
@@ -73,5 +75,6 @@ export function pricesOf(clause: Clause, { memory }: Context): RequestOf<'prices
     sport: clause.sports.length > 1 ? null : (clause.sports[0] ?? search?.sport ?? null),
     resource_ids: resourceIdsOf(clause, isKiosk ? 'kiosk' : 'court'),
     minutes: clause.minutes ?? search?.minutes ?? null,
+    people: clause.people ?? (shape.has('between|split|each|per (?:head|person)') ? clause.number : null),
   };
 }

@@ -24,6 +24,7 @@ const ABOUT_THE_COMPLEX: Intent[] = [
 const OWN_WATCHES =
   '(?:my|stop|remove|delete|cancel|am i) (?:the )?(?:watch(?:es|ing)|slot alerts?)|(?:stop|remove|delete|cancel) (?:my|the|that) watch';
 const AND_A_COURT = '(?:and|plus|also) an? (?:SPORT )?court';
+const REFUND = 'refund\\w*|money back';
 const HOLIDAYS = 'holidays?|easter|christmas|new years?';
 
 /** "How much is the sauna" has the form of a question about prices, and a subject that the settings don't hold. */
@@ -35,7 +36,9 @@ function asksAboutSomethingElse({ shape, confidence }: Clause): boolean {
   );
   return (
     afterArticle.some((usage) => usage !== 'booking') ||
-    (confidence < 0.9 && usages.some((usage) => usage !== 'booking' && usage !== 'club'))
+    (confidence < 0.9 &&
+      !shape.has('it|that|altogether|total') &&
+      usages.some((usage) => usage !== 'booking' && usage !== 'club'))
   );
 }
 
@@ -90,6 +93,12 @@ function ownRequests(
       return [{ intent, sport }];
     case 'booking_rules':
       return [rulesOf(clause)];
+    case 'more_on': {
+      const { previous } = context.memory;
+      return [
+        previous && 'fact_ids' in previous ? { intent, fact_ids: previous.fact_ids } : { intent: 'unclear' },
+      ];
+    }
     case 'needs_staff': {
       const contact = { shape: '', topic: 'contact', isAboutFacility: true, isOffTopic: false } as const;
       return [{ intent, fact_ids: matchFacts(context.facts, contact) }];
@@ -121,8 +130,9 @@ export function requestsOf(clause: Clause, context: Context): AssistantRequest[]
       !shape.has('SPORT|courts?|kiosks?|book\\w*|game|credit|balance|top'));
   if (
     isOnEvents &&
-    ['payment', 'cancel_policy'].includes(clause.intent) &&
-    shape.has('pay|refund\\w*|money back')
+    (['payment', 'cancel_policy'].includes(clause.intent)
+      ? shape.has(`pay|${REFUND}`)
+      : intent === 'events' && shape.has(REFUND))
   )
     return [
       ...(clause.eventId || intent === 'events' ? [eventsOf(clause, context)] : []),
@@ -154,5 +164,6 @@ export function requestsOf(clause: Clause, context: Context): AssistantRequest[]
     return own;
   if (ABOUT_THE_COMPLEX.includes(intent)) return [named, ...own];
   if (intent === 'off_topic') return [named];
+  if (clause.confidence > 0.8 && !hasWhen(clause) && intent !== 'needs_staff') return own;
   return clause.confidence < 0.5 && !hasWhen(clause) ? [named] : [...own, named];
 }

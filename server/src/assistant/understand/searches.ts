@@ -10,13 +10,16 @@ import { NOON, type TimeWish, settleTime, toTime } from './when';
 const MAX_PLAYERS = 4;
 /** A slot that began this recently is still what "at 6" means at five past. */
 const GRACE_MINUTES = 30;
-const OTHER_COURT = '(?:another|other|different|any) courts?|next (?:to|door)';
+const OTHER_COURT = '(?:another|other|different|any) courts?|any of them|next (?:to|door)';
+export const ANY_SPORT = '(?:any|whichever|whatever|other|cheapest|which) sports?';
 export const CARRIES_ON = 'instead|same|then|book that|(?:what|how) about|^(?:and|no|or|actually)';
 
 export function timeWishOf({ time, number, shape }: Details): TimeWish | null {
   if (number === null || number > 23 || number < 1 || time?.kind === 'at') return time;
+  // Beside "from 4", a stray number is no start.
+  if (time && shape.has('TIME')) return time;
   if (number <= MAX_PLAYERS && shape.has('for NUMBER|NUMBER (?:SPORT|courts)')) return time;
-  if (shape.has('NUMBER (?:months|years|times|ways|bookings)')) return time;
+  if (shape.has('NUMBER (?:months|years|times|bookings)')) return time;
   const isEvening = (time?.from?.minutes ?? 0) >= 12 * 60 && number < 12;
   return {
     kind: 'at',
@@ -73,9 +76,12 @@ function inWeekOf(before: string[], date: string): string {
 }
 
 export function shiftedDates({ dates, namesWeekday, ruledOut, shape }: Details, before: string[]): string[] {
-  const unwanted = ruledOut.dates.map(weekdayOf);
   const wanted = (days: string[]): string[] =>
-    days.length > 1 ? days.filter((date) => !unwanted.includes(weekdayOf(date))) : days;
+    days.length > 1 ? days.filter((date) => !ruledOut.dates.includes(date)) : days;
+  const sameWeekday = dates.filter((date) => before.map(weekdayOf).includes(weekdayOf(date)));
+  if (sameWeekday.length > 0 && shape.has('same day|same but|same again')) return sameWeekday;
+  if (shape.has('the DAY after(?! TIME| PART| \\w)|one after that'))
+    return before.map((date) => shiftDate(date, 7));
   if (dates.length > 0) return wanted(namesWeekday ? dates.map((date) => inWeekOf(before, date)) : dates);
   if (shape.has('(?:next|following|another|other|different) day|day after'))
     return before.slice(-1).map((date) => shiftDate(date, 1));
@@ -105,13 +111,15 @@ function shiftedTime(
   const offered = memory.offered.filter((card) => card.type === 'book_court');
   const starts = offered.map((card) => calendar.timeOf(card.starts_at)).sort();
   const range = (from: string | null, to: string | null): TimeWindow => ({ kind: 'range', from, to });
-  if (shape.has('later|too early|after that')) {
+  if (shape.has('later|too early|(?<!one )after that')) {
     const last = time?.kind === 'at' ? time.from : (starts.at(-1) ?? time?.from);
     const from = time?.to ?? (last ? toTime((Math.floor(minutesOfDay(last) / 60) + 1) * 60) : null);
     return { time: range(from, null), order: 'soonest' };
   }
-  if (shape.has('earlier|sooner|too late|before that'))
-    return { time: range(null, time?.from ?? starts[0] ?? null), order: 'latest' };
+  if (shape.has('earlier|sooner|too late|before that')) {
+    // With no start asked for, the cards already begin with the first free time.
+    return time?.from ? { time: range(null, time.from), order: 'latest' } : { order: 'soonest' };
+  }
   if (shape.has('any ?time|all day|whenever')) return { time: null };
   const wantsOthers =
     shape.has('more|else|others?|another|different|none') && !shape.has('(?:other|another|different) day');
@@ -134,12 +142,9 @@ export function courtSearchOf(clause: Clause, context: Context): CourtSearch {
   const before = searchToChange(clause, context) ?? courtSearch.parse({ intent: 'find_court' });
   const wish = timeWishOf(clause);
   const named = clause.resources?.filter(({ type }) => type === 'court') ?? [];
-  const { previous } = context.memory;
-  const mentionedSport =
-    previous?.intent === 'prices' || previous?.intent === 'unclear_when' ? previous.sport : null;
   const except = [...before.except, ...clause.ruledOut.sports];
-  const lastSport = before.sport ?? mentionedSport;
-  const isDropped = clause.shape.has('any sport') || except.some((one) => one === lastSport);
+  const lastSport = before.sport ?? (context.memory.court ? null : context.memory.sport);
+  const isDropped = clause.shape.has(ANY_SPORT) || except.some((one) => one === lastSport);
   const keptSport = isDropped ? null : lastSport;
   const fitsKept =
     named.length !== 1 && (named.length === 0 || named.some(({ sport }) => sport === keptSport));
@@ -148,7 +153,8 @@ export function courtSearchOf(clause: Clause, context: Context): CourtSearch {
   const order = orderOf(clause) ?? (clause.text.includes('right now') ? 'soonest' : null);
   const startsOver =
     order === 'soonest' &&
-    (clause.intent === 'find_court' || (clause.shape.has('earliest') && clause.dates.length > 0));
+    ((clause.intent === 'find_court' && !clause.shape.has(CARRIES_ON)) ||
+      (clause.shape.has('earliest') && clause.dates.length > 0));
   const { dates, time } = datesAndTime(
     shiftedDates(clause, startsOver ? [] : before.dates),
     wish,
@@ -168,7 +174,8 @@ export function courtSearchOf(clause: Clause, context: Context): CourtSearch {
     time: time ?? (keepsTime ? before.time : null),
     minutes: clause.minutes ?? (clause.shape.has('longer') ? 120 : before.minutes),
     order: order ?? (before.order === 'cheapest' ? 'cheapest' : 'spread'),
-    except: sport || clause.shape.has('any sport') ? [] : except,
+    courts: clause.courts ?? before.courts,
+    except: sport || clause.shape.has(ANY_SPORT) ? [] : except,
     skip: [],
     ...(wish ? {} : shiftedTime(clause, before, context)),
   };

@@ -51,10 +51,14 @@ export function wordHours({ catalog }: Voice, dates: string[]): Wording {
 
 export function wordPrices(
   voice: Voice,
-  { sport, type, resource_ids, minutes }: RequestOf<'prices'>,
+  { sport, type, resource_ids, minutes, people }: RequestOf<'prices'>,
 ): Wording {
   const { catalog } = voice;
   const money = (cents: number): string => formatMoney(Math.round(cents), catalog.currency);
+  const slot = Math.min(...catalog.hours.map(({ slot_minutes }) => slot_minutes), MAX_BOOKING_MINUTES);
+  const paidMinutes = minutes ? Math.ceil(minutes / slot) * slot : 60;
+  const share = (cents: number): string =>
+    people && people > 1 ? `, or ${money(cents / people)} each for ${people}` : '';
   const isAsked = (resource: { id: string; active: boolean; type: string }): boolean =>
     resource.active &&
     (type ?? resource.type) === resource.type &&
@@ -66,14 +70,18 @@ export function wordPrices(
     const rates = [...new Set(ofSport.map((court) => court.price_per_hour_cents))].sort((a, b) => a - b);
     return rates.map((rate) => {
       const names = ofSport.filter((court) => court.price_per_hour_cents === rate).map(({ name }) => name);
-      const total =
-        minutes && minutes !== 60 ? `, so ${money((rate * minutes) / 60)} for ${formatLength(minutes)}` : '';
+      const cents = (rate * paidMinutes) / 60;
+      const length = `${formatLength(paidMinutes)}${minutes === paidMinutes ? '' : ' (courts go by whole slots)'}`;
+      const total = (paidMinutes === 60 ? '' : `, so ${money(cents)} for ${length}`) + share(cents);
       return `${SPORT_NAMES[each]}${rates.length > 1 || resource_ids ? ` (${listOf(names)})` : ''}: ${money(rate)} an hour per court${total}`;
     });
   });
   const kioskLines = catalog.kiosks
     .filter(isAsked)
-    .map((kiosk) => `${kiosk.name}, for up to ${kiosk.capacity}: ${money(kiosk.price_cents)} a period`);
+    .map(
+      (kiosk) =>
+        `${kiosk.name}, for up to ${kiosk.capacity}: ${money(kiosk.price_cents)} a period${share(kiosk.price_cents)}`,
+    );
   const lines = [...courtLines, ...kioskLines];
   if (lines.length === 0)
     return { text: 'There is nothing of that kind to book at the moment, so I have no price for it.' };
@@ -138,9 +146,11 @@ export function wordBookingRules({ catalog }: Voice, asked: BookingRule[]): Word
   };
 }
 
-export function wordPayment({ catalog }: Voice, creditCents: number): Wording {
+export function wordPayment({ catalog }: Voice, creditCents: number, unpaidCents: number): Wording {
+  const unpaid =
+    unpaidCents > 0 ? `, and ${formatMoney(unpaidCents, catalog.currency)} to pay for upcoming bookings` : '';
   return {
-    text: `You have ${formatMoney(creditCents, catalog.currency)} of credit. Pay for a booking at the desk, or in the app from your credit. To top up, pay the desk and staff add it to your account.`,
+    text: `You have ${formatMoney(creditCents, catalog.currency)} of credit${unpaid}. Pay for a booking at the desk, or in the app from your credit. To top up, pay the desk and staff add it to your account.`,
     cards: [screenCard('credit')],
   };
 }

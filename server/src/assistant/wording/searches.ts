@@ -63,6 +63,8 @@ export function wordCourts(
         `A booking lasts ${formatLength(MAX_BOOKING_MINUTES)} at most, so I looked for the longest allowed.`,
       offeredMinutes > (search.minutes ?? Infinity) &&
         `Courts go by whole slots, so that comes to ${formatLength(offeredMinutes)}.`,
+      search.courts > 1 &&
+        `I looked for times with ${search.courts} courts free; each is a booking of its own.`,
       own && `You already have ${describe(voice, own)}.`,
       outcome(voice, findings, search.dates, foundCourts(voice, search, findings)),
       watch && 'Or watch that time, and you will be told if a court frees up.',

@@ -24,7 +24,7 @@ export const SET_REPLIES = {
     prompts: ['Today', 'Tomorrow evening', 'This weekend'],
   },
   my_watches: {
-    text: 'The times that you are watching are listed in My bookings, where you can remove one.',
+    text: 'You get a notification when a time that you watch frees up, and then book it as usual. Your watches are listed in My bookings, where you can remove one.',
     cards: [screenCard('bookings')],
   },
   recurring: {

@@ -192,6 +192,8 @@ export function takeDates(phrase: Phrase, today: string): string[] {
   }
   dates = [...new Set(dates)].sort();
   const [first = today, last] = dates;
+  if (dates.length === 1 && phrase.has('(?<!DAY |week |PART )after DAY(?! ?s )'))
+    return datesFrom(shiftDate(first, 1), 7);
   if (last && phrase.has('DAY ?(?:-|to|through|until) ?DAY|between DAY and DAY')) {
     return datesFrom(first, daysBetween(first, last) + 1);
   }

@@ -33,7 +33,7 @@ export function writeNumbersAsDigits(phrase: Phrase): void {
   phrase.rewrite(`(${UNITS.slice(2).join('|')})`, ([unit = '']) => String(UNITS.indexOf(unit)));
   phrase.rewrite('one(?= (?:hour|day|week|month|[ap]m|oclock|in the|and a half|15|30|45|to \\d)\\b)', '1');
   phrase.rewrite(
-    '(?<=\\b(?:at|past|quarter to|until|around|after|before|from|between|afternoon|court|kiosk|padel|tennis|beach|option) )one',
+    '(?<=\\b(?:at|past|quarter to|until|around|after|before|from|between|afternoon|court|kiosk|option|(?:on|is|about|book|want) (?:padel|tennis|beach)) )one',
     '1',
   );
   phrase.rewrite('(?:a )?couple(?: of)?(?= (?:hours|days|weeks))', '2');

@@ -39,7 +39,7 @@ const DAY_PARTS: DayPart[] = [
 
 const HOUR = '(?:[01]?\\d|2[0-4])';
 const CLOCK = `(${HOUR}(?::[0-5]\\d)?(?:am|pm|h)?)`;
-const ABOUT = '(?:(?:about|around|at|like|say) )*';
+const ABOUT = '(?:(?:about|around|at|like|say|the) )*';
 
 function writeAsClockTimes(phrase: Phrase): void {
   phrase.rewrite('(\\d[\\d:.]*(?:[ap]m)?)[ -]?ish', 'around $1');
