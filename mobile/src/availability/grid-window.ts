@@ -5,7 +5,7 @@ export const END_PADDING = 16;
 const MIN_COLUMN_WIDTH = 94;
 const MAX_COLUMN_WIDTH = 260;
 /** The window moves in steps of this many cells, so most scroll events redraw nothing. */
-const STEP = 3;
+const STEP = 2;
 /** A grid this small is drawn whole, which lets a screen reader walk all of it. */
 const WHOLE_GRID_CELLS = 200;
 

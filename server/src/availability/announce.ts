@@ -22,7 +22,7 @@ export function announceCells(tx: Write, cells: Cell[]): void {
       run.ends_at = ends_at;
     else runs.push({ resource_id, starts_at, ends_at, status });
   }
-  for (const run of runs) tx.send('everyone', { type: 'slot.changed', ...run, revision: tx.revision });
+  for (const run of runs) tx.changeSlot(run);
 }
 
 function slotsOf(catalog: Catalog, resourceId: string, dates: Iterable<string>): Place[] {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { type ServerMessage, type Topic, toInstant } from '@sports-complex/contract';
-import { type RawBuilder, sql } from 'kysely';
+import { type ServerMessage, type SlotChanged, type Topic, toInstant } from '@sports-complex/contract';
+import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import { SIGNAL_CHANNEL } from '../db/connection';
 import { PLAN_ONCE, type Queries } from '../db/queries';
@@ -8,11 +8,14 @@ import type { Db } from '../db/schema';
 import { type Services, perServer } from './services';
 import { type Audience, type Recipients, type Signal, packSignals } from './signals';
 
+type SlotChange = Omit<SlotChanged, 'type' | 'revision'>;
+
 /** One transaction. Query only through its `db`: the embedded database has no second connection. */
 export class Write {
   /** `now` as an ISO 8601 instant. */
   readonly instant: string;
   readonly #signals: Signal[] = [];
+  readonly #slots: SlotChange[] = [];
   readonly #outdated = new Map<string, { to: Audience; topics: Set<Topic> }>();
   readonly afterCommit: (() => void)[] = [];
 
@@ -20,7 +23,6 @@ export class Write {
     readonly services: Omit<Services, keyof Queries>,
     readonly db: Db,
     readonly now: number,
-    readonly revision: number,
   ) {
     this.instant = toInstant(now);
   }
@@ -28,6 +30,11 @@ export class Write {
   /** Sends a socket message once this write commits. It must stay under 7 KB. */
   send(to: Recipients, message: ServerMessage): void {
     this.#signals.push({ kind: 'message', to, message });
+  }
+
+  /** Sends everyone `slot.changed`, with this write's revision, once it commits. */
+  changeSlot(slot: SlotChange): void {
+    this.#slots.push(slot);
   }
 
   /** Tells caches and apps to read these topics again once this write commits. */
@@ -43,13 +50,18 @@ export class Write {
     this.#signals.push({ kind: 'access', user_id: userId });
   }
 
-  signals(): Signal[] {
+  signals(revision: number): Signal[] {
+    const slots = this.#slots.map((slot): Signal => ({
+      kind: 'message',
+      to: 'everyone',
+      message: { type: 'slot.changed', ...slot, revision },
+    }));
     const outdated = [...this.#outdated.values()].map(({ to, topics }): Signal => ({
       kind: 'message',
       to,
       message: { type: 'changed', topics: [...topics] },
     }));
-    return [...this.#signals, ...outdated];
+    return [...slots, ...this.#signals, ...outdated];
   }
 }
 
@@ -59,21 +71,24 @@ const TAKE_LOCK = sql<{ value: number }>`${PLAN_ONCE} update revision set value 
 const writeQueue = perServer(() => pLimit(1));
 
 /**
- * Runs `change` as a transaction that holds the complex's one write lock, in whichever process.
+ * Runs `change` as a transaction whose every query holds the complex's one write lock, in whichever process.
  * So a rule checked inside still holds at the commit, and nothing can deadlock. Keep slow work outside.
  */
 export async function write<T>(services: Services, change: (tx: Write) => Promise<T>): Promise<T> {
   const receipt = randomUUID();
-  async function inTransaction(db: Db): Promise<{ tx: Write; result: T }> {
-    const { rows } = await TAKE_LOCK.execute(db);
-    const tx = new Write(services, db, services.clock.now(), Number(rows[0]?.value));
-    return { tx, result: await change(tx) };
-  }
-  const announce = ({ tx }: { tx: Write }): RawBuilder<unknown> =>
-    sql`${PLAN_ONCE} select pg_notify(${SIGNAL_CHANNEL}, unnest(${packSignals(tx.signals(), receipt)}::text[]))`;
-  const { tx, result } = await services.signals.hearing(receipt, () =>
-    writeQueue(services)(() => services.transaction(inTransaction, announce)),
-  );
+  const commit = (): Promise<{ tx: Write; result: T }> =>
+    services.transaction({
+      opening: TAKE_LOCK,
+      async work(db) {
+        const tx = new Write(services, db, services.clock.now());
+        return { tx, result: await change(tx) };
+      },
+      closing([revision], { tx }) {
+        const payloads = packSignals(tx.signals(Number(revision?.value)), receipt);
+        return sql`${PLAN_ONCE} select pg_notify(${SIGNAL_CHANNEL}, unnest(${payloads}::text[]))`;
+      },
+    });
+  const { tx, result } = await services.signals.hearing(receipt, () => writeQueue(services)(commit));
   for (const effect of tx.afterCommit) effect();
   return result;
 }

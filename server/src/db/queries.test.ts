@@ -14,30 +14,34 @@ const thousands = async () =>
     (await server.services.db.selectFrom('revision').select('value').executeTakeFirstOrThrow()).value / 1000,
   );
 
+const FINE = sql`select`;
+const FAULTY = sql`select 1 / 0`;
+const run = (steps) =>
+  server.services.transaction({ opening: FINE, work: bump, closing: () => FINE, ...steps });
+
 describe('a transaction', () => {
-  it('undoes every statement sent beside one that fails', async () => {
-    const work = (db: Db) => Promise.all([bump(db), sql`select 1 / 0`.execute(db), bump(db)]);
-    await expect(server.services.transaction(work)).rejects.toThrow('division by zero');
-    expect(await thousands()).toBe(0);
-    await server.services.transaction((db) => Promise.all([bump(db), bump(db)]));
-    expect(await thousands()).toBe(2);
+  it.each([
+    ['its opening', { opening: FAULTY }],
+    ['one sent beside others', { work: (db: Db) => Promise.all([bump(db), FAULTY.execute(db), bump(db)]) }],
+    ['its closing', { closing: () => FAULTY }],
+  ])('commits nothing when a statement fails: %s', async (_, steps) => {
+    const before = await thousands();
+    await expect(run(steps)).rejects.toThrow('division by zero');
+    expect(await thousands()).toBe(before);
+    await run({ work: (db: Db) => Promise.all([bump(db), bump(db)]) });
+    expect(await thousands()).toBe(before + 2);
   });
 
-  it('commits nothing if its closing statement fails', async () => {
-    const before = await thousands();
-    await expect(server.services.transaction(bump, () => sql`select 1 / 0`)).rejects.toThrow(
-      'division by zero',
-    );
-    expect(await thousands()).toBe(before);
+  it('runs its opening before any of its work', async () => {
+    const opening = sql`select set_config('test.opened', 'yes', true)`;
+    const work = (db: Db) => sql`select current_setting('test.opened') as opened`.execute(db);
+    expect((await run({ opening, work })).rows).toEqual([{ opened: 'yes' }]);
   });
 
   it('refuses a statement that comes after its end', async () => {
-    const ended = await server.services.transaction(async (db) => {
-      await sql`select`.execute(db);
-      return { db };
-    });
+    const ended = await run({ work: (db: Db) => FINE.execute(db).then(() => ({ db })) });
     const before = await thousands();
-    await expect(bump(ended.db)).rejects.toThrow('destroyed');
+    await expect(bump(ended.db)).rejects.toThrow('has ended');
     expect(await thousands()).toBe(before);
   });
 });

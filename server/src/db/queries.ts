@@ -1,16 +1,21 @@
-import { Kysely, PostgresDialect, type PostgresPoolClient, type RawBuilder, sql } from 'kysely';
+import { Kysely, PostgresDialect, type PostgresPool, type RawBuilder, sql } from 'kysely';
 import type pg from 'pg';
 import type { Db, Tables } from './schema';
 
 type Pool = { connect(): Promise<pg.PoolClient>; end(): Promise<void> };
 
+type Steps<Row, T> = {
+  /** Runs first, but `work` doesn't wait to hear so: its statements queue behind this one. */
+  opening: RawBuilder<Row>;
+  work(db: Db): Promise<T>;
+  /** Shares the commit's round trip. */
+  closing(opened: Row[], result: T): RawBuilder<unknown>;
+};
+
 export type Queries = {
   db: Db;
-  /**
-   * Unlike Kysely's own, it sends statements without waiting for earlier ones. Rolls back if `work` throws.
-   * The statement that `closingOf` gives shares the commit's round trip.
-   */
-  transaction<T>(work: (db: Db) => Promise<T>, closingOf?: (result: T) => RawBuilder<unknown>): Promise<T>;
+  /** Unlike Kysely's own, it sends statements without waiting for earlier ones. Rolls back if any step fails. */
+  transaction<Row, T>(steps: Steps<Row, T>): Promise<T>;
 };
 
 const PLAN_MARK = '/* plan once */';
@@ -26,42 +31,55 @@ function nameOf(text: string): string | undefined {
   return statementNames.get(text);
 }
 
-function lend(client: pg.PoolClient, release: () => void): PostgresPoolClient {
-  const query = (text: string, values: unknown[]): unknown =>
-    client.query({ text, values, name: nameOf(text) });
-  return { query, release } as PostgresPoolClient;
+type Send = (text: string, values: readonly unknown[]) => Promise<pg.QueryResult>;
+
+function senderOn(client: pg.PoolClient): Send {
+  return (text, values) => client.query({ text, values: [...values], name: nameOf(text) });
 }
 
-function builderOn(connect: () => Promise<PostgresPoolClient>, end: () => Promise<void>): Db {
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool: { connect, end } }) });
+type Lent = { query: Send; release(): void };
+
+function builderOn(connect: () => Promise<Lent>, end = async (): Promise<void> => {}): Db {
+  const pool = { connect: connect as unknown as PostgresPool['connect'], end };
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}
+
+async function transactOn<Row, T>(
+  client: pg.PoolClient,
+  { opening, work, closing }: Steps<Row, T>,
+): Promise<T> {
+  const send = senderOn(client);
+  let isOpen = true;
+  // A stray query must fail, rather than run outside the transaction or inside someone else's.
+  const query: Send = (...statement) =>
+    isOpen ? send(...statement) : Promise.reject(new Error('The transaction has ended.'));
+  const db = builderOn(async () => ({ query, release() {} }));
+  function sendNow(statement: RawBuilder<unknown>): Promise<pg.QueryResult> {
+    const compiled = statement.compile(db);
+    return send(compiled.sql, compiled.parameters);
+  }
+  try {
+    const [, opened, result] = await Promise.all([client.query('begin'), sendNow(opening), work(db)]).finally(
+      () => (isOpen = false),
+    );
+    await Promise.all([sendNow(closing(opened.rows as Row[], result)), client.query('commit')]);
+    return result;
+  } catch (error) {
+    await client.query('rollback');
+    throw error;
+  }
 }
 
 export function queriesOn(pool: Pool): Queries {
-  async function connect(): Promise<PostgresPoolClient> {
+  async function connect(): Promise<Lent> {
     const client = await pool.connect();
-    return lend(client, () => client.release());
+    return { query: senderOn(client), release: () => client.release() };
   }
-
-  const transaction: Queries['transaction'] = async (work, closingOf) => {
-    const client = await pool.connect();
-    const shared = lend(client, () => {});
-    const db = builderOn(
-      async () => shared,
-      async () => {},
-    );
-    try {
-      // Destroyed with the work, so that a stray query fails rather than joins someone else's transaction.
-      const [, result] = await Promise.all([client.query('begin'), work(db).finally(() => db.destroy())]);
-      const closing = closingOf?.(result).compile(db);
-      await Promise.all([closing && shared.query(closing.sql, closing.parameters), client.query('commit')]);
-      return result;
-    } catch (error) {
-      await client.query('rollback');
-      throw error;
-    } finally {
-      client.release();
-    }
+  return {
+    db: builderOn(connect, () => pool.end()),
+    async transaction(steps) {
+      const client = await pool.connect();
+      return transactOn(client, steps).finally(() => client.release());
+    },
   };
-
-  return { db: builderOn(connect, () => pool.end()), transaction };
 }
