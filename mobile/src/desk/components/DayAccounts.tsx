@@ -1,5 +1,5 @@
 import { type DeskBooking, type DeskDay, deskRoutes, formatSpan } from '@sports-complex/contract';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { call, useWrite } from '@/api';
 import { useCalendar, useMoney } from '@/complex';
@@ -44,7 +44,9 @@ function RefundRow({ booking }: { booking: DeskBooking }): ReactElement {
 
 type Props = { day: DeskDay; onOpen(booking: DeskBooking): void };
 
-export function DayAccounts({ day, onOpen }: Props): ReactElement {
+export function DayAccounts({ day: latest, onOpen }: Props): ReactElement {
+  // It lies under the grid, whose change of day should not wait for it.
+  const day = useDeferredValue(latest);
   const isWide = useIsWide();
   const debts = day.bookings.filter(({ payment_status }) => payment_status === 'none');
   return (
