@@ -146,3 +146,23 @@ it('starts afresh from a memory that it cannot read', async () => {
   memory = { court: 'nonsense' };
   expect(await say('I want to play')).toMatchObject({ cards: [], prompts: ['Padel', 'Tennis'] });
 });
+
+it('says how many courts there are when asked for more at once, and then offers one', async () => {
+  const reply = await say('three padel courts tomorrow evening');
+  expect(reply).toMatchObject({ text: 'We have only 2 padel courts.', cards: [] });
+  const next = await say(reply.prompts[0]);
+  expect(next.understood).toMatchObject({ sport: 'padel', dates: ['2027-03-11'] });
+  expect(next.cards).not.toEqual([]);
+});
+
+it('offers earlier slots than one that is too late', async () => {
+  await say('padel tomorrow at 8pm');
+  const { cards } = await say('8pm is too late');
+  expect(cards).not.toEqual([]);
+  expect(cards.filter(({ starts_at }) => starts_at >= at('2027-03-11', '20:00'))).toEqual([]);
+});
+
+it('takes no time from a count of companions', async () => {
+  const { understood } = await say('padel tomorrow with three colleagues');
+  expect(understood).toMatchObject({ dates: ['2027-03-11'], from: null });
+});

@@ -18,6 +18,7 @@ import {
   wordCourts,
   wordKiosks,
   wordNoSuchCourt,
+  wordTooFewCourts,
   wordWatch,
 } from '../wording/searches';
 import type { Answer, Desk } from './answer';
@@ -78,10 +79,14 @@ async function usualSport({ services, actor, catalog }: Desk): Promise<CourtSear
   return others.length === 0 ? only : ((await usualHabit(services, actor.id))?.sport ?? null);
 }
 
-function noSuchCourt(desk: Desk, { sport, resource_ids }: CourtSearch): Answer | null {
+function noSuchCourt(desk: Desk, { sport, resource_ids, courts }: CourtSearch): Answer | null {
   const sports = sportsOnOffer(desk.catalog);
   if (sports.length === 0) return wordNoSuchCourt(desk, 'any courts to book yet');
   if (sport && !sports.includes(sport)) return wordNoSuchCourt(desk, missingSport(sportName(sport)));
+  const count = desk.catalog.courts.filter(
+    (court) => court.active && (!sport || court.sport === sport),
+  ).length;
+  if (count < courts) return wordTooFewCourts(count, sport);
   const isInUse = (id: string): boolean => desk.catalog.resources.get(id)?.active ?? false;
   return resource_ids && !resource_ids.some(isInUse)
     ? wordNoSuchCourt(desk, 'a court in use by that name')
@@ -91,7 +96,11 @@ function noSuchCourt(desk: Desk, { sport, resource_ids }: CourtSearch): Answer |
 export async function answerCourtSearch(desk: Desk, asked: CourtSearch): Promise<Answer> {
   const missing = noSuchCourt(desk, asked);
   if (missing)
-    return { ...missing, understood: understoodOf(asked), settled: { ...asked, resource_ids: null } };
+    return {
+      ...missing,
+      understood: understoodOf(asked),
+      settled: { ...asked, resource_ids: null, courts: 1 },
+    };
   const isVague =
     !asked.sport &&
     !asked.resource_ids &&

@@ -84,7 +84,7 @@ export function readDetails(text: string, scene: Scene): Details {
   );
   const places = takePlaces(shape, scene.resources);
   const groups = shape.take(
-    '(\\d{1,4}) (?:people|ways|friend|guests|players|friends|adults|kids|folks|mates|heads|person|of us)|(?<=(?:split between|between the|party of|group of|family of|we are|were|well be|will be|fits?|seats?|holds?) (?:about |around |only |just )?)(\\d{1,4})(?! ?(?:[ap]m|minutes|hour))',
+    '(\\d{1,4}) (?:people|ways|friend|guests|players|friends|colleagues?|coworkers?|buddies|others|adults|kids|folks|mates|heads|person|of us)|(?<=(?:split between|between the|party of|group of|family of|we are|were|well be|will be|fits?|seats?|holds?) (?:about |around |only |just )?)(\\d{1,4})(?! ?(?:[ap]m|minutes|hour))',
     'PEOPLE',
     ([before, after]) => Number(before ?? after),
   );

@@ -130,6 +130,14 @@ export function askForSport({ catalog }: Voice): Wording {
   };
 }
 
+export function wordTooFewCourts(count: number, sport: CourtSearch['sport']): Wording {
+  const kind = sport ? `${sportName(sport)} ` : '';
+  return {
+    text: `We have only ${count} ${kind}${count === 1 ? 'court' : 'courts'}.`,
+    prompts: ['Show me what is free'],
+  };
+}
+
 export function wordNoSuchCourt({ catalog }: Voice, wanted: string): Wording {
   const sports = sportsOnOffer(catalog);
   return {

@@ -74,6 +74,7 @@ function writeAsClockTimes(phrase: Phrase): void {
   );
   phrase.rewrite('(?<=(?:work|working|busy|office|school|class|out|away) )until', 'after');
   phrase.rewrite('(?:not|no|nothing) (?:after|later than)|earlier than', 'before');
+  phrase.rewrite(`${CLOCK} is (?:a bit |way |far )?too late`, 'before $1');
 }
 
 function readClock(text = '', part: DayPart | undefined): ClockTime {
