@@ -26,7 +26,8 @@ export function useOpeningScroll(
   const openingWhenCovered = useRef(openingY);
   useFocusEffect(
     useCallback(() => {
-      if (openingWhenCovered.current !== shown.current.openingY) scroller.current?.scrollToY(shown.current.openingY);
+      if (openingWhenCovered.current !== shown.current.openingY)
+        scroller.current?.scrollToY(shown.current.openingY);
       return () => {
         openingWhenCovered.current = shown.current.openingY;
       };
