@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { assistantRoutes, bookingRoutes } from '@sports-complex/contract';
-import { expect, expectAccessible, test } from './fixtures';
+import { expect, expectAccessible, test, visibleText } from './fixtures';
 
 const SEARCH = 'free padel courts tomorrow evening';
 
@@ -30,7 +30,7 @@ test('check 11: the reply lists real free slots, and a card opens Booking Confir
 
   await cards.first().click();
   await expect(page.getByRole('heading', { name: 'Confirm booking' })).toBeVisible();
-  await expect(page.getByText(/11 Mar.*18:00–19:00/)).toBeVisible();
+  await expect(visibleText(page, /11 Mar.*18:00–19:00/)).toBeVisible();
   expect((await ana.call(bookingRoutes.list, { query: {} })).items).toEqual([]);
 
   await page.getByRole('button', { name: /^Book · \$40/ }).click();
@@ -55,10 +55,10 @@ test('a follow-up changes only the day, and the thread is kept until it is clear
   await expect(friday.last()).toBeInViewport();
   await page.setViewportSize({ width: 320, height: 480 });
   await ask(page, 'tennis on saturday');
-  await expect(page.getByText(/^Tennis on Sat 13 Mar/)).toBeInViewport({ ratio: 1 });
+  await expect(visibleText(page, /^Tennis on Sat 13 Mar/)).toBeInViewport({ ratio: 1 });
   await page.getByRole('button', { name: 'Clear chat' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Clear' }).click();
-  await expect(page.getByText('How can I help?')).toBeVisible();
+  await expect(visibleText(page, 'How can I help?')).toBeVisible();
 
   await page.goto('/');
   await page.getByRole('button', { name: 'Ask the assistant' }).click();
@@ -77,7 +77,7 @@ test('a card whose slot is taken or has passed says so, and offers others', asyn
   await (await club.player('Bruno Costa')).call(bookingRoutes.create, tomorrowAt(court.id, 18));
   await page.getByRole('button', { name: /^Padel 1, 18:00\. Just taken/ }).click();
   await page.getByRole('button', { name: /17:00, Padel 1, free/ }).click();
-  await expect(page.getByText(/11 Mar.*17:00–18:00/)).toBeVisible();
+  await expect(visibleText(page, /11 Mar.*17:00–18:00/)).toBeVisible();
 
   await club.setClock('2027-03-11T18:30:00Z');
   await page.goto('/assistant');
@@ -102,13 +102,13 @@ test('after 20 s with no reply the thread says so, and a retry does not post twi
   const started = Date.now();
   await ask(page, SEARCH);
   await expect(page.getByRole('progressbar', { name: 'The assistant is typing' })).toBeVisible();
-  await expect(page.getByText('Assistant unavailable, try again')).toBeVisible({ timeout: 30_000 });
+  await expect(visibleText(page, 'Assistant unavailable, try again')).toBeVisible({ timeout: 30_000 });
   expect(Date.now() - started).toBeGreaterThanOrEqual(20_000);
 
   losesReplies = false;
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByRole('button', { name: /^Book Padel 1/ }).first()).toBeVisible();
-  await expect(page.getByText(SEARCH, { exact: true })).toHaveCount(1);
+  await expect(visibleText(page, SEARCH, { exact: true })).toHaveCount(1);
   expect((await ana.call(assistantRoutes.thread, { query: {} })).items).toHaveLength(2);
 });
 
@@ -122,8 +122,8 @@ test('staff turn an unanswered question into a fact, which applies at once', asy
   await admin.getByRole('textbox', { name: 'Topic' }).fill('Sauna');
   await admin.getByRole('textbox', { name: 'Answer' }).fill('The sauna is open on weekends.');
   await admin.getByRole('button', { name: 'Save fact' }).click();
-  await expect(admin.getByText('Nothing unanswered')).toBeVisible();
+  await expect(visibleText(admin, 'Nothing unanswered')).toBeVisible();
 
   await ask(chat, 'do you have a sauna');
-  await expect(chat.getByText('The sauna is open on weekends.')).toBeVisible();
+  await expect(visibleText(chat, 'The sauna is open on weekends.')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { accountRoutes, complexRoutes } from '@sports-complex/contract';
-import { expect, expectAccessible, test } from './fixtures';
+import { expect, expectAccessible, test, visibleText } from './fixtures';
 
 const PHOTO = 'mobile/public/icon-512.png';
 
@@ -41,7 +41,7 @@ test('check 1: from empty data, a new user signs up and lands on Home with its e
   await button(page, 'Create an account').click();
   await fill(page, { Name: 'Ana Lima', 'E-mail': ' Ana@Example.com ', Password: 'short' });
   await button(page, 'Sign up').click();
-  await expect(page.getByText('Use 8 characters or more')).toBeVisible();
+  await expect(visibleText(page, 'Use 8 characters or more')).toBeVisible();
   await fill(page, { Password: 'correct horse' });
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Add a photo').click();
@@ -56,8 +56,8 @@ test('check 1: from empty data, a new user signs up and lands on Home with its e
     email: 'ana@example.com',
     photo_url: expect.any(String),
   });
-  await expect(page.getByText('No bookings yet – find a court')).toBeVisible();
-  await expect(page.getByText('No events scheduled')).toBeVisible();
+  await expect(visibleText(page, 'No bookings yet – find a court')).toBeVisible();
+  await expect(visibleText(page, 'No events scheduled')).toBeVisible();
 });
 
 test('a member signs in by code from a link, sets a password, changes their settings and signs out', async ({
@@ -72,27 +72,27 @@ test('a member signs in by code from a link, sets a password, changes their sett
   await fill(page, { 'New password': 'battery staple' });
   await expectAccessible(page);
   await button(page, 'Save password').click();
-  await expect(page.getByText('Password saved')).toBeVisible();
+  await expect(visibleText(page, 'Password saved')).toBeVisible();
   await club.call(accountRoutes.logIn, { body: { email: ana.email, password: 'battery staple' } });
 
-  await expect(page.getByText('+$40.50')).toBeVisible();
+  await expect(visibleText(page, '+$40.50')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Back').click();
   await button(page, 'Profile and settings').click();
   await page.getByRole('button', { name: 'Name and photo' }).click();
   await fill(page, { Name: 'Ana Souza' });
   await button(page, 'Save').click();
-  await expect(page.getByText('Ana Souza')).toBeVisible();
+  await expect(visibleText(page, 'Ana Souza')).toBeVisible();
 
   await page.getByRole('button', { name: /^Notifications/ }).click();
   await page.getByRole('switch', { name: 'New events' }).click();
   await expectAccessible(page);
   await page.keyboard.press('Escape');
-  await expect(page.getByText('12 of 13 kinds on')).toBeVisible();
+  await expect(visibleText(page, '12 of 13 kinds on')).toBeVisible();
 
   await button(page, 'Request data deletion').click();
   await button(page, 'Request deletion').click();
-  await expect(page.getByText('Deletion requested')).toBeVisible();
+  await expect(visibleText(page, 'Deletion requested')).toBeVisible();
   await expectAccessible(page);
 
   await button(page, 'Sign out').click();
@@ -102,7 +102,7 @@ test('a member signs in by code from a link, sets a password, changes their sett
 
 test('the web app installs, reopens offline with its data, and catches up by itself', async ({ club }) => {
   const page = await club.open(await club.player('Ana Lima', { creditCents: 2500 }), '/credit');
-  await expect(page.getByText('+$25')).toBeVisible();
+  await expect(visibleText(page, '+$25')).toBeVisible();
   await page.waitForFunction(
     () => navigator.serviceWorker.controller && localStorage.getItem('replies')?.includes('top_up'),
   );
@@ -111,11 +111,11 @@ test('the web app installs, reopens offline with its data, and catches up by its
 
   await page.context().setOffline(true);
   await page.reload();
-  await expect(page.getByText('Offline', { exact: true })).toBeVisible();
-  await expect(page.getByText('+$25')).toBeVisible();
+  await expect(visibleText(page, 'Offline', { exact: true })).toBeVisible();
+  await expect(visibleText(page, '+$25')).toBeVisible();
 
   await club.staff.call(complexRoutes.update, { body: { currency: 'EUR' } });
   await page.context().setOffline(false);
-  await expect(page.getByText('+€25')).toBeVisible();
-  await expect(page.getByText('Offline', { exact: true })).toBeHidden();
+  await expect(visibleText(page, '+€25')).toBeVisible();
+  await expect(visibleText(page, 'Offline', { exact: true })).toBeHidden();
 });

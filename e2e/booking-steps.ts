@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { HOUR, type PayMethod, bookingRoutes, toInstant } from '@sports-complex/contract';
-import { type Member, expect } from './fixtures';
+import { type Member, expect, visibleText } from './fixtures';
 
 export const TODAY = '2027-03-10';
 export const FRIDAY = '2027-03-12';
@@ -27,9 +27,8 @@ export function button(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name });
 }
 
-/** Screens further back in the stack stay in the page, hidden. */
 export function shown(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true }).first();
+  return visibleText(page, text).first();
 }
 
 export async function expectMyBookings(page: Page) {

@@ -1,13 +1,13 @@
 import { bookingRoutes, complexRoutes } from '@sports-complex/contract';
-import { expect, expectAccessible, test } from './fixtures';
+import { expect, expectAccessible, test, visibleText } from './fixtures';
 
 test('staff add a court, with the price as they type it', async ({ club }) => {
   const page = await club.open(club.staff, '/admin');
   await page.getByRole('button', { name: 'Add a court' }).click();
-  await expect(page.getByText('No courts yet')).toBeVisible();
+  await expect(visibleText(page, 'No courts yet')).toBeVisible();
   await page.getByRole('button', { name: 'Add a court' }).click();
   await page.getByRole('button', { name: 'Save court' }).click();
-  await expect(page.getByText('The name is required')).toBeVisible();
+  await expect(visibleText(page, 'The name is required')).toBeVisible();
   await page.getByRole('textbox', { name: 'Name' }).fill('Sand 1');
   await page.getByRole('radio', { name: 'Beach tennis' }).click();
   await page.getByRole('textbox', { name: 'Price per hour' }).fill('40,5');
@@ -20,7 +20,7 @@ test('staff add a court, with the price as they type it', async ({ club }) => {
   await expect(page).toHaveURL(/\/admin\/courts$/);
   await page.getByRole('button', { name: 'Save court' }).click();
 
-  await expect(page.getByText('Beach tennis · $40.50 an hour')).toBeVisible();
+  await expect(visibleText(page, 'Beach tennis · $40.50 an hour')).toBeVisible();
   expect((await club.staff.call(complexRoutes.read)).courts).toMatchObject([
     { name: 'Sand 1', sport: 'beach_tennis', price_per_hour_cents: 4050, active: true },
   ]);
@@ -42,12 +42,12 @@ test('shorter hours list the bookings that they strand, and cancel them only whe
   await page.getByLabel('Closes').fill('20:00');
   await page.getByRole('radio', { name: 'Mon to Fri' }).click();
   await page.getByRole('button', { name: 'Save hours' }).click();
-  await expect(page.getByText('Padel 1 · Thu 11 Mar, 21:00–22:00')).toBeVisible();
+  await expect(visibleText(page, 'Padel 1 · Thu 11 Mar, 21:00–22:00')).toBeVisible();
   await page.getByRole('button', { name: 'Change nothing' }).click();
   expect(await status()).toBe('confirmed');
 
   await page.getByRole('button', { name: 'Save hours' }).click();
   await page.getByRole('button', { name: 'Cancel 1 booking and go ahead' }).click();
-  await expect(page.getByText('08:00–20:00')).toHaveCount(5);
+  await expect(visibleText(page, '08:00–20:00')).toHaveCount(5);
   expect(await status()).toBe('cancelled');
 });

@@ -1,5 +1,5 @@
 import { eventRoutes, registrationRoutes } from '@sports-complex/contract';
-import { expect, expectAccessible, test } from './fixtures';
+import { expect, expectAccessible, test, visibleText } from './fixtures';
 import { button } from './locators';
 import { addPhoto, expectUprightAndSmall } from './photo-steps';
 
@@ -33,16 +33,16 @@ test('check 8: a waitlisted player is confirmed and notified when a registrant c
   await expectAccessible(waiting);
   await button(waiting, /Autumn Open/).click();
   await button(waiting, 'Join the waitlist').click();
-  await expect(waiting.getByText('Number 1 in line.')).toBeVisible();
+  await expect(visibleText(waiting, 'Number 1 in line.')).toBeVisible();
 
   const leaving = await club.open(ana, `/events/${id}`);
   await button(leaving, 'Cancel registration').click();
   await button(leaving, 'Yes, cancel it').click();
 
   await expect(registered(waiting)).toContainText(['Bo Reis', 'Cy Melo']);
-  await expect(waiting.getByText('Confirmed', { exact: true }).last()).toBeVisible();
+  await expect(visibleText(waiting, 'Confirmed', { exact: true }).last()).toBeVisible();
   await waiting.goto(`${club.url}/inbox`);
-  await expect(waiting.getByText('A place opened up in Autumn Open.')).toBeVisible();
+  await expect(visibleText(waiting, 'A place opened up in Autumn Open.')).toBeVisible();
 });
 
 test('check 9: a pair is invited until the partner accepts, and then both are listed', async ({ club }) => {
@@ -53,21 +53,21 @@ test('check 9: a pair is invited until the partner accepts, and then both are li
   await button(inviting, 'Pick a partner').click();
   await button(inviting, /Bo Reis/).click();
   await button(inviting, 'Register').click();
-  await expect(inviting.getByText('Invited', { exact: true })).toBeVisible();
+  await expect(visibleText(inviting, 'Invited', { exact: true })).toBeVisible();
   await expect(registered(inviting)).toHaveCount(0);
 
   const invited = await club.open(bo, `/events/${id}`);
-  await expect(invited.getByText('Ana Lima invited you')).toBeVisible();
+  await expect(visibleText(invited, 'Ana Lima invited you')).toBeVisible();
   await expectAccessible(invited);
   await button(invited, 'Accept').click();
 
-  await expect(inviting.getByText('Confirmed', { exact: true })).toBeVisible();
+  await expect(visibleText(inviting, 'Confirmed', { exact: true })).toBeVisible();
   await expect(registered(inviting)).toContainText(['Ana Lima', 'Bo Reis']);
   await button(inviting, 'Pay $60 in the app').click();
-  await expect(invited.getByText('The $60 fee is paid.')).toBeVisible();
+  await expect(visibleText(invited, 'The $60 fee is paid.')).toBeVisible();
 
   await addPhoto(invited, Buffer.from('not a picture'));
-  await expect(invited.getByText(/JPEG/)).toBeVisible();
+  await expect(visibleText(invited, /JPEG/)).toBeVisible();
   await addPhoto(invited);
   await expectUprightAndSmall(inviting.getByAltText('Photo by Bo Reis'));
 
@@ -76,7 +76,7 @@ test('check 9: a pair is invited until the partner accepts, and then both are li
   await addPhoto(invited);
   await expect(button(invited, 'Change photo')).toBeVisible();
   await button(invited, 'Save').click();
-  await expect(invited.getByText('Profile saved')).toBeVisible();
+  await expect(visibleText(invited, 'Profile saved')).toBeVisible();
   await inviting.reload();
   await expectUprightAndSmall(registered(inviting).getByAltText('Bo Reis'));
 });
@@ -97,9 +97,9 @@ test('staff add an event and a registrant, mark the fee paid and cancel the even
   await button(page, 'Add to the event').click();
   await button(page, 'Mark as paid: Ana Lima').click();
   await button(page, 'Yes, paid').click();
-  await expect(page.getByText('Paid $40.50', { exact: true })).toBeVisible();
+  await expect(visibleText(page, 'Paid $40.50', { exact: true })).toBeVisible();
 
   await button(page, 'Cancel event').click();
   await button(page, 'Yes, cancel event').click();
-  await expect(page.getByText('No events scheduled')).toBeVisible();
+  await expect(visibleText(page, 'No events scheduled')).toBeVisible();
 });

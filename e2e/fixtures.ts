@@ -163,3 +163,8 @@ export async function expectAccessible(page: Page) {
   });
   expect(faults, `accessibility faults on ${page.url()}`).toEqual([]);
 }
+
+/** Other tabs and earlier screens stay in the page, hidden, and may hold the same words. */
+export function visibleText(page: Page, text: string | RegExp, options?: { exact: boolean }) {
+  return page.getByText(text, options).filter({ visible: true });
+}

@@ -1,5 +1,5 @@
 import { bookingRoutes, matchRoutes } from '@sports-complex/contract';
-import { expect, expectAccessible, test } from './fixtures';
+import { expect, expectAccessible, test, visibleText } from './fixtures';
 import { button } from './locators';
 import { addPhoto, expectUprightAndSmall } from './photo-steps';
 
@@ -65,19 +65,19 @@ test('check 6: a confirmed win over a higher-ranked player gives 15 points and r
   await button(page, /Brúno Dias/).click();
   await enterSets(page, [STRAIGHT_SETS[0], { a: 5, b: 5 }]);
   await button(page, 'Submit result').click();
-  await expect(page.getByText('Set 2 is tied. Each set needs a winner.')).toBeVisible();
+  await expect(visibleText(page, 'Set 2 is tied. Each set needs a winner.')).toBeVisible();
   await expectAccessible(page);
   await enterSets(page, STRAIGHT_SETS);
   await addPhoto(page);
   await expect(button(page, 'Change photo')).toBeVisible();
   await button(page, 'Submit result').click();
-  await expect(page.getByText('Waiting for the other side')).toBeVisible();
+  await expect(visibleText(page, 'Waiting for the other side')).toBeVisible();
 
   await button(opponent, /Lost to Ana Lima/).click();
   await expectUprightAndSmall(opponent.getByAltText('Photo of the match'));
   await expectAccessible(opponent);
   await button(opponent, 'Confirm').click();
-  await expect(page.getByText('15 for beating a higher-ranked side')).toBeVisible();
+  await expect(visibleText(page, '15 for beating a higher-ranked side')).toBeVisible();
   await expectAccessible(page);
 
   await expect(standing(ranking, 1, 'Brúno Dias', 22)).toBeVisible();
@@ -95,10 +95,10 @@ test('check 7: a result with no reply is confirmed after 48 hours, and its point
   const { id } = await recordWin(ana, bruno, booking);
   await club.setClock('2027-03-12T11:55:00.000Z');
   const page = await club.open(ana, `/matches/${id}`);
-  await expect(page.getByText('Waiting for the other side')).toBeVisible();
+  await expect(visibleText(page, 'Waiting for the other side')).toBeVisible();
 
   await club.setClock('2027-03-12T12:01:00.000Z');
-  await expect(page.getByText('Confirmed', { exact: true })).toBeVisible();
+  await expect(visibleText(page, 'Confirmed', { exact: true })).toBeVisible();
   await button(page, /Ana Lima.*10 for the win/).click();
   await expect(page.getByLabel('Points: 10')).toBeVisible();
   await expect(page.getByRole('img', { name: /^Points went from 0 to 10/ })).toBeVisible();
@@ -110,7 +110,7 @@ test('a challenge goes from sending to a booking, a result and bonus points', as
   const [ana, bruno] = [await club.player('Ana Lima'), await club.player('Bruno Dias')];
   const page = await club.open(ana, '/ranking');
   const opponent = await club.open(bruno, '/');
-  await expect(page.getByText('Play a match to join the ranking')).toBeVisible();
+  await expect(visibleText(page, 'Play a match to join the ranking')).toBeVisible();
   await button(page, 'Find a player').click();
   await button(page, /Bruno Dias/).click();
   await button(page, 'Challenge').click();
@@ -118,10 +118,10 @@ test('a challenge goes from sending to a booking, a result and bonus points', as
   await page.getByLabel('Message (optional)').fill('Best of three?');
   await expectAccessible(page);
   await button(page, 'Send challenge').click();
-  await expect(page.getByText('Waiting for Bruno Dias')).toBeVisible();
+  await expect(visibleText(page, 'Waiting for Bruno Dias')).toBeVisible();
 
   await button(opponent, /Ana Lima challenged you/).click();
-  await expect(opponent.getByText('“Best of three?”')).toBeVisible();
+  await expect(visibleText(opponent, '“Best of three?”')).toBeVisible();
   await expectAccessible(opponent);
   await button(opponent, 'Accept').click();
   await expect(button(page, /Padel 1.*Wed 10 Mar, 18:00–19:00/)).toBeVisible();
