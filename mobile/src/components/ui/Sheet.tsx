@@ -77,7 +77,7 @@ export function Sheet({ open, title, onClose, footer, tall = false, unsaved, chi
                     className={classes('gap-2 px-5', Boolean(footer) && 'border-t border-line pt-3')}
                     style={{ paddingBottom: bottom + 16 }}
                   >
-                    <PinnedText>{footer}</PinnedText>{' '}
+                    <PinnedText>{footer}</PinnedText>
                   </View>
                 }
               >

@@ -51,7 +51,6 @@ export function StandingsTable({ page: { items, sport, season, me }, query, foot
       <View className="py-3">
         {me ? (
           <PinnedText>
-            {' '}
             <StandingRow
               row={me}
               sport={sport}
