@@ -70,4 +70,17 @@ export default defineConfig([
     ignores: TESTS,
     rules: { 'no-restricted-imports': importThroughIndex('^@/(?!components/ui$|assets/|lib/)[^/]+/') },
   },
+  {
+    files: ['mobile/{app,src}/**/*.tsx'],
+    ignores: ['**/*.web.tsx', ...TESTS],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...['JSXText[value=/\\S|^ +$/]', 'JSXExpressionContainer > Literal'].map((text) => ({
+          selector: `JSXElement[openingElement.name.name!="Text"] > ${text}`,
+          message: 'A phone refuses text outside <Text>, though a browser shows it.',
+        })),
+      ],
+    },
+  },
 ]);

@@ -34,8 +34,6 @@ export function launch(screens: Screens) {
     <Providers>
       <Guard {...screens} />
     </Providers>,
-    // A phone refuses text outside <Text>, which a browser shows without complaint.
-    { unstable_validateStringsRenderedWithinText: true },
   );
 }
 
