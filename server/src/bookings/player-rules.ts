@@ -81,7 +81,11 @@ export function checkLimits(catalog: Catalog, bookings: Counted[], wanted: Wante
       other.resource_id === wanted.resource_id &&
       overlaps(other, wanted),
   );
-  if (wanted.pay_method === 'app' && unpaidHolds.length >= MAX_UNPAID_HOLDS_PER_SLOT) {
+  // Holds on neighbouring slots don't add up. Where holds pile up most, one of them starts.
+  const isHeldTooOften = ({ starts_at }: Counted): boolean =>
+    unpaidHolds.filter((hold) => hold.starts_at <= starts_at && starts_at < hold.ends_at).length >=
+    MAX_UNPAID_HOLDS_PER_SLOT;
+  if (wanted.pay_method === 'app' && unpaidHolds.some(isHeldTooOften)) {
     throw refused(
       'hold_limit',
       'You have held this slot twice without paying. To book it, choose to pay at the desk.',

@@ -66,3 +66,12 @@ test("what a member paid at the desk comes back as credit, in a ledger that can'
   for (const statement of [sql`update ledger set amount_cents = 1`, sql`delete from ledger`])
     await expect(statement.execute(server.services.db)).rejects.toThrow('append-only');
 });
+
+test('unpaid holds are counted for each slot of a longer booking', async () => {
+  await cancel(await book('padel1', DAY, '10:00', '11:00', IN_APP));
+  await cancel(await book('padel1', DAY, '11:00', '12:00', IN_APP));
+  const both = await book('padel1', DAY, '10:00', '12:00', IN_APP);
+  expect(both.status).toBe('held');
+  await cancel(both);
+  expect((await book('padel1', DAY, '11:00', '13:00', IN_APP)).code).toBe('hold_limit');
+});
