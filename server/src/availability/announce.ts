@@ -41,6 +41,8 @@ export async function announceVacated(tx: Write, places: Place[]): Promise<Place
   const catalog = await catalogIn(tx);
   const slots = places.flatMap((place) => {
     const dates = new Set([place.starts_at, place.ends_at].map((instant) => openingDateOf(catalog, instant)));
+    // A kiosk's periods go by the calendar, even while yesterday's hours still run.
+    dates.add(catalog.calendar.dateOf(place.starts_at));
     return slotsOf(catalog, place.resource_id, dates).filter((slot) => overlaps(slot, place));
   });
   const occupancy = await loadOccupancy(tx.db, slots, tx.now);
@@ -57,13 +59,11 @@ async function bookableCells(tx: Write, resourceIds?: string[]): Promise<Map<str
     first ? { ...first, ends_at: (rest.at(-1) ?? first).ends_at } : [],
   );
   const occupancy = await loadOccupancy(tx.db, spans, tx.now);
+  // A court that is given to another sport has new cells, for those who watch that sport.
+  const keyOf = ({ resource_id, starts_at, ends_at }: Place): string =>
+    resource_id + catalog.resources.get(resource_id)?.sport + starts_at + ends_at;
   return new Map(
-    rows
-      .flat()
-      .map((slot) => [
-        slot.resource_id + slot.starts_at + slot.ends_at,
-        { ...slot, status: occupancy.statusOf(slot.resource_id, slot) },
-      ]),
+    rows.flat().map((slot) => [keyOf(slot), { ...slot, status: occupancy.statusOf(slot.resource_id, slot) }]),
   );
 }
 

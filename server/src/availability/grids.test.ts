@@ -77,3 +77,13 @@ test('everyone signed in hears a slot change', async () => {
   expect(await socket.next({ type: 'slot.changed' })).toMatchObject({ ...span, status: 'booked' });
   expect(await socket.next({ type: 'slot.changed' })).toMatchObject({ ...span, status: 'free' });
 });
+
+test("a cancelled kiosk shows as free whatever the courts' hours", async () => {
+  const { staff } = await openComplex(server, { opens: '18:00', closes: '18:00' });
+  const readKiosk = async () => (await staff.get('/kiosks/availability?date=2027-03-12')).body.kiosks[0];
+  const lunch = slot(await readKiosk(), '2027-03-12', '11:00', '16:00', { resource_type: 'kiosk' });
+  const { body } = await staff.post('/bookings', lunch);
+  expect((await readKiosk()).statuses).toEqual(['booked', 'free']);
+  await staff.post(`/bookings/${body.id}/cancel`);
+  expect((await readKiosk()).statuses).toEqual(['free', 'free']);
+});

@@ -5,10 +5,10 @@ import { useServer } from '../../test/server';
 const server = useServer();
 const DAY = '2027-03-12';
 const evening = { starts_at: at(DAY, '18:00'), ends_at: at(DAY, '19:00') };
-let staff, tennis1, ana;
+let staff, tennis1, padel1, ana;
 
 beforeEach(async () => {
-  ({ staff, tennis1 } = await openComplex(server));
+  ({ staff, tennis1, padel1 } = await openComplex(server));
   ana = await server.addUser('Ana');
 });
 
@@ -43,6 +43,7 @@ test.each([
     take,
     () => staff.post('/admin/courts', { name: 'Tennis 2', sport: 'tennis', price_per_hour_cents: 1 }),
   ],
+  ['a court given to the sport', take, () => staff.patch(`/admin/courts/${padel1.id}`, { sport: 'tennis' })],
 ])('%s fires a watch, which then ends', async (_path, fill, free) => {
   const id = await fill();
   await ana.post('/watches', { sport: 'tennis', ...evening });
