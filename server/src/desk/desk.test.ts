@@ -148,3 +148,23 @@ test('a block that has already ended is refused, unless a repeat of it is still 
     200,
   );
 });
+
+test('a desk payment stands while a move has settled a difference with credit', async () => {
+  const { staff, padel1 } = await openComplex(server);
+  const ana = await server.addUser('Ana', { credit: 4000 });
+  const { body: booking } = await ana.post('/bookings', slot(padel1, DAY, '18:00', '19:00'));
+  const mark = async (paid) => (await staff.post(`/admin/bookings/${booking.id}/paid`, { paid })).body;
+  const endAt = (time) =>
+    ana.patch(`/bookings/${booking.id}`, {
+      resource_id: padel1.id,
+      starts_at: booking.starts_at,
+      ends_at: at(DAY, time),
+    });
+
+  await mark(true);
+  await endAt('20:00');
+  expect((await mark(false)).code).toBe('settled_with_credit');
+  await endAt('19:00');
+  expect((await mark(false)).payment_status).toBe('none');
+  expect((await ana.get('/me')).body.credit_cents).toBe(4000);
+});

@@ -1,2 +1,2 @@
 export { creditPayments } from './credit-payments';
-export { listLedger, postToLedger } from './ledger';
+export { creditChangeFor, listLedger, postToLedger } from './ledger';

@@ -35,6 +35,17 @@ export async function postToLedger(tx: Write, ...postings: Posting[]): Promise<b
   return rows.length === entries.length;
 }
 
+/** What a booking or registration has added to, or taken from, the member's credit in all. */
+export async function creditChangeFor(db: Db, userId: string, subjectId: string): Promise<number> {
+  const entries = await db
+    .selectFrom('ledger')
+    .select('amount_cents')
+    .where('user_id', '=', userId)
+    .where('subject_id', '=', subjectId)
+    .execute();
+  return entries.reduce((sum, { amount_cents }) => sum + amount_cents, 0);
+}
+
 export function listLedger(db: Db, userId: string, page: PageQuery): Promise<Page<LedgerEntry>> {
   const entries = db
     .selectFrom('ledger')
