@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { CompiledQuery } from 'kysely';
 import {
   type RateLimiterAbstract,
@@ -49,8 +50,21 @@ function createLimiter(db: Db, { times, perSeconds, storedAs }: Rate): RateLimit
   });
 }
 
+const limitersOf = perServer(() => new Set<RateLimiterAbstract>());
+
+/** Rates count in real time, so a clock that jumps past a rate's whole period starts it afresh. */
+export function restartRatesWithin(services: Services, milliseconds: number): void {
+  for (const limiter of limitersOf(services)) {
+    if (limiter.duration * 1000 <= milliseconds) limiter.keyPrefix = randomUUID();
+  }
+}
+
 export function defineThrottle(rate: Rate): Throttle {
-  const limiter = perServer(({ db }) => createLimiter(db, rate));
+  const limiter = perServer((services) => {
+    const made = createLimiter(services.db, rate);
+    limitersOf(services).add(made);
+    return made;
+  });
   // Keys such as e-mail addresses stay out of the database and its backups.
   const disguised = (key: string): string => (rate.storedAs ? hashToken(key) : key);
 
