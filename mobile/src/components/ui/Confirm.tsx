@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect, useId } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ComponentProps, type ReactNode, useEffect, useId } from 'react';
+import { Keyboard, Platform, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
@@ -30,8 +30,17 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => usePrompts.setState({ asked: { ...question, resolve } }));
 }
 
-/** iOS shows a modal over another only from inside it, so each sheet has a host and the latest one asks. */
-export function ConfirmHost(): ReactNode {
+function SheetCover({ onClose, children }: ComponentProps<typeof Overlay>): ReactNode {
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <View accessibilityViewIsModal onAccessibilityEscape={onClose} className="absolute inset-0">
+      {children}
+    </View>
+  );
+}
+
+/** iOS shows nothing over a modal except from inside it, so each sheet has a host and the latest one asks. */
+export function ConfirmHost({ overSheet }: { overSheet?: boolean }): ReactNode {
   const id = useId();
   const asked = usePrompts((state) => (state.hosts.at(-1) === id ? state.asked : null));
 
@@ -44,8 +53,10 @@ export function ConfirmHost(): ReactNode {
   }, [id]);
 
   if (!asked) return null;
+  // An answer may close the sheet too, and iOS freezes when two modals close together.
+  const Cover = overSheet && Platform.OS === 'ios' ? SheetCover : Overlay;
   return (
-    <Overlay label={asked.title} onClose={() => answer(false)}>
+    <Cover label={asked.title} onClose={() => answer(false)}>
       <Surface>
         <View className="flex-1 items-center justify-center bg-black/60 p-5">
           <View className="max-h-[85%] w-full max-w-[400px] gap-2 rounded-sheet bg-white p-6">
@@ -69,6 +80,6 @@ export function ConfirmHost(): ReactNode {
           </View>
         </View>
       </Surface>
-    </Overlay>
+    </Cover>
   );
 }

@@ -87,7 +87,7 @@ export function Sheet({ open, title, onClose, footer, tall = false, unsaved, chi
           </Surface>
         </View>
         {unsaved && <LeavePrompt />}
-        <ConfirmHost />
+        <ConfirmHost overSheet />
         <ToastHost overSheet />
       </GestureRoot>
     </Overlay>

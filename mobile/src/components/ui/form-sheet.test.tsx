@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { z } from 'zod';
 import { fakeServer, renderScreen } from '../../../test';
 import { FormMoney, FormSheet, FormText, useZodForm } from '.';
@@ -40,6 +40,7 @@ test('asks before dropping typed text, offline too', async () => {
 
   server.goOffline();
   await press('Close');
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
   await press('Discard');
   expect(onClose).toHaveBeenCalledTimes(1);
 });
