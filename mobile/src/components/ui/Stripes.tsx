@@ -1,6 +1,6 @@
 import { type ReactNode, useId } from 'react';
 import { View } from 'react-native';
-import Svg, { Defs, Pattern, Rect } from 'react-native-svg';
+import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import { colors } from '@/theme';
 
 /** The chrome's backdrop. It fills its parent. */
@@ -11,8 +11,9 @@ export function Stripes(): ReactNode {
     <View aria-hidden className="pointer-events-none absolute inset-0 bg-chrome">
       <Svg width="100%" height="100%">
         <Defs>
-          <Pattern id={id} width={20} height={20} patternUnits="userSpaceOnUse" patternTransform="rotate(45)">
-            <Rect width={2} height={20} fill={colors.gold} fillOpacity={0.08} />
+          {/* The slant is drawn into the tile, since iOS ignores `patternTransform`. */}
+          <Pattern id={id} width={28} height={28} patternUnits="userSpaceOnUse">
+            <Path d="M-2 16L16 -2M12 30L30 12" stroke={colors.gold} strokeWidth={2} strokeOpacity={0.08} />
           </Pattern>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${id})`} />
