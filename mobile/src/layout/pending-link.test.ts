@@ -26,6 +26,7 @@ test.each([
   ['http://192.168.1.20:3000/bookings', ['/bookings']],
   ['https://arena.example.com//other.example.com', ['/other.example.com']],
   ['https://arena.example.com/', []],
+  ['sportscomplex://expo-development-client/?url=http%3A%2F%2F192.168.1.20%3A8081', []],
   ['https://arena.example.com/code?email=ana', []],
 ])('signing in from %s opens %j, once', (url, opened) => {
   open(url, null);

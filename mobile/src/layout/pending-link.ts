@@ -6,7 +6,8 @@ import { onServerMessage } from '@/realtime';
 
 /** A web origin, or a phone's `sportscomplex://`, where the path begins at once. */
 const ORIGIN = /^(https?:\/\/[^/?#]+|[\w+.-]+:)[/\\]*/;
-const LEADS_NOWHERE = /^\/(sign-in|sign-up|code|set-up)?\/?([?#]|$)/;
+/** The last is the link with which `expo run` opens a build. */
+const LEADS_NOWHERE = /^\/(sign-in|sign-up|code|set-up|expo-development-client)?\/?([?#]|$)/;
 
 /** `token` is the session that the link was opened in, which the server may yet refuse. */
 let pending: { path: string; token: string | null } | null = null;
