@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { errorMessage } from './error-message';
 
@@ -26,6 +27,8 @@ export function resumeToast(): void {
 function show(kind: ToastKind, text: string, onPress?: () => void): void {
   latest = { kind, text, onPress, until: Date.now() + VISIBLE_MS[kind] };
   resumeToast();
+  // Only a browser reads out a new `alert` by itself.
+  AccessibilityInfo.announceForAccessibility(text);
 }
 
 export const toast = {
