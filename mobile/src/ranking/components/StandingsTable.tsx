@@ -2,8 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import type { RankingPage } from '@sports-complex/contract';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { RefreshControl, View } from 'react-native';
 import { LoadMore, PinnedText, Text, usePullToRefresh } from '@/components/ui';
+import { colors } from '@/theme';
 import { StandingRow } from './StandingRow';
 
 type Props = { page: RankingPage; query: UseInfiniteQueryResult<RankingPage>; footer: ReactElement | null };
@@ -38,7 +39,7 @@ export function StandingsTable({ page: { items, sport, season, me }, query, foot
           </View>
         }
         onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
-        {...pull}
+        refreshControl={<RefreshControl {...pull} tintColor={colors.gold} />}
         renderItem={({ item, index }) => (
           <StandingRow
             row={item}
