@@ -1,6 +1,21 @@
+import { copyFileSync, writeFileSync } from 'node:fs';
+import { basename, dirname, join, relative } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { serialize } from 'node:v8';
 import { build } from 'esbuild';
+import { MODEL_FILE } from '../server/src/assistant/understand/trained-model';
+import { whenChanged } from './when-changed';
+
+const MODEL = relative('.', fileURLToPath(MODEL_FILE));
+
+async function trainAssistant(): Promise<void> {
+  console.error('Training the assistant. This takes a few seconds, once.');
+  const { trainModel } = await import('../server/src/assistant/understand/training/train');
+  writeFileSync(MODEL, serialize(trainModel()));
+}
 
 export async function bundleServer(outdir: string): Promise<void> {
+  await whenChanged([dirname(MODEL)], MODEL, trainAssistant);
   await build({
     entryPoints: ['server/src/main.ts'],
     outdir,
@@ -11,4 +26,5 @@ export async function bundleServer(outdir: string): Promise<void> {
     packages: 'external',
     alias: { '@sports-complex/contract': './contract/src/index.ts' },
   });
+  copyFileSync(MODEL, join(outdir, basename(MODEL)));
 }

@@ -6,7 +6,7 @@ import { type Answer, answerRequest, upcomingBookings } from './answer';
 import { listFacts } from './facts';
 import { type Memory, recall } from './memory';
 import { type AssistantRequest, courtSearch } from './request';
-import { type Context, intentModel, readClauses, requestsOf } from './understand';
+import { type Context, readClauses, requestsOf, trainedModel } from './understand';
 import { STARTING_PROMPTS } from './wording/talk';
 
 export type BuiltInReply = AssistantReply & { memory: Memory; unanswered: boolean };
@@ -24,9 +24,9 @@ const SUBJECTS: AssistantRequest['intent'][] = [
   'events',
 ];
 
-/** Trains the classifier now, so that the first message doesn't wait for it. */
+/** Loads the classifiers now, so that the first message doesn't wait for it. */
 export function warmUp(): void {
-  intentModel();
+  trainedModel();
 }
 
 async function loadContext(services: Services, actor: Actor, stored: unknown): Promise<Context> {
@@ -43,6 +43,7 @@ async function loadContext(services: Services, actor: Actor, stored: unknown): P
     calendar: catalog.calendar,
     now,
     resources,
+    kiosks: catalog.kiosks.filter(({ active }) => active),
     facts,
     events,
     bookings,

@@ -23,16 +23,15 @@ const BATCH_DAYS = 4;
 type Wish = Pick<CourtSearch, 'dates' | 'time' | 'order'> & { type: ResourceType; minutes?: number | null };
 type DatedSlot = Span & { date: string; time: string };
 
-/** A kiosk's period fits a time that falls within it; a court's slot must lie inside the window. */
+/** A kiosk's period need only overlap the window; a court's slot must lie inside it. */
 function missBy({ catalog }: Desk, { type, time }: Pick<Wish, 'type' | 'time'>, slot: DatedSlot): number {
   if (type === 'court' || !time) return distanceFrom(catalog, time, slot);
   const start = minutesIntoDay(catalog, slot.date, slot.time);
   const [from, to] = [time.from, time.to].map((end) =>
     end ? minutesIntoDay(catalog, slot.date, end) : null,
   );
-  const wanted = from ?? (to ?? 0) - 1;
-  const isOpenEnded = time.kind === 'range' && !time.to;
-  return Math.max(0, wanted + 1 - (start + minutesIn(slot)), isOpenEnded ? 0 : start - wanted);
+  const latestStart = time.kind === 'at' ? (from ?? 0) : (to ?? Infinity) - 1;
+  return Math.max(0, (from ?? 0) + 1 - (start + minutesIn(slot)), start - latestStart);
 }
 
 export function slotsWithin(

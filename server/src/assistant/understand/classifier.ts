@@ -1,34 +1,33 @@
 import { stem, wordsOf } from './normalise';
-import wordClasses from './word-classes.json' with { type: 'json' };
+import { CLASSES } from './word-classes';
 
-type Example<Label> = { text: string; label: Label; context: string | null };
-export type Classifier<Label> = (text: string, context: string | null) => Map<Label, number>;
+/** Softmax regression over TF-IDF features. `weights` has a row for each feature and a column for each label. */
+export type Classifier<Label> = {
+  labels: Label[];
+  rows: Map<string, number>;
+  /** Each row's inverse document frequency. */
+  rarities: Float32Array;
+  unseenRarity: number;
+  weights: Float32Array;
+};
 
-type Vector = { ids: number[]; values: number[] };
+export type Vector = { rows: number[]; values: number[] };
 
-const EPOCHS = 5;
-const LEARNING_RATE = 4.5;
-const NEGLIGIBLE_ERROR = 0.004;
 /** A word has a dozen character n-grams, which would otherwise drown it. */
 const CHARACTER_WEIGHT = 0.5;
+const PAIR_WEIGHT = 0.8;
 const CLASS_WEIGHT = 1.3;
 const CONTEXT_WEIGHT = 0.7;
 
-/** What is learned of one word of a class carries over to the others. */
-const CLASSES = new Map(
-  Object.entries(wordClasses).flatMap(([name, words]) =>
-    wordsOf(words).map((word) => [stem(word), name] as const),
-  ),
-);
 const OPENING_CHATTER =
   /^(?:(?:ok|so|um|uh|er|oh|ah|hmm|well|and|also|btw|actually|sorry|hi|hey|hiya|hello|yo|lol|haha|ugh|cool|great|thanks|just wondering|i was wondering(?: if)?|quick question|[.,]) )+(?=\w+ \w)/;
 
 /** Word 1–2-grams, word classes, character 3–5-grams, and the context alone and with each word. Each has its weight. */
-function featuresOf(text: string, context: string | null): Map<string, number> {
+export function featuresOf(text: string, context: string | null): Map<string, number> {
   const features = new Map<string, number>();
   const words = wordsOf(text.replace(OPENING_CHATTER, ''));
   const stems = ['^', ...words.map(stem), '$'];
-  stems.slice(1).forEach((word, index) => features.set(`${stems[index]} ${word}`, 0.8));
+  stems.slice(1).forEach((word, index) => features.set(`${stems[index]} ${word}`, PAIR_WEIGHT));
   if (context) for (const word of stems.slice(0, -1)) features.set(`@${context} ${word}`, CONTEXT_WEIGHT);
   for (const [index, word] of words.entries()) {
     const root = stems[index + 1] ?? '';
@@ -44,78 +43,42 @@ function featuresOf(text: string, context: string | null): Map<string, number> {
   return features;
 }
 
-/** A fixed shuffle, so that every server trains the same model. */
-function shuffled<T>(items: T[], round: number): T[] {
-  const keyOf = (index: number): number => Math.sin((index + 1) * (round + 12.9898)) * 43758.5453;
-  const keyed = items.map((item, index) => ({ item, key: keyOf(index) - Math.floor(keyOf(index)) }));
-  return keyed.sort((a, b) => a.key - b.key).map(({ item }) => item);
+/** Unseen features count toward the length, so a message of mostly unknown words scores low everywhere. */
+export function vectorOf(classifier: Classifier<unknown>, features: Map<string, number>): Vector {
+  const rows: number[] = [];
+  const values: number[] = [];
+  let squares = 0;
+  for (const [name, weight] of features) {
+    const row = classifier.rows.get(name);
+    const value = weight * (row === undefined ? classifier.unseenRarity : classifier.rarities[row]!);
+    if (!name.startsWith('@')) squares += value * value;
+    if (row === undefined) continue;
+    rows.push(row);
+    values.push(value);
+  }
+  return { rows, values: values.map((value) => value / Math.sqrt(squares || 1)) };
 }
 
-/** Softmax regression over TF-IDF features, fitted by stochastic gradient descent. */
-export function train<Label>(examples: readonly Example<Label>[]): Classifier<Label> {
-  const labels = [...new Set(examples.map(({ label }) => label))];
+export function predict({ labels, weights }: Classifier<unknown>, { rows, values }: Vector): Float64Array {
   const width = labels.length;
-  const documents = examples.map(({ text, label, context }) => ({
-    features: featuresOf(text, context),
-    target: labels.indexOf(label),
-  }));
-  const seen = new Map<string, { id: number; count: number }>();
-  for (const { features } of documents) {
-    for (const name of features.keys()) {
-      const entry = seen.get(name) ?? { id: seen.size, count: 0 };
-      entry.count++;
-      seen.set(name, entry);
-    }
+  const scores = new Float64Array(width);
+  for (let feature = 0; feature < rows.length; feature++) {
+    const start = rows[feature]! * width;
+    const value = values[feature]!;
+    for (let label = 0; label < width; label++) scores[label]! += weights[start + label]! * value;
   }
-  const weights = new Float32Array(seen.size * width);
+  let total = 0;
+  for (let label = 0; label < width; label++) total += scores[label] = Math.exp(scores[label]!);
+  for (let label = 0; label < width; label++) scores[label]! /= total;
+  return scores;
+}
 
-  /** Unseen features count toward the length, so a message of mostly unknown words scores low everywhere. */
-  function vectorOf(features: Map<string, number>): Vector {
-    const ids: number[] = [];
-    const values: number[] = [];
-    let squares = 0;
-    for (const [name, weight] of features) {
-      const entry = seen.get(name);
-      const value = weight * (1 + Math.log(examples.length / (1 + (entry?.count ?? 0))));
-      if (!name.startsWith('@')) squares += value * value;
-      if (!entry) continue;
-      ids.push(entry.id * width);
-      values.push(value);
-    }
-    return { ids, values: values.map((value) => value / Math.sqrt(squares || 1)) };
-  }
-
-  function predict({ ids, values }: Vector): Float64Array {
-    const scores = new Float64Array(width);
-    for (let feature = 0; feature < ids.length; feature++) {
-      const row = ids[feature]!;
-      const value = values[feature]!;
-      for (let label = 0; label < width; label++) scores[label]! += weights[row + label]! * value;
-    }
-    let total = 0;
-    for (let label = 0; label < width; label++) total += scores[label] = Math.exp(scores[label]!);
-    for (let label = 0; label < width; label++) scores[label]! /= total;
-    return scores;
-  }
-
-  function learn(vector: Vector, target: number, rate: number): void {
-    const { ids, values } = vector;
-    const predicted = predict(vector);
-    for (let label = 0; label < width; label++) {
-      const error = predicted[label]! - (label === target ? 1 : 0);
-      if (Math.abs(error) < NEGLIGIBLE_ERROR) continue;
-      for (let feature = 0; feature < ids.length; feature++)
-        weights[ids[feature]! + label]! -= rate * error * values[feature]!;
-    }
-  }
-
-  const rows = documents.map(({ features, target }) => ({ vector: vectorOf(features), target }));
-  for (let epoch = 0; epoch < EPOCHS; epoch++) {
-    const rate = LEARNING_RATE * (1 - epoch / (EPOCHS + 2));
-    for (const { vector, target } of shuffled(rows, epoch)) learn(vector, target, rate);
-  }
-  return (text, context) => {
-    const predicted = predict(vectorOf(featuresOf(text, context)));
-    return new Map(labels.map((label, index) => [label, predicted[index] ?? 0]));
-  };
+/** Each label's probability. */
+export function classify<Label>(
+  classifier: Classifier<Label>,
+  text: string,
+  context: string | null,
+): Map<Label, number> {
+  const predicted = predict(classifier, vectorOf(classifier, featuresOf(text, context)));
+  return new Map(classifier.labels.map((label, index) => [label, predicted[index] ?? 0]));
 }

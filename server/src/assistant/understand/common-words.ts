@@ -1,4 +1,5 @@
-import { stem, wordsOf } from './normalise';
+import type { Details } from './details';
+import { normalise, stem, wordsOf } from './normalise';
 
 /** Words that say nothing about a question's subject. */
 const COMMON = new Set(
@@ -23,4 +24,35 @@ export function saysOnly(text: string, allowed = ''): boolean {
   return wordsOf(text)
     .map(stem)
     .every((word) => !isTelling(word) || stems.includes(word));
+}
+
+/** How many of a message's telling words are in a text that staff wrote. */
+export function sharedWords(shape: string, text: string): number {
+  const written = wordsOf(normalise(text)).map(stem);
+  return new Set(
+    wordsOf(shape)
+      .map(stem)
+      .filter((word) => isTelling(word) && written.includes(word)),
+  ).size;
+}
+
+const FILLER = new Set(
+  `and or but so ok oh hmm um no not yes please thanks sorry actually then instead rather maybe perhaps what how
+  about make it that try lets say do for on at in the a an of to from around only just same again also too bit
+  little slightly even anything something any meant mean i we time hi hey hello sometime either ideally
+  preferably early late later earlier sooner cheaper cheapest asap next one wait longer before after court courts first second third
+  fourth last 1st 2nd 3rd 4th option cool great ace nice alright fine brill uh er ah go if possible`.split(
+    /\s+/,
+  ),
+);
+export const MODIFIER =
+  '[A-Z]+|later|earlier|sooner|cheaper|cheapest|longer|[ap]m(?! i)|(?:before|after) that';
+
+/** Whether a message holds details and no verb of its own, as "and friday?" does. */
+export function isFragment({ shape, choice, ruledOut }: Details): boolean {
+  const isBare = wordsOf(shape.text.replace(/\b[ap]m\b(?! i\b)/, '')).every(
+    (word) => FILLER.has(word) || /^[A-Z]/.test(word),
+  );
+  const rulesOut = Object.values(ruledOut).flat().length > 0;
+  return isBare && (shape.has(MODIFIER) || choice !== null || rulesOut) && !shape.has('SCORE|EVENT');
 }

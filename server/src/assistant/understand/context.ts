@@ -1,9 +1,11 @@
-import type { Booking, Fact, Timetable } from '@sports-complex/contract';
+import type { Booking, Fact, Kiosk, ListedEvent, Timetable } from '@sports-complex/contract';
 import type { Memory } from '../memory';
 import type { Scene } from './details';
 
 /** All that understanding may look at. It makes no look-ups of its own. */
-export type Context = Scene & {
+export type Context = Omit<Scene, 'events'> & {
+  kiosks: readonly Kiosk[];
+  events: readonly ListedEvent[];
   timetable: Timetable;
   facts: readonly Fact[];
   /** The member's upcoming bookings. */

@@ -1,7 +1,7 @@
 import { type Calendar, type Sport, shiftDate } from '@sports-complex/contract';
 import { type NamedEvent, type NamedResource, type Places, takeEvent, takePlaces } from './names';
 import { Phrase } from './phrase';
-import { dropCorrected, sayPlainly } from './rewording';
+import { sayPlainly } from './rewording';
 import { type When, takeWhen, writeNumbersAsDigits } from './when';
 
 /** What a message is read against: the complex's own names, and its clock. */
@@ -29,7 +29,7 @@ export type Details = When &
   };
 
 const RULED_OUT =
-  '(?:not|instead of|rather than|except|(?<=(?:day|time|anything) )but) (?:on |at |the |in the )?(?:\\w+day|tomorrow|tonight|beach(?: tennis)?|padel|tennis|volleyball|morning|afternoon|evening|\\d[\\d:]*(?: ?[ap]m)?)';
+  '(?:not|instead of|rather than|except|(?<=(?:any day|any ?time|anything) )but) (?:on |at |the |in the )?(?:\\w+day|tomorrows?|tonights?|\\d+(?:st|nd|rd|th)|beach(?: tennis)?|padel|tennis|volleyball|morning|afternoon|evening|\\d[\\d:]*(?: ?[ap]m)?)';
 const CHOICES = ['first|1st|top', 'second|2nd|middle', 'third|3rd', 'fourth|4th', 'fifth|5th'];
 
 function readChoice(shape: Phrase): number | null {
@@ -59,13 +59,12 @@ export function readDetails(text: string, scene: Scene): Details {
   const shape = new Phrase(text);
   const eventId = takeEvent(shape, scene.events);
   writeNumbersAsDigits(shape);
-  dropCorrected(shape);
   sayPlainly(shape);
-  const ruledOut = takeRuledOut(shape, scene);
   shape.rewrite(
-    '(?:\\w+day|tomorrow|tonight) (?:is no good|is out|is bad|doesnt work|wont work)(?=.*(?:day|tomorrow|weekend))',
-    'instead',
+    '(\\w+day|tomorrow|tonight)s? (?:(?:is )?out|(?:(?:is )?no good|is bad|doesnt work|wont work)(?=.*(?:day|tomorrow|weekend)))',
+    'not $1',
   );
+  const ruledOut = takeRuledOut(shape, scene);
   shape.rewrite('^([1-4])(?:st|nd|rd|th)(?: \\.)?$', 'option $1');
   shape.rewrite('(?:option|number) ([1-5])', ([place]) =>
     shape.has('court|kiosk|whos?|am i') ? null : `${CHOICES[Number(place) - 1]?.split('|')[0]} one`,
@@ -84,7 +83,7 @@ export function readDetails(text: string, scene: Scene): Details {
   );
   const places = takePlaces(shape, scene.resources);
   const groups = shape.take(
-    '(\\d{1,4}) (?:people|ways|friend|guests|players|friends|colleagues?|coworkers?|buddies|others|adults|kids|folks|mates|heads|person|of us)|(?<=(?:split between|between the|party of|group of|family of|we are|were|well be|will be|fits?|seats?|holds?) (?:about |around |only |just )?)(\\d{1,4})(?! ?(?:[ap]m|minutes|hour))',
+    '(\\d{1,4}) (?:people|ways|friend|guests|players|friends|colleagues?|coworkers?|buddies|others|adults|kids|folks|mates|heads|person|of us)|(?<=(?:split between|headcount(?: of| is)?|between the|party of|group of|family of|we are|were|well be|will be|fits?|seats?|holds?) (?:about |around |only |just )?)(\\d{1,4})(?! ?(?:[ap]m|minutes|hour))',
     'PEOPLE',
     ([before, after]) => Number(before ?? after),
   );

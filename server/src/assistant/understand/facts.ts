@@ -1,10 +1,11 @@
 import type { Fact } from '@sports-complex/contract';
 import { LRUCache } from 'lru-cache';
 import { isTelling } from './common-words';
-import type { Topic } from './intents';
 import { normalise, stem, wordsOf } from './normalise';
 import { isTypoOf } from './spelling';
 import topicWords from './topic-words.json' with { type: 'json' };
+import type { Topic } from './trained-model';
+import { CLASSES } from './word-classes';
 
 const TOPIC_STEMS = Object.entries(topicWords).map(([topic, words]) => ({
   topic,
@@ -62,17 +63,25 @@ function relevance(fact: Fact, asked: string[], { topic, isAboutFacility, isOffT
       : 0;
   // One shared word isn't enough for a fact on another topic: "restring my racket" isn't about renting one.
   const isEnough =
-    coverage > 0.5 || (title.topics.length === 0 && (inHeading.length > 0 || coverage === 0.5));
+    coverage > 0.5 ||
+    anywhere.some((word) => CLASSES.get(word) === 'gear' && !heading.includes(word)) ||
+    (title.topics.length === 0 && (inHeading.length > 0 || coverage === 0.5));
   return isEnough ? ownWords : 0;
 }
 
 /** The facts that answer a question, by its topic ("leave the car" is parking) or by their own words. */
 export function matchFacts(facts: readonly Fact[], question: Question): string[] {
   const asked = stemsOf(question.shape).filter(isTelling);
-  const scored = facts.map((fact) => ({ id: fact.id, score: relevance(fact, asked, question) }));
+  const scored = facts.map((fact) => ({ fact, score: relevance(fact, asked, question) }));
   const best = Math.max(1, ...scored.map(({ score }) => score));
+  // "Showers and a café?" has one topic, and names another.
+  const listed = [...question.shape.matchAll(/(\w+) (?:and|or) (?:an? |the |any )?(\w+)/g)].flatMap(
+    ([, ...pair]) => pair.map(stem),
+  );
+  const isListed = ({ topic }: Fact): boolean =>
+    question.isAboutFacility && passages.memo(topic).stems.some((word) => listed.includes(word));
   return scored
-    .filter(({ score }) => score === best)
+    .filter(({ fact, score }) => score === best || isListed(fact))
     .slice(0, MAX_FACTS_IN_REPLY)
-    .map(({ id }) => id);
+    .map(({ fact }) => fact.id);
 }

@@ -4,7 +4,8 @@ import { bookingsMatching } from '../time-window';
 import type { Clause } from './clauses';
 import type { Context } from './context';
 import { kioskSearchOf } from './kiosk-searches';
-import { changedMove, filterOf, moveInstead } from './own-bookings';
+import { changedMove, moveInstead } from './moves';
+import { filterOf } from './own-bookings';
 import { courtSearchOf, timeWishOf } from './searches';
 
 /** The card that "the second one" or "the 7pm one" points at. */
@@ -38,7 +39,7 @@ function sideQuestionAgain(clause: Clause, previous: AssistantRequest | null): A
   const hasWhen = clause.dates.length > 0 || timeWishOf(clause) !== null;
   if (previous?.intent === 'hours' && clause.dates.length > 0 && !sport && !clause.time)
     return { ...previous, dates: clause.dates };
-  if (hasWhen) return null;
+  if (hasWhen || clause.shape.has('then|please|go|take|deal')) return null;
   if (previous?.intent === 'prices' && (sport || clause.minutes || clause.resources)) {
     const resource_ids = clause.resources?.map(({ id }) => id) ?? (sport ? null : previous.resource_ids);
     return {
@@ -100,6 +101,11 @@ export function followUp(clause: Clause, context: Context): AssistantRequest[] {
       return [{ intent: 'cancel_booking', which: filterOf(clause, context) }];
     case 'my_bookings':
       if (court && (clause.time || clause.minutes || clause.shape.has('later|earlier|cheaper|court'))) break;
+      if (
+        context.memory.booking_ids.length === 1 &&
+        clause.shape.has('later|earlier|too (?:early|late)|instead')
+      )
+        return [moveInstead(clause, context)];
       return [{ intent: 'my_bookings', which: filterOf(clause, context) }];
     case 'events':
       if (court && (!sport || clause.time)) break;

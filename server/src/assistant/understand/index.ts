@@ -1,4 +1,4 @@
-export { readClauses } from './clauses';
 export type { Context } from './context';
-export { intentModel } from './intents';
+export { readClauses } from './message';
 export { requestsOf } from './requests';
+export { trainedModel } from './trained-model';

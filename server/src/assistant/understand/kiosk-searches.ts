@@ -1,9 +1,13 @@
-import { openingDateOf } from '@sports-complex/contract';
+import { KIOSK_PERIODS, openingDateOf } from '@sports-complex/contract';
 import { type KioskSearch, kioskSearch } from '../request';
 import type { Clause } from './clauses';
 import type { Context } from './context';
-import { CARRIES_ON, orderOf, resourceIdsOf, shiftedDates } from './searches';
+import { daysReferredTo, shiftedDates } from './days-in-context';
+import { CARRIES_ON, orderOf, resourceIdsOf } from './searches';
 import { settleTime } from './when';
+
+/** After a game that ends later than this, the evening is worth offering too. */
+const LAST_CALL_FOR_LUNCH = '13:00';
 
 /** For "a barbecue after": the end of the game that was offered or asked for, or else of the next booked. */
 function afterTheGame(
@@ -20,10 +24,21 @@ function afterTheGame(
     isThatDay(openingDateOf(timetable, starts_at)),
   );
   if (!game) return null;
+  const from = calendar.timeOf(game.ends_at);
+  const [lunch] = KIOSK_PERIODS;
   return {
     dates: [openingDateOf(timetable, game.starts_at)],
-    time: { kind: 'range', from: calendar.timeOf(game.ends_at), to: null },
+    time: { kind: 'range', from, to: from <= LAST_CALL_FOR_LUNCH ? lunch.to : null },
   };
+}
+
+/** "The big one" and "the small one". */
+function kiosksBySize({ shape }: Clause, { kiosks }: Context): string[] | null {
+  const sizes = kiosks.map(({ capacity }) => capacity);
+  const isBig = shape.has('the (?:big|large)\\w*(?: one| kiosk| please| \\.|$)');
+  if (!isBig && !shape.has('the (?:small|little)\\w*(?: one| kiosk| please| \\.|$)')) return null;
+  const size = isBig ? Math.max(...sizes) : Math.min(...sizes);
+  return kiosks.filter(({ capacity }) => capacity === size).map(({ id }) => id);
 }
 
 export function kioskSearchOf(clause: Clause, context: Context): KioskSearch {
@@ -36,17 +51,20 @@ export function kioskSearchOf(clause: Clause, context: Context): KioskSearch {
     ? afterTheGame(clause, context)
     : null;
   const sameDay = memory.subject?.intent === 'find_court' ? memory.subject.dates : before.dates;
-  const dates = game?.dates ?? shiftedDates(clause, sameDay);
+  const dates = game?.dates ?? shiftedDates(clause, daysReferredTo(clause, context) ?? sameDay);
   const time =
     clause.time &&
     settleTime(clause.time, { timetable: context.timetable, now: context.now, dates, near: '17:00' });
-  const keepsKiosk = !clause.shape.has('kiosks|any|other|another|else|bigger|smaller|cheap\\w*');
+  const keepsKiosk = !clause.shape.has('kiosks|any|other|another|else|cheap\\w*');
   return {
     intent: 'find_kiosk',
     dates,
     time: time ?? game?.time ?? before.time,
     people: clause.people ?? clause.number ?? before.people,
-    resource_ids: resourceIdsOf(clause, 'kiosk') ?? (keepsKiosk ? before.resource_ids : null),
+    resource_ids:
+      resourceIdsOf(clause, 'kiosk') ??
+      kiosksBySize(clause, context) ??
+      (keepsKiosk ? before.resource_ids : null),
     order: orderOf(clause) ?? 'spread',
   };
 }

@@ -9,9 +9,9 @@ const SPORT_WORDS: [Sport, string][] = [
   ['volleyball', '(?:beach |sand )?volleyball(?: ball)?'],
   [
     'beach_tennis',
-    '(?:beach|sand) tennis|(?<!the )beach|(?:sand|beach)(?= courts?)|(?<=^|about |on |on the |no )sand(?! socks| \\d)',
+    '(?:be[ae]ch|sand) tennis|(?<!the )beach|(?:sand|beach)(?= (?:courts?|one|game|booking))|(?<=^|about |on |on the |no )sand(?! socks| \\d)',
   ],
-  ['padel', '(?:padel|(?<!\\ba )paddle)(?: tennis)?'],
+  ['padel', '(?:padels?|(?<!\\ba )paddle|paddle(?= courts?))(?: tennis)?'],
   ['tennis', 'tennis'],
 ];
 /** Sports that the data model files under "other". They are on offer only if a court's name says so. */
@@ -46,11 +46,14 @@ export function takeEvent(phrase: Phrase, events: readonly NamedEvent[]): string
       const run = words.slice(start, end < 0 ? undefined : end);
       const telling = run.filter((word) => !EVERYDAY.has(word));
       const afterThe = words[start - 1] === 'the' || run[0] === 'the';
-      const isSearch = /^(?:courts?|slots?|hours|times?)$/.test(words[start + run.length] ?? '');
+      const following = words[start + run.length] ?? '';
+      const isSearch = /^(?:courts?|slots?|hours|times?)$/.test(following);
       const isName =
         (telling.some((word) => !AMBIGUOUS.test(word)) &&
           (run.length > 1 || words.length < 6 || LEADS_TO_NAME.test(words[start - 1] ?? ''))) ||
-        (telling.length > 0 && !isSearch && (afterThe || telling.length > 1)) ||
+        (telling.length > 0 &&
+          !isSearch &&
+          (afterThe || telling.length > 1 || /^(?:info|rules|details|entry)$/.test(following))) ||
         (titleWords.length > 1 &&
           run.join() === titleWords.join() &&
           (afterThe || /clinic|tournament/.test(run.join())));
@@ -89,7 +92,8 @@ function takeFullName(phrase: Phrase, resources: readonly NamedResource[]): Name
         name === own &&
         !words.includes(resource.type) &&
         !/^(?:the|on|about)$/.test(words[start - 1] ?? '') &&
-        !words.includes('one')
+        !words.includes('one') &&
+        words.length > 3
       )
         continue;
       if (words[start - 1] === 'beach' && name[0] === 'tennis') continue;
@@ -114,7 +118,7 @@ export function takePlaces(phrase: Phrase, all: readonly NamedResource[]): Place
   const sports = SPORT_WORDS.flatMap(([sport, words]) => phrase.take(words, 'SPORT', () => sport));
   const numbered: NamedResource[][] = [];
   phrase.rewrite(
-    '(court|kiosk) (?:number |no )?(\\d{1,2})(?! ?(?:[ap]m|h\\b|hour|oclock|people|to \\d|-|\\.\\d|days|weeks))',
+    '(court|kiosk) (?:number |no )?(\\d{1,2})(?! ?(?:[ap]m|h\\b|hour|oclock|people|to \\d|-|[./]\\d|days|weeks))',
     ([type, number = '']) => {
       numbered.push(
         all.filter((resource) => resource.type === type && nameWords(resource.name).includes(number)),

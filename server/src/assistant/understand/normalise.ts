@@ -13,6 +13,7 @@ export function normalise(text: string): string {
     .replace(/\bo\s?['’"`]?\s?clock/g, ' oclock')
     .replace(/\bwe['’`]d\b|\bwed(?= (?:like|love|prefer|rather|need|want|be)\b)/g, 'we would')
     .replace(/['’`"]/g, '')
+    .replace(/[-=]+>|→/g, ' to ')
     .replace(/[–—~]/g, '-')
     .replace(/(?<![a-z])([ap])\.m\b\.?/g, '$1m')
     .replace(/\b(mon|tues?|wed|thu|thurs?|fri|sat|sun|jan|feb|mar|apr|aug|sept?|oct|nov|dec)\./g, '$1 ')
@@ -21,7 +22,7 @@ export function normalise(text: string): string {
     .replace(/\bthe sun\b/g, 'the sunshine')
     .replace(/@/g, ' at ')
     .replace(/[&+]/g, ' and ')
-    .replace(/\n/g, '.')
+    .replace(/\n|(?<=\w\s*)\p{Extended_Pictographic}/gu, '.')
     .replace(/(?<=[a-z]{3})-(?=[a-z])/g, (dash, index: number, whole: string) =>
       /(?:mon|tues?|wed|thu|thurs?|fri|sat|day)$/.test(whole.slice(0, index)) ? ` ${dash} ` : ' ',
     )

@@ -1,12 +1,15 @@
 import type { BookingRule, RequestOf } from '../request';
 import type { Clause } from './clauses';
-import { saysOnly } from './common-words';
+import { saysOnly, sharedWords } from './common-words';
 import type { Context } from './context';
 import { EVENT_BASICS, KIOSK } from './intent-in-context';
 import { ANY_SPORT, resourceIdsOf } from './searches';
 
 const BRIEF_QUESTION =
   'when|what time|how much|fee|pay|full|spots?|left|sign\\w*|waitlist|waiting|accept|cancel|withdraw';
+
+const CLINIC = 'clinics?|workshops?|class(?:es)?';
+const TOURNAMENT = 'tournaments?|comps?|competitions?|championships?';
 
 const RULE_WORDS: [BookingRule, string][] = [
   [
@@ -27,15 +30,30 @@ export function rulesOf({ shape }: Clause): RequestOf<'booking_rules'> {
   };
 }
 
-export function eventsOf(clause: Clause, { memory }: Context): RequestOf<'events'> {
+function eventTypeOf({ shape }: Clause): RequestOf<'events'>['type'] {
+  const [isClinic, isTournament] = [shape.has(CLINIC), shape.has(TOURNAMENT)];
+  if (isClinic === isTournament || shape.has('events?|socials?')) return null;
+  return isClinic ? 'clinic' : 'tournament';
+}
+
+/** An event that isn't named: "the clinic" when there is one, "the food truck night", or "it" just after it came up. */
+export function eventDescribed(clause: Clause, { events, memory }: Context): string | null {
+  const { shape } = clause;
+  const isOfType = shape.has(`(?:the|DAY) (?:\\w+ )?(?:${CLINIC}|${TOURNAMENT})`);
+  const [only, ...others] = events.filter(
+    ({ type, title, description }) =>
+      (isOfType && type === eventTypeOf(clause)) || sharedWords(clause.text, `${title} ${description}`) > 1,
+  );
+  if (only && others.length === 0) return only.id;
+  return memory.previous?.intent === 'events' && shape.has('(?:to|for|at) (?:it|that)')
+    ? memory.event_id
+    : null;
+}
+
+export function eventsOf(clause: Clause, context: Context): RequestOf<'events'> {
   const { shape, dates } = clause;
   const [sport = null] = clause.sports;
-  const isClinic = shape.has('clinics?|workshops?|class(?:es)?');
-  const type = isClinic
-    ? 'clinic'
-    : shape.has('tournaments?|comps?|competitions?|championships?')
-      ? 'tournament'
-      : null;
+  const type = eventTypeOf(clause);
   const isOpenEnded =
     type !== null ||
     sport !== null ||
@@ -43,7 +61,8 @@ export function eventsOf(clause: Clause, { memory }: Context): RequestOf<'events
     shape.has('events|else|other|whats on|coming up|upcoming');
   return {
     intent: 'events',
-    event_id: clause.eventId ?? (isOpenEnded ? null : memory.event_id),
+    event_id:
+      clause.eventId ?? eventDescribed(clause, context) ?? (isOpenEnded ? null : context.memory.event_id),
     type,
     sport,
     dates,

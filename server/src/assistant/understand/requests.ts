@@ -6,8 +6,9 @@ import { chosenCard, followUp } from './follow-ups';
 import { BARE_YES, KIOSK, hasWhen, intentInContext } from './intent-in-context';
 import { type Intent, usagesIn } from './intents';
 import { kioskSearchOf } from './kiosk-searches';
-import { filterOf, moveOf } from './own-bookings';
-import { eventsOf, pricesOf, rulesOf } from './questions';
+import { moveOf } from './moves';
+import { filterOf } from './own-bookings';
+import { eventDescribed, eventsOf, pricesOf, rulesOf } from './questions';
 import { courtSearchOf } from './searches';
 import { vagueRequest } from './vague';
 
@@ -20,6 +21,8 @@ const ABOUT_THE_COMPLEX: Intent[] = [
   'booking_rules',
   'payment',
 ];
+
+const ALSO_OF_EVENTS: Intent[] = ['facility', 'hours', 'prices', 'off_topic'];
 
 const OWN_WATCHES =
   '(?:my|stop|remove|delete|cancel|am i) (?:the )?(?:watch(?:es|ing)|slot alerts?)|(?:stop|remove|delete|cancel) (?:my|the|that) watch';
@@ -70,8 +73,21 @@ function ownRequests(
       const search = courtSearchOf({ ...clause, intent: 'follow_up' }, context);
       return [{ intent, sport: search.sport, dates: search.dates, time: search.time }];
     }
-    case 'my_bookings':
-      return [{ intent, which: { ...filterOf(clause, context), booking_id: null } }];
+    case 'my_bookings': {
+      const which = filterOf(clause, context);
+      // "Is saturday's at 11?" asks about the time, and doesn't pick by it.
+      const time = which.dates.length > 0 && which.time?.kind === 'at' ? null : which.time;
+      return [
+        {
+          intent,
+          which: {
+            ...which,
+            time,
+            booking_id: clause.shape.has('next|other|after that') ? which.booking_id : null,
+          },
+        },
+      ];
+    }
     case 'cancel_booking':
       return [{ intent, which: filterOf(clause, context) }];
     case 'move_booking':
@@ -138,6 +154,11 @@ export function requestsOf(clause: Clause, context: Context): AssistantRequest[]
       ...(clause.eventId || intent === 'events' ? [eventsOf(clause, context)] : []),
       { intent: 'event_fees' },
     ];
+  // An event's own rules and description come before what holds for the whole complex.
+  if (ALSO_OF_EVENTS.includes(intent) && (clause.eventId ?? eventDescribed(clause, context))) {
+    const general = facts(intent === 'facility');
+    return [eventsOf(clause, context), ...(general.fact_ids.length > 0 ? [general] : [])];
+  }
   if (intent === 'facility') {
     const alsoSearches =
       clause.sports.length > 0 &&

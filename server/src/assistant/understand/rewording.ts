@@ -1,15 +1,22 @@
-import type { Phrase } from './phrase';
+import { Phrase } from './phrase';
+import { writeNumbersAsDigits } from './when';
 
 const DAY = '(?:on |this |next )?(?:\\w+day|tomorrow|tonight)';
 const CLOCK = '(?:at |around )?(?:half )?\\d[\\d:]*(?: [0-5]\\d)?(?: ?[ap]m| oclock)?';
 const SPORT = 'beach tennis|padel|tennis|volleyball';
 const TAKEN_BACK =
-  '(?: [,.]| -)?(?: (?:no|wait|sorry|oops|actually|i meant?|or rather|make (?:it|that)|scratch that|um|er|uh)(?: [,.])?)+';
+  '(?: [,.]| -)?(?: (?:no|wait|sorry|oops|actually|i meant?|or rather|hang on|ah|oh|make (?:it|that)|scratch that|um|er|uh)(?: [,.])?)+';
 
 /** "Six thirty no wait seven": of two details of one kind, the later stands. */
-export function dropCorrected(phrase: Phrase): void {
-  for (const detail of [DAY, SPORT]) phrase.rewrite(`(?:${detail})${TAKEN_BACK} (${detail})`, '$1');
+export function withoutCorrected(text: string): string {
+  const phrase = new Phrase(text);
+  writeNumbersAsDigits(phrase);
+  const uncorrected = phrase.text;
+  for (const detail of [DAY, SPORT]) phrase.rewrite(`(?<!not )(?:${detail})${TAKEN_BACK} (${detail})`, '$1');
+  phrase.rewrite(`(?:an|\\d) hours?${TAKEN_BACK} ([12])(?! ?[ap]m)(?: hours?)?`, '$1 hours');
   phrase.rewrite(`(at |around )?${CLOCK}${TAKEN_BACK} (${CLOCK})`, '$1$2');
+  // Digits would hide a name such as "Four Seasons Cup".
+  return phrase.text === uncorrected ? text : phrase.text;
 }
 
 const PARTS = 'morning|afternoon|evening|night';
@@ -34,6 +41,17 @@ export function sayPlainly(phrase: Phrase): void {
   phrase.rewrite(
     '(\\d+)( people)?(?: ,)? (?:maybe|or maybe|possibly|or|to|-) (\\d+)( people)?',
     ([, before, most, after]) => (before || after ? `${most} people` : null),
+  );
+  phrase.rewrite('(?:an?|1) (day|week) later|(?:by|back) (?:an?|1) (day|week)', 'the $1$2 after');
+  phrase.rewrite(`the (${PARTS}) (before|after)(?! \\w)`, '$1 the day $2');
+  phrase.rewrite(
+    '([4-9]|1[0-2]) hours(?= (?:in the |of the )?(?:morning|afternoon|evening|night))',
+    '$1 oclock',
+  );
+  phrase.rewrite('(?:an?|1|the) day (?:earlier|sooner)', 'the day before');
+  phrase.rewrite(
+    'double (?:it|that|slot|session)|(?:a second|an extra|another) hour(?! later| earlier)',
+    '2 hours',
   );
   phrase.rewrite('\\d+ minutes late', 'late');
   phrase.rewrite('more (late|early|cheap|long)', ([word = '']) =>

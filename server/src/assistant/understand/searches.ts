@@ -1,25 +1,32 @@
-import { minutesOfDay, openingDateOf, shiftDate, weekdayOf } from '@sports-complex/contract';
+import { MAX_BOOKING_MINUTES, minutesOfDay, openingDateOf, shiftDate } from '@sports-complex/contract';
 import { type CourtSearch, type TimeWindow, courtSearch } from '../request';
 import { minutesIntoDay } from '../time-window';
 import type { Clause } from './clauses';
 import type { Context } from './context';
+import { daysReferredTo, shiftedDates } from './days-in-context';
 import type { Details } from './details';
-import { NOON, type TimeWish, settleTime, toTime } from './when';
+import { NOON, type TimeWish, settleTime, timeAfter, toTime } from './when';
 
 /** "A court for 4" counts players; "a court for 7" names the hour. */
 const MAX_PLAYERS = 4;
 /** A slot that began this recently is still what "at 6" means at five past. */
 const GRACE_MINUTES = 30;
-const OTHER_COURT = '(?:another|other|different|any) courts?|any of them|next (?:to|door)';
+const OTHER_COURT =
+  '(?:another|other|different|any|cheaper) (?:SPORT )?courts?|any of the\\w*|next (?:to|door)';
 export const ANY_SPORT = '(?:any|whichever|whatever|other|cheapest|which) sports?';
-export const CARRIES_ON = 'instead|same|then|book that|(?:what|how) about|^(?:and|no|or|actually)';
+export const CARRIES_ON =
+  'instead|same|then|book that|that (?:SPORT|court)|back to|(?:what|how) about|^(?:and|no|or|actually)';
 
 export function timeWishOf({ time, number, shape }: Details): TimeWish | null {
   if (number === null || number > 23 || number < 1 || time?.kind === 'at') return time;
   // Beside "from 4", a stray number is no start.
   if (time && shape.has('TIME')) return time;
   if (number <= MAX_PLAYERS && shape.has('for NUMBER|NUMBER (?:SPORT|courts)')) return time;
-  if (shape.has('NUMBER (?:months|years|times|bookings)')) return time;
+  if (
+    !shape.has('it NUMBER') &&
+    shape.has('NUMBER of|my NUMBER|(?:on|theres) NUMBER|NUMBER (?:sets|months|years|times|bookings)')
+  )
+    return time;
   const isEvening = (time?.from?.minutes ?? 0) >= 12 * 60 && number < 12;
   return {
     kind: 'at',
@@ -28,12 +35,33 @@ export function timeWishOf({ time, number, shape }: Details): TimeWish | null {
   };
 }
 
+/** "Can we stay until 12", of a game that starts at 10, asks for 2 hours. */
+export function minutesUntil(
+  { time, text }: Details & { text: string },
+  start: string | null,
+): number | null {
+  if (!start || !time?.to || time.from || !text.includes('until')) return null;
+  const minutes = timeAfter(minutesOfDay(start), time.to).minutes - minutesOfDay(start);
+  return minutes <= 2 * MAX_BOOKING_MINUTES ? minutes : null;
+}
+
 export function resourceIdsOf({ resources, sports }: Details, type: 'court' | 'kiosk'): string[] | null {
   if (!resources || resources.some((resource) => resource.type !== type)) return null;
   const ofSport = resources.filter(({ sport }) => sport && sports.includes(sport));
   return (sports.length > 0 && type === 'court' && resources.length > 1 ? ofSport : resources).map(
     ({ id }) => id,
   );
+}
+
+function otherCourts(named: string[], { resources }: Context): string[] {
+  const sport = resources.find(({ id }) => named.includes(id))?.sport;
+  return resources.filter((court) => court.sport === sport && !named.includes(court.id)).map(({ id }) => id);
+}
+
+function wantedCourts(clause: Clause, context: Context): string[] | null {
+  const named = resourceIdsOf(clause, 'court');
+  const isRuledOut = clause.shape.has('(?:not|except|any\\w* but|other than)(?: on)? COURT');
+  return named && isRuledOut ? otherCourts(named, context) : named;
 }
 
 export function orderOf({ shape }: Details): CourtSearch['order'] | null {
@@ -45,7 +73,7 @@ export function orderOf({ shape }: Details): CourtSearch['order'] | null {
     return 'cheapest';
   if (shape.has('earliest|soonest|asap|as soon as|next(?! to| door| day)|first(?! time)|now'))
     return 'soonest';
-  return shape.has('latest|last') ? 'latest' : null;
+  return shape.has('latest|(?<!(?:wont|will|to|cant) )last') ? 'latest' : null;
 }
 
 /** A time with no day is today's, or tomorrow's once it has gone. */
@@ -69,33 +97,9 @@ function datesAndTime(
   return hasGone ? datesAndTime([shiftDate(today, 1)], wish, near, context) : { dates: [today], time };
 }
 
-/** While next week is under discussion, "thursday" is that week's. */
-function inWeekOf(before: string[], date: string): string {
-  const isBeside = (day: string): boolean => [-1, 0, 1].some((days) => before.includes(shiftDate(day, days)));
-  return !isBeside(date) && isBeside(shiftDate(date, 7)) ? shiftDate(date, 7) : date;
-}
-
-export function shiftedDates({ dates, namesWeekday, ruledOut, shape }: Details, before: string[]): string[] {
-  const wanted = (days: string[]): string[] =>
-    days.length > 1 ? days.filter((date) => !ruledOut.dates.includes(date)) : days;
-  const sameWeekday = dates.filter((date) => before.map(weekdayOf).includes(weekdayOf(date)));
-  if (sameWeekday.length > 0 && shape.has('same day|same but|same again')) return sameWeekday;
-  if (shape.has('the DAY after(?! TIME| PART| \\w)|one after that'))
-    return before.map((date) => shiftDate(date, 7));
-  if (dates.length > 0) return wanted(namesWeekday ? dates.map((date) => inWeekOf(before, date)) : dates);
-  if (shape.has('(?:next|following|another|other|different) day|day after'))
-    return before.slice(-1).map((date) => shiftDate(date, 1));
-  if (shape.has('day before|previous day')) return before.slice(0, 1).map((date) => shiftDate(date, -1));
-  if (shape.has('week after')) return before.map((date) => shiftDate(date, 7));
-  return shape.has('any day|whenever') ? [] : wanted(before);
-}
-
 /** "Later" and "earlier" are relative to what was asked for, or else to what was offered. */
-function shiftedTime(
-  clause: Clause,
-  before: CourtSearch,
-  { memory, calendar }: Context,
-): Partial<CourtSearch> {
+function shiftedTime(clause: Clause, before: CourtSearch, context: Context): Partial<CourtSearch> {
+  const { memory, calendar } = context;
   const { shape, shiftMinutes } = clause;
   const { time } = before;
   if (shiftMinutes && time?.from) {
@@ -107,7 +111,8 @@ function shiftedTime(
     const inHalf = (end: string): string => toTime((minutesOfDay(end) % NOON) + (shape.has('pm') ? NOON : 0));
     return { time: { ...time, from: inHalf(time.from), to: time.to && inHalf(time.to) } };
   }
-  if (before.resource_ids && shape.has(OTHER_COURT)) return { resource_ids: null };
+  if (before.resource_ids && shape.has(OTHER_COURT))
+    return { resource_ids: shape.has('any') ? null : otherCourts(before.resource_ids, context) };
   const offered = memory.offered.filter((card) => card.type === 'book_court');
   const starts = offered.map((card) => calendar.timeOf(card.starts_at)).sort();
   const range = (from: string | null, to: string | null): TimeWindow => ({ kind: 'range', from, to });
@@ -122,7 +127,8 @@ function shiftedTime(
   }
   if (shape.has('any ?time|all day|whenever')) return { time: null };
   const wantsOthers =
-    shape.has('more|else|others?|another|different|none') && !shape.has('(?:other|another|different) day');
+    shape.has('more|else|others?|another|different|none') &&
+    !shape.has('(?:other|another|different) day|SPORT|LENGTH|DAY');
   if (!wantsOthers) return {};
   return {
     skip: [...before.skip, ...offered.map((card) => card.starts_at)],
@@ -140,7 +146,8 @@ function searchToChange(clause: Clause, { memory }: Context): CourtSearch | null
 
 export function courtSearchOf(clause: Clause, context: Context): CourtSearch {
   const before = searchToChange(clause, context) ?? courtSearch.parse({ intent: 'find_court' });
-  const wish = timeWishOf(clause);
+  const stayMinutes = minutesUntil(clause, before.time?.kind === 'at' ? before.time.from : null);
+  const wish = stayMinutes ? null : timeWishOf(clause);
   const named = clause.resources?.filter(({ type }) => type === 'court') ?? [];
   const except = [...before.except, ...clause.ruledOut.sports];
   const lastSport = before.sport ?? (context.memory.court ? null : context.memory.sport);
@@ -156,7 +163,7 @@ export function courtSearchOf(clause: Clause, context: Context): CourtSearch {
     ((clause.intent === 'find_court' && !clause.shape.has(CARRIES_ON)) ||
       (clause.shape.has('earliest') && clause.dates.length > 0));
   const { dates, time } = datesAndTime(
-    shiftedDates(clause, startsOver ? [] : before.dates),
+    shiftedDates(clause, daysReferredTo(clause, context) ?? (startsOver ? [] : before.dates)),
     wish,
     before.time?.from ?? null,
     context,
@@ -168,11 +175,11 @@ export function courtSearchOf(clause: Clause, context: Context): CourtSearch {
     intent: 'find_court',
     sport,
     resource_ids:
-      resourceIdsOf(clause, 'court') ??
+      wantedCourts(clause, context) ??
       (sport === before.sport && clause.intent === 'follow_up' ? before.resource_ids : null),
     dates,
     time: time ?? (keepsTime ? before.time : null),
-    minutes: clause.minutes ?? (clause.shape.has('longer') ? 120 : before.minutes),
+    minutes: clause.minutes ?? stayMinutes ?? (clause.shape.has('longer') ? 120 : before.minutes),
     order: order ?? (before.order === 'cheapest' ? 'cheapest' : 'spread'),
     courts: clause.courts ?? before.courts,
     except: sport || clause.shape.has(ANY_SPORT) ? [] : except,

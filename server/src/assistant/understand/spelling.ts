@@ -19,6 +19,9 @@ const NEAR_MISSES = `panel pedal paddle count counts curt bench beech peach matc
   cynic movie mode mole more mush muck gate gave gale whale wheat whet thinks tanks hell hallo alter august
   minuets resolve deserve reverse seconds frees freed pricey weekly weeks hour minute point`.split(/\s+/);
 
+/** Few words are like these, so even their first letter may be wrong. */
+const UNMISTAKABLE = /^(?:padel|tennis|tomorrow|tonight|\w{3,}day)$/;
+
 function swapsNeighbours(typed: string, word: string): boolean {
   const at = [...typed].findIndex((letter, index) => letter !== word[index]);
   return typed.slice(0, at) + typed.charAt(at + 1) + typed.charAt(at) + typed.slice(at + 2) === word;
@@ -29,7 +32,7 @@ function slips(typed: string, word: string): number {
 }
 
 export function isTypoOf(typed: string, word: string): boolean {
-  if (typed.length < 4 || typed[0] !== word[0]) return false;
+  if (typed.length < 4 || (typed[0] !== word[0] && !UNMISTAKABLE.test(word))) return false;
   return slips(typed, word) <= (word.length >= 8 && typed.length >= 7 ? 2 : 1);
 }
 

@@ -31,10 +31,9 @@ const THREADS: Partial<Record<AssistantRequest['intent'], Thread>> = {
   more_on: 'facility',
 };
 
-/** After an answer that starts no thread, such as "I don't know", the subject's carries on. */
-export function threadOf({ previous, subject }: Memory): Thread | null {
+/** The last answer's thread and then, if that was to a side question, the subject's. "I don't know" starts none. */
+export function threadsOf({ previous, subject }: Memory): Thread[] {
   const isUnknown = previous?.intent === 'facility' && previous.fact_ids.length === 0;
-  return (
-    (previous && !isUnknown ? THREADS[previous.intent] : null) ?? (subject && THREADS[subject.intent]) ?? null
-  );
+  const requests = isUnknown ? [subject] : [previous, subject];
+  return [...new Set(requests.flatMap((request) => (request && THREADS[request.intent]) ?? []))];
 }

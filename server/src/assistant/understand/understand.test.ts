@@ -19,6 +19,7 @@ function understand(message, { opens = '08:00', closes = '23:00', time = '09:00'
     now,
     timetable: { calendar, hours },
     resources: [],
+    kiosks: [],
     events: [],
     bookings: [],
     facts,

@@ -1,10 +1,10 @@
 import type { AssistantRequest } from '../request';
 import type { Clause } from './clauses';
-import { saysOnly } from './common-words';
+import { sharedWords } from './common-words';
 import type { Context } from './context';
 import { type Intent, usagesIn } from './intents';
-import { normalise, wordsOf } from './normalise';
-import { threadOf } from './threads';
+import { wordsOf } from './normalise';
+import { threadsOf } from './threads';
 import { MONTH } from './when';
 
 /** Below this, a message that names nothing of ours gets a question back. */
@@ -23,19 +23,19 @@ export function vagueRequest(
   const { shape } = clause;
   const { previous, subject } = memory;
   const isSearch = intent === 'find_court' || intent === 'follow_up';
-  if (isSearch && shape.has(UNREADABLE_WHEN))
+  if (isSearch && !(clause.time && clause.dates.length > 0) && shape.has(UNREADABLE_WHEN))
     return { intent: 'unclear_when', sport: clause.sports[0] ?? null };
   if (shape.has(NAMES_SOMETHING) && intent !== 'off_topic') return null;
 
   // "A padlock?" picks a word out of the fact just given.
   if (
-    threadOf(memory) === 'facility' &&
+    threadsOf(memory)[0] === 'facility' &&
     previous &&
     'fact_ids' in previous &&
-    wordsOf(shape.text).length < 3
+    (wordsOf(shape.text).length < 3 || intent === 'off_topic')
   ) {
     const said = facts.filter(({ id }) => previous.fact_ids.includes(id)).map(({ text }) => text);
-    if (!saysOnly(shape.text) && saysOnly(shape.text, normalise(said.join(' '))))
+    if (sharedWords(shape.text, said.join(' ')) > 0)
       return { intent: 'more_on', fact_ids: previous.fact_ids };
   }
   if (intent === 'follow_up' && !subject && !clause.isFragment) return { intent: 'unclear' };

@@ -114,7 +114,7 @@ export function wordKiosks(
         voice,
         findings,
         search.dates,
-        `There's one free ${offerList(voice, findings.offers, search.dates)}.`,
+        `You can have one ${offerList(voice, findings.offers, search.dates)}.`,
       ),
       ...sizes,
     ),

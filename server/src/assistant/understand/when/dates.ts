@@ -76,6 +76,15 @@ function takeCalendarDates(phrase: Phrase, today: string): string[] {
       'DAY',
       ([day, month]) => readDayOfMonth(Number(day), month, today),
     ),
+    // "Wednesday 17" is a date when the 17th is a Wednesday, and otherwise an hour.
+    ...phrase.take(
+      `(${WEEKDAY}) (1[3-9]|[23]\\d)(?! ?(?:h|oclock|-|to|until|\\.?\\d\\d)(?![a-z:]))`,
+      'DAY',
+      ([name, day]) => {
+        const date = readDayOfMonth(Number(day), undefined, today);
+        return date && date !== today && WEEKDAYS[weekdayOf(date)] === name ? date : null;
+      },
+    ),
   ];
 }
 
@@ -104,11 +113,14 @@ function takeWeekdays(phrase: Phrase, today: string, week: number | undefined): 
 }
 
 const NAMED_DAYS: [string, number][] = [
-  ['(?:the )?day after tomorrow|overmorrow', 2],
+  ['(?:the )?day after tomorrow|overmorrow|(?<=^|and |about )after tomorrow', 2],
   ['(?:the )?day before yesterday', -2],
   ['tomorrows?', 1],
   ['yesterdays?', -1],
-  ['(?:later )?(?:on )?todays?|(?:the )?rest of the day|(?:right )?now(?= (?:\\.|$))|right (?:now|away)', 0],
+  [
+    '(?:later (?:on )?)?todays?|(?:the )?rest of the day|(?<=^|(?:free|available|play|courts?|COURT|SPORT|open|anything|for|about) )now(?= \\.|$)|right (?:now|away)',
+    0,
+  ],
 ];
 
 /** Days counted from today, or from another day that the message names: "a week from friday". */
@@ -171,6 +183,7 @@ function stillToCome(dates: string[], today: string): string[] {
 /** Every day that the phrase names, in order. Weeks start on Monday, and "next friday" is next week's. */
 export function takeDates(phrase: Phrase, today: string): string[] {
   phrase.rewrite('tonights?', 'today night');
+  phrase.rewrite('(weeks?) (today|tomorrow)', '$1 from $2');
   phrase.rewrite('last night', 'yesterday night');
   phrase.rewrite('this (morning|afternoon|evening|lunchtime)s?', 'today $1');
   const calendarDates = takeCalendarDates(phrase, today);

@@ -6,7 +6,7 @@ import { type TimeWish, takeTime } from './times';
 
 export { MONTH, NUMBER_WORDS, writeNumbersAsDigits } from './numbers';
 export { settleTime, toTime } from './settle';
-export { NOON, type TimeWish } from './times';
+export { NOON, type TimeWish, timeAfter } from './times';
 
 export type When = {
   dates: string[];

@@ -41,7 +41,7 @@ export function takeLengths(phrase: Phrase): Lengths {
   );
   const amount = ([first, second]: (string | undefined)[]): number => Number(first ?? second);
   const [minutesFromNow = null] = phrase.take(
-    `(?:with)?in (?:about |around )?${MINUTES}|${MINUTES} from now`,
+    `(?:with)?in (?:about |around )?${MINUTES}(?! of)|${MINUTES} from now`,
     'TIME',
     amount,
   );

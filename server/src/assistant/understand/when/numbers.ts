@@ -37,6 +37,12 @@ export function writeNumbersAsDigits(phrase: Phrase): void {
     '1',
   );
   phrase.rewrite('(?:a )?couple(?: of)?(?= (?:hours|days|weeks))', '2');
-  phrase.rewrite('a dozen', '12');
+  phrase.rewrite(
+    '(?<!that |same |the |next |all |any )(?:day|dia) (\\d{1,2})(?! ?(?:[ap]m|hours?|people))',
+    '$1th',
+  );
+  phrase.rewrite('all [2-9](?! of us)', 'all');
+  phrase.rewrite('(?:a|(\\d)) dozen', ([count = '1']) => String(12 * Number(count)));
+  phrase.rewrite('for too? hours', 'for 2 hours');
   phrase.rewrite('(?:a )?fortnight', '2 weeks');
 }

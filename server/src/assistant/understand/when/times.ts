@@ -61,7 +61,7 @@ function writeAsClockTimes(phrase: Phrase): void {
   phrase.rewrite(`(${HOUR})h([0-5]\\d)`, '$1:$2h');
   phrase.rewrite(`(${HOUR})(?:[.,]([0-5]\\d)| (00|15|30|45)|:(\\d\\d):\\d\\d)([ap]m?|h)?`, '$1:$2$3$4$5');
   phrase.rewrite(`(${HOUR})([0-5]\\d) ?([ap]m?|h)`, '$1:$2$3');
-  phrase.rewrite(`(?<=\\b(?:at|around|from|to|after|before|DAY) )(${HOUR})(00|15|30|45)`, '$1:$2');
+  phrase.rewrite(`(?<=\\b(?:at|around|from|to|after|before|DAY|DAY [.,]) )(${HOUR})(00|15|30|45)`, '$1:$2');
   phrase.rewrite(
     '(\\d[\\d:]*) +oclock(?: ([ap]m))?',
     ([time = '', half = '']) => `${time}${time.includes(':') ? '' : ':00'}${half}`,
@@ -72,7 +72,10 @@ function writeAsClockTimes(phrase: Phrase): void {
     '(?:not|no|nothing) (?:before|earlier than)|later than(?<!no later than|not later than)',
     'after',
   );
-  phrase.rewrite('(?<=(?:work|working|busy|office|school|class|out|away) )until', 'after');
+  phrase.rewrite(
+    '(?<=(?:work|working|busy|office|school|class|out|away|(?:not|dont|cant|wont|doesnt|isnt)(?: [a-z]+){0,4}) )until',
+    'after',
+  );
   phrase.rewrite('(?:not|no|nothing) (?:after|later than)|earlier than', 'before');
   phrase.rewrite(`${CLOCK} is (?:a bit |way |far )?too late`, 'before $1');
 }
@@ -147,7 +150,7 @@ export function takeTime(phrase: Phrase): TimeWish | null {
     ...phrase.take(`${ABOUT}(${HOUR}(?::[0-5]\\d(?:am|pm|h)?|am|pm|h))`, 'TIME', clock),
     ...phrase.take(`(?:at|around) ${ABOUT}${CLOCK}`, 'TIME', clock),
     ...phrase.take(
-      `(?<=(?:DAY|PART) (?:about )?)${CLOCK}|(?<!for |of )${CLOCK}(?= (?:on )?(?:DAY|PART))`,
+      `(?<=(?:DAY|PART) (?:about )?)${CLOCK}|(?<!for |of )${CLOCK}(?= (?:on |of )?(?:DAY|PART))`,
       'TIME',
       clock,
     ),
