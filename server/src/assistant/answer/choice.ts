@@ -1,4 +1,4 @@
-import { type ChatCard, minutesIn, openingDateOf } from '@sports-complex/contract';
+import { type ChatCard, type Understood, minutesIn, openingDateOf } from '@sports-complex/contract';
 import { findFreePlaces, nearestFreePlaces } from '../../availability';
 import { whyNotBookable } from '../../bookings';
 import type { RequestOf } from '../request';
@@ -37,6 +37,16 @@ async function isStillFree(desk: Desk, card: ChatCard): Promise<boolean> {
   );
 }
 
+function understoodFrom({ catalog }: Desk, card: BookingCard): Understood {
+  return {
+    sport: catalog.resources.get(card.resource_id)?.sport ?? null,
+    dates: [openingDateOf(catalog, card.starts_at)],
+    from: catalog.calendar.timeOf(card.starts_at),
+    to: null,
+    minutes: minutesIn(card),
+  };
+}
+
 /** Shows again what was offered before, having checked that it is still free. */
 export async function answerChoice(
   desk: Desk,
@@ -70,5 +80,9 @@ export async function answerChoice(
   const first = cards.find(isBookingCard);
   const refusal = first && (await whyNotBookable(desk.services, desk.actor, first));
   const wording = cards.length > 0 ? wordChoice(cards, insists) : wordNothingToChoose(insists);
-  return { ...wording, text: sentences(gone && CHOICE_GONE, wording.text, refusal) };
+  return {
+    ...wording,
+    text: sentences(gone && CHOICE_GONE, wording.text, refusal),
+    understood: chosen.length === 1 && only?.type === 'book_court' ? understoodFrom(desk, only) : undefined,
+  };
 }

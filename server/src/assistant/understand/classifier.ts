@@ -22,12 +22,14 @@ const CONTEXT_WEIGHT = 0.7;
 const OPENING_CHATTER =
   /^(?:(?:ok|so|um|uh|er|oh|ah|hmm|well|and|also|btw|actually|sorry|hi|hey|hiya|hello|yo|lol|haha|ugh|cool|great|thanks|just wondering|i was wondering(?: if)?|quick question|[.,]) )+(?=\w+ \w)/;
 
-/** Word 1–2-grams, word classes, character 3–5-grams, and the context alone and with each word. Each has its weight. */
+/** 1–2-grams of words and of their classes, character 3–5-grams, and the context alone and with each word. Each has its weight. */
 export function featuresOf(text: string, context: string | null): Map<string, number> {
   const features = new Map<string, number>();
   const words = wordsOf(text.replace(OPENING_CHATTER, ''));
   const stems = ['^', ...words.map(stem), '$'];
-  stems.slice(1).forEach((word, index) => features.set(`${stems[index]} ${word}`, PAIR_WEIGHT));
+  const classed = stems.map((root) => (CLASSES.has(root) ? `#${CLASSES.get(root)}` : root));
+  for (const tokens of [stems, classed])
+    tokens.slice(1).forEach((word, index) => features.set(`${tokens[index]} ${word}`, PAIR_WEIGHT));
   if (context) for (const word of stems.slice(0, -1)) features.set(`@${context} ${word}`, CONTEXT_WEIGHT);
   for (const [index, word] of words.entries()) {
     const root = stems[index + 1] ?? '';

@@ -20,6 +20,8 @@ const KEEPS_ITS_DAY: Intent[] = [
   'record_result',
 ];
 
+const NEEDS_NO_DAY: Intent[] = ['points_rules', 'payment', 'standing', 'account'];
+
 export function readClause(text: string, context: Context): Clause {
   const details = readDetails(text, context);
   const { shape } = details;
@@ -34,7 +36,8 @@ export function readClause(text: string, context: Context): Clause {
     guess.offTopic < 0.6 &&
     (shape.has('SPORT|COURT') ||
       (context.memory.subject !== null && !usagesIn(shape.text).includes('off_topic')));
-  if (isAboutThen && guess.confidence < 1.5 * THRESHOLD && !KEEPS_ITS_DAY.includes(guess.intent))
+  const doubtfulBelow = NEEDS_NO_DAY.includes(guess.intent) && shape.has('DAY') ? 0.5 : 1.5 * THRESHOLD;
+  if (isAboutThen && guess.confidence < doubtfulBelow && !KEEPS_ITS_DAY.includes(guess.intent))
     return { ...clause, intent: 'follow_up' };
   if (isInScope(details, guess, threads.length > 0)) return clause;
   return {

@@ -2,6 +2,7 @@ import { openingDateOf, shiftDate, weekdayOf } from '@sports-complex/contract';
 import type { Context } from './context';
 import type { Details } from './details';
 
+const A_WEEK_ON = 'the DAY after(?: that|(?= then| instead| please)|(?! \\w))|one after that';
 const REFERS_TO_DAY =
   '(?:that|same) (?:day|date|PART)|day (?:before|after)|then|as well|before ?hand|afterwards?';
 
@@ -35,10 +36,9 @@ function inWeekOf(before: string[], date: string): string {
 export function shiftedDates({ dates, namesWeekday, ruledOut, shape }: Details, before: string[]): string[] {
   const wanted = (days: string[]): string[] =>
     days.length > 1 ? days.filter((date) => !ruledOut.dates.includes(date)) : days;
+  if (shape.has(A_WEEK_ON)) return before.map((date) => shiftDate(date, 7));
   const sameWeekday = dates.filter((date) => before.map(weekdayOf).includes(weekdayOf(date)));
   if (sameWeekday.length > 0 && shape.has('same day|same but|same again')) return sameWeekday;
-  if (shape.has('the DAY after(?! TIME| PART| \\w)|one after that'))
-    return before.map((date) => shiftDate(date, 7));
   if (dates.length > 0) return wanted(namesWeekday ? dates.map((date) => inWeekOf(before, date)) : dates);
   if (shape.has('(?:next|following|another|other|different) day|day after'))
     return before.slice(-1).map((date) => shiftDate(date, 1));

@@ -61,7 +61,7 @@ export function readDetails(text: string, scene: Scene): Details {
   writeNumbersAsDigits(shape);
   sayPlainly(shape);
   shape.rewrite(
-    '(\\w+day|tomorrow|tonight)s? (?:(?:is )?out|(?:(?:is )?no good|is bad|doesnt work|wont work)(?=.*(?:day|tomorrow|weekend)))',
+    '(\\w+day|tomorrow|tonight)s? (?:(?:is )?out|(?:has )?been (?:vetoed|ruled out)|(?:(?:is )?no good|is bad|doesnt work|wont work)(?=.*(?:day|tomorrow|weekend)))',
     'not $1',
   );
   const ruledOut = takeRuledOut(shape, scene);

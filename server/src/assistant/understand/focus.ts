@@ -11,7 +11,7 @@ const CLEAR_LEAD = 0.3;
 const REFUSAL_DOUBT = 0.7;
 
 const REFUSES =
-  '(?:cant|wont|couldnt|doesnt|isnt)(?! (?:wait|mind|matter)|.*TIME)|no (?:good|way|SPORT|DAY$)|(?:DAY|PART|is) out|bailed|busy|too (?:\\w+ )?(?:hot|cold|dark)|usually|normally|keeping';
+  '(?:cant|wont|couldnt|doesnt|isnt)(?! (?:wait|mind|matter)|.*TIME)|no (?:good|way|SPORT|DAY$)|(?:DAY|PART|is) out|nobody|no one|vetoed|bailed|busy|too (?:\\w+ )?(?:hot|cold|dark)|usually|normally|keeping';
 const SETTLES =
   /^(?:[.,] )*(?:so|but|no|actually|sorry|wait|or rather)\b|\b(?:make (?:it|that)|instead|though|say|meant?|has to be)\b/;
 
@@ -72,7 +72,10 @@ export function focused(clause: Clause, context: Context): Clause {
   const { sports, unknownSport } = readWinners(namesSport, isSearch);
   // Its "later" or "cheaper" is no wish either.
   const asked = parts.filter(({ background }) => background < SURE_BACKGROUND);
-  const hasStory = isSearch && asked.length > 0 && asked.length < parts.length;
+  const hasStory =
+    (isSearch || (clause.intent === 'hours' && clause.shape.has('you'))) &&
+    asked.length > 0 &&
+    asked.length < parts.length;
   const { shape } = hasStory ? readDetails(wordingOf(joinParts(asked)), context) : clause;
   return { ...clause, dates, namesWeekday, time, number, sports, unknownSport, shape };
 }

@@ -6,7 +6,7 @@ import type { Context } from './context';
 import { kioskSearchOf } from './kiosk-searches';
 import { changedMove, moveInstead } from './moves';
 import { filterOf } from './own-bookings';
-import { courtSearchOf, timeWishOf } from './searches';
+import { OTHER_COURT, courtSearchOf, timeWishOf } from './searches';
 
 /** The card that "the second one" or "the 7pm one" points at. */
 export function chosenCard(clause: Clause, { memory, calendar }: Context): number | null {
@@ -73,7 +73,11 @@ export function followUp(clause: Clause, context: Context): AssistantRequest[] {
   const isBookingList =
     subject?.intent === 'my_bookings' ||
     (subject?.intent === 'move_booking' && context.memory.booking_ids.length > 1);
-  if (!isBookingList && (index !== null || clause.shape.has('(?:that|this) one')))
+  if (
+    !isBookingList &&
+    !clause.shape.has(OTHER_COURT) &&
+    (index !== null || clause.shape.has('(?:that|this) one'))
+  )
     return [searchFromCard(clause, index, context) ?? { intent: 'choose', index, insists: false }];
 
   const again = sideQuestionAgain(clause, previous);

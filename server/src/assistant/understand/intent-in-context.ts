@@ -5,7 +5,7 @@ import { saysOnly } from './common-words';
 import type { Context } from './context';
 import type { Intent } from './intents';
 import { filterOf } from './own-bookings';
-import { CARRIES_ON } from './searches';
+import { CARRIES_ON, orderOf } from './searches';
 
 /** A bigger group that names no sport wants a kiosk. */
 const MOST_ON_COURT = 12;
@@ -95,7 +95,8 @@ export function intentInContext(clause: Clause, context: Context): Intent {
   if (memory.previous?.intent === 'events' && shape.has('the SPORT one')) return 'events';
   if (intent === 'move_booking' && subject === 'cancel_booking' && shape.has('meant|wrong one'))
     return 'cancel_booking';
-  if (intent === 'find_kiosk' && !hasWhen(clause) && shape.has('how (?:many|big)|capacity')) return 'prices';
+  if (intent === 'find_kiosk' && !hasWhen(clause) && shape.has('how (?:many|big|much)|capacity'))
+    return 'prices';
   if (
     intent === 'standing' &&
     hasWhen(clause) &&
@@ -117,7 +118,13 @@ export function intentInContext(clause: Clause, context: Context): Intent {
     memory.previous.type === 'kiosk'
   )
     return 'find_kiosk';
-  if (intent === 'prices' && shape.has('cheapest') && hasWhen(clause) && !shape.has(KIOSK))
+  if (
+    intent === 'prices' &&
+    orderOf(clause) === 'cheapest' &&
+    !shape.has('cheaper') &&
+    hasWhen(clause) &&
+    !shape.has(KIOSK)
+  )
     return 'find_court';
   if (intent === 'cancel_policy' && subject === 'cancel_booking' && shape.has('how (?:do|can) i cancel'))
     return 'cancel_booking';
@@ -141,7 +148,7 @@ export function intentInContext(clause: Clause, context: Context): Intent {
   )
     return 'find_court';
   if (intent === 'more_on' && shape.has('book') && shape.has('DAY|TIME|NUMBER')) return 'find_court';
-  if (intent === 'do_it' && (hasWhen(clause) || clause.number !== null || clause.sports.length > 0))
+  if (intent === 'do_it' && (hasWhen(clause) || shape.has('NUMBER|SPORT|LENGTH')))
     return isSearching ? 'follow_up' : 'find_court';
   if (['find_court', 'follow_up'].includes(intent) && !shape.has('SPORT|COURT|courts?|play|game')) {
     if (subject === 'find_kiosk') return 'follow_up';

@@ -3,6 +3,7 @@ import { type KioskSearch, kioskSearch } from '../request';
 import type { Clause } from './clauses';
 import type { Context } from './context';
 import { daysReferredTo, shiftedDates } from './days-in-context';
+import { KIOSK } from './intent-in-context';
 import { CARRIES_ON, orderOf, resourceIdsOf } from './searches';
 import { settleTime } from './when';
 
@@ -43,7 +44,11 @@ function kiosksBySize({ shape }: Clause, { kiosks }: Context): string[] | null {
 
 export function kioskSearchOf(clause: Clause, context: Context): KioskSearch {
   const { memory } = context;
-  const isChange = clause.intent === 'follow_up' || clause.dates.length === 0 || clause.shape.has(CARRIES_ON);
+  const isChange =
+    clause.intent === 'follow_up' ||
+    clause.dates.length === 0 ||
+    !clause.shape.has(KIOSK) ||
+    clause.shape.has(CARRIES_ON);
   const before =
     (isChange && memory.subject?.intent === 'find_kiosk' ? memory.kiosk : null) ??
     kioskSearch.parse({ intent: 'find_kiosk' });

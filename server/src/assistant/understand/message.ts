@@ -12,7 +12,7 @@ import { trainedModel } from './trained-model';
 
 /** A part of a message is answered separately only when it is this clear. */
 const PART_THRESHOLD = 0.5;
-const SURE_MOVE = 0.8;
+const SURE = 0.8;
 const MAX_CLAUSES = 3;
 
 const BARE_ORDINAL = /^(?:(?:ok|yes|then|take|,) )*the ([1-4](?:st|nd|rd|th))(?: please| then| \.)*$/;
@@ -102,7 +102,7 @@ function splitClauses(text: string, context: Context): Clause[] {
   // "I booked padel but meant tennis" has two halves and one request.
   const isOneMove =
     whole.intent === 'move_booking' &&
-    whole.confidence > SURE_MOVE &&
+    whole.confidence > SURE &&
     groups.every(({ lead }) => HALVES_OF_A_MOVE.includes(lead.intent));
   if (groups.length > 1 && !isOneMove) {
     return groups
@@ -114,7 +114,8 @@ function splitClauses(text: string, context: Context): Clause[] {
   const asked = joinParts(parts.filter(({ background }) => background < LIKELY_BACKGROUND));
   const core = readClause(wordingOf(asked), context);
   const isClearer = speaksForAll(core) && (!standsAlone(whole) || core.confidence > whole.confidence);
-  if (isClearer) return [meaning(whole, core)];
+  const isSmallTalk = whole.intent === 'off_topic' && core.intent === 'help' && core.confidence > SURE;
+  if (isClearer || isSmallTalk) return [meaning(whole, core)];
   const [only] = groups;
   const isDrowned =
     only &&

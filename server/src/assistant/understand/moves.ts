@@ -11,9 +11,10 @@ import { resourceIdsOf, timeWishOf } from './searches';
 import { settleTime } from './when';
 
 const DEFAULT_SHIFT_MINUTES = 60;
+const MOVING = 'move|push|shift|switch|swap|bump|change|reschedule';
 /** Where "my friday game" ends and "to saturday" begins. */
 const TURNING_POINTS = [
-  / (?:to|into|until|become|for|meant|should be|should have been) (?!(?:move|change|push|shift|switch|swap|reschedule|rebook|play|postpone|bring|make|do|me|us)\b)/g,
+  / (?:to|into|onto|until|become|for|meant|should be|should have been) (?!(?:move|change|push|shift|switch|swap|reschedule|rebook|play|postpone|bring|make|do|me|us|be an?)\b)/g,
   / (?:move|make|do|push|switch|reschedule) (?:it|that) /g,
   / (?:book|rebook|have|take|get|do|play) /g,
 ];
@@ -68,7 +69,7 @@ function readingsOf(text: string, context: Context): RequestOf<'move_booking'>[]
     [...text.matchAll(point)].map(({ index }) => index).reverse(),
   );
   return cuts.flatMap((cut) => {
-    const source = readDetails(text.slice(0, cut), context);
+    const source = readDetails(text.slice(0, cut).replace(/from(?= \d\S*$)/, 'at'), context);
     const target = readDetails(text.slice(cut + 1).replace(/^until/, 'to'), context);
     const changesSport = source.sports.length > 0 && target.sports.length > 0;
     // In "to friday for 2 hours", the target began at the earlier word.
@@ -95,10 +96,11 @@ function readingsByFit(clause: Clause, context: Context): RequestOf<'move_bookin
 
 /** The first reading that names a booking which the member has. */
 export function moveOf(clause: Clause, context: Context): RequestOf<'move_booking'> {
-  const asked = joinParts(
-    readParts(clause.text, context).filter((part) => part.background < LIKELY_BACKGROUND),
-  );
-  const turned = [...new Set([asked, clause.text])].flatMap((text) => readingsOf(text, context));
+  const parts = readParts(clause.text, context);
+  const asked = parts.filter((part) => part.background < LIKELY_BACKGROUND);
+  const verb = asked.findIndex(({ shape }) => shape.has(MOVING));
+  const texts = [asked, parts, ...(verb > 0 ? [asked.slice(verb)] : [])].map(joinParts);
+  const turned = [...new Set(texts)].flatMap((text) => readingsOf(text, context));
   const readings = turned.length > 0 ? turned : readingsByFit(clause, context);
   const counts = readings.map(({ which }) => fitting(which, context).length);
   return readings[counts.indexOf(1)] ?? readings[counts.findIndex(Boolean)] ?? readings[0]!;

@@ -91,7 +91,7 @@ function takeFullName(phrase: Phrase, resources: readonly NamedResource[]): Name
       if (
         name === own &&
         !words.includes(resource.type) &&
-        !/^(?:the|on|about)$/.test(words[start - 1] ?? '') &&
+        !/^(?:the|on|about|is|book|reserve)$/.test(words[start - 1] ?? '') &&
         !words.includes('one') &&
         words.length > 3
       )

@@ -16,7 +16,10 @@ export function normalise(text: string): string {
     .replace(/[-=]+>|→/g, ' to ')
     .replace(/[–—~]/g, '-')
     .replace(/(?<![a-z])([ap])\.m\b\.?/g, '$1m')
-    .replace(/\b(mon|tues?|wed|thu|thurs?|fri|sat|sun|jan|feb|mar|apr|aug|sept?|oct|nov|dec)\./g, '$1 ')
+    .replace(
+      /\b(mon|tues?|wed|thu|thurs?|fri|sat|sun|jan|feb|mar|apr|aug|sept?|oct|nov|dec)\.(?! ?(?:mon|tue|wed|thu|fri|sat|sun))/g,
+      '$1 ',
+    )
     .replace(/\bweek[- ]end/g, 'weekend')
     .replace(/\bwi[- ]fi\b/g, 'wifi')
     .replace(/\bthe sun\b/g, 'the sunshine')

@@ -9,10 +9,10 @@ export type Part = Details & { text: string; background: number };
 export const LIKELY_BACKGROUND = 0.5;
 
 const JOINS =
-  '[.,]|so|but|because|since|anyway|also|plus|btw|as(?= (?:i|we|my|the|its?) )|(?<!between \\S+ (?:\\S+ )?)and';
+  '[.,]|so|but(?! (?:not )?(?:before|after) \\d)|because|since|anyway|also|plus|btw|as(?= (?:i|we|my|the|its?) )|(?<!between \\S+ (?:\\S+ )?)and(?<!day and(?= \\w+day(?: [.,]|$)))';
 /** Dictation has no punctuation, but a request still opens like one. */
 const OPENS_REQUEST =
-  '(?<!(?:when|where|what|how|much|many|long|far|late|early|time|who|which|courts?) )(?:(?:can|could) (?:i|we|you)|is there|do you|have you|any chance)';
+  '(?<!(?:when|where|what|how|much|many|long|far|late|early|time|who|which|courts?|how \\w+ \\w+) )(?:(?:can|could) (?:i|we|you)|is there|do you|have you|any chance)';
 const BOUNDARY = new RegExp(` (?=(?:${JOINS}|${OPENS_REQUEST}) )`);
 const LOOSE_ENDS = new RegExp(`^(?:(?:${JOINS})(?: |$))+|(?: (?:${JOINS}))+$`, 'g');
 

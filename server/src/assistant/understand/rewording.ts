@@ -14,9 +14,14 @@ export function withoutCorrected(text: string): string {
   const uncorrected = phrase.text;
   for (const detail of [DAY, SPORT]) phrase.rewrite(`(?<!not )(?:${detail})${TAKEN_BACK} (${detail})`, '$1');
   phrase.rewrite(`(?:an|\\d) hours?${TAKEN_BACK} ([12])(?! ?[ap]m)(?: hours?)?`, '$1 hours');
+  phrase.rewrite(`\\d+ (?:people|of us)${TAKEN_BACK} (\\d+)(?: people| of us)?`, '$1 people');
+  phrase.rewrite(
+    '(?:an|1) hour (?:isnt|is not|wont be|is too) (?:long )?(?:enough|short)(\\D*) 2(?! ?[ap]m)(?: hours)?',
+    '$1 2 hours',
+  );
   phrase.rewrite(`(at |around )?${CLOCK}${TAKEN_BACK} (${CLOCK})`, '$1$2');
   // Digits would hide a name such as "Four Seasons Cup".
-  return phrase.text === uncorrected ? text : phrase.text;
+  return phrase.text === uncorrected ? text : phrase.text.trim();
 }
 
 const PARTS = 'morning|afternoon|evening|night';

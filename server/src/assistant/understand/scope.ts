@@ -13,8 +13,12 @@ const OUR_NOUNS =
   'SPORT|COURT|EVENT|courts?|kiosks?|rackets?|clinics?|tournaments?|ranking|(?:the|your) (?:club|complex)';
 
 /** Our own nouns vouch for a message, and words of the off-topic examples count against it. */
-export function isInScope({ shape }: Details, { confidence, offTopic }: Guess, isInThread: boolean): boolean {
-  if (shape.has(OUR_NOUNS)) return offTopic < 0.85;
+export function isInScope(
+  { shape, unknownSport }: Details,
+  { confidence, offTopic }: Guess,
+  isInThread: boolean,
+): boolean {
+  if (shape.has(OUR_NOUNS)) return offTopic < (unknownSport ? 0.5 : 0.85);
   const usages = usagesIn(shape.text);
   const strange = usages.filter((usage) => usage === 'off_topic' || usage === 'unknown');
   // A story has strange words too, but is longer.

@@ -11,11 +11,11 @@ import { NOON, type TimeWish, settleTime, timeAfter, toTime } from './when';
 const MAX_PLAYERS = 4;
 /** A slot that began this recently is still what "at 6" means at five past. */
 const GRACE_MINUTES = 30;
-const OTHER_COURT =
+export const OTHER_COURT =
   '(?:another|other|different|any|cheaper) (?:SPORT )?courts?|any of the\\w*|next (?:to|door)';
 export const ANY_SPORT = '(?:any|whichever|whatever|other|cheapest|which) sports?';
 export const CARRIES_ON =
-  'instead|same|then|book that|that (?:SPORT|court)|back to|(?:what|how) about|^(?:and|no|or|actually)';
+  'instead|same|then|book that|that (?:SPORT|court|time|hour|slot)|back to|(?:what|how) about|^(?:and|no|or|actually)';
 
 export function timeWishOf({ time, number, shape }: Details): TimeWish | null {
   if (number === null || number > 23 || number < 1 || time?.kind === 'at') return time;
@@ -24,7 +24,9 @@ export function timeWishOf({ time, number, shape }: Details): TimeWish | null {
   if (number <= MAX_PLAYERS && shape.has('for NUMBER|NUMBER (?:SPORT|courts)')) return time;
   if (
     !shape.has('it NUMBER') &&
-    shape.has('NUMBER of|my NUMBER|(?:on|theres) NUMBER|NUMBER (?:sets|months|years|times|bookings)')
+    shape.has(
+      'NUMBER of|my NUMBER|(?:on|theres) NUMBER|NUMBER (?:sets|months|years|times|bookings|just|have|dropped|pulled|bailed|more)',
+    )
   )
     return time;
   const isEvening = (time?.from?.minutes ?? 0) >= 12 * 60 && number < 12;
@@ -43,6 +45,12 @@ export function minutesUntil(
   if (!start || !time?.to || time.from || !text.includes('until')) return null;
   const minutes = timeAfter(minutesOfDay(start), time.to).minutes - minutesOfDay(start);
   return minutes <= 2 * MAX_BOOKING_MINUTES ? minutes : null;
+}
+
+/** A range longer than any booking is only a window. */
+function bookableMinutesIn(time: TimeWindow | null): number | null {
+  const minutes = time?.from && time.to ? minutesOfDay(time.to) - minutesOfDay(time.from) : 0;
+  return minutes > 60 && minutes <= MAX_BOOKING_MINUTES ? minutes : null;
 }
 
 export function resourceIdsOf({ resources, sports }: Details, type: 'court' | 'kiosk'): string[] | null {
@@ -116,7 +124,7 @@ function shiftedTime(clause: Clause, before: CourtSearch, context: Context): Par
   const offered = memory.offered.filter((card) => card.type === 'book_court');
   const starts = offered.map((card) => calendar.timeOf(card.starts_at)).sort();
   const range = (from: string | null, to: string | null): TimeWindow => ({ kind: 'range', from, to });
-  if (shape.has('later|too early|(?<!one )after that')) {
+  if (shape.has('later|too early|(?<!one |DAY |day |week )after that')) {
     const last = time?.kind === 'at' ? time.from : (starts.at(-1) ?? time?.from);
     const from = time?.to ?? (last ? toTime((Math.floor(minutesOfDay(last) / 60) + 1) * 60) : null);
     return { time: range(from, null), order: 'soonest' };
@@ -128,7 +136,7 @@ function shiftedTime(clause: Clause, before: CourtSearch, context: Context): Par
   if (shape.has('any ?time|all day|whenever')) return { time: null };
   const wantsOthers =
     shape.has('more|else|others?|another|different|none') &&
-    !shape.has('(?:other|another|different) day|SPORT|LENGTH|DAY');
+    !shape.has('(?:other|another|different) day|SPORT|COURT|LENGTH|DAY');
   if (!wantsOthers) return {};
   return {
     skip: [...before.skip, ...offered.map((card) => card.starts_at)],
@@ -179,7 +187,11 @@ export function courtSearchOf(clause: Clause, context: Context): CourtSearch {
       (sport === before.sport && clause.intent === 'follow_up' ? before.resource_ids : null),
     dates,
     time: time ?? (keepsTime ? before.time : null),
-    minutes: clause.minutes ?? stayMinutes ?? (clause.shape.has('longer') ? 120 : before.minutes),
+    minutes:
+      clause.minutes ??
+      stayMinutes ??
+      (wish?.isWhole ? bookableMinutesIn(time) : null) ??
+      (clause.shape.has('longer') ? 120 : before.minutes),
     order: order ?? (before.order === 'cheapest' ? 'cheapest' : 'spread'),
     courts: clause.courts ?? before.courts,
     except: sport || clause.shape.has(ANY_SPORT) ? [] : except,

@@ -70,7 +70,13 @@ function takeCalendarDates(phrase: Phrase, today: string): string[] {
     ...phrase.take(`${LEADING_WEEKDAY}(?!24/7)(\\d{1,2})/(\\d{1,2})(?:/(\\d{4}|\\d\\d))?`, 'DAY', (parts) =>
       readNumericDate(parts, today),
     ),
-    ...phrase.take('(\\d{1,2})[.-](\\d{1,2})[.-](\\d{4})', 'DAY', (parts) => readNumericDate(parts, today)),
+    ...phrase.take('(\\d{1,2})[.-](\\d{1,2})[.-](\\d{4}|\\d\\d)', 'DAY', (parts) =>
+      readNumericDate(parts, today),
+    ),
+    // Nobody asks for a court at 16.03.
+    ...phrase.take(`${LEADING_WEEKDAY}(\\d{1,2})\\.(0[1-9]|1[12])(?! ?[ap]m)`, 'DAY', (parts) =>
+      readNumericDate(parts, today),
+    ),
     ...phrase.take(
       `${LEADING_WEEKDAY}(\\d{1,2})${NTH}(?! (?:one|option|slot|card|court|place))(?: (?:of )?(?:the )?(this|next) month)?`,
       'DAY',
@@ -207,7 +213,12 @@ export function takeDates(phrase: Phrase, today: string): string[] {
   const [first = today, last] = dates;
   if (dates.length === 1 && phrase.has('(?<!DAY |week |PART )after DAY(?! ?s )'))
     return datesFrom(shiftDate(first, 1), 7);
-  if (last && phrase.has('DAY ?(?:-|to|through|until) ?DAY|between DAY and DAY')) {
+  if (
+    last &&
+    phrase.has(
+      'DAY ?(?:-|to|through|until) ?DAY|(?<!split |torn |choose |choosing |decide )between DAY and DAY',
+    )
+  ) {
     return datesFrom(first, daysBetween(first, last) + 1);
   }
   return dates;

@@ -45,7 +45,7 @@ export function takeLengths(phrase: Phrase): Lengths {
     'TIME',
     amount,
   );
-  const isSooner = phrase.has('earlier|sooner|forward|bring');
+  const isSooner = phrase.has('earlier|sooner|forward|bring|advance');
   const [shift] = phrase.take(
     `${MINUTES}(?= (?:later|earlier|sooner))|(?<=\\b(?:by|back|forward|(?:push|delay|postpone)(?: [a-zA-Z]+){1,3}(?<! to| for)) )${MINUTES}`,
     'LENGTH',

@@ -23,7 +23,7 @@ export function writeNumbersAsDigits(phrase: Phrase): void {
     ([day]) => `${ordinalOf(day)}th`,
   );
   phrase.rewrite(
-    `(?<=\\b(?:${MONTH}|on|\\w+day) (?:the )?)(${ORDINAL})(?! (?:one|court|slot|free|available|thing))`,
+    `(?<=\\b(?:${MONTH}|on|\\w+day) (?:the )?)(${ORDINAL})(?! (?:one|court|slot|free|available|thing|thoughts?))`,
     ([day]) => `${ordinalOf(day)}th`,
   );
   phrase.rewrite(`(${ORDINALS.slice(5).join('|')})`, ([day]) => `${ordinalOf(day)}th`);
@@ -38,10 +38,14 @@ export function writeNumbersAsDigits(phrase: Phrase): void {
   );
   phrase.rewrite('(?:a )?couple(?: of)?(?= (?:hours|days|weeks))', '2');
   phrase.rewrite(
-    '(?<!that |same |the |next |all |any )(?:day|dia) (\\d{1,2})(?! ?(?:[ap]m|hours?|people))',
+    '(?:(?<!that |same |the |next |all |any )(?:day|dia)|the day(?= (?:1[3-9]|[23]\\d))) (\\d{1,2})(?! ?(?:[ap]m|hours?|people))',
     '$1th',
   );
   phrase.rewrite('all [2-9](?! of us)', 'all');
+  phrase.rewrite(
+    '(?<=(?:first|second|third|last|1st|2nd|3rd|that|this|other|which) )1(?! ?(?:[ap]m|hour))',
+    'one',
+  );
   phrase.rewrite('(?:a|(\\d)) dozen', ([count = '1']) => String(12 * Number(count)));
   phrase.rewrite('for too? hours', 'for 2 hours');
   phrase.rewrite('(?:a )?fortnight', '2 weeks');

@@ -4,7 +4,13 @@ import type { Phrase } from '../phrase';
 export type ClockTime = { minutes: number; settled: boolean };
 
 /** A start ("at 7"), or a range that may be open at one end ("after 7", "morning"). */
-export type TimeWish = { kind: 'at' | 'range'; from: ClockTime | null; to: ClockTime | null };
+export type TimeWish = {
+  kind: 'at' | 'range';
+  from: ClockTime | null;
+  to: ClockTime | null;
+  /** "From 2 to 4" may ask for all of it, where "between 2 and 4" asks for any part. */
+  isWhole?: boolean;
+};
 
 export const NOON = 12 * 60;
 const MIDNIGHT = 24 * 60;
@@ -14,7 +20,7 @@ type DayPart = { words: string; from: number | null; to: number | null };
 const DAY_PARTS: DayPart[] = [
   {
     words:
-      'early (?:in the )?morning|first thing(?! available| free| you)|before work|sunrise|dawn|breakfast time',
+      'early (?:in the )?morning|(?<!^)first thing(?! available| free| you)|first thing(?= DAY| in| on)|before (?:work|(?:the |my )?(?:job|shift|office)|breakfast)|sunrise|dawn|breakfast time',
     from: null,
     to: 9,
   },
@@ -24,11 +30,12 @@ const DAY_PARTS: DayPart[] = [
   { words: 'early evening|sunset', from: 17, to: 20 },
   { words: 'late (?:evening|night|at night)|after (?:dinner|dark)', from: 20, to: null },
   { words: 'after lunch', from: 13, to: 17 },
-  { words: 'morning|before lunch|(?<=DAY |the )am(?! i)', from: null, to: 12 },
+  { words: 'morning|forenoon|before lunch|(?<=DAY |the )am(?! i)', from: null, to: 12 },
   { words: 'middle of the day|lunch ?time|lunch(?: break| hour)?', from: 12, to: 14 },
   { words: 'afternoon|(?<=DAY |the )pm', from: 12, to: 17 },
   {
-    words: 'evening|night|after (?:work|the office)|dinner(?: ?time)?|end of (?:the )?day',
+    words:
+      'evening|night|after (?:work|(?:the |my )?(?:office|job|work))(?: hours)?|(?:dinner|supper)(?: ?time)?|end of (?:the )?day',
     from: 17,
     to: null,
   },
@@ -39,6 +46,7 @@ const DAY_PARTS: DayPart[] = [
 
 const HOUR = '(?:[01]?\\d|2[0-4])';
 const CLOCK = `(${HOUR}(?::[0-5]\\d)?(?:am|pm|h)?)`;
+const CANNOT = '(?:cant|wont|(?:nobody|no one|none of us) can|not free|not available)((?: [a-z]+){0,3}?)';
 const ABOUT = '(?:(?:about|around|at|like|say|the) )*';
 
 function writeAsClockTimes(phrase: Phrase): void {
@@ -58,6 +66,7 @@ function writeAsClockTimes(phrase: Phrase): void {
         ? `${hour}:${count.padStart(2, '0')}${suffix}`
         : `${Number(hour) - 1 || 12}:${60 - Number(count)}${suffix}`,
   );
+  phrase.rewrite('(\\d[\\d:.]*) ?(?:hs|uhr)|kl (?:\\. )?(\\d[\\d:.]*)', '$1$2h');
   phrase.rewrite(`(${HOUR})h([0-5]\\d)`, '$1:$2h');
   phrase.rewrite(`(${HOUR})(?:[.,]([0-5]\\d)| (00|15|30|45)|:(\\d\\d):\\d\\d)([ap]m?|h)?`, '$1:$2$3$4$5');
   phrase.rewrite(`(${HOUR})([0-5]\\d) ?([ap]m?|h)`, '$1:$2$3');
@@ -68,6 +77,10 @@ function writeAsClockTimes(phrase: Phrase): void {
   );
   phrase.rewrite('(\\d[\\d:]*)(?: ?([ap])m|([ap]))', '$1$2$3m');
   phrase.rewrite('(\\d[\\d:]*) h', '$1h');
+  phrase.rewrite(
+    `${CANNOT} (?:(before|earlier than)|after|later than)(?= \\d)`,
+    ([verb = '', isBefore]) => `can${verb} ${isBefore ? 'after' : 'before'}`,
+  );
   phrase.rewrite(
     '(?:not|no|nothing) (?:before|earlier than)|later than(?<!no later than|not later than)',
     'after',
@@ -125,7 +138,11 @@ export function takeTime(phrase: Phrase): TimeWish | null {
 
   const [between] = [
     ...phrase.take(`between ${CLOCK} (?:PART )?and ${CLOCK}`, 'TIME', range),
-    ...phrase.take(`(?:from |between )?${CLOCK} ?(?:PART )?(?:-|to|until|through) ?${CLOCK}`, 'TIME', range),
+    ...phrase.take(
+      `(between |(?:some|any) ?(?:time|where|thing) (?:from )?)?(?:from )?${CLOCK} ?(?:PART )?(?:-|to|until|through) ?${CLOCK}`,
+      'TIME',
+      ([isLoose, ...ends]) => ({ ...range(ends), isWhole: !isLoose }),
+    ),
   ];
   if (between) return between;
   const [after] = phrase.take(
