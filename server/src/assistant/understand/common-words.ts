@@ -38,7 +38,7 @@ export function sharedWords(shape: string, text: string): number {
 
 const FILLER = new Set(
   `and or but so ok oh hmm um no not yes please thanks sorry actually then instead rather maybe perhaps what how
-  about make it that try lets say do for on at in the a an of to from around only just same again also too bit
+  about make it that try lets say do for on at in the a an of to from around only just same hour again also too bit
   little slightly even anything something any meant mean i we time hi hey hello sometime either ideally
   preferably early late later earlier sooner cheaper cheapest asap next one wait longer before after court courts first second third
   fourth last 1st 2nd 3rd 4th option cool great ace nice alright fine brill uh er ah go if possible`.split(

@@ -29,7 +29,7 @@ export type Details = When &
   };
 
 const RULED_OUT =
-  '(?:not|instead of|rather than|except|(?<=(?:any day|any ?time|anything) )but) (?:on |at |the |in the )?(?:\\w+day|tomorrows?|tonights?|\\d+(?:st|nd|rd|th)|beach(?: tennis)?|padel|tennis|volleyball|morning|afternoon|evening|\\d[\\d:]*(?: ?[ap]m)?)';
+  '(?:not|instead of|rather than|except|(?<=(?:any day|any ?time|anything) )but) (?:on |at |the |in the )?(?:\\w+day|tomorrows?|tonights?|\\d+(?:st|nd|rd|th)|beach(?: tennis)?|padel|tennis|volleyball|morning|afternoon|evening|night|\\d[\\d:]*(?: ?[ap]m)?)';
 const CHOICES = ['first|1st|top', 'second|2nd|middle', 'third|3rd', 'fourth|4th', 'fifth|5th'];
 
 function readChoice(shape: Phrase): number | null {
@@ -61,7 +61,7 @@ export function readDetails(text: string, scene: Scene): Details {
   writeNumbersAsDigits(shape);
   sayPlainly(shape);
   shape.rewrite(
-    '(\\w+day|tomorrow|tonight)s? (?:(?:is )?out|(?:has )?been (?:vetoed|ruled out)|(?:(?:is )?no good|is bad|doesnt work|wont work)(?=.*(?:day|tomorrow|weekend)))',
+    '(\\w+day|tomorrow|tonight)s? (?:(?:is )?out|(?:has )?been (?:vetoed|ruled out)|(?:(?:is )?no good|is bad|doesnt (?:work|suit)|wont (?:work|suit))(?=.*(?:day|tomorrow|weekend)))',
     'not $1',
   );
   const ruledOut = takeRuledOut(shape, scene);
@@ -83,7 +83,7 @@ export function readDetails(text: string, scene: Scene): Details {
   );
   const places = takePlaces(shape, scene.resources);
   const groups = shape.take(
-    '(\\d{1,4}) (?:people|ways|friend|guests|players|friends|colleagues?|coworkers?|buddies|others|adults|kids|folks|mates|heads|person|of us)|(?<=(?:split between|headcount(?: of| is)?|between the|party of|group of|family of|we are|were|well be|will be|fits?|seats?|holds?) (?:about |around |only |just )?)(\\d{1,4})(?! ?(?:[ap]m|minutes|hour))',
+    '(\\d{1,4}) (?:people|ways|friend|guests|players|friends|colleagues?|coworkers?|buddies|others|adults|kids|children|teens|teenagers|folks|mates|heads|person|of us)|(?<=(?:split between|headcount(?: of| is)?|between the|party of|group of|family of|we are|were|well be|will be|fits?|seats?|holds?) (?:about |around |only |just )?)(\\d{1,4})(?! ?(?:[ap]m|minutes|hour))',
     'PEOPLE',
     ([before, after]) => Number(before ?? after),
   );

@@ -33,7 +33,7 @@ function leansOnEvent(clause: Clause, { subject, previous, event_id }: Memory): 
   if (subject?.intent !== 'events' || !event_id || hasMovedOn || hasWhen(clause) || shape.has(NOT_THE_EVENT))
     return false;
   if (intent === 'cancel_policy') return !shape.has('refund\\w*|money|cancel\\w*(?! that| it)');
-  const refersBack = previous?.intent === 'events' && shape.has('it|that|there|rules');
+  const refersBack = previous?.intent === 'events' && shape.has('it|that|there|rules|starts?|begins?|ends?');
   return (
     (refersBack && ['prices', 'hours', 'booking_rules', 'do_it', 'other_people'].includes(intent)) ||
     (shape.has(ABOUT_AN_EVENT) && saysOnly(shape.text, EVENT_BASICS))

@@ -8,7 +8,6 @@ import { normalise, wordsOf } from './normalise';
 import { LIKELY_BACKGROUND, type Part, joinParts, readParts, wordingOf } from './parts';
 import { withoutCorrected } from './rewording';
 import { correctSpelling } from './spelling';
-import { trainedModel } from './trained-model';
 
 /** A part of a message is answered separately only when it is this clear. */
 const PART_THRESHOLD = 0.5;
@@ -131,7 +130,7 @@ function spelled(message: string, { resources, events, facts }: Context): string
     nameWords,
   );
   const ownWords = [...new Set([...names, ...titleWordsOf(facts)])].filter((word) => word.length > 4);
-  return correctSpelling(normalise(message), trainedModel().vocabulary, ownWords);
+  return correctSpelling(normalise(message), ownWords);
 }
 
 /** A message as the one or more things that it asks. */

@@ -48,12 +48,16 @@ export function takeEvent(phrase: Phrase, events: readonly NamedEvent[]): string
       const afterThe = words[start - 1] === 'the' || run[0] === 'the';
       const following = words[start + run.length] ?? '';
       const isSearch = /^(?:courts?|slots?|hours|times?)$/.test(following);
+      // "Any social events or competitions?" asks for kinds of event.
+      if (/^(?:events|occasions|things|activities|nights)$/.test(following)) return [];
       const isName =
         (telling.some((word) => !AMBIGUOUS.test(word)) &&
           (run.length > 1 || words.length < 6 || LEADS_TO_NAME.test(words[start - 1] ?? ''))) ||
         (telling.length > 0 &&
           !isSearch &&
-          (afterThe || telling.length > 1 || /^(?:info|rules|details|entry)$/.test(following))) ||
+          (afterThe ||
+            telling.length > 1 ||
+            /^(?:info|rules|details|entry|thing|event|party)$/.test(following))) ||
         (titleWords.length > 1 &&
           run.join() === titleWords.join() &&
           (afterThe || /clinic|tournament/.test(run.join())));

@@ -22,7 +22,7 @@ export function normalise(text: string): string {
     )
     .replace(/\bweek[- ]end/g, 'weekend')
     .replace(/\bwi[- ]fi\b/g, 'wifi')
-    .replace(/\bthe sun\b/g, 'the sunshine')
+    .replace(/\b(the|much|less|hot|strong|full|direct) sun\b/g, '$1 sunshine')
     .replace(/@/g, ' at ')
     .replace(/[&+]/g, ' and ')
     .replace(/\n|(?<=\w\s*)\p{Extended_Pictographic}/gu, '.')

@@ -36,8 +36,9 @@ export function sayPlainly(phrase: Phrase): void {
     '(?:finish|get off|get out of|leave|done)(?: work| school| the office)? at (?=\\d)(\\S+)',
     'free after $1',
   );
-  phrase.rewrite(`${RULES_OUT}morning(?!.*(?:afternoon|evening|${AN_HOUR}))`, 'from 12pm');
-  phrase.rewrite(`${RULES_OUT}evening(?!.*(?:afternoon|morning|${AN_HOUR}))`, 'daytime');
+  if (!phrase.has('afternoon|evening|night'))
+    phrase.rewrite(`${RULES_OUT}morning(?!.*(?:${AN_HOUR}))`, 'from 12pm');
+  if (!phrase.has('afternoon|morning')) phrase.rewrite(`${RULES_OUT}evening(?!.*(?:${AN_HOUR}))`, 'daytime');
   phrase.rewrite(
     'morning(.*) (?:not|nothing) too early|(?:not|nothing) too early (?:in the |on )?(.*)morning',
     ([a = '', b = '']) => `late morning ${a}${b}`.trim(),
@@ -59,6 +60,13 @@ export function sayPlainly(phrase: Phrase): void {
     '2 hours',
   );
   phrase.rewrite('\\d+ minutes late', 'late');
+  phrase.rewrite('no longer (work|suit)s?', 'doesnt $1');
+  phrase.rewrite('can no longer', 'cant');
+  phrase.rewrite(
+    '(my|his|her|sons|daughters|mums|moms|dads|wifes|husbands) (?:18th|21st|[3-9]0th)(?: birthday)?',
+    '$1 birthday',
+  );
+  phrase.rewrite('(?<=(?:ladies|mens|usual|regular|our|make up a) )4(?! ?(?:[ap]m|oclock))', 'group');
   phrase.rewrite('more (late|early|cheap|long)', ([word = '']) =>
     word.replace(/y$/, 'i').replace(/e?$/, 'er'),
   );

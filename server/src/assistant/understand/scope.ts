@@ -1,6 +1,7 @@
 import type { Details } from './details';
 import { type Guess, usagesIn } from './intents';
-import { wordsOf } from './normalise';
+import { stem, wordsOf } from './normalise';
+import { trainedModel } from './trained-model';
 
 /** Below this, the best real intent is only the least bad one. */
 export const THRESHOLD = 0.2;
@@ -21,6 +22,8 @@ export function isInScope(
   if (shape.has(OUR_NOUNS)) return offTopic < (unknownSport ? 0.5 : 0.85);
   const usages = usagesIn(shape.text);
   const strange = usages.filter((usage) => usage === 'off_topic' || usage === 'unknown');
+  const hasOwnWord = wordsOf(shape.text).some((word) => trainedModel().ownStems.has(stem(word)));
+  if (hasOwnWord && strange.length === 0 && confidence > Math.max(THRESHOLD, offTopic)) return true;
   // A story has strange words too, but is longer.
   if (strange.length > 1 && wordsOf(shape.text).length <= SHORT_MESSAGE_WORDS && !isInThread)
     return confidence > Math.max(2 * THRESHOLD, LEADS.several * offTopic);

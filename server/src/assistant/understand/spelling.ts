@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
+import { trainedModel } from './trained-model';
 
-/** The words that change a reply when misread. The classifier's character n-grams absorb other typos. */
+/** The words that change a reply when misread. */
 const KEY_WORDS =
   `today tomorrow tonight yesterday weekend week morning afternoon evening night monday tuesday
   wednesday thursday friday saturday sunday january february march april august september october november
@@ -36,12 +37,26 @@ export function isTypoOf(typed: string, word: string): boolean {
   return slips(typed, word) <= (word.length >= 8 && typed.length >= 7 ? 2 : 1);
 }
 
-/** Mends words that are nearly a key word or one of `names`, and leaves known words alone. */
-export function correctSpelling(text: string, known: ReadonlySet<string>, names: readonly string[]): string {
+const undoubled = (word: string): string => word.replace(/(.)\1/g, '$1');
+
+/** Slips that seldom make another real word: "acount", "goin", "lokcer". */
+function isSureTypoOf(typed: string, word: string): boolean {
+  if (typed[0] !== word[0]) return false;
+  return (
+    undoubled(typed) === undoubled(word) ||
+    (typed.endsWith('in') && word === `${typed}g`) ||
+    slips(typed, word) <= (word.length >= 8 ? 1 : 0.5)
+  );
+}
+
+/** Mends words that are nearly a key word, one of `names` or common in the examples, and leaves known words alone. */
+export function correctSpelling(text: string, names: readonly string[]): string {
+  const { vocabulary: known, frequentWords } = trainedModel();
   const targets = [...KEY_WORDS, ...names];
   return text.replace(/\b[a-z]{4,}\b/g, (typed) => {
     if (known.has(typed) || targets.includes(typed) || NEAR_MISSES.includes(typed)) return typed;
     const near = targets.filter((word) => isTypoOf(typed, word));
-    return near.sort((a, b) => slips(typed, a) - slips(typed, b))[0] ?? typed;
+    near.sort((a, b) => slips(typed, a) - slips(typed, b));
+    return near[0] ?? frequentWords.find((word) => isSureTypoOf(typed, word)) ?? typed;
   });
 }

@@ -25,6 +25,10 @@ export type Model = {
   intents: Classifier<Label>;
   isBackground: Classifier<boolean>;
   vocabulary: ReadonlySet<string>;
+  /** Of the examples that are in scope, commonest first. */
+  frequentWords: readonly string[];
+  /** Stems that members often use and off-topic examples hardly ever do. */
+  ownStems: ReadonlySet<string>;
   usages: ReadonlyMap<string, Usage>;
   topicStems: ReadonlyMap<string, ReadonlySet<string>>;
 };

@@ -2,6 +2,9 @@ import { type Classifier, type Vector, featuresOf, predict, vectorOf } from '../
 
 export type Example<Label> = { text: string; label: Label; context: string | null };
 
+type Lesson = { vector: Vector; target: number };
+
+const RUNS = 4;
 const EPOCHS = 5;
 const LEARNING_RATE = 4.5;
 const NEGLIGIBLE_ERROR = 0.004;
@@ -29,7 +32,7 @@ function untrained<Label>(labels: Label[], documents: Map<string, number>[]): Cl
   };
 }
 
-function learn(classifier: Classifier<unknown>, vector: Vector, target: number, rate: number): void {
+function learn(classifier: Classifier<unknown>, { vector, target }: Lesson, rate: number): void {
   const { weights } = classifier;
   const { rows, values } = vector;
   const predicted = predict(classifier, vector);
@@ -42,7 +45,15 @@ function learn(classifier: Classifier<unknown>, vector: Vector, target: number, 
   }
 }
 
-/** Stochastic gradient descent, at a falling rate. */
+/** Stochastic gradient descent from zero, at a rate that falls to zero. */
+function descend(start: Classifier<unknown>, lessons: Lesson[], run: number): Float32Array {
+  const classifier = { ...start, weights: new Float32Array(start.weights.length) };
+  const steps = Array.from({ length: EPOCHS }, (_, epoch) => shuffled(lessons, run * EPOCHS + epoch)).flat();
+  steps.forEach((lesson, step) => learn(classifier, lesson, LEARNING_RATE * (1 - step / steps.length)));
+  return classifier.weights;
+}
+
+/** The mean of several runs, so that a close call doesn't hang on the order of the examples. */
 export function fit<Label>(examples: readonly Example<Label>[]): Classifier<Label> {
   const documents = examples.map(({ text, context }) => featuresOf(text, context));
   const classifier = untrained([...new Set(examples.map(({ label }) => label))], documents);
@@ -50,9 +61,7 @@ export function fit<Label>(examples: readonly Example<Label>[]): Classifier<Labe
     vector: vectorOf(classifier, documents[index]!),
     target: classifier.labels.indexOf(label),
   }));
-  for (let epoch = 0; epoch < EPOCHS; epoch++) {
-    const rate = LEARNING_RATE * (1 - epoch / EPOCHS);
-    for (const { vector, target } of shuffled(lessons, epoch)) learn(classifier, vector, target, rate);
-  }
+  for (let run = 0; run < RUNS; run++)
+    descend(classifier, lessons, run).forEach((weight, at) => (classifier.weights[at]! += weight / RUNS));
   return classifier;
 }

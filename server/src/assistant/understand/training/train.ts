@@ -11,8 +11,9 @@ import type { Label, Model, Usage } from '../trained-model';
 import { normalise, stem, wordsOf } from '../normalise';
 import { splitParts, wordingOf } from '../parts';
 import { NUMBER_WORDS } from '../when';
+import wordClasses from '../word-classes.json' with { type: 'json' };
 import { type Example, fit } from './fit';
-import { usagesOf } from './usages';
+import { frequentAmong, usagesOf } from './usages';
 
 /** The names that the examples use. */
 const EXAMPLE_SCENE: Scene = {
@@ -35,6 +36,8 @@ const BY_USAGE: [Usage, Record<string, string[]>][] = [
 export const shapeOf = (text: string): string => readDetails(normalise(text), EXAMPLE_SCENE).shape.text;
 const requestIn = (text: string): string => text.replace(BACKGROUND, ' ');
 const stemsIn = (texts: string[]): string[] => wordsOf(normalise(texts.map(requestIn).join(' '))).map(stem);
+const wordsIn = (examples: Example<Label>[]): string[] =>
+  examples.flatMap(({ text }) => wordsOf(normalise(text)));
 
 function labelled(group: Record<string, string[]>, context: string | null): Example<Label>[] {
   return Object.entries(group).flatMap(([label, texts]) =>
@@ -73,8 +76,13 @@ export function trainModel(): Model {
   return {
     intents: fit(examples.flatMap(intentLessons)),
     isBackground: fit(examples.flatMap(backgroundLessons)),
-    vocabulary: new Set([...NUMBER_WORDS, ...examples.flatMap(({ text }) => wordsOf(normalise(text)))]),
-    usages: usagesOf(BY_USAGE.map(([usage, group]) => [usage, stemsIn(Object.values(group).flat())])),
+    vocabulary: new Set([
+      ...NUMBER_WORDS,
+      ...Object.values(wordClasses).flatMap(wordsOf),
+      ...wordsIn(examples),
+    ]),
+    frequentWords: frequentAmong(wordsIn(examples.filter(({ label }) => label !== 'off_topic'))),
+    ...usagesOf(BY_USAGE.map(([usage, group]) => [usage, stemsIn(Object.values(group).flat())])),
     topicStems: new Map(Object.entries(facility).map(([topic, texts]) => [topic, new Set(stemsIn(texts))])),
   };
 }

@@ -1,13 +1,26 @@
-import type { Usage } from '../trained-model';
+import { isTelling } from '../common-words';
+import type { Model, Usage } from '../trained-model';
 import { CLASSES } from '../word-classes';
 
 const MOSTLY = 0.75;
+const HARDLY_EVER = 0.04;
+const OFTEN = 20;
+const FREQUENT = 5;
+
+export function frequentAmong(words: string[]): string[] {
+  const counts = new Map<string, number>();
+  for (const word of words) counts.set(word, (counts.get(word) ?? 0) + 1);
+  return [...counts]
+    .filter(([word, count]) => count >= FREQUENT && word.length > 3)
+    .sort(([, a], [, b]) => b - a)
+    .map(([word]) => word);
+}
 
 /**
  * A word's usage is that of the last group to have it, unless off-topic examples make up most of its uses.
  * A word in no example is off topic if its class mostly is.
  */
-export function usagesOf(groups: [Usage, string[]][]): Map<string, Usage> {
+export function usagesOf(groups: [Usage, string[]][]): Pick<Model, 'usages' | 'ownStems'> {
   const usages = new Map<string, Usage>();
   const tallies = new Map<string, { offTopic: number; all: number }>();
   for (const [usage, stems] of groups) {
@@ -23,5 +36,6 @@ export function usagesOf(groups: [Usage, string[]][]): Map<string, Usage> {
     const tally = tallies.get(word) ?? tallies.get(`#${CLASSES.get(word)}`);
     if (tally && tally.offTopic >= MOSTLY * tally.all) usages.set(word, 'off_topic');
   }
-  return usages;
+  const own = [...tallies].filter(([, { offTopic, all }]) => all >= OFTEN && offTopic <= HARDLY_EVER * all);
+  return { usages, ownStems: new Set(own.map(([word]) => word).filter(isTelling)) };
 }
