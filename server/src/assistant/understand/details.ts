@@ -29,7 +29,7 @@ export type Details = When &
   };
 
 const RULED_OUT =
-  '(?:not|instead of|rather than|except|(?<=(?:any day|any ?time|anything) )but) (?:on |at |the |in the )?(?:\\w+day|tomorrows?|tonights?|\\d+(?:st|nd|rd|th)|beach(?: tennis)?|padel|tennis|volleyball|morning|afternoon|evening|night|\\d[\\d:]*(?: ?[ap]m)?)';
+  '(?:not|instead of|rather than|except|(?<=(?:any day|any ?time|anything) )but) (?:on |at |the |in the )?(?:\\w+day|tomorrows?|tonights?|\\d+(?:st|nd|rd|th)|(?:beach(?: tennis)?|padel|tennis|volleyball)(?! \\d\\b(?! ?(?:[ap]m|hour|:)))|morning|afternoon|evening|night|\\d[\\d:]*(?: ?[ap]m)?)';
 const CHOICES = ['first|1st|top', 'second|2nd|middle', 'third|3rd', 'fourth|4th', 'fifth|5th'];
 
 function readChoice(shape: Phrase): number | null {

@@ -76,7 +76,7 @@ export function followUp(clause: Clause, context: Context): AssistantRequest[] {
   if (
     !isBookingList &&
     !clause.shape.has(OTHER_COURT) &&
-    (index !== null || clause.shape.has('(?:that|this) one'))
+    (index !== null || (clause.shape.has('(?:that|this) one') && clause.dates.length === 0))
   )
     return [searchFromCard(clause, index, context) ?? { intent: 'choose', index, insists: false }];
 

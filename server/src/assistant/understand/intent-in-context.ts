@@ -42,12 +42,12 @@ function leansOnEvent(clause: Clause, { subject, previous, event_id }: Memory): 
 
 /** "My meeting got cancelled, tennis at noon?" names no booking that the member has, and asks for no change to one. */
 function isNoChange(clause: Clause, context: Context): boolean {
-  const { shape, dates, sports } = clause;
+  const { shape, dates } = clause;
   const which = { ...filterOf(clause, context), time: null };
   return (
     !shape.has(ASKS_FOR_CHANGE) &&
     dates.length > 0 &&
-    (sports.length > 0 || context.memory.subject?.intent === 'find_court') &&
+    (shape.has('SPORT|COURT') || context.memory.subject?.intent === 'find_court') &&
     bookingsMatching(context.timetable, context.bookings, which).length === 0
   );
 }
@@ -106,9 +106,10 @@ export function intentInContext(clause: Clause, context: Context): Intent {
   if (shape.has(isSearching ? '^cancel that$' : BARE_YES) && (isSearching || memory.offered.length === 0))
     return 'thanks';
   if (['thanks', 'greeting'].includes(intent) && !shape.has('see you|bye|until')) {
-    if (isSearching && shape.has('TIME')) return 'follow_up';
+    if (isSearching && shape.has('TIME|LENGTH|SPORT|COURT|PEOPLE')) return 'follow_up';
     if (intent === 'greeting' && shape.has('SPORT')) return 'find_court';
   }
+  if (!subject && /^(?:morning|afternoon|evening)(?: \.)?$/.test(clause.text)) return 'greeting';
   if (intent === 'override' && isSearching && shape.has('the (?:NUMBER|TIME)') && saysOnly(shape.text))
     return 'follow_up';
   if (

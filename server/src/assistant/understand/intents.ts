@@ -21,7 +21,7 @@ const SURE_TOPIC = 0.7;
 /** A topic that shares a word with the message beats a likelier one, down to this share of its score. */
 const SUPPORTED_SHARE = 0.1;
 
-const NEW_TOPIC = 0.5;
+const NEW_TOPIC = { ownWords: 0.55, commonWords: 0.9 };
 const RETURN_TO_SUBJECT = { withDetails: 0.65, without: 0.35 };
 
 export const SEARCHES: Intent[] = ['find_court', 'find_kiosk', 'watch_slot', 'follow_up'];
@@ -67,18 +67,21 @@ export function guessIntent(shape: Phrase, threads: Thread[]): Guess {
   const scores = scoresOf(shape, threads);
   const ranked = [...scores].filter(([label]) => label !== 'off_topic').sort(([, a], [, b]) => b - a);
   const [label, confidence] = ranked[0] ?? ['off_topic', 0];
-  if (label === 'more_on' && threads.length > 0 && !saysOnly(shape.text)) {
+  if (label === 'more_on' && threads.length > 0) {
     // "What about a sauna" has the form of a further question, and a subject of its own.
     const alone = guessIntent(shape, []);
-    if (alone.intent === 'facility' && alone.confidence > NEW_TOPIC) return alone;
+    if (
+      alone.intent === 'facility' &&
+      alone.confidence > (saysOnly(shape.text) ? NEW_TOPIC.commonWords : NEW_TOPIC.ownWords)
+    )
+      return alone;
   }
+  const topics = ranked.filter((entry): entry is [Topic, number] => isTopic(entry[0]));
   return {
     intent: isTopic(label) ? 'facility' : label,
-    topic: topicOf(
-      shape.text,
-      ranked.filter((entry): entry is [Topic, number] => isTopic(entry[0])),
-    ),
-    confidence,
+    topic: topicOf(shape.text, topics),
+    // "Do you sell beer" is torn between two topics, and surely about the facility.
+    confidence: confidence + (isTopic(label) ? (topics[1]?.[1] ?? 0) : 0),
     offTopic: scores.get('off_topic') ?? 0,
   };
 }

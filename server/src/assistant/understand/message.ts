@@ -32,6 +32,8 @@ const ASIDES: Intent[] = [
   'more_on',
 ];
 
+const lastWordOf = (text: string): string => wordsOf(text).at(-1) ?? '';
+
 function standsAlone(part: Clause): boolean {
   if (part.isFragment) return part.sports.length > 0 && (part.dates.length > 0 || part.time !== null);
   if (NEEDS_A_NOUN.includes(part.intent) && !part.shape.has(NOUNS)) return false;
@@ -64,14 +66,22 @@ function isSameQuestion(a: Clause, b: Clause): boolean {
   );
 }
 
-/** Gathers a message's parts round those that ask something, each of which leads a group. */
-function groupParts(parts: Part[], context: Context): { lead: Clause; parts: Part[] }[] {
+/** Gathers a message's parts round those that ask something, each of which leads a group. `questionEnds` are the words before a "?". */
+function groupParts(
+  parts: Part[],
+  questionEnds: string[],
+  context: Context,
+): { lead: Clause; parts: Part[] }[] {
   const groups: { lead: Clause; parts: Part[] }[] = [];
   const opening: Part[] = [];
   for (const part of parts) {
     const clause = readClause(wordingOf(part.text), context);
     const current = groups.at(-1);
-    const leads = part.background < LIKELY_BACKGROUND && asks(clause);
+    const isMarked = questionEnds.includes(lastWordOf(part.text));
+    // "Is there wifi and somewhere to eat" asks twice with one verb.
+    const sharesVerb = current !== undefined && part.text.startsWith('and ') && clause.confidence > SURE;
+    const leads =
+      part.background < LIKELY_BACKGROUND && (isMarked || sharesVerb ? standsAlone(clause) : asks(clause));
     if (leads && !(current && isSameQuestion(current.lead, clause))) {
       groups.push({ lead: clause, parts: [...opening.splice(0), part] });
     } else {
@@ -93,11 +103,11 @@ const meaning = (clause: Clause, { intent, topic, confidence, offTopic }: Clause
   offTopic,
 });
 
-function splitClauses(text: string, context: Context): Clause[] {
+function splitClauses(text: string, questionEnds: string[], context: Context): Clause[] {
   const whole = readClause(text, context);
   const parts = readParts(text, context);
   if (parts.length < 2 || (whole.intent === 'override' && whole.confidence >= PART_THRESHOLD)) return [whole];
-  const groups = groupParts(parts, context);
+  const groups = groupParts(parts, questionEnds, context);
   // "I booked padel but meant tennis" has two halves and one request.
   const isOneMove =
     whole.intent === 'move_booking' &&
@@ -138,5 +148,6 @@ export function readClauses(message: string, context: Context): Clause[] {
   const typed = withoutCorrected(spelled(message, context));
   // With cards on offer, "ok the 2nd" is one of them and no date.
   const text = context.memory.offered.length > 1 ? typed.replace(BARE_ORDINAL, '$1') : typed;
-  return splitClauses(text, context).map((clause) => focused(clause, context));
+  const questionEnds = message.split('?').slice(0, -1).map(normalise).map(lastWordOf);
+  return splitClauses(text, questionEnds, context).map((clause) => focused(clause, context));
 }

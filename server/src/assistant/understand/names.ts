@@ -9,7 +9,7 @@ const SPORT_WORDS: [Sport, string][] = [
   ['volleyball', '(?:beach |sand )?volleyball(?: ball)?'],
   [
     'beach_tennis',
-    '(?:be[ae]ch|sand) tennis|(?<!the )beach|(?:sand|beach)(?= (?:courts?|one|game|booking))|(?<=^|about |on |on the |no )sand(?! socks| \\d)',
+    '(?:be[ae]ch|sand) tennis|(?<!the )beach|(?:sand|beach)(?= (?:courts?|one|kind|version|game|booking))|(?<=^|about |on |on the |no )sand(?! socks| \\d)',
   ],
   ['padel', '(?:padels?|(?<!\\ba )paddle|paddle(?= courts?))(?: tennis)?'],
   ['tennis', 'tennis'],
@@ -95,7 +95,7 @@ function takeFullName(phrase: Phrase, resources: readonly NamedResource[]): Name
       if (
         name === own &&
         !words.includes(resource.type) &&
-        !/^(?:the|on|about|is|book|reserve)$/.test(words[start - 1] ?? '') &&
+        !/^(?:|the|on|about|is|book|reserve)$/.test(words[start - 1] ?? '') &&
         !words.includes('one') &&
         words.length > 3
       )

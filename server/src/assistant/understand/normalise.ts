@@ -33,7 +33,7 @@ export function normalise(text: string): string {
     .replace(/[^\p{L}\d\s.,;:!?/-]/gu, ' ')
     .replace(/[;!?]+|(?<!\d)[.,:]+|[.,:]+(?!\d)/g, (marks) => (/^[,:]/.test(marks) ? ' , ' : ' . '))
     .replace(/([a-z])\1{2,}/g, '$1$1')
-    .replace(/(?<=[a-z]{3})(?=\d)/g, ' ')
+    .replace(/(?<=[a-z]{3})(?=\d)|(?<=\d)(?=(?:pax|ppl|people)\b)/g, ' ')
     .replace(/[a-z\d]+/g, (word) => LONG_FORMS.get(word) ?? word)
     .replace(/\s+/g, ' ')
     .trim();

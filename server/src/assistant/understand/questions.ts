@@ -40,14 +40,26 @@ function eventTypeOf({ shape }: Clause): RequestOf<'events'>['type'] {
 export function eventDescribed(clause: Clause, { events, memory }: Context): string | null {
   const { shape } = clause;
   const isOfType = shape.has(`(?:the|DAY) (?:\\w+ )?(?:${CLINIC}|${TOURNAMENT})`);
+  const enough = shape.has('an? (?:event|clinic|tournament) (?:for|with)') ? 1 : 2;
+  const asked = clause.text.replace(/\ban? (?:event|clinic|tournament)\b/, '');
   const [only, ...others] = events.filter(
     ({ type, title, description }) =>
-      (isOfType && type === eventTypeOf(clause)) || sharedWords(clause.text, `${title} ${description}`) > 1,
+      (isOfType && type === eventTypeOf(clause)) || sharedWords(asked, `${title} ${description}`) >= enough,
   );
   if (only && others.length === 0) return only.id;
-  return memory.previous?.intent === 'events' && shape.has('(?:to|for|at) (?:it|that)')
+  return memory.previous?.intent === 'events' && shape.has('(?:to|for|at|in) (?:it|that)')
     ? memory.event_id
     : null;
+}
+
+/** "And how is deuce settled?" takes up the rules or description of the event just spoken of. */
+export function takesUpEvent({ shape }: Clause, { events, memory }: Context): boolean {
+  const event = memory.previous?.intent === 'events' && events.find(({ id }) => id === memory.event_id);
+  return (
+    !!event &&
+    !shape.has('[A-Z]+|courts?|kiosks?|rank\\w*') &&
+    sharedWords(shape.text, `${event.description} ${event.rules}`) > 0
+  );
 }
 
 export function eventsOf(clause: Clause, context: Context): RequestOf<'events'> {

@@ -8,7 +8,7 @@ import { type Intent, usagesIn } from './intents';
 import { kioskSearchOf } from './kiosk-searches';
 import { moveOf } from './moves';
 import { filterOf } from './own-bookings';
-import { eventDescribed, eventsOf, pricesOf, rulesOf } from './questions';
+import { eventDescribed, eventsOf, pricesOf, rulesOf, takesUpEvent } from './questions';
 import { courtSearchOf } from './searches';
 import { vagueRequest } from './vague';
 
@@ -137,7 +137,7 @@ export function requestsOf(clause: Clause, context: Context): AssistantRequest[]
   });
   const { shape } = clause;
   const vague = vagueRequest(intent, clause, context);
-  if (vague && facts(false).fact_ids.length === 0) return [vague];
+  if (vague && facts(false).fact_ids.length === 0 && !takesUpEvent(clause, context)) return [vague];
   if (shape.has(OWN_WATCHES) && (intent !== 'off_topic' || context.memory.subject?.intent === 'watch_slot'))
     return [{ intent: 'my_watches' }];
   const isOnEvents =
@@ -155,7 +155,11 @@ export function requestsOf(clause: Clause, context: Context): AssistantRequest[]
       { intent: 'event_fees' },
     ];
   // An event's own rules and description come before what holds for the whole complex.
-  if (ALSO_OF_EVENTS.includes(intent) && (clause.eventId ?? eventDescribed(clause, context))) {
+  const isOpenToEvents = ALSO_OF_EVENTS.includes(intent);
+  if (
+    (isOpenToEvents && (clause.eventId ?? eventDescribed(clause, context))) ||
+    ((isOpenToEvents || clause.confidence < 0.8) && takesUpEvent(clause, context))
+  ) {
     const general = facts(intent === 'facility');
     return [eventsOf(clause, context), ...(general.fact_ids.length > 0 ? [general] : [])];
   }

@@ -16,7 +16,7 @@ export function withoutCorrected(text: string): string {
   phrase.rewrite(`(?:an|\\d) hours?${TAKEN_BACK} ([12])(?! ?[ap]m)(?: hours?)?`, '$1 hours');
   phrase.rewrite(`\\d+ (?:people|of us)${TAKEN_BACK} (\\d+)(?: people| of us)?`, '$1 people');
   phrase.rewrite(
-    '(?:an|1) hour (?:isnt|is not|wont be|is too) (?:long )?(?:enough|short)(\\D*) 2(?! ?[ap]m)(?: hours)?',
+    '(?:an|1) hour(?: [a-z]+){1,4} (?:enough|short)(\\D*) (?:2(?! ?[ap]m)(?: hours)?|double(?: it| that)?)',
     '$1 2 hours',
   );
   phrase.rewrite(`(at |around )?${CLOCK}${TAKEN_BACK} (${CLOCK})`, '$1$2');
@@ -35,6 +35,10 @@ export function sayPlainly(phrase: Phrase): void {
   phrase.rewrite(
     '(?:finish|get off|get out of|leave|done)(?: work| school| the office)? at (?=\\d)(\\S+)',
     'free after $1',
+  );
+  phrase.rewrite(
+    `(${PARTS}) (?:(?:is|are) (?:out|no good|impossible)|(?:doesnt|dont|wont) (?:work|suit))`,
+    'not $1',
   );
   if (!phrase.has('afternoon|evening|night'))
     phrase.rewrite(`${RULES_OUT}morning(?!.*(?:${AN_HOUR}))`, 'from 12pm');
@@ -62,6 +66,10 @@ export function sayPlainly(phrase: Phrase): void {
   phrase.rewrite('\\d+ minutes late', 'late');
   phrase.rewrite('no longer (work|suit)s?', 'doesnt $1');
   phrase.rewrite('can no longer', 'cant');
+  phrase.rewrite('as (late|early) as(?! \\d)', ([end]) => (end === 'late' ? 'latest' : 'earliest'));
+  phrase.rewrite('as soon as (?:you|it|the \\w+) opens?', 'earliest');
+  phrase.rewrite('costs? (?:the )?least', 'is cheapest');
+  phrase.rewrite('(?:a |1 )?single hour', '1 hour');
   phrase.rewrite(
     '(my|his|her|sons|daughters|mums|moms|dads|wifes|husbands) (?:18th|21st|[3-9]0th)(?: birthday)?',
     '$1 birthday',

@@ -3,7 +3,9 @@ import {
   CHALLENGE_BONUS_POINTS,
   CHALLENGE_EXPIRY_HOURS,
   type Challenge,
+  DAY,
   LOSS_POINTS,
+  RESULT_WINDOW,
   SPORT_NAMES,
   type Season,
   type Sport,
@@ -26,7 +28,7 @@ export const RANKING_REPLIES = {
     prompts: ['Where do I stand?', 'Record a result'],
   },
   record_result: {
-    text: `To record a result, pick the booking that you played, the players and the set scores. Results waiting for you to confirm or dispute are on Home. ${CONFIRMING}`,
+    text: `To record a result, pick a booking that you played in the last ${RESULT_WINDOW / DAY} days, the players and the set scores. Results waiting for you to confirm or dispute are on Home. ${CONFIRMING}`,
     cards: [screenCard('record_result')],
     prompts: ['How do points work?', 'Where do I stand?'],
   },

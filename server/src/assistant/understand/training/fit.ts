@@ -4,7 +4,7 @@ export type Example<Label> = { text: string; label: Label; context: string | nul
 
 type Lesson = { vector: Vector; target: number };
 
-const RUNS = 4;
+const RUNS = 3;
 const EPOCHS = 5;
 const LEARNING_RATE = 4.5;
 const NEGLIGIBLE_ERROR = 0.004;

@@ -78,7 +78,7 @@ function takeCalendarDates(phrase: Phrase, today: string): string[] {
       readNumericDate(parts, today),
     ),
     ...phrase.take(
-      `${LEADING_WEEKDAY}(\\d{1,2})${NTH}(?! (?:one|option|slot|card|court|place))(?: (?:of )?(?:the )?(this|next) month)?`,
+      `${LEADING_WEEKDAY}(\\d{1,2})${NTH}(?!(?<=\\b[1-5]..) (?:one|option|slot|card|court)| place)(?: (?:of )?(?:the )?(this|next) month)?`,
       'DAY',
       ([day, month]) => readDayOfMonth(Number(day), month, today),
     ),

@@ -86,7 +86,7 @@ function writeAsClockTimes(phrase: Phrase): void {
     'after',
   );
   phrase.rewrite(
-    '(?<=(?:work|working|busy|office|school|class|out|away|(?:not|dont|cant|wont|doesnt|isnt)(?: [a-z]+){0,4}) )until',
+    '(?<=(?:work|working|busy|tied up|occupied|meetings?|unavailable|office|school|class|out|away|(?:not|dont|cant|wont|doesnt|isnt)(?: [a-z]+){0,4}) )until',
     'after',
   );
   phrase.rewrite('(?:not|no|nothing) (?:after|later than)|earlier than', 'before');
