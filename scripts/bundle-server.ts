@@ -9,7 +9,7 @@ import { whenChanged } from './when-changed';
 const MODEL = relative('.', fileURLToPath(MODEL_FILE));
 
 async function trainAssistant(): Promise<void> {
-  console.error('Training the assistant. This takes a few seconds, once.');
+  console.error('Training the assistant. This takes under a minute, once.');
   const { trainModel } = await import('../server/src/assistant/understand/training/train');
   writeFileSync(MODEL, serialize(trainModel()));
 }
