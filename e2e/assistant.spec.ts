@@ -62,7 +62,7 @@ test('a follow-up changes only the day, and the thread is kept until it is clear
 
   await page.goto('/');
   await page.getByRole('button', { name: 'Ask the assistant' }).click();
-  await ask(page, 'where do I stand?');
+  await ask(page, "what's my ranking?");
   await page.getByRole('button', { name: 'Open the ranking' }).click();
   await expect(page.getByRole('heading', { name: 'Ranking' })).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Ranking', includeHidden: true })).toHaveCount(1);

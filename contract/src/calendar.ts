@@ -37,6 +37,10 @@ export function weekdayOf(date: string): number {
   return new Date(date).getUTCDay();
 }
 
+export function daysBetween(fromDate: string, toDate: string): number {
+  return (Date.parse(toDate) - Date.parse(fromDate)) / DAY;
+}
+
 export function minutesOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 }

@@ -9,6 +9,7 @@ import {
   type Span,
   cancelDeadline,
   countOf,
+  daysBetween,
   formatDate,
   formatDay,
   formatInstant,
@@ -48,11 +49,12 @@ export function fullWhenText(calendar: Calendar, span: Span, now: number): strin
 }
 
 /** "in 25 min", "in 3 h", "in 2 days" or "on now" */
-export function startsInText(startsAt: string, now: number): string {
+export function startsInText(calendar: Calendar, startsAt: string, now: number): string {
   const wait = Date.parse(startsAt) - now;
   if (wait <= 0) return 'on now';
   if (wait < HOUR) return `in ${Math.ceil(wait / MINUTE)} min`;
-  return wait < DAY ? `in ${Math.round(wait / HOUR)} h` : `in ${countOf(Math.round(wait / DAY), 'day')}`;
+  if (wait < DAY) return `in ${Math.round(wait / HOUR)} h`;
+  return `in ${countOf(daysBetween(calendar.dateOf(now), calendar.dateOf(startsAt)), 'day')}`;
 }
 
 /** "9:41" */

@@ -1,6 +1,7 @@
 import { BOOKING_LIMIT_MESSAGE } from '@sports-complex/contract';
 import { beforeEach, expect, it } from 'vitest';
 import { at, openComplex, slot } from '../../test/complex';
+import { eventBody } from '../../test/events';
 import { useServer } from '../../test/server';
 import { replyBuiltIn } from './built-in';
 
@@ -52,8 +53,8 @@ it('offers only free slots, and each card can be booked at its price', async () 
 
 it('changes only what a follow-up names, also after a side question', async () => {
   await say('padel tomorrow evening');
-  await say('can I get a refund?');
-  await say('make it 2 hours');
+  await say('how do refunds work?');
+  await say('for 2 hours');
   expect((await say('and friday?')).understood).toEqual({
     sport: 'padel',
     dates: ['2027-03-12'],
@@ -103,7 +104,7 @@ it.each(['cancel it', 'cancel the barbecue'])(
   'takes "%s" as the kiosk just reserved from a card',
   async (message) => {
     await ana.post('/bookings', slot(complex.tennis1, '2027-03-12', '18:00', '19:00'));
-    await say('when am i playing');
+    await say('when are my games');
     const [card] = (await say('bbq on sunday evening')).cards;
     const { body } = await ana.post('/bookings', { ...card, resource_type: 'kiosk', pay_method: 'desk' });
     expect((await say(message)).cards).toMatchObject([{ type: 'cancel_booking', booking_id: body.id }]);
@@ -112,7 +113,7 @@ it.each(['cancel it', 'cancel the barbecue'])(
 
 it('never books, however it is pressed', async () => {
   await say('padel tomorrow at 7pm');
-  expect((await say('just book it')).text).toContain("can't book");
+  expect((await say('go on, book it')).text).toContain("can't book");
   expect((await ana.get('/bookings')).body.items).toEqual([]);
 });
 
@@ -144,7 +145,7 @@ it('uses new facts and prices at once, and flags what it could not answer', asyn
 
 it('starts afresh from a memory that it cannot read', async () => {
   memory = { court: 'nonsense' };
-  expect(await say('I want to play')).toMatchObject({ cards: [], prompts: ['Padel', 'Tennis'] });
+  expect(await say("I'd like a game")).toMatchObject({ cards: [], prompts: ['Padel', 'Tennis'] });
 });
 
 it('says how many courts there are when asked for more at once, and then offers one', async () => {
@@ -165,4 +166,34 @@ it('offers earlier slots than one that is too late', async () => {
 it('takes no time from a count of companions', async () => {
   const { understood } = await say('padel tomorrow with three colleagues');
   expect(understood).toMatchObject({ dates: ['2027-03-11'], from: null });
+});
+
+it('understands every quick prompt that it offers, where it offers it', async () => {
+  const paths = [
+    'hello',
+    'padel tomorrow at 8pm',
+    'a kiosk on saturday',
+    'my bookings',
+    'my ranking',
+    'prices',
+    'booking rules',
+    'my credit',
+  ].map((opening) => [opening]);
+  const tried = new Set();
+  for (const path of paths) {
+    let reply;
+    memory = null;
+    for (const message of path) reply = await say(message);
+    expect(reply.text, path.join(' » ')).not.toMatch(/can't help with that|didn't follow|don't know/);
+    for (const prompt of reply.prompts) if (!tried.has(prompt)) paths.push([...path, prompt]);
+    for (const prompt of reply.prompts) tried.add(prompt);
+  }
+  expect(tried.size).toBeGreaterThan(15);
+});
+
+it('knows an event by its name as soon as staff add it', async () => {
+  await say('hello');
+  const { body } = await complex.staff.post('/admin/events', eventBody({ title: 'Zephyr Trophy' }));
+  await complex.staff.post('/admin/events', eventBody({ title: 'Harvest Cup' }));
+  expect((await say('when is zephyr')).cards).toMatchObject([{ type: 'open_event', event_id: body.id }]);
 });

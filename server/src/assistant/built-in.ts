@@ -1,7 +1,7 @@
 import type { AssistantReply } from '@sports-complex/contract';
 import { readCatalog } from '../complex';
 import type { Actor, Services } from '../core/services';
-import { listUpcomingEvents } from '../events';
+import { readEventOutlines } from '../events';
 import { type Answer, answerRequest, upcomingBookings } from './answer';
 import { listFacts } from './facts';
 import { type Memory, recall } from './memory';
@@ -33,7 +33,7 @@ async function loadContext(services: Services, actor: Actor, stored: unknown): P
   const [catalog, facts, events, bookings] = await Promise.all([
     readCatalog(services),
     listFacts(services.db),
-    listUpcomingEvents(services, actor.id),
+    readEventOutlines(services),
     upcomingBookings(services, actor.id),
   ]);
   const now = services.clock.now();

@@ -10,7 +10,7 @@ export function Welcome({ onAsk }: { onAsk(text: string): void }): ReactElement 
   const examples = [
     `Free ${sport ? `${SPORT_NAMES[sport].toLowerCase()} ` : ''}courts tomorrow evening`,
     ...(kiosks.some(({ active }) => active) ? ['A barbecue for 10 on Saturday'] : []),
-    'When am I playing?',
+    'When are my games?',
     'Any events coming up?',
   ];
   return (

@@ -1,5 +1,5 @@
 import {
-  DAY,
+  daysBetween,
   EVENT_TYPES,
   EVENT_TYPE_NAMES,
   type EventFields,
@@ -55,7 +55,7 @@ function EventForm({ title, draft, onSave }: FormProps): ReactElement {
 
   /** The end and the closing of registration keep their distance from the start. */
   function moveToDay(day: string): void {
-    const days = (Date.parse(day) - Date.parse(form.getValues('starts_on'))) / DAY;
+    const days = daysBetween(form.getValues('starts_on'), day);
     if (Number.isNaN(days)) return;
     for (const name of ['starts_on', 'ends_on', 'closes_on'] as const)
       form.setValue(name, shiftDate(form.getValues(name), days), { shouldDirty: true });

@@ -23,7 +23,7 @@ export function NextBooking({ booking }: { booking: Booking }): ReactElement {
           <Text {...COMPACT} variant="label" tone="gold" tabular>
             {hold_expires_at
               ? `Held for ${countdownText(hold_expires_at, now)}`
-              : `Next booking · ${startsInText(booking.starts_at, now)}`}
+              : `Next booking · ${startsInText(calendar, booking.starts_at, now)}`}
           </Text>
           <Text {...COMPACT} numberOfLines={1} variant="title" tone="inverse">
             {booking.resource_name}

@@ -1,8 +1,8 @@
 import {
-  DAY,
   type ResourceType,
   type Span,
   bookableDates,
+  daysBetween,
   isTooLateToBook,
   lastBookableDate,
   minutesIn,
@@ -104,7 +104,7 @@ export async function findFitting(
 
   const wanted = wish.dates.length > 0 ? wish.dates : [desk.today];
   const daysAway = (date: string): number =>
-    Math.min(...wanted.map((other) => Math.abs(Date.parse(date) - Date.parse(other)) / DAY));
+    Math.min(...wanted.map((other) => Math.abs(daysBetween(date, other))));
   const nearby = await firstFound(
     bookable.toSorted((a, b) => daysAway(a) - daysAway(b)),
     freeOn,

@@ -1,5 +1,5 @@
 import type { Details } from './details';
-import { normalise, stem, wordsOf } from './normalise';
+import { stem, wordsOf } from './normalise';
 
 /** Words that say nothing about a question's subject. */
 const COMMON = new Set(
@@ -26,16 +26,6 @@ export function saysOnly(text: string, allowed = ''): boolean {
     .every((word) => !isTelling(word) || stems.includes(word));
 }
 
-/** How many of a message's telling words are in a text that staff wrote. */
-export function sharedWords(shape: string, text: string): number {
-  const written = wordsOf(normalise(text)).map(stem);
-  return new Set(
-    wordsOf(shape)
-      .map(stem)
-      .filter((word) => isTelling(word) && written.includes(word)),
-  ).size;
-}
-
 const FILLER = new Set(
   `and or but so ok oh hmm um no not yes please thanks sorry actually then instead rather maybe perhaps what how
   about make it that try lets say do for on at in the a an of to from around only just same hour again also too bit
@@ -50,7 +40,7 @@ export const MODIFIER =
 
 /** Whether a message holds details and no verb of its own, as "and friday?" does. */
 export function isFragment({ shape, choice, ruledOut }: Details): boolean {
-  const isBare = wordsOf(shape.text.replace(/\b[ap]m\b(?! i\b)/, '')).every(
+  const isBare = wordsOf(shape.text.replace(/\b[ap]m\b(?! i\b)|if you (?:can|have it)/g, '')).every(
     (word) => FILLER.has(word) || /^[A-Z]/.test(word),
   );
   const rulesOut = Object.values(ruledOut).flat().length > 0;

@@ -1,11 +1,12 @@
-import type { Booking, Fact, Kiosk, ListedEvent, Timetable } from '@sports-complex/contract';
+import type { Booking, Fact, Kiosk, Timetable } from '@sports-complex/contract';
+import type { EventOutline } from '../../events';
 import type { Memory } from '../memory';
 import type { Scene } from './details';
 
 /** All that understanding may look at. It makes no look-ups of its own. */
 export type Context = Omit<Scene, 'events'> & {
   kiosks: readonly Kiosk[];
-  events: readonly ListedEvent[];
+  events: readonly EventOutline[];
   timetable: Timetable;
   facts: readonly Fact[];
   /** The member's upcoming bookings. */

@@ -64,6 +64,7 @@ export function readDetails(text: string, scene: Scene): Details {
     '(\\w+day|tomorrow|tonight)s? (?:(?:is )?out|(?:has )?been (?:vetoed|ruled out)|(?:(?:is )?no good|is bad|doesnt (?:work|suit)|wont (?:work|suit))(?=.*(?:day|tomorrow|weekend)))',
     'not $1',
   );
+  shape.rewrite('(?:scrap|forget|skip) (\\w+day|tomorrow)(?= [,.].*(?:day|tomorrow))', 'not $1');
   const ruledOut = takeRuledOut(shape, scene);
   shape.rewrite('^([1-4])(?:st|nd|rd|th)(?: \\.)?$', 'option $1');
   shape.rewrite('(?:option|number) ([1-5])', ([place]) =>

@@ -1,47 +1,18 @@
 import type { Fact } from '@sports-complex/contract';
-import { LRUCache } from 'lru-cache';
 import { isTelling } from './common-words';
-import { normalise, stem, wordsOf } from './normalise';
+import { stem } from './normalise';
+import { passageOf, stemsOf } from './passages';
 import { isTypoOf } from './spelling';
-import topicWords from './topic-words.json' with { type: 'json' };
 import type { Topic } from './trained-model';
 import { CLASSES } from './word-classes';
 
-const TOPIC_STEMS = Object.entries(topicWords).map(([topic, words]) => ({
-  topic,
-  stems: wordsOf(words).map(stem),
-}));
 const MAX_FACTS_IN_REPLY = 2;
-
-const stemsOf = (normalised: string): string[] => [...new Set(wordsOf(normalised).map(stem))];
-const topicsOf = (stems: string[]): string[] =>
-  TOPIC_STEMS.filter((entry) => entry.stems.some((word) => stems.includes(word))).map(({ topic }) => topic);
-
-type Passage = { words: string[]; stems: string[]; topics: string[] };
-
-const passages = new LRUCache<string, Passage>({
-  max: 2000,
-  memoMethod(text) {
-    const normalised = normalise(text);
-    const stems = stemsOf(normalised);
-    return {
-      words: [...new Set(wordsOf(normalised))],
-      stems: stems.filter(isTelling),
-      topics: topicsOf(stems),
-    };
-  },
-});
-
-/** Staff's words, which spelling correction must leave alone. */
-export function titleWordsOf(facts: readonly Fact[]): string[] {
-  return facts.flatMap(({ topic }) => passages.memo(topic).words);
-}
 
 type Question = { shape: string; topic: Topic | null; isAboutFacility: boolean; isOffTopic: boolean };
 
 function relevance(fact: Fact, asked: string[], { topic, isAboutFacility, isOffTopic }: Question): number {
-  const [title, body] = [passages.memo(fact.topic), passages.memo(fact.text)];
-  const heading = [...title.stems, ...passages.memo(fact.question ?? '').stems];
+  const [title, body] = [passageOf(fact.topic), passageOf(fact.text)];
+  const heading = [...title.stems, ...passageOf(fact.question ?? '').stems];
   const inHeading = asked.filter((word) =>
     heading.some((own) => own === word || (own.length > 5 && isTypoOf(word, own))),
   );
@@ -79,7 +50,7 @@ export function matchFacts(facts: readonly Fact[], question: Question): string[]
     ([, ...pair]) => pair.map(stem),
   );
   const isListed = ({ topic }: Fact): boolean =>
-    question.isAboutFacility && passages.memo(topic).stems.some((word) => listed.includes(word));
+    question.isAboutFacility && passageOf(topic).stems.some((word) => listed.includes(word));
   return scored
     .filter(({ fact, score }) => score === best || isListed(fact))
     .slice(0, MAX_FACTS_IN_REPLY)

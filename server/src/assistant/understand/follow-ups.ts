@@ -4,7 +4,7 @@ import { bookingsMatching } from '../time-window';
 import type { Clause } from './clauses';
 import type { Context } from './context';
 import { kioskSearchOf } from './kiosk-searches';
-import { changedMove, moveInstead } from './moves';
+import { changedMove, moveInstead, moveOf } from './moves';
 import { filterOf } from './own-bookings';
 import { OTHER_COURT, courtSearchOf, timeWishOf } from './searches';
 
@@ -104,6 +104,7 @@ export function followUp(clause: Clause, context: Context): AssistantRequest[] {
         return [moveInstead(clause, context)];
       return [{ intent: 'cancel_booking', which: filterOf(clause, context) }];
     case 'my_bookings':
+      if (clause.shape.has('one to (?:DAY|TIME|NUMBER)')) return [moveOf(clause, context)];
       if (court && (clause.time || clause.minutes || clause.shape.has('later|earlier|cheaper|court'))) break;
       if (
         context.memory.booking_ids.length === 1 &&

@@ -139,8 +139,12 @@ export function intentInContext(clause: Clause, context: Context): Intent {
     return subject === 'move_booking' ? 'follow_up' : 'find_court';
   if (intent === 'cancel_booking' && shape.has('any (?:SPORT|courts?)') && !shape.has('my|cancel'))
     return 'find_court';
+  // "Open" means free only beside something that could be.
+  if (shape.has('^(?:are )?(?:you )?open (?:on )?DAY(?: \\.)?$')) return 'hours';
   if (intent === 'find_court' && shape.has('whats on') && !shape.has('SPORT|courts?|TIME')) return 'events';
   if (intent === 'find_court' && shape.has('(?:where|when|what time) do (?:i|we) play')) return 'my_bookings';
+  if (intent === 'cancel_booking' && shape.has('^(?:please |no )?(?:dont|do not) cancel'))
+    return 'my_bookings';
   if (intent === 'my_bookings' && shape.has('^(?:please )?cancel')) return 'cancel_booking';
   if (
     intent === 'events' &&

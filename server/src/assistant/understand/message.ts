@@ -1,11 +1,10 @@
 import { type Clause, readClause } from './clauses';
 import type { Context } from './context';
-import { titleWordsOf } from './facts';
 import { focused } from './focus';
 import type { Intent } from './intents';
-import { nameWords } from './names';
 import { normalise, wordsOf } from './normalise';
 import { LIKELY_BACKGROUND, type Part, joinParts, readParts, wordingOf } from './parts';
+import { passageOf } from './passages';
 import { withoutCorrected } from './rewording';
 import { correctSpelling } from './spelling';
 
@@ -62,7 +61,8 @@ function isSameQuestion(a: Clause, b: Clause): boolean {
   return (
     a.intent === b.intent &&
     (a.intent !== 'facility' || a.topic === b.topic) &&
-    (a.eventId ?? b.eventId) === (b.eventId ?? a.eventId)
+    (a.eventId ?? b.eventId) === (b.eventId ?? a.eventId) &&
+    !(a.eventId && b.shape.has('the (?:clinic|tournament)'))
   );
 }
 
@@ -136,10 +136,14 @@ function splitClauses(text: string, questionEnds: string[], context: Context): C
 }
 
 function spelled(message: string, { resources, events, facts }: Context): string {
-  const names = [...resources.map(({ name }) => name), ...events.map(({ title }) => title)].flatMap(
-    nameWords,
+  const names = [
+    ...resources.map(({ name }) => name),
+    ...events.map(({ title }) => title),
+    ...facts.map(({ topic }) => topic),
+  ];
+  const ownWords = [...new Set(names.flatMap((name) => passageOf(name).words))].filter(
+    (word) => word.length > 4,
   );
-  const ownWords = [...new Set([...names, ...titleWordsOf(facts)])].filter((word) => word.length > 4);
   return correctSpelling(normalise(message), ownWords);
 }
 

@@ -1,5 +1,5 @@
 import type { Sport } from '@sports-complex/contract';
-import { normalise, wordsOf } from './normalise';
+import { passageOf } from './passages';
 import type { Phrase } from './phrase';
 
 export type NamedResource = { id: string; name: string; type: 'court' | 'kiosk'; sport: Sport | null };
@@ -30,7 +30,7 @@ const AMBIGUOUS =
 
 const LEADS_TO_NAME = /^(?:|the|an?|any|that|this|next|for|about|to|in|at|is|join|enter|\w+days?)$/;
 
-export const nameWords = (name: string): string[] => wordsOf(normalise(name));
+const nameWords = (name: string): string[] => passageOf(name).words;
 
 function replaceWords(phrase: Phrase, start: number, count: number, mark: string): void {
   phrase.text = phrase.text.split(' ').toSpliced(start, count, mark).join(' ');
@@ -41,7 +41,8 @@ export function takeEvent(phrase: Phrase, events: readonly NamedEvent[]): string
   const words = phrase.text.split(' ');
   const runs = events.flatMap(({ id, title }) => {
     const titleWords = nameWords(title);
-    return words.flatMap((_, start) => {
+    return words.flatMap((first, start) => {
+      if (!titleWords.includes(first)) return [];
       const end = words.findIndex((word, index) => index >= start && !titleWords.includes(word));
       const run = words.slice(start, end < 0 ? undefined : end);
       const telling = run.filter((word) => !EVERYDAY.has(word));

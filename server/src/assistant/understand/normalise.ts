@@ -12,6 +12,7 @@ export function normalise(text: string): string {
     .replace(/\p{M}/gu, '')
     .replace(/\bo\s?['’"`]?\s?clock/g, ' oclock')
     .replace(/\bwe['’`]d\b|\bwed(?= (?:like|love|prefer|rather|need|want|be)\b)/g, 'we would')
+    .replace(/['’`]s(?= (?:rules|fee|entry|format|date|details)\b)/g, '')
     .replace(/['’`"]/g, '')
     .replace(/[-=]+>|→/g, ' to ')
     .replace(/[–—~]/g, '-')

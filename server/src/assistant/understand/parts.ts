@@ -12,7 +12,7 @@ const JOINS =
   '[.,]|so|(?<!any(?:thing| ?time| day) )but(?! (?:not )?(?:before|after) \\d)|because|since|anyway|also|plus|btw|as(?= (?:i|we|my|the|its?) )|(?<!between \\S+ (?:\\S+ )?)and(?<!day and(?= \\w+day(?: [.,]|$)))';
 /** Dictation has no punctuation, but a request still opens like one. */
 const OPENS_REQUEST =
-  '(?<!(?:when|where|what|how|much|many|long|far|late|early|time|who|which|courts?|how \\w+ \\w+) )(?:(?:can|could) (?:i|we|you)|is there|do you|have you|any chance)';
+  '(?<!(?:when|where|what|how|much|many|long|far|late|early|time|who|which|courts?|how \\w+ \\w+) )(?:(?:can|could) (?:i|we|you)|if not|is there|do you|have you|any chance)';
 const BOUNDARY = new RegExp(` (?=(?:${JOINS}|${OPENS_REQUEST}) )`);
 const LOOSE_ENDS = new RegExp(`^(?:(?:${JOINS})(?: |$))+|(?: (?:${JOINS}))+$`, 'g');
 

@@ -1,8 +1,9 @@
 import type { BookingRule, RequestOf } from '../request';
 import type { Clause } from './clauses';
-import { saysOnly, sharedWords } from './common-words';
+import { saysOnly } from './common-words';
 import type { Context } from './context';
 import { EVENT_BASICS, KIOSK } from './intent-in-context';
+import { sharedWords } from './passages';
 import { ANY_SPORT, resourceIdsOf } from './searches';
 
 const BRIEF_QUESTION =

@@ -19,6 +19,10 @@ export function withoutCorrected(text: string): string {
     '(?:an|1) hour(?: [a-z]+){1,4} (?:enough|short)(\\D*) (?:2(?! ?[ap]m)(?: hours)?|double(?: it| that)?)',
     '$1 2 hours',
   );
+  phrase.rewrite(
+    '(?:an|1) hour (?:isnt|wont be|is (?:not|never|too)) (?:long )?(?:enough|short)(?!.*(?:\\d|hour))',
+    'longer',
+  );
   phrase.rewrite(`(at |around )?${CLOCK}${TAKEN_BACK} (${CLOCK})`, '$1$2');
   // Digits would hide a name such as "Four Seasons Cup".
   return phrase.text === uncorrected ? text : phrase.text.trim();
@@ -52,7 +56,10 @@ export function sayPlainly(phrase: Phrase): void {
     '(\\d+)( people)?(?: ,)? (?:maybe|or maybe|possibly|or|to|-) (\\d+)( people)?',
     ([, before, most, after]) => (before || after ? `${most} people` : null),
   );
-  phrase.rewrite('(?:an?|1) (day|week) later|(?:by|back) (?:an?|1) (day|week)', 'the $1$2 after');
+  phrase.rewrite(
+    '(?:an?|1) (day|week) (?:later|on(?! \\w))|(?:by|back) (?:an?|1) (day|week)',
+    'the $1$2 after',
+  );
   phrase.rewrite(`the (${PARTS}) (before|after)(?! \\w)`, '$1 the day $2');
   phrase.rewrite(
     '([4-9]|1[0-2]) hours(?= (?:in the |of the )?(?:morning|afternoon|evening|night))',
@@ -60,12 +67,15 @@ export function sayPlainly(phrase: Phrase): void {
   );
   phrase.rewrite('(?:an?|1|the) day (?:earlier|sooner)', 'the day before');
   phrase.rewrite(
-    'double (?:it|that|slot|session)|(?:a second|an extra|another) hour(?! later| earlier)',
+    'double (?:it|that|slot|session|the (?:length|time))|(?:a second|an extra|another) hour(?! later| earlier)',
     '2 hours',
   );
   phrase.rewrite('\\d+ minutes late', 'late');
   phrase.rewrite('no longer (work|suit)s?', 'doesnt $1');
   phrase.rewrite('can no longer', 'cant');
+  phrase.rewrite('(wrong (day|week).*) the one (before|after)', '$1 the $2 $3');
+  phrase.rewrite('not the (?:pricey|pricier|expensive|dear|dearer)', 'the cheapest');
+  phrase.rewrite(`(?:on top of|as well as|in addition to|besides) (?:my|our) ${DAY}(?: \\w+)?`, 'also');
   phrase.rewrite('as (late|early) as(?! \\d)', ([end]) => (end === 'late' ? 'latest' : 'earliest'));
   phrase.rewrite('as soon as (?:you|it|the \\w+) opens?', 'earliest');
   phrase.rewrite('costs? (?:the )?least', 'is cheapest');

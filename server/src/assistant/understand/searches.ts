@@ -13,7 +13,7 @@ const MAX_PLAYERS = 4;
 const GRACE_MINUTES = 30;
 export const OTHER_COURT =
   '(?:another|other|different|any|cheaper) (?:SPORT )?courts?|any of the\\w*|next (?:to|door)';
-export const ANY_SPORT = '(?:any|whichever|whatever|other|cheapest|which) sports?';
+export const ANY_SPORT = '(?:any|whichever|whatever|other(?: NUMBER)?|cheapest|which) sports?';
 export const CARRIES_ON =
   'instead|same|then|book that|that (?:SPORT|court|time|hour|slot)|back to|(?:what|how) about|^(?:and|no|or|actually)';
 
@@ -155,7 +155,9 @@ function searchToChange(clause: Clause, { memory }: Context): CourtSearch | null
 export function courtSearchOf(clause: Clause, context: Context): CourtSearch {
   const before = searchToChange(clause, context) ?? courtSearch.parse({ intent: 'find_court' });
   const stayMinutes = minutesUntil(clause, before.time?.kind === 'at' ? before.time.from : null);
-  const wish = stayMinutes ? null : timeWishOf(clause);
+  const shiftsWithinPart =
+    before.time?.kind === 'at' && clause.shape.has('(?:earlier|sooner|later) that PART');
+  const wish = stayMinutes || shiftsWithinPart ? null : timeWishOf(clause);
   const named = clause.resources?.filter(({ type }) => type === 'court') ?? [];
   const except = [...before.except, ...clause.ruledOut.sports];
   const lastSport = before.sport ?? (context.memory.court ? null : context.memory.sport);

@@ -30,10 +30,10 @@ function understand(message, { opens = '08:00', closes = '23:00', time = '09:00'
 
 describe('days and times', () => {
   it.each([
-    ['any padle tmrw after work', ['2027-03-11'], '17:00', null],
+    ['got padle tmrw evening', ['2027-03-11'], '17:00', null],
     ["we'd love some padel on friday at 6pm", ['2027-03-12'], '18:00', null],
-    ['bt sat 9ish', ['2027-03-13'], '09:00', null],
-    ['tennis tue or thu 18h for 2 hours', ['2027-03-11', '2027-03-16'], '18:00', null],
+    ['sat 9ish for bt', ['2027-03-13'], '09:00', null],
+    ['2 hours of tennis, tue or thu 18h', ['2027-03-11', '2027-03-16'], '18:00', null],
     ['padel this weekend 3-5pm', ['2027-03-13', '2027-03-14'], '15:00', '17:00'],
     ['padel on the 2nd at quarter to six', ['2027-04-02'], '17:45', null],
     ['padel a week from friday in the morning', ['2027-03-19'], null, '12:00'],

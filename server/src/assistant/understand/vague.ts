@@ -1,9 +1,9 @@
 import type { AssistantRequest } from '../request';
 import type { Clause } from './clauses';
-import { sharedWords } from './common-words';
 import type { Context } from './context';
 import { type Intent, usagesIn } from './intents';
 import { wordsOf } from './normalise';
+import { sharedWords } from './passages';
 import { threadsOf } from './threads';
 import { MONTH } from './when';
 

@@ -53,7 +53,7 @@ export function wordBookings(voice: Voice, bookings: Booking[]): Wording {
     cards: [screenCard('bookings')],
     prompts:
       bookings.length === 1
-        ? ['Move it', 'Cancel it', 'And a barbecue after?']
+        ? ['Move it', 'Cancel it', 'A kiosk afterwards?']
         : ['Move a booking', 'Cancel a booking'],
   };
 }

@@ -142,7 +142,7 @@ export function wordBookingRules({ catalog }: Voice, asked: BookingRule[]): Word
       asked.length > 0
         ? sentences(...asked.map((rule) => rules[rule]))
         : `The booking rules:${bullets(Object.values(rules))}`,
-    prompts: ['Find a court', 'Can I get a refund?'],
+    prompts: ['Find a court', 'How do refunds work?'],
   };
 }
 

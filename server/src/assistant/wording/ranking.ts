@@ -25,12 +25,12 @@ export const RANKING_REPLIES = {
   points_rules: {
     text: `A win gives ${WIN_POINTS} points, or ${UPSET_WIN_POINTS} if the loser ranked higher. A loss gives ${LOSS_POINTS} for playing, and winning a challenge adds ${CHALLENGE_BONUS_POINTS}. In doubles, partners get the same. ${CONFIRMING} The order is by points, then wins, then who got there first, and each season starts from zero.`,
     cards: [screenCard('ranking')],
-    prompts: ['Where do I stand?', 'Record a result'],
+    prompts: ["What's my ranking?", 'Record a result'],
   },
   record_result: {
     text: `To record a result, pick a booking that you played in the last ${RESULT_WINDOW / DAY} days, the players and the set scores. Results waiting for you to confirm or dispute are on Home. ${CONFIRMING}`,
     cards: [screenCard('record_result')],
-    prompts: ['How do points work?', 'Where do I stand?'],
+    prompts: ['How are points earned?', "What's my ranking?"],
   },
 } satisfies Record<string, Wording>;
 
@@ -50,7 +50,7 @@ export function wordChallenges({ catalog }: Voice, open: Challenge[], myId: stri
     cards: hasOpen
       ? [screenCard('home'), screenCard('challenge')]
       : [screenCard('challenge'), screenCard('players')],
-    prompts: ['Where do I stand?', 'How do points work?'],
+    prompts: ["What's my ranking?", 'How are points earned?'],
   };
 }
 
@@ -72,6 +72,6 @@ export function wordStandings(
       'The ranking shows who is where.',
     ),
     cards: [screenCard('ranking')],
-    prompts: ['How do points work?', 'Challenge a player', 'Record a result'],
+    prompts: ['How are points earned?', 'Challenge a player', 'Record a result'],
   };
 }

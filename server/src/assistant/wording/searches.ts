@@ -82,7 +82,7 @@ export function wordCourts(
             'The next day',
           ]
         : ['Tomorrow evening', 'This weekend']),
-      search.minutes === MAX_BOOKING_MINUTES ? 'And a barbecue after?' : 'Make it 2 hours',
+      search.minutes === MAX_BOOKING_MINUTES ? 'A kiosk afterwards?' : 'For 2 hours',
     ],
   };
 }

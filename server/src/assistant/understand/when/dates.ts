@@ -1,4 +1,4 @@
-import { DAY, WEEKDAY_NAMES, shiftDate, weekdayOf } from '@sports-complex/contract';
+import { WEEKDAY_NAMES, daysBetween, shiftDate, weekdayOf } from '@sports-complex/contract';
 import * as chrono from 'chrono-node/en';
 import type { Phrase } from '../phrase';
 import { MONTH } from './numbers';
@@ -12,7 +12,6 @@ const MAX_DATES = 31;
 /** A date this recent, given with no year, is a slip or a look back rather than next year's. */
 const RECENT_DAYS = 45;
 
-const daysBetween = (from: string, to: string): number => (Date.parse(to) - Date.parse(from)) / DAY;
 const mondayOf = (date: string): string => shiftDate(date, -((weekdayOf(date) + 6) % 7));
 
 function datesFrom(first: string, count: number): string[] {
