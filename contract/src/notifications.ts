@@ -8,6 +8,7 @@ export const NOTIFICATION_KINDS = [
   'booking_made',
   'booking_reminder',
   'booking_cancelled',
+  'game_players',
   'event_new',
   'event_changed',
   'event_cancelled',
@@ -17,6 +18,7 @@ export const NOTIFICATION_KINDS = [
   'challenge',
   'result',
   'account',
+  'desk_reply',
 ] as const;
 export const notificationKind = z.enum(NOTIFICATION_KINDS);
 export type NotificationKind = z.output<typeof notificationKind>;
@@ -25,7 +27,7 @@ export type NotificationKind = z.output<typeof notificationKind>;
 export const notificationLink = z.discriminatedUnion('type', [
   place.extend({ type: z.literal('slot') }),
   z.object({ type: z.enum(['booking', 'event', 'challenge', 'match']), id }),
-  z.object({ type: z.enum(['credit', 'settings', 'events', 'deletions']) }),
+  z.object({ type: z.enum(['credit', 'settings', 'events', 'assistant', 'deletions', 'members']) }),
 ]);
 export type NotificationLink = z.output<typeof notificationLink>;
 

@@ -30,7 +30,11 @@ export type Topic =
   | 'friends'
   | 'events'
   | 'chat'
-  | 'facts';
+  | 'facts'
+  | 'money'
+  | 'open_games'
+  | 'desk_messages'
+  | 'upkeep';
 
 export type SlotChanged = Place & { type: 'slot.changed'; status: SlotStatus; revision: number };
 

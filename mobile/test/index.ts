@@ -1,3 +1,3 @@
 export { fakeServer, refusal } from './fake-server';
-export { COMPLEX, DESK_BOOKING, ME, NOW } from './fixtures';
+export * from './fixtures';
 export { launch, renderScreen } from './render';

@@ -5,7 +5,7 @@ import { at, slot } from './complex';
 import { eventBody } from './events';
 import { confirmedWin, recordWin } from './matches';
 import { uploadPicture } from './photos';
-import { idOf } from './world';
+import { idOf } from './routes/common';
 
 async function addBookings(w, player, date) {
   const { staff, owner } = w;

@@ -7,7 +7,8 @@ import { addCrowd } from './crowd';
 import { runAsReplica } from './database';
 import { ROUTES, goodRequest, send } from './route-table';
 import { startServer } from './server';
-import { idOf, openWorld } from './world';
+import { idOf } from './routes/common';
+import { openWorld } from './world';
 
 /** Where the table's own request would touch only one row. */
 const WIDER = {

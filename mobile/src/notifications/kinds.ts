@@ -6,6 +6,7 @@ export const KINDS: Record<NotificationKind, { label: string; icon: IconName }> 
   booking_made: { label: 'Bookings made for you', icon: 'tennisball-outline' },
   booking_reminder: { label: 'Booking reminders', icon: 'alarm-outline' },
   booking_cancelled: { label: 'Cancelled bookings', icon: 'close-circle-outline' },
+  game_players: { label: 'Players joining and leaving', icon: 'people-outline' },
   event_new: { label: 'New events', icon: 'calendar-outline' },
   event_changed: { label: 'Changes to your events', icon: 'create-outline' },
   event_cancelled: { label: 'Cancelled events', icon: 'close-circle-outline' },
@@ -15,4 +16,5 @@ export const KINDS: Record<NotificationKind, { label: string; icon: IconName }> 
   challenge: { label: 'Challenges', icon: 'flash-outline' },
   result: { label: 'Match results', icon: 'trophy-outline' },
   account: { label: 'Account and credit', icon: 'person-outline' },
+  desk_reply: { label: 'Replies from the desk', icon: 'chatbubbles-outline' },
 };

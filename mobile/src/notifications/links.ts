@@ -15,7 +15,7 @@ function hrefOf(link: NotificationLink): Href {
     const { resource_id, starts_at, ends_at } = link;
     return { pathname: '/book', params: { resource_id, starts_at, ends_at } };
   }
-  if (link.type === 'deletions') return '/admin/deletions';
+  if (link.type === 'deletions' || link.type === 'members') return `/admin/${link.type}`;
   return 'id' in link ? `/${DETAIL_PAGES[link.type]}/${link.id}` : `/${link.type}`;
 }
 

@@ -8,7 +8,7 @@ import {
 import type { Updateable } from 'kysely';
 import { announceVacated } from '../availability';
 import type { Catalog } from '../complex';
-import type { Payment } from '../core/services';
+import type { Payment } from '../core/payment-service';
 import type { Write } from '../core/write';
 import type { Tables } from '../db/schema';
 import { fireWatches } from '../watches';

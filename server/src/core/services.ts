@@ -1,30 +1,14 @@
-import type { PaymentOutcome, Role, ServerStatus } from '@sports-complex/contract';
+import type { Role, ServerStatus } from '@sports-complex/contract';
 import type { Logger } from 'pino';
 import type { Queries } from '../db/queries';
 import type { Clock } from './clock';
 import type { Mailer } from './mailer';
+import type { PaymentService } from './payment-service';
 import type { Settings } from './settings';
 import type { SignalBus } from './signals';
-import type { Write } from './write';
 
 /** The signed-in user behind a call. */
 export type Actor = { id: string; role: Role; suspended: boolean };
-
-export type Payment = {
-  user_id: string;
-  amount_cents: number;
-  /** The booking or registration. */
-  subject_id: string;
-  /** Shown in the credit history, which outlives a deletion, so it names nobody. */
-  description: string;
-  made_by: string | null;
-};
-
-/** Callers keep each subject's payment status, and so never charge or refund it twice. */
-export type PaymentService = {
-  charge(tx: Write, payment: Payment): Promise<PaymentOutcome>;
-  refund(tx: Write, payments: Payment[]): Promise<void>;
-};
 
 export type StandIn = NonNullable<ServerStatus['stand_in']> & {
   /** Who an unknown address signs in as when it gives no name. */

@@ -6,6 +6,14 @@ import { ranking } from './migrations/003-ranking';
 import { events } from './migrations/004-events';
 import { assistant } from './migrations/005-assistant';
 import { limitsAndIndexes } from './migrations/006-limits-and-indexes';
+import { outbox } from './migrations/007-outbox';
+import { catalog } from './migrations/008-catalog';
+import { members } from './migrations/009-members';
+import { players } from './migrations/010-players';
+import { money } from './migrations/011-money';
+import { desk } from './migrations/012-desk';
+import { results } from './migrations/013-results';
+import { deskMessages } from './migrations/014-desk-messages';
 import type { Db } from './schema';
 
 /** A released migration never changes: add the next one. */
@@ -16,6 +24,14 @@ const MIGRATIONS: Record<string, string> = {
   '004-events': events,
   '005-assistant': assistant,
   '006-limits-and-indexes': limitsAndIndexes,
+  '007-outbox': outbox,
+  '008-catalog': catalog,
+  '009-members': members,
+  '010-players': players,
+  '011-money': money,
+  '012-desk': desk,
+  '013-results': results,
+  '014-desk-messages': deskMessages,
 };
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS);

@@ -1,6 +1,7 @@
 import { type PaymentOutcome, holdsPlace } from '@sports-complex/contract';
 import { forbidden, refused } from '../core/errors';
-import type { Actor, Payment } from '../core/services';
+import type { Payment } from '../core/payment-service';
+import type { Actor } from '../core/services';
 import type { Write } from '../core/write';
 import { type Entry, requireEntry, requireOwnEntry } from './records';
 

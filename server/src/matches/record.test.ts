@@ -2,7 +2,8 @@ import { DAY } from '@sports-complex/contract';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { at, openComplex, slot } from '../../test/complex';
-import { WIN, latestNotice, playedBooking, recordWin, win } from '../../test/matches';
+import { playedBooking } from '../../test/bookings';
+import { WIN, latestNotice, recordWin, win } from '../../test/matches';
 import { useServer } from '../../test/server';
 import { storePhoto } from '../photos';
 

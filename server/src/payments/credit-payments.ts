@@ -1,6 +1,6 @@
 import { formatMoney } from '@sports-complex/contract';
 import { catalogIn } from '../complex';
-import type { PaymentService } from '../core/services';
+import type { PaymentService } from '../core/payment-service';
 import { postToLedger } from './ledger';
 
 /** Pays from the account credit that staff add when a member pays them. */

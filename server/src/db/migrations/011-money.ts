@@ -1,0 +1,3 @@
+export const money = `
+select;
+`;

@@ -1,0 +1,28 @@
+import type { NotificationKind, Role } from '@sports-complex/contract';
+import type { Generated } from 'kysely';
+
+type UsersTable = {
+  id: Generated<string>;
+  name: string;
+  /** The name without accents or capitals; see `searchKey`. */
+  search_name: string;
+  /** Null once deleted. */
+  email: string | null;
+  email_verified: Generated<boolean>;
+  password_hash: string | null;
+  photo_url: string | null;
+  role: Generated<Role>;
+  push_token: string | null;
+  credit_cents: Generated<number>;
+  muted_kinds: Generated<NotificationKind[]>;
+  suspended: Generated<boolean>;
+  /** Set from the deletion request on: out of the ranking, search and registered lists. */
+  hidden: Generated<boolean>;
+  deleted: Generated<boolean>;
+  created_at: string;
+};
+
+export type UserTables = {
+  users: UsersTable;
+  sessions: { token_hash: string; user_id: string; expires_at: string; created_at: string };
+};
