@@ -34,6 +34,8 @@ export function refusal(status: number, code: string, message: string, extra: ob
 class FakeServer implements SocketHost {
   reachable = true;
   answersSockets = true;
+  /** So many of the next writes go through, and their replies never arrive. */
+  repliesToLose = 0;
   me = ME;
   readonly sockets: FakeSocket[] = [];
   /** Socket messages from the app, without `auth` and `ping`. */
@@ -71,7 +73,16 @@ class FakeServer implements SocketHost {
     const aborted = new Promise((_, reject) => init.signal?.addEventListener('abort', reject));
     const answer = await Promise.race([this.answer(new URL(address), init), aborted]);
     const { status, body } = answer instanceof Refusal ? answer : { status: 200, body: answer };
-    return { status, json: async () => JSON.parse(JSON.stringify(body)) };
+    if (init.method !== 'GET' && this.repliesToLose > 0) {
+      this.repliesToLose -= 1;
+      throw new TypeError('Network request failed');
+    }
+    return {
+      status,
+      ok: status < 300,
+      json: async () => JSON.parse(JSON.stringify(body)),
+      arrayBuffer: async () => new TextEncoder().encode(String(body)).buffer,
+    };
   }
 
   private answer(url: URL, { method, headers, body }: RequestInit) {

@@ -7,13 +7,14 @@ import {
   statusRoutes,
 } from '@sports-complex/contract';
 import { onlineManager } from '@tanstack/react-query';
-import { Platform } from 'react-native';
 import { authHeaders, currentToken, serverUrl, setToken } from './device';
 import { ApiError, isApiError } from './errors';
-import { newId } from './ids';
+import { filePart } from './file-part';
+import type { FileToSend } from './file-to-send';
+import { withRetryKey } from './retry-keys';
 
 const TIMEOUT_MS = 10_000;
-const UPLOAD_TIMEOUT_MS = 60_000;
+const FILE_TIMEOUT_MS = 60_000;
 const UNEXPECTED = { code: 'unexpected', message: 'Something went wrong. Try again.' };
 
 type Values = Record<string, unknown>;
@@ -24,6 +25,7 @@ type Request = {
   headers?: Record<string, string>;
   body?: string | FormData;
   timeout: number;
+  wantsFile?: boolean;
 };
 
 /** A part may be left out when all of its fields may. */
@@ -45,7 +47,7 @@ function pathOf(route: Route, { params, query }: Input): string {
   return search ? `${path}?${search}` : path;
 }
 
-async function exchange(route: Route, request: Request): Promise<{ status: number; json: unknown }> {
+async function exchange(route: Route, request: Request): Promise<{ status: number; reply: unknown }> {
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), request.timeout);
   try {
@@ -56,9 +58,11 @@ async function exchange(route: Route, request: Request): Promise<{ status: numbe
       signal: abort.signal,
     });
     // Anything but JSON comes from a proxy or a captive portal, so the server was not reached.
-    const json: unknown = await response.json();
+    const reply: unknown = await (request.wantsFile && response.ok
+      ? response.arrayBuffer()
+      : response.json());
     onlineManager.setOnline(true);
-    return { status: response.status, json };
+    return { status: response.status, reply };
   } catch {
     if (abort.signal.aborted)
       throw new ApiError(0, { code: 'timeout', message: 'That took too long. Try again.' });
@@ -71,9 +75,9 @@ async function exchange(route: Route, request: Request): Promise<{ status: numbe
 
 async function send<R extends Route>(route: R, request: Request): Promise<RouteReply<R>> {
   const token = currentToken();
-  const { status, json } = await exchange(route, request);
-  if (status < 300) return json as RouteReply<R>;
-  const error = new ApiError(status, errorBody.safeParse(json).data ?? UNEXPECTED);
+  const { status, reply } = await exchange(route, request);
+  if (status < 300) return reply as RouteReply<R>;
+  const error = new ApiError(status, errorBody.safeParse(reply).data ?? UNEXPECTED);
   // A wrong password is a 401 too, but one that its form shows.
   if (error.code === 'not_signed_in' && token && token === currentToken()) setToken(null);
   throw error;
@@ -87,16 +91,19 @@ export function onSlowWrite(ask: () => Promise<boolean>): () => void {
   return () => (wantsRetry = undefined);
 }
 
-/** The very same request goes again, Idempotency-Key and all. A slow read has its screen's own retry. */
 async function sendOfferingRetry<R extends Route>(route: R, request: Request): Promise<RouteReply<R>> {
-  if (route.method === 'GET') return send(route, request);
-  const keyed = { ...request, headers: { 'idempotency-key': newId(), ...request.headers } };
   try {
-    return await send(route, keyed);
+    return await send(route, request);
   } catch (error) {
     if (!isApiError(error, 'timeout') || !(await wantsRetry?.())) throw error;
-    return sendOfferingRetry(route, keyed);
+    return sendOfferingRetry(route, request);
   }
+}
+
+function write<R extends Route>(route: R, request: Request, content: unknown): Promise<RouteReply<R>> {
+  return withRetryKey(JSON.stringify([route.method, request.path, content]), (key) =>
+    sendOfferingRetry(route, { ...request, headers: { 'idempotency-key': key, ...request.headers } }),
+  );
 }
 
 function requestFor(route: Route, input: unknown): Request {
@@ -115,7 +122,8 @@ function requestFor(route: Route, input: unknown): Request {
 }
 
 export function call<R extends Route>(route: R, ...[input]: CallArguments<R>): Promise<RouteReply<R>> {
-  return sendOfferingRetry(route, requestFor(route, input));
+  const request = requestFor(route, input);
+  return route.method === 'GET' ? send(route, request) : write(route, request, request.body);
 }
 
 /** For a write that nobody is waiting on. Gives null if it fails, and never troubles the member. */
@@ -130,14 +138,25 @@ export function callQuietly<R extends Route>(
 export async function isServerAt(origin: string): Promise<boolean> {
   const { health } = statusRoutes;
   const answer = await exchange(health, { origin, path: health.path, timeout: TIMEOUT_MS }).catch(() => null);
-  return health.reply.safeParse(answer?.json).success;
+  return health.reply.safeParse(answer?.reply).success;
 }
 
-/** Sends a picked photo as the multipart field `file`. */
-export async function upload<R extends Route>(route: R, uri: string): Promise<RouteReply<R>> {
+/** Sends the multipart field `file`. */
+export async function upload<R extends Route>(
+  route: R,
+  file: FileToSend,
+  ...[input]: CallArguments<R>
+): Promise<RouteReply<R>> {
   const body = new FormData();
-  if (Platform.OS === 'web') body.append('file', await (await fetch(uri)).blob(), 'photo');
-  // React Native's FormData streams a file from its address.
-  else body.append('file', { uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob);
-  return sendOfferingRetry(route, { path: route.path, body, timeout: UPLOAD_TIMEOUT_MS });
+  body.append('file', await filePart(file));
+  return write(route, { path: requestFor(route, input).path, body, timeout: FILE_TIMEOUT_MS }, file);
+}
+
+/** The bytes of a route that answers with a file. */
+export async function download<R extends Route>(
+  route: R,
+  ...[input]: CallArguments<R>
+): Promise<ArrayBuffer> {
+  const request = { ...requestFor(route, input), timeout: FILE_TIMEOUT_MS, wantsFile: true };
+  return (await send(route, request)) as ArrayBuffer;
 }

@@ -5,15 +5,19 @@ import {
   type UseMutationResult,
   type UseQueryResult,
   keepPreviousData,
+  notifyManager,
   useInfiniteQuery,
   useMutation,
   useQuery,
 } from '@tanstack/react-query';
+import { useState } from 'react';
 import { toast } from '@/lib/toast';
 import { call } from './call';
 import { syncClock } from './clock';
+import { useIsOnline } from './connectivity';
 import { useServerAddress } from './device';
-import { type AppQueryKey, invalidate } from './query-client';
+import { type AppQueryKey, forgetEmptyLists, invalidate } from './query-client';
+import { asOneAction } from './retry-keys';
 
 export function useServerStatus(): UseQueryResult<ServerStatus> {
   const address = useServerAddress();
@@ -59,20 +63,32 @@ type WriteOptions<Reply, Variables> = {
   onSuccess?: (reply: Reply, variables: Variables) => unknown;
 };
 
+/** `isPending` lasts until the screen shows the result, so that a button can't be pressed on stale data. */
 export function useWrite<Reply, Variables = void>(
   write: (variables: Variables) => Promise<Reply>,
   { outdates = [], success, silent, onSuccess }: WriteOptions<Reply, Variables> = {},
 ): UseMutationResult<Reply, Error, Variables> {
-  return useMutation({
-    mutationFn: (variables: Variables) => write(variables),
+  const [refetches, setRefetches] = useState(0);
+  // In step with the queries' own news, so that no frame shows the old data at rest.
+  const count = notifyManager.batchCalls((step: number) => setRefetches((before) => before + step));
+  const online = useIsOnline();
+  const mutation = useMutation({
+    mutationFn: (variables: Variables) => asOneAction(() => write(variables)),
     onSuccess(reply, variables) {
       if (success) toast.success(success);
       onSuccess?.(reply, variables);
+      forgetEmptyLists(outdates);
     },
     onError(error) {
       if (!silent) toast.error(error);
     },
     // A refusal often means that the screen was out of date, and a call that timed out may have worked.
-    onSettled: () => void invalidate(...outdates),
+    onSettled(_, error) {
+      const refetched = invalidate(...outdates);
+      if (error) return;
+      count(1);
+      void refetched.then(() => count(-1));
+    },
   });
+  return refetches > 0 && online ? ({ ...mutation, isPending: true } as typeof mutation) : mutation;
 }

@@ -1,5 +1,5 @@
 export { errorMessage } from '@/lib/error-message';
-export { call, callQuietly, isServerAt, onSlowWrite, upload } from './call';
+export { call, callQuietly, download, isServerAt, onSlowWrite, upload } from './call';
 export { now, syncClock, useNow } from './clock';
 export { checkServer, useIsOnline, watchConnectivity } from './connectivity';
 export {
@@ -15,6 +15,8 @@ export {
   useToken,
 } from './device';
 export { ApiError, isApiError } from './errors';
+export type { FileToSend } from './file-to-send';
 export { type PagedQuery, usePagedQuery, useServerStatus, useWrite } from './hooks';
 export { newId } from './ids';
 export { invalidate, invalidateAll, persistOptions, queryClient } from './query-client';
+export { asOneAction } from './retry-keys';

@@ -57,8 +57,28 @@ async function refetch(predicate: (query: Query) => boolean): Promise<void> {
   await queryClient.invalidateQueries({ predicate });
 }
 
+function isAbout(topics: Topic[], { queryKey }: Query): boolean {
+  return topics.some((topic) => topic === queryKey[0]);
+}
+
 export function invalidate(...topics: Topic[]): Promise<void> {
-  return refetch(({ queryKey }) => topics.some((topic) => topic === queryKey[0]));
+  return refetch((query) => isAbout(topics, query));
+}
+
+/** A bare list, a page of one, or the pages loaded so far. */
+function isEmptyList(data: unknown): boolean {
+  if (Array.isArray(data)) return data.length === 0;
+  const { items, pages } = (data ?? {}) as { items?: unknown[]; pages?: unknown[] };
+  return pages ? pages.every(isEmptyList) : items?.length === 0;
+}
+
+/** After the member's own write, "nothing here yet" may be untrue, so those lists load afresh. */
+export function forgetEmptyLists(topics: Topic[]): void {
+  const predicate = (query: Query): boolean => isAbout(topics, query) && isEmptyList(query.state.data);
+  // Resetting would bring back the copy that was stored at the last launch.
+  for (const query of queryClient.getQueryCache().findAll({ predicate })) {
+    query.setState({ data: undefined, status: 'pending' });
+  }
 }
 
 export function invalidateAll(): Promise<void> {

@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { PasswordPrompt } from '@/auth';
 import { useNotificationDelivery } from '@/notifications';
-import { openPendingLink } from './pending-link';
+import { openPendingLink } from '@/session';
 import { SignedIn } from './SignedIn';
 
 function Screens(): ReactNode {

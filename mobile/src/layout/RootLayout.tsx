@@ -4,8 +4,8 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { useIsDeviceLoaded, useToken } from '@/api';
+import { useKeepPendingLink } from '@/session';
 import { keepOfflineCopy } from './offline-copy';
-import { useKeepPendingLink } from './pending-link';
 import { Providers } from './Providers';
 import { FONT_FILES, useAppFonts } from './useAppFonts';
 

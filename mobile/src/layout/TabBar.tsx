@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { Icon, type IconName, Stripes, Surface, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Icon, type IconName, Pressable, Stripes, Surface, Text } from '@/components/ui';
 
 const TABS: Record<string, { label: string; icon: IconName; activeIcon: IconName }> = {
   index: { label: 'Home', icon: 'home-outline', activeIcon: 'home' },

@@ -23,5 +23,5 @@ export async function pickPhoto(): Promise<Pick> {
 }
 
 export async function uploadPhoto(uri: string): Promise<string> {
-  return (await upload(photoRoutes.upload, uri)).url;
+  return (await upload(photoRoutes.upload, { name: 'photo', uri })).url;
 }

@@ -1,4 +1,11 @@
 export {
+  openAfterSignIn,
+  openPendingLink,
+  pendingLink,
+  signUpThenOpen,
+  useKeepPendingLink,
+} from './pending-link';
+export {
   MeContext,
   rememberMe,
   signIn,

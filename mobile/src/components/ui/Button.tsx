@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable, type View } from 'react-native';
+import { ActivityIndicator, type View } from 'react-native';
 import { classes } from '@/lib/classes';
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 import { type Tone, useIsDark, useToneColor } from './Surface';
 import { Text } from './Text';
 import { type Disabling, useIsDisabled } from './useIsDisabled';
@@ -60,6 +61,7 @@ export function Button(props: Props): ReactNode {
       role="button"
       aria-label={props.accessibilityLabel ?? label}
       aria-busy={loading}
+      writes={props.writes}
       disabled={disabled || loading}
       onPress={() => void onPress()}
       className={classes(

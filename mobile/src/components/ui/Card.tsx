@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { classes } from '@/lib/classes';
 import { Icon, type IconName, IconTile } from './Icon';
+import { Pressable } from './Pressable';
 import { useIsCramped } from './room';
 import { Surface, useIsDark } from './Surface';
 import { Text } from './Text';

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Platform, Pressable, ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { classes } from '@/lib/classes';
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 import { type Tone, useIsDark } from './Surface';
 import { Text } from './Text';
 import { type Disabling, useIsDisabled } from './useIsDisabled';
@@ -42,6 +43,7 @@ export function Chip(props: Props): ReactNode {
       {...state}
       role={role}
       aria-label={props.accessibilityLabel ?? label}
+      writes={props.writes}
       disabled={disabled}
       onPress={() => void onPress()}
       className={classes(

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { classes } from '@/lib/classes';
 import { Chip } from './Chip';
 import { Field } from './Field';
+import { Pressable } from './Pressable';
 import { useIsCramped } from './room';
 import { useIsDark } from './Surface';
 import { Text } from './Text';

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { classes } from '@/lib/classes';
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 import { type Tone, useIsDark } from './Surface';
 import { Text } from './Text';
 import { type Disabling, useIsDisabled } from './useIsDisabled';
@@ -24,6 +25,7 @@ export function IconButton(props: Props): ReactNode {
     <Pressable
       role="button"
       aria-label={label}
+      writes={props.writes}
       disabled={disabled}
       onPress={() => void onPress()}
       className={classes(

@@ -1,11 +1,12 @@
 import { type ReactNode, createContext } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { classes } from '@/lib/classes';
 import { GestureRoot } from '@/lib/gesture-root';
 import { ConfirmHost } from './Confirm';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { Pressable } from './Pressable';
 import { SheetPanel } from './SheetPanel';
 import { Surface } from './Surface';
 import { PinnedText, Text } from './Text';

@@ -8,6 +8,7 @@ const WEIGHTS = { regular: 'font-body', semibold: 'font-body-semibold', bold: 'f
 const VARIANTS = {
   display: { size: 'text-[28px] leading-[36px]', font: 'font-display' },
   brand: { size: 'text-[24px] leading-[42px]', font: 'font-brand' },
+  'brand-small': { size: 'text-[18px] leading-[28px]', font: 'font-brand' },
   title: { size: 'text-[20px] leading-[28px]', font: WEIGHTS.bold },
   heading: { size: 'text-[16px] leading-[22px]', font: WEIGHTS.bold },
   body: { size: 'text-[15px] leading-[22px]', font: WEIGHTS.regular },

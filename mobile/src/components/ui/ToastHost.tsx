@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
-import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { type ToastKind, resumeToast } from '@/lib/toast';
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 import { useIsWide } from './room';
 import { Surface, type Tone } from './Surface';
 import { Text } from './Text';

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { classes } from '@/lib/classes';
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 import { useIsDark } from './Surface';
 import { Text } from './Text';
 import { type Disabling, useIsDisabled } from './useIsDisabled';
@@ -24,6 +25,7 @@ export function Toggle(props: ToggleProps): ReactNode {
       aria-label={label}
       accessibilityHint={description}
       aria-checked={value}
+      writes={props.writes}
       disabled={disabled}
       onPress={() => onChange(!value)}
       className={classes('min-h-11 flex-row items-center gap-3 active:opacity-70', disabled && 'opacity-50')}

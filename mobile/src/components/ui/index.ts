@@ -9,7 +9,7 @@ export { ConfirmHost, confirm } from './Confirm';
 export { DateField, TimeField } from './DateField';
 export { EmptyState } from './EmptyState';
 export { Field, FieldRow } from './Field';
-export { submitForm, useIsDirty, useIsSubmitting, useZodForm } from './form';
+export { changesIn, submitForm, useIsDirty, useIsSubmitting, useZodForm } from './form';
 export {
   FormChoice,
   FormDate,
@@ -27,6 +27,7 @@ export { LiveDot } from './LiveDot';
 export { Notice } from './Notice';
 export { MoneyField, NumberField } from './NumberField';
 export { OfflineBanner } from './OfflineBanner';
+export { Pressable } from './Pressable';
 export { Pulse } from './Pulse';
 export { LoadMore, QueryState } from './QueryState';
 export { useIsCramped, useIsWide } from './room';
@@ -35,6 +36,7 @@ export { goBack } from './ScreenHeader';
 export { Section } from './Section';
 export { Sheet } from './Sheet';
 export { ShortList } from './ShortList';
+export { SideMenuFrame } from './SideMenuFrame';
 export { Skeleton, SkeletonList } from './Skeleton';
 export { Stripes } from './Stripes';
 export { Surface, type Tone } from './Surface';
