@@ -1,11 +1,7 @@
 import { z } from 'zod';
-import { spanFields } from './availability';
 import { booking } from './bookings';
-import { MAX_RESOURCES, strandingQuery } from './complex';
-import { byId, done, id, instant, line, localDate, pageOf, pageQuery } from './fields';
+import { MAX_PAGE_SIZE, byId, done, id, localDate, pageOf, pageQuery } from './fields';
 import { defineRoutes } from './route';
-
-export const MAX_BLOCK_DAYS = 366;
 
 export const deskBooking = booking.extend({
   /** The member's or the walk-in's name. */
@@ -14,8 +10,8 @@ export const deskBooking = booking.extend({
 });
 export type DeskBooking = z.output<typeof deskBooking>;
 
-/** The extra field of a 409 `bookings_affected`. */
-export const bookingsAffectedDetails = z.object({ bookings: z.array(deskBooking) });
+/** The extra fields of a 409 `bookings_affected`. `shown` stands for that very list, to send back when going ahead. */
+export const bookingsAffectedDetails = z.object({ bookings: z.array(deskBooking), shown: z.string() });
 
 export const deskDay = z.object({
   date: localDate,
@@ -29,20 +25,9 @@ export const deskDay = z.object({
 });
 export type DeskDay = z.output<typeof deskDay>;
 
-export const newBlock = z.object({
-  resource_ids: z.array(id).min(1, 'Choose at least one court or kiosk').max(MAX_RESOURCES),
-  ...spanFields,
-  reason: line('The reason', 60),
-  /** Repeats at the same wall-clock time each week, up to and including this date. */
-  repeat_weekly_until: localDate.optional(),
-});
-export type NewBlock = z.output<typeof newBlock>;
-
-/** What is left of the blocks that were made together. Its span is that of the next one. */
-export const blockSeries = newBlock
-  .omit({ repeat_weekly_until: true })
-  .extend({ id, last_starts_at: instant });
-export type BlockSeries = z.output<typeof blockSeries>;
+/** A booking that a staff change cancelled, whose player has no inbox or e-mail to hear of it. */
+export const bookingToTell = deskBooking.extend({ why: z.string() });
+export type BookingToTell = z.output<typeof bookingToTell>;
 
 export const deskRoutes = defineRoutes({
   day: {
@@ -79,29 +64,20 @@ export const deskRoutes = defineRoutes({
     params: byId,
     reply: deskBooking,
   },
-  blocks: {
+  toTell: {
     method: 'GET',
-    path: '/admin/blocks',
-    summary: 'Each series of blocks that has not ended, soonest first',
+    path: '/admin/to-tell',
+    summary: 'Cancelled bookings whose players staff have yet to tell, soonest first',
     access: 'staff',
     query: pageQuery,
-    reply: pageOf(blockSeries),
+    reply: pageOf(bookingToTell),
   },
-  createBlock: {
+  markTold: {
     method: 'POST',
-    path: '/admin/blocks',
-    summary: 'Close courts or kiosks for a time, once or weekly; the id is that of the series',
+    path: '/admin/told',
+    summary: 'Record that the players of these cancelled bookings have been told',
     access: 'staff',
-    query: strandingQuery,
-    body: newBlock,
-    reply: newBlock.extend({ id }),
-  },
-  removeBlock: {
-    method: 'DELETE',
-    path: '/admin/blocks/:id',
-    summary: "Lift one block, or by a series' id all of it that has not ended",
-    access: 'staff',
-    params: byId,
+    body: z.object({ booking_ids: z.array(id).min(1).max(MAX_PAGE_SIZE) }),
     reply: done,
   },
 });

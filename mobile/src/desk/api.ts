@@ -2,6 +2,7 @@ import {
   type BlockSeries,
   type DeskBooking,
   type DeskDay,
+  blockRoutes,
   deskRoutes,
   shiftDate,
 } from '@sports-complex/contract';
@@ -38,12 +39,12 @@ export function rememberBooking(changed: DeskBooking): void {
 }
 
 export function useBlocks(): PagedQuery<BlockSeries> {
-  return usePagedQuery(['desk', 'block-series'], (cursor) => call(deskRoutes.blocks, { query: { cursor } }));
+  return usePagedQuery(['desk', 'block-series'], (cursor) => call(blockRoutes.list, { query: { cursor } }));
 }
 
 /** Takes the id of one block or of a series. */
 export function useLiftBlock(onSuccess: () => void): UseMutationResult<unknown, Error, string> {
-  return useWrite((id: string) => call(deskRoutes.removeBlock, { params: { id } }), {
+  return useWrite((id: string) => call(blockRoutes.lift, { params: { id } }), {
     outdates: [...DESK_TOPICS],
     success: 'Block lifted',
     onSuccess,

@@ -6,6 +6,7 @@ import {
   availabilityRoutes,
   bookingRoutes,
   calendarFromOffsets,
+  blockRoutes,
   deskRoutes,
   eventRoutes,
   memberRoutes,
@@ -63,7 +64,7 @@ async function openDesk(changes: Partial<DeskDay> = {}, date?: string) {
   server.on(memberRoutes.list, ({ query }) => ({ items: query.q === 'ana' ? [ME] : [], next_cursor: null }));
   server.on(bookingRoutes.create, ZED);
   server.on(bookingRoutes.cancel, ZED);
-  server.on(deskRoutes.createBlock, ({ body }) => ({ ...newBlock.parse(body), id: ME.id }));
+  server.on(blockRoutes.create, ({ body }) => ({ ...newBlock.parse(body), id: ME.id }));
   server.on(deskRoutes.markPaid, ZED);
   server.on(deskRoutes.markNoShow, ZED);
   await renderScreen(<DeskScreen date={date} />, { me: { role: 'staff' } });
@@ -200,8 +201,8 @@ test('blocks every court for a weekly class', async () => {
   await press('All courts');
   fireEvent.press(screen.getByRole('radio', { name: 'Every week' }));
   await press('Block');
-  await waitFor(() => expect(server.calls(deskRoutes.createBlock)).toHaveLength(1));
-  expect(server.calls(deskRoutes.createBlock)[0]?.body).toEqual({
+  await waitFor(() => expect(server.calls(blockRoutes.create)).toHaveLength(1));
+  expect(server.calls(blockRoutes.create)[0]?.body).toEqual({
     resource_ids: [padel1.id, padel2.id],
     reason: 'Class',
     starts_at: at('15'),
@@ -225,7 +226,7 @@ test("takes a block's reason and times from an event", async () => {
   await press('Block');
   const { title: reason, ...span } = open;
   await waitFor(() =>
-    expect(server.calls(deskRoutes.createBlock)).toMatchObject([{ body: { reason, ...span } }]),
+    expect(server.calls(blockRoutes.create)).toMatchObject([{ body: { reason, ...span } }]),
   );
 });
 

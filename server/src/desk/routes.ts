@@ -1,36 +1,31 @@
-import { DONE, type DeskBooking, deskRoutes } from '@sports-complex/contract';
-import { readBooking } from '../bookings';
-import type { Actor } from '../core/services';
-import { type Write, write } from '../core/write';
+import { DONE, blockRoutes, deskRoutes } from '@sports-complex/contract';
+import { write } from '../core/write';
 import type { Feature } from '../http/feature';
-import { listBlockSeries } from './block-series';
-import { addBlock, liftBlock } from './blocks';
+import { addBlock } from './blocks/add';
+import { liftBlock } from './blocks/lift';
+import { listBlockSeries } from './blocks/series';
 import { readDeskDay } from './day';
-import { markNoShow, markPaid, markPaidBack } from './marks';
+import { markNoShow } from './no-show';
 import { consentOf } from './reshape';
+import { markTold, readToTell } from './to-tell';
 
 export const deskFeature: Feature = {
   name: 'desk',
   routes(route, services) {
-    function mark(
-      { actor, params }: { actor: Actor; params: { id: string } },
-      change: (tx: Write, booking: DeskBooking) => Promise<DeskBooking>,
-    ): Promise<DeskBooking> {
-      return write(services, async (tx) => change(tx, await readBooking(tx.db, actor, params.id, tx.now)));
-    }
-
     route(deskRoutes.day, ({ query }) => readDeskDay(services, query.date));
-    route(deskRoutes.markPaid, (call) => mark(call, (tx, booking) => markPaid(tx, booking, call.body.paid)));
-    route(deskRoutes.markNoShow, (call) =>
-      mark(call, (tx, booking) => markNoShow(tx, booking, call.body.no_show)),
+    route(deskRoutes.markNoShow, ({ actor, params, body }) =>
+      write(services, (tx) => markNoShow(tx, actor, params.id, body.no_show)),
     );
-    route(deskRoutes.markPaidBack, (call) => mark(call, markPaidBack));
-    route(deskRoutes.blocks, ({ query }) => listBlockSeries(services, query));
-    route(deskRoutes.createBlock, (call) =>
-      write(services, (tx) => addBlock(tx, consentOf(call), call.body)),
-    );
-    route(deskRoutes.removeBlock, async (call) => {
-      await write(services, (tx) => liftBlock(tx, consentOf(call), call.params.id));
+    route(deskRoutes.toTell, ({ query }) => readToTell(services, query));
+    route(deskRoutes.markTold, async ({ body }) => {
+      await write(services, (tx) => markTold(tx, body.booking_ids));
+      return DONE;
+    });
+
+    route(blockRoutes.list, ({ query }) => listBlockSeries(services, query));
+    route(blockRoutes.create, (call) => write(services, (tx) => addBlock(tx, consentOf(call), call.body)));
+    route(blockRoutes.lift, async ({ params, query }) => {
+      await write(services, (tx) => liftBlock(tx, params.id, query.date));
       return DONE;
     });
   },

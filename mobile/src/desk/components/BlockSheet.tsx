@@ -1,11 +1,11 @@
-import { type ListedEvent, type Place, deskRoutes } from '@sports-complex/contract';
+import { type ListedEvent, type Place, blockRoutes } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { call, invalidate } from '@/api';
 import { useTimetable } from '@/availability';
 import { useToday } from '@/complex';
-import { useStrandingPrompt } from '@/complex-admin';
+import { useStrandingPrompt } from '@/stranding';
 import {
   Chip,
   ChipRow,
@@ -51,7 +51,7 @@ export function BlockSheet({ place, onClose }: { place?: Place; onClose(): void 
 
   async function save(values: BlockForm): Promise<void> {
     const body = toNewBlock(timetable, values);
-    if (!(await stranding.guard((query) => call(deskRoutes.createBlock, { query, body })))) return;
+    if (!(await stranding.guard((query) => call(blockRoutes.create, { query, body })))) return;
     onClose();
     toast.success('Blocked');
     await invalidate(...DESK_TOPICS);

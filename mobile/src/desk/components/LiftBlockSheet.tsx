@@ -18,7 +18,14 @@ export function LiftBlockSheet({ block, onClose }: { block: Block; onClose(): vo
   const hasEnded = Date.parse(block.ends_at) <= useNow();
   return (
     <Sheet open title="Blocked" onClose={onClose}>
-      <BlockRow block={{ ...block, resource_ids: [block.resource_id], last_starts_at: block.starts_at }} />
+      <BlockRow
+        block={{
+          ...block,
+          resource_ids: [block.resource_id],
+          last_starts_at: block.starts_at,
+          last_ends_at: block.ends_at,
+        }}
+      />
       <Button label="Lift this one" writes disabled={lift.isPending} onPress={() => lift.mutate(block.id)} />
       {!hasEnded && !(series && isSingle(series)) && (
         <>

@@ -8,12 +8,12 @@ import {
 } from '@sports-complex/contract';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import type { Services } from '../core/services';
-import { readCursor, toPage } from '../db/paging';
+import type { Services } from '../../core/services';
+import { readCursor, toPage } from '../../db/paging';
 
 export async function listBlockSeries(
   { db, clock }: Services,
-  { cursor, limit }: PageQuery,
+  { cursor, limit, series_id }: PageQuery & { series_id?: string },
 ): Promise<Page<BlockSeries>> {
   const after = readCursor(cursor, z.tuple([instant, id]));
   const rows = await db
@@ -26,9 +26,11 @@ export async function listBlockSeries(
       fn.min<string>('starts_at').as('starts_at'),
       fn.min<string>('ends_at').as('ends_at'),
       fn.max<string>('starts_at').as('last_starts_at'),
+      fn.max<string>('ends_at').as('last_ends_at'),
     ])
     .where('ends_at', '>', toInstant(clock.now()))
     .where('resources.retired', '=', false)
+    .$if(series_id !== undefined, (query) => query.where('series_id', '=', series_id ?? ''))
     .groupBy(['series_id', 'reason'])
     .$if(after !== undefined, (query) =>
       query.having(sql`(min(starts_at), series_id)`, '>', sql`(${after?.[0]}, ${after?.[1]})`),

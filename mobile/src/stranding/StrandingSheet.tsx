@@ -6,15 +6,15 @@ import { Badge, Button, ListRow, Notice, Sheet, ShortList } from '@/components/u
 /** Few enough to leave the buttons in view. */
 const FIRST_LISTED = 4;
 
-type Props = { open: boolean; bookings: DeskBooking[]; onAnswer(goAhead: boolean): void };
+type Props = { bookings: DeskBooking[]; isAgain: boolean; onAnswer(goAhead: boolean): void };
 
-export function StrandingSheet({ open, bookings, onAnswer }: Props): ReactElement {
+export function StrandingSheet({ bookings, isAgain, onAnswer }: Props): ReactElement {
   const calendar = useCalendar();
   const walkIns = bookings.some(({ user_id }) => !user_id) ? ' Tell the walk-ins yourself.' : '';
   const count = countOf(bookings.length, 'booking');
   return (
     <Sheet
-      open={open}
+      open
       title={`This affects ${count}`}
       onClose={() => onAnswer(false)}
       footer={
@@ -31,6 +31,7 @@ export function StrandingSheet({ open, bookings, onAnswer }: Props): ReactElemen
     >
       <Notice
         tone="warning"
+        title={isAgain ? 'The bookings have changed since you looked' : undefined}
         message={`Going ahead cancels them, refunds what was paid and tells each member.${walkIns}`}
       />
       <ShortList items={bookings} first={FIRST_LISTED}>

@@ -1,0 +1,1 @@
+export { type Change, type StrandingPrompt, useStrandingPrompt } from './useStrandingPrompt';

@@ -1,0 +1,50 @@
+import { type DeskBooking, bookingsAffectedDetails } from '@sports-complex/contract';
+import { type ReactNode, useState } from 'react';
+import { isApiError } from '@/api';
+import { StrandingSheet } from './StrandingSheet';
+
+type Consent = { cancel_affected?: 'true'; shown?: string };
+
+export type Change<T> = (query: Consent) => Promise<T>;
+
+export type StrandingPrompt = {
+  /** Sends a change, asking first if it would cancel bookings. Null when staff choose to keep them. */
+  guard<T>(change: Change<T>): Promise<T | null>;
+  /** Render this inside the sheet that asks, if one does: iOS stacks modals only when they are nested. */
+  prompt: ReactNode;
+};
+
+type Question = { bookings: DeskBooking[]; shown: string; isAgain: boolean; answer(goAhead: boolean): void };
+
+export function useStrandingPrompt(): StrandingPrompt {
+  const [question, setQuestion] = useState<Question>();
+
+  async function guard<T>(change: Change<T>): Promise<T | null> {
+    let consent: Consent = {};
+    for (;;) {
+      try {
+        return await change(consent);
+      } catch (error) {
+        if (!isApiError(error) || error.code !== 'bookings_affected') throw error;
+        const affected = bookingsAffectedDetails.parse(error.body);
+        const isAgain = consent.shown !== undefined;
+        const goAhead = await new Promise<boolean>((answer) => setQuestion({ ...affected, isAgain, answer }));
+        setQuestion(undefined);
+        if (!goAhead) return null;
+        consent = { cancel_affected: 'true', shown: affected.shown };
+      }
+    }
+  }
+
+  return {
+    guard,
+    prompt: question && (
+      <StrandingSheet
+        key={question.shown}
+        bookings={question.bookings}
+        isAgain={question.isAgain}
+        onAnswer={question.answer}
+      />
+    ),
+  };
+}
