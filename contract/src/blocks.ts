@@ -9,7 +9,7 @@ import { type Timetable, openSpan, openingDateOf } from './slots';
 export const MAX_BLOCK_DAYS = 366;
 
 /** Any event's title fits. */
-const MAX_REASON_LENGTH = 120;
+const MAX_REASON_LENGTH = 80;
 
 function startOfDay(timetable: Timetable, date: string): string {
   const midnight = timetable.calendar.instantOf(date, '00:00');

@@ -1,5 +1,5 @@
 import { type DeskBooking, bookingsAffectedDetails } from '@sports-complex/contract';
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { isApiError } from '@/api';
 import { StrandingSheet } from './StrandingSheet';
 
@@ -11,7 +11,7 @@ export type StrandingPrompt = {
   /** Sends a change, asking first if it would cancel bookings. Null when staff choose to keep them. */
   guard<T>(change: Change<T>): Promise<T | null>;
   /** Render this inside the sheet that asks, if one does: iOS stacks modals only when they are nested. */
-  prompt: ReactNode;
+  prompt: ReactElement;
 };
 
 type Question = { bookings: DeskBooking[]; shown: string; isAgain: boolean; answer(goAhead: boolean): void };
@@ -38,13 +38,17 @@ export function useStrandingPrompt(): StrandingPrompt {
 
   return {
     guard,
-    prompt: question && (
-      <StrandingSheet
-        key={question.shown}
-        bookings={question.bookings}
-        isAgain={question.isAgain}
-        onAnswer={question.answer}
-      />
+    prompt: (
+      <>
+        {question && (
+          <StrandingSheet
+            key={question.shown}
+            bookings={question.bookings}
+            isAgain={question.isAgain}
+            onAnswer={question.answer}
+          />
+        )}
+      </>
     ),
   };
 }

@@ -14,6 +14,8 @@ export const makers = {
 export const routes = {
   'GET /admin/desk': [STAFF, { query: { date: '2027-03-11' } }],
   'POST /admin/bookings/:id/no-show': [STAFF, { id: 'played', body: { no_show: true } }],
+  'GET /admin/to-tell': [STAFF],
+  'POST /admin/told': [STAFF, { body: { booking_ids: [crypto.randomUUID()] } }],
   'GET /admin/blocks': [STAFF],
   'POST /admin/blocks': [
     STAFF,
