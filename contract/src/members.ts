@@ -4,7 +4,10 @@ import { ledgerEntry } from './payments';
 import { defineRoutes } from './route';
 import { role, user } from './users';
 
-export const member = user.omit({ push_token: true, muted_kinds: true });
+export const member = user.omit({ push_token: true, muted_kinds: true }).extend({
+  /** False for an account that staff made, until its person signs in with a code. */
+  claimed: z.boolean(),
+});
 export type Member = z.output<typeof member>;
 
 /** `issued_codes` holds the latest sign-in codes that staff gave out, without the codes themselves. */
@@ -43,7 +46,7 @@ export const memberRoutes = defineRoutes({
   list: {
     method: 'GET',
     path: '/admin/users',
-    summary: 'Members in name order, searched by name or e-mail',
+    summary: 'Members in name order, searched by name, phone or e-mail',
     access: 'staff',
     query: memberQuery,
     reply: pageOf(member),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { byId, done, id, instant, line, localDate, pageOf, pageQuery, text } from './fields';
 import { defineRoutes } from './route';
 import { sport } from './sports';
-import { player } from './users';
+import { listedPlayer, player } from './users';
 
 /** The length that a new season is given, unless staff choose another. */
 export const SEASON_DAYS = 365;
@@ -74,9 +74,9 @@ export const rankingRoutes = defineRoutes({
   players: {
     method: 'GET',
     path: '/players',
-    summary: 'Find players by name, whatever its accents or capitals; your friends come first',
+    summary: 'Find members by the starts of their names, friends first; staff also by phone or e-mail',
     query: pageQuery.extend({ q: text('The search', 80).default('') }),
-    reply: pageOf(player),
+    reply: pageOf(listedPlayer),
   },
   profile: {
     method: 'GET',
@@ -90,7 +90,7 @@ export const rankingRoutes = defineRoutes({
     path: '/friends',
     summary: 'Your friends, by name',
     query: pageQuery,
-    reply: pageOf(player),
+    reply: pageOf(listedPlayer),
   },
   addFriend: { method: 'PUT', path: '/friends/:id', summary: 'Add a friend', params: byId, reply: done },
   removeFriend: {

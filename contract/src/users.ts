@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant } from './fields';
+import { asOneLine, id, instant } from './fields';
 import { notificationKind } from './notifications';
 
 export const DELETED_PLAYER_NAME = 'Deleted player';
@@ -11,9 +11,29 @@ export type Role = z.output<typeof role>;
 export const player = z.object({ id, name: z.string(), photo_url: z.string().nullable() });
 export type Player = z.output<typeof player>;
 
+/** A member as pickers list them. */
+export const listedPlayer = player.extend({
+  is_friend: z.boolean(),
+  /** Tells two members of one name apart by their number. Staff get the phone and e-mail too. */
+  detail: z.string().nullable(),
+});
+export type ListedPlayer = z.output<typeof listedPlayer>;
+
+const PHONE_MESSAGE = 'Enter a phone number such as +1 555 010 0199';
+
+/** Kept as it was typed, since only people dial it. */
+export const phoneNumber = z
+  .string(PHONE_MESSAGE)
+  .overwrite((typed) => asOneLine(typed.normalize('NFKC')).replace(/\p{Pd}/gu, '-'))
+  .max(30, PHONE_MESSAGE)
+  .regex(/^[(+ ]*(\d[ ()./-]*){5,17}$/, PHONE_MESSAGE);
+
 /** An account, as its owner and staff see it. */
 export const user = player.extend({
+  /** Counts up as people join. */
+  number: z.int(),
   email: z.string(),
+  phone: z.string().nullable(),
   role,
   push_token: z.string().nullable(),
   credit_cents: z.int(),

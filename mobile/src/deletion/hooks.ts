@@ -14,3 +14,7 @@ export function useCompleteDeletion(id: string): UseMutationResult<DeletionReque
     success: 'Their data is deleted',
   });
 }
+
+export function useDeletionCount(): number {
+  return useDeletionQueue().data?.length ?? 0;
+}

@@ -1,2 +1,2 @@
 export { DeletionsScreen } from './components/DeletionsScreen';
-export { useDeletionQueue } from './hooks';
+export { useDeletionCount, useDeletionQueue } from './hooks';

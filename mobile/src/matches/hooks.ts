@@ -65,3 +65,7 @@ export function useMatchActions(id: string): (action: MatchAction) => ActionProp
     onPress: () => void run(action),
   });
 }
+
+export function useDisputeCount(): number {
+  return useDisputes().data?.length ?? 0;
+}

@@ -3,4 +3,4 @@ export { MatchScreen } from './components/MatchScreen';
 export { RecentMatches } from './components/RecentMatches';
 export { RecordResultScreen } from './components/RecordResultScreen';
 export { ResultsToConfirm } from './components/ResultsToConfirm';
-export { useDisputes } from './hooks';
+export { useDisputeCount, useDisputes } from './hooks';

@@ -1,6 +1,4 @@
 import {
-  type Page,
-  type Player,
   type PlayerProfile,
   type RankingPage,
   type RankingQuery,
@@ -16,16 +14,8 @@ export function fetchRanking(view: RankingView, cursor?: string): Promise<Rankin
   return call(rankingRoutes.table, { query: { ...view, cursor } });
 }
 
-export function fetchPlayers(q: string, cursor?: string): Promise<Page<Player>> {
-  return call(rankingRoutes.players, { query: { q, cursor } });
-}
-
 export function fetchProfile(id: string): Promise<PlayerProfile> {
   return call(rankingRoutes.profile, { params: { id } });
-}
-
-export function fetchFriends(cursor?: string): Promise<Page<Player>> {
-  return call(rankingRoutes.friends, { query: { cursor } });
 }
 
 export async function setFriend({ id, isFriend }: { id: string; isFriend: boolean }): Promise<void> {

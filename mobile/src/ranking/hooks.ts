@@ -1,4 +1,4 @@
-import type { Player, PlayerProfile, RankingPage, Season } from '@sports-complex/contract';
+import type { PlayerProfile, RankingPage, Season } from '@sports-complex/contract';
 import {
   type UseInfiniteQueryResult,
   type UseMutationResult,
@@ -7,19 +7,8 @@ import {
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import { usePagedQuery, useWrite } from '@/api';
-import {
-  type RankingView,
-  fetchFriends,
-  fetchPlayers,
-  fetchProfile,
-  fetchRanking,
-  fetchSeasons,
-  setFriend,
-} from './api';
-
-const TYPING_PAUSE = 200;
+import { useWrite } from '@/api';
+import { type RankingView, fetchProfile, fetchRanking, fetchSeasons, setFriend } from './api';
 
 /** The pages loaded so far, as one. A player who moved between two loads is listed once. */
 function joinPages({ pages }: { pages: RankingPage[] }): RankingPage {
@@ -39,23 +28,8 @@ export function useRanking(view: RankingView): UseInfiniteQueryResult<RankingPag
   });
 }
 
-export function usePlayerSearch(typed: string): UseInfiniteQueryResult<Player[]> {
-  const [search, setSearch] = useState(typed.trim());
-  useEffect(() => {
-    const timer = setTimeout(() => setSearch(typed.trim()), TYPING_PAUSE);
-    return () => clearTimeout(timer);
-  }, [typed]);
-  return usePagedQuery(['friends', 'search', search], (cursor) => fetchPlayers(search, cursor), {
-    keepPrevious: true,
-  });
-}
-
 export function useProfile(id: string | null | undefined): UseQueryResult<PlayerProfile> {
   return useQuery({ queryKey: ['ranking', 'profile', id], queryFn: id ? () => fetchProfile(id) : skipToken });
-}
-
-export function useFriends(): UseInfiniteQueryResult<Player[]> {
-  return usePagedQuery(['friends', 'list'], fetchFriends);
 }
 
 export function useSetFriend(): UseMutationResult<void, Error, Parameters<typeof setFriend>[0]> {

@@ -1,7 +1,6 @@
 export { FriendsScreen } from './components/FriendsScreen';
-export { PlayerPicker } from './components/PlayerPicker';
+export { PlayerPicker } from '@/players';
 export { PlayerProfileScreen } from './components/PlayerProfileScreen';
-export { PlayerRow } from './components/PlayerRow';
 export { PlayerSearchScreen } from './components/PlayerSearchScreen';
 export { RankingScreen } from './components/RankingScreen';
 export { SeasonsScreen } from './components/SeasonsScreen';

@@ -1,4 +1,4 @@
-import type { SignedIn, User } from '@sports-complex/contract';
+import type { Member, SignedIn, User } from '@sports-complex/contract';
 import { type Insertable, type SelectQueryBuilder, type Selectable, sql } from 'kysely';
 import { notSignedIn } from '../core/errors';
 import { hashToken, openSession } from '../core/sessions';
@@ -12,11 +12,18 @@ export type Account = Selectable<Tables['users']>;
 type NewAccount = Omit<Insertable<Tables['users']>, 'search_name' | 'created_at'>;
 
 /** Accounts that are not deleted, as their owners and staff see them. */
-export function selectUsers(db: Db): SelectQueryBuilder<Tables, 'users', User> {
+export function selectUsers(db: Db): SelectQueryBuilder<Tables, 'users', User & Member> {
   return db
     .selectFrom('users')
     .select(['id', 'name', 'photo_url', 'email', 'role', 'push_token', 'credit_cents', 'muted_kinds'])
-    .select(['suspended', 'hidden as deletion_requested', 'created_at'])
+    .select([
+      'member_number as number',
+      'phone',
+      'claimed',
+      'suspended',
+      'hidden as deletion_requested',
+      'created_at',
+    ])
     .select(sql<boolean>`password_hash is not null`.as('has_password'))
     .where('deleted', '=', false)
     .$narrowType<{ email: string }>();

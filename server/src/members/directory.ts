@@ -4,7 +4,7 @@ import { selectUsers } from '../accounts';
 import { missing } from '../core/errors';
 import { readCursor, toPage } from '../db/paging';
 import type { Db } from '../db/schema';
-import { containing } from '../db/search-key';
+import { emailMatches, nameMatches, phoneMatches } from '../db/search-key';
 
 const SHOWN_CODES = 5;
 
@@ -12,7 +12,9 @@ export async function listMembers(db: Db, { q, filter, cursor, limit }: MemberQu
   const after = readCursor(cursor, id);
   let query = selectUsers(db);
   if (q)
-    query = query.where((eb) => eb('search_name', 'like', containing(q)).or('email', 'like', containing(q)));
+    query = query.where(({ or, ref }) =>
+      or([nameMatches(ref('search_name'), q), phoneMatches(ref('phone'), q), emailMatches(ref('email'), q)]),
+    );
   if (filter === 'staff') query = query.where('role', '=', 'staff');
   if (filter === 'suspended') query = query.where('suspended', '=', true);
   if (after)

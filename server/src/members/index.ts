@@ -1,2 +1,3 @@
+export { readMember } from './directory';
 export { membersFeature } from './routes';
 export { checkNotLastStaff } from './standing';

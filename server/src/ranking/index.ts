@@ -5,3 +5,4 @@ export { awardPoints, reversePoints } from './points-log';
 export { rankingFeature } from './routes';
 export { openFirstSeason } from './seasons';
 export { readRanking, standingsOf } from './standings';
+export { searchPlayers } from './search';

@@ -1,9 +1,7 @@
-import type { Page, PageQuery, Player, PlayerProfile, PointsTotal, Sport } from '@sports-complex/contract';
+import type { Player, PlayerProfile, PointsTotal, Sport } from '@sports-complex/contract';
 import { sql } from 'kysely';
 import { missing } from '../core/errors';
-import { positionKey, readCursor, toPage } from '../db/paging';
 import type { Db } from '../db/schema';
-import { containing } from '../db/search-key';
 import { standingsOf } from './standings';
 
 const HISTORY_LENGTH = 100;
@@ -16,27 +14,6 @@ export function readPlayer(db: Db, viewerId: string, id: string): Promise<Player
     .where('id', '=', id)
     .$if(id !== viewerId, (query) => query.where('hidden', '=', false))
     .executeTakeFirstOrThrow(() => missing('player'));
-}
-
-type Search = PageQuery & { q: string; friendsOnly?: boolean };
-
-/** Each word typed must be somewhere in the name. Friends come first. */
-export async function searchPlayers(db: Db, viewerId: string, search: Search): Promise<Page<Player>> {
-  const skipped = readCursor(search.cursor, positionKey) ?? 0;
-  const isFriend = sql<boolean>`id in (select friend_id from friendships where user_id = ${viewerId})`;
-  const rows = await db
-    .selectFrom('users')
-    .select(['id', 'name', 'photo_url'])
-    .where('hidden', '=', false)
-    .where((eb) => eb.and(search.q.split(/\s+/).map((word) => eb('search_name', 'like', containing(word)))))
-    .$if(search.friendsOnly === true, (query) => query.where(isFriend))
-    .orderBy(isFriend, 'desc')
-    .orderBy('search_name')
-    .orderBy('id')
-    .offset(skipped)
-    .limit(search.limit + 1)
-    .execute();
-  return toPage(rows, search.limit, () => skipped + search.limit);
 }
 
 async function historyOf(db: Db, userId: string): Promise<(PointsTotal & { sport: Sport })[]> {

@@ -3,7 +3,8 @@ import { write } from '../core/write';
 import { onePage } from '../db/paging';
 import type { Feature } from '../http/feature';
 import { addFriend, removeFriend } from './friends';
-import { readProfile, searchPlayers } from './players';
+import { readProfile } from './players';
+import { searchPlayers } from './search';
 import { editSeason, listSeasons, openSeason } from './seasons';
 import { readRanking } from './standings';
 
@@ -12,10 +13,10 @@ export const rankingFeature: Feature = {
   routes(route, services) {
     const { db } = services;
     route(rankingRoutes.table, ({ actor, query }) => readRanking(db, actor.id, query));
-    route(rankingRoutes.players, ({ actor, query }) => searchPlayers(db, actor.id, query));
+    route(rankingRoutes.players, ({ actor, query }) => searchPlayers(db, actor, query));
     route(rankingRoutes.profile, ({ actor, params }) => readProfile(db, actor.id, params.id));
     route(rankingRoutes.friends, ({ actor, query }) =>
-      searchPlayers(db, actor.id, { ...query, q: '', friendsOnly: true }),
+      searchPlayers(db, actor, { ...query, q: '', friendsOnly: true }),
     );
     route(rankingRoutes.addFriend, async ({ actor, params }) => {
       await write(services, (tx) => addFriend(tx, actor.id, params.id));

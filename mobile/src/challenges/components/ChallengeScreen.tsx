@@ -10,7 +10,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { invalidate } from '@/api';
 import { useCalendar } from '@/complex';
 import { Button, Card, ListRow, Notice, QueryState, Screen, Section, Text } from '@/components/ui';
-import { PlayerRow } from '@/ranking';
+import { PlayerRow } from '@/players';
 import { useMe } from '@/session';
 import { useChallenge } from '../hooks';
 import { ChallengeAnswers } from './ChallengeAnswers';

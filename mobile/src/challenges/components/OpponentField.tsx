@@ -1,7 +1,7 @@
 import type { Player } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { ListRow, Section } from '@/components/ui';
-import { PlayerPicker, PlayerRow } from '@/ranking';
+import { PlayerPicker, PlayerRow } from '@/players';
 import { useMe } from '@/session';
 
 const LABEL = 'Choose an opponent';

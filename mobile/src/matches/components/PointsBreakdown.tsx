@@ -9,7 +9,7 @@ import {
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Section, Text } from '@/components/ui';
-import { PlayerRow } from '@/ranking';
+import { PlayerRow } from '@/players';
 import { playersOf } from '../sides';
 
 const REASONS: Record<Award['reason'], string> = {

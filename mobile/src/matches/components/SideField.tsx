@@ -1,7 +1,7 @@
 import { MAX_SIDE_PLAYERS, type Player } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { IconButton, Notice, Section } from '@/components/ui';
-import { PlayerPicker, PlayerRow } from '@/ranking';
+import { PlayerPicker, PlayerRow } from '@/players';
 
 type Props = {
   title: string;

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton, LoadMore, QueryState, Screen } from '@/components/ui';
-import { useFriends, useSetFriend } from '../hooks';
-import { PlayerRow } from './PlayerRow';
+import { PlayerRow, useFriends } from '@/players';
+import { useSetFriend } from '../hooks';
 
 export function FriendsScreen(): ReactElement {
   const friends = useFriends();

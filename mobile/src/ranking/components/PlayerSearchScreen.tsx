@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/ui';
+import { PlayerSearch } from '@/players';
 import { useMe } from '@/session';
-import { PlayerSearch } from './PlayerSearch';
 
 export function PlayerSearchScreen(): ReactElement {
   const me = useMe();

@@ -3,12 +3,17 @@ import type { Generated } from 'kysely';
 
 type UsersTable = {
   id: Generated<string>;
+  /** The member's number, which counts up as people join. */
+  member_number: Generated<number>;
   name: string;
   /** The name without accents or capitals; see `searchKey`. */
   search_name: string;
-  /** Null once deleted. */
+  /** Null once deleted, or if staff added the member without one. */
   email: string | null;
   email_verified: Generated<boolean>;
+  phone: string | null;
+  /** False for an account that staff made, until its person signs in with a code. */
+  claimed: Generated<boolean>;
   password_hash: string | null;
   photo_url: string | null;
   role: Generated<Role>;

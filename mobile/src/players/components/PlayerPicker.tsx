@@ -1,20 +1,25 @@
-import type { Player } from '@sports-complex/contract';
-import { type ReactElement, useState } from 'react';
+import { type ComponentProps, type ReactElement, useState } from 'react';
 import { Button, Sheet } from '@/components/ui';
 import { PlayerSearch } from './PlayerSearch';
 
-type Props = {
+type Props = ComponentProps<typeof PlayerSearch> & {
   label: string;
-  excludeIds: string[];
-  onPick: (player: Player) => void;
   /** Takes the place of the usual button. */
   opener?: (open: () => void) => ReactElement;
 };
 
-/** A button that opens a sheet in which to search for a player. */
-export function PlayerPicker({ label, excludeIds, onPick, opener }: Props): ReactElement {
+/** A button that opens a sheet in which to search for a member. */
+export function PlayerPicker({ label, excludeIds, onPick, onGuest, opener }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const open = (): void => setIsOpen(true);
+
+  function closing<T>(take: (picked: T) => void): (picked: T) => void {
+    return (picked) => {
+      setIsOpen(false);
+      take(picked);
+    };
+  }
+
   return (
     <>
       {opener?.(open) ?? (
@@ -30,10 +35,8 @@ export function PlayerPicker({ label, excludeIds, onPick, opener }: Props): Reac
       <Sheet open={isOpen} title={label} onClose={() => setIsOpen(false)} tall>
         <PlayerSearch
           excludeIds={excludeIds}
-          onPick={(player) => {
-            setIsOpen(false);
-            onPick(player);
-          }}
+          onPick={closing(onPick)}
+          onGuest={onGuest && closing(onGuest)}
         />
       </Sheet>
     </>

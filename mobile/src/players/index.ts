@@ -1,0 +1,5 @@
+export { findFirstPlayer } from './api';
+export { PlayerPicker } from './components/PlayerPicker';
+export { PlayerRow } from './components/PlayerRow';
+export { PlayerSearch } from './components/PlayerSearch';
+export { useFriends, usePlayerSearch } from './hooks';
