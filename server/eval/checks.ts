@@ -19,7 +19,7 @@ type Names = Seeded & { catalog: Catalog };
 
 function matches(card: ChatCard, wanted: CardPattern, { catalog, bookings, events }: Names): boolean {
   const resource = 'resource_id' in card ? catalog.resources.get(card.resource_id) : undefined;
-  const span = 'starts_at' in card ? card : undefined;
+  const span = 'ends_at' in card ? card : undefined;
   const time = span ? catalog.calendar.timeOf(span.starts_at) : '';
   const { earliest, latest, booking, event, ...plain } = wanted;
   const actual: Record<string, unknown> = {
