@@ -28,15 +28,44 @@ export type ChatScreen = z.output<typeof chatScreen>;
 
 /** `detail` is a second line. The app works out its own for a card that has a time. */
 const caption = { label: z.string(), detail: z.string().optional() };
+const ids = z.array(id);
 
 /** A card only opens a screen, where the member confirms. */
 export const chatCard = z.discriminatedUnion('type', [
-  place.extend({ type: z.literal('book_court'), ...caption, price_cents: cents }),
+  place.extend({ type: z.literal('book_court'), ...caption, price_cents: cents, player_ids: ids.optional() }),
   place.extend({ type: z.literal('reserve_kiosk'), ...caption, price_cents: cents }),
   place.extend({ type: z.literal('move_booking'), ...caption, booking_id: id }),
   z.object({ type: z.literal('cancel_booking'), ...caption, booking_id: id }),
   z.object({ type: z.literal('watch_slot'), ...caption, sport, ...spanFields }),
-  z.object({ type: z.literal('open_event'), ...caption, event_id: id }),
+  z.object({ type: z.literal('open_event'), ...caption, event_id: id, partner_id: id.optional() }),
+  /** `open_spots` is how many there are to be afterwards. */
+  z.object({
+    type: z.literal('change_players'),
+    ...caption,
+    booking_id: id,
+    add_ids: ids,
+    remove_ids: ids,
+    open_spots: z.int(),
+  }),
+  z.object({ type: z.literal('join_game'), ...caption, booking_id: id }),
+  z.object({ type: z.literal('pay'), ...caption, booking_id: id.optional(), registration_id: id.optional() }),
+  z.object({
+    type: z.literal('challenge'),
+    ...caption,
+    to_id: id,
+    sport: sport.nullable(),
+    starts_at: instant.nullable(),
+  }),
+  /** The asker is in `side_a`. */
+  z.object({
+    type: z.literal('record_result'),
+    ...caption,
+    booking_id: id,
+    side_a: ids,
+    side_b: ids,
+    sets: z.array(z.object({ a: z.int(), b: z.int() })),
+  }),
+  z.object({ type: z.literal('message_desk'), ...caption, text: z.string() }),
   z.object({ type: z.literal('open_screen'), ...caption, screen: chatScreen }),
 ]);
 export type ChatCard = z.output<typeof chatCard>;

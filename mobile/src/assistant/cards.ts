@@ -29,6 +29,12 @@ const ICONS: Record<Exclude<ChatCard['type'], 'open_screen'>, IconName> = {
   cancel_booking: 'close-circle-outline',
   watch_slot: 'notifications-outline',
   open_event: 'trophy-outline',
+  change_players: 'people-outline',
+  join_game: 'person-add-outline',
+  pay: 'wallet-outline',
+  challenge: 'flash-outline',
+  record_result: 'create-outline',
+  message_desk: 'chatbubbles-outline',
 };
 
 export function iconOf(card: ChatCard): IconName {
@@ -42,7 +48,8 @@ function hrefOf(card: ChatCard): Href {
     case 'move_booking': {
       const { resource_id, starts_at, ends_at } = card;
       const move = card.type === 'move_booking' ? { move: card.booking_id } : {};
-      return { pathname: '/book', params: { resource_id, starts_at, ends_at, ...move } };
+      const players = 'player_ids' in card ? { player_ids: card.player_ids?.join() } : {};
+      return { pathname: '/book', params: { resource_id, starts_at, ends_at, ...move, ...players } };
     }
     case 'cancel_booking':
       return { pathname: '/bookings/[id]', params: { id: card.booking_id, cancel: '1' } };
@@ -52,7 +59,35 @@ function hrefOf(card: ChatCard): Href {
         params: { sport: card.sport, starts_at: card.starts_at, ends_at: card.ends_at },
       };
     case 'open_event':
-      return { pathname: '/events/[id]', params: { id: card.event_id } };
+      return { pathname: '/events/[id]', params: { id: card.event_id, partner_id: card.partner_id } };
+    case 'change_players': {
+      const { booking_id, add_ids, remove_ids, open_spots } = card;
+      return {
+        pathname: '/bookings/[id]',
+        params: { id: booking_id, add_ids: add_ids.join(), remove_ids: remove_ids.join(), open_spots },
+      };
+    }
+    case 'join_game':
+      return { pathname: '/games/[id]', params: { id: card.booking_id } };
+    case 'pay':
+      return card.booking_id
+        ? { pathname: '/bookings/[id]', params: { id: card.booking_id, pay: '1' } }
+        : { pathname: '/pay', params: { registration_id: card.registration_id } };
+    case 'challenge':
+      return {
+        pathname: '/challenges/new',
+        params: { to: card.to_id, sport: card.sport, starts_at: card.starts_at },
+      };
+    case 'record_result': {
+      const { booking_id, side_a, side_b } = card;
+      const sets = card.sets.map(({ a, b }) => `${a}-${b}`).join();
+      return {
+        pathname: '/matches/new',
+        params: { booking_id, side_a: side_a.join(), side_b: side_b.join(), sets },
+      };
+    }
+    case 'message_desk':
+      return { pathname: '/messages/new', params: { text: card.text } };
     case 'open_screen':
       return SCREENS[card.screen].href;
   }
