@@ -17,7 +17,9 @@ async function trainAssistant(): Promise<void> {
 export async function bundleServer(outdir: string): Promise<void> {
   await whenChanged([dirname(MODEL)], MODEL, trainAssistant);
   await build({
-    entryPoints: ['server/src/main.ts'],
+    entryPoints: ['server/src/main.ts', 'server/src/**/*.worker.ts'],
+    // Flat, so that a worker's file is beside whichever module starts it.
+    entryNames: '[name]',
     outdir,
     bundle: true,
     splitting: true,

@@ -15,6 +15,7 @@ export * from './desk-messages';
 export * from './events';
 export * from './facts';
 export * from './fields';
+export * from './first-day';
 export * from './games';
 export * from './grid-changes';
 export * from './house-rules';

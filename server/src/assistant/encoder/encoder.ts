@@ -1,0 +1,73 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { ENCODER_FILES } from './files';
+
+/** Of length 1, so that `similarity` is a cosine. */
+export type Vector = Float32Array;
+
+/** What a text means as a whole, and what each of its words means there. */
+export type Meaning = { vector: Vector; words: { word: string; vector: Vector }[] };
+
+export type Encoder = { read(text: string): Promise<Meaning> };
+
+export const DIMENSIONS = 384;
+
+/** Time grows with length, and a question is over long before this. */
+const MAX_TOKENS = 64;
+
+export function similarity(a: Vector, b: Vector): number {
+  let sum = 0;
+  for (let index = 0; index < DIMENSIONS; index++) sum += a[index]! * b[index]!;
+  return sum;
+}
+
+function pool(states: Float32Array, fromToken: number, toToken: number): Vector {
+  const sum = new Float32Array(DIMENSIONS);
+  for (let index = fromToken * DIMENSIONS; index < toToken * DIMENSIONS; index++) {
+    sum[index % DIMENSIONS]! += states[index]!;
+  }
+  const length = Math.sqrt(similarity(sum, sum));
+  return sum.map((value) => value / length);
+}
+
+/** A word is a token and the `##` pieces after it. The first and last tokens are markers. */
+function wordsIn(tokens: string[], states: Float32Array): Meaning['words'] {
+  const starts = tokens.flatMap((token, index) => (index > 0 && !token.startsWith('##') ? index : []));
+  return starts.slice(0, -1).map((start, index) => {
+    const end = starts[index + 1]!;
+    return { word: tokens.slice(start, end).join('').replaceAll('##', ''), vector: pool(states, start, end) };
+  });
+}
+
+/** It computes on the calling thread, so it belongs in a worker. */
+export async function loadEncoder(folder: string): Promise<Encoder> {
+  const [{ Tokenizer }, { InferenceSession, Tensor, env }] = await Promise.all([
+    import('@huggingface/tokenizers'),
+    import('onnxruntime-web'),
+  ]);
+  const bytesOf = (file: keyof typeof ENCODER_FILES): Promise<Buffer> => readFile(join(folder, file));
+  const tokenizer = new Tokenizer(
+    JSON.parse(String(await bytesOf('tokenizer.json'))),
+    JSON.parse(String(await bytesOf('tokenizer_config.json'))),
+  );
+  env.wasm.numThreads = 1;
+  const session = await InferenceSession.create(await bytesOf('onnx/model_quantized.onnx'));
+  const cut = <T>(items: T[]): T[] => [...items.slice(0, -1).slice(0, MAX_TOKENS), ...items.slice(-1)];
+  const row = (values: number[]): InstanceType<typeof Tensor> =>
+    new Tensor('int64', BigInt64Array.from(values, BigInt), [1, values.length]);
+
+  return {
+    // One text at a time: a quantised model's result depends on what shares its batch.
+    async read(text) {
+      const encoded = tokenizer.encode(text);
+      const ids = cut(encoded.ids);
+      const { last_hidden_state } = await session.run({
+        input_ids: row(ids),
+        attention_mask: row(ids.map(() => 1)),
+        token_type_ids: row(ids.map(() => 0)),
+      });
+      const states = last_hidden_state!.data as Float32Array;
+      return { vector: pool(states, 0, ids.length), words: wordsIn(cut(encoded.tokens), states) };
+    },
+  };
+}
