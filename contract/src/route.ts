@@ -14,6 +14,10 @@ export type Route = {
   query?: z.ZodType;
   headers?: z.ZodType;
   body?: z.ZodType;
+  /** It takes the multipart field `file` in place of a body. `thing` is what a refusal calls it. */
+  upload?: { thing: string; megabytes: number };
+  /** It answers with a file to save, and `reply` is `z.string()`. */
+  download?: 'csv';
   reply: z.ZodType;
 };
 

@@ -1,3 +1,4 @@
+import multipart from '@fastify/multipart';
 import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { pino } from 'pino';
@@ -5,6 +6,7 @@ import { type SettableClock, systemClock } from './core/clock';
 import { applyDueDeadlines, startSweeping } from './core/deadlines';
 import { missing } from './core/errors';
 import { createMailer } from './core/mailer';
+import { retryKeysExpire } from './core/retries';
 import type { Services, StandIn } from './core/services';
 import { sessionsExpire } from './core/sessions';
 import type { Settings } from './core/settings';
@@ -52,7 +54,11 @@ export async function buildApp(options: AppOptions): Promise<{ app: FastifyInsta
   await migrate(database.db);
   await database.listen(services.signals);
 
-  const deadlines = [sessionsExpire, ...FEATURES.flatMap((feature) => feature.deadlines ?? [])];
+  const deadlines = [
+    sessionsExpire,
+    retryKeysExpire,
+    ...FEATURES.flatMap((feature) => feature.deadlines ?? []),
+  ];
   const applyDeadlines = (): Promise<void> => applyDueDeadlines(services, deadlines);
   const features = settableClock ? [...FEATURES, clockFeature(settableClock, applyDeadlines)] : FEATURES;
 
@@ -67,6 +73,7 @@ export async function buildApp(options: AppOptions): Promise<{ app: FastifyInsta
   app.setErrorHandler(handleError).setNotFoundHandler(() => Promise.reject(missing('address')));
   app.decorateRequest('actor', null);
   acceptEmptyJson(app);
+  await app.register(multipart);
   await serveApiDocs(app);
   await serveSockets(
     app,
@@ -85,6 +92,7 @@ export async function buildApp(options: AppOptions): Promise<{ app: FastifyInsta
   const stopSweeping = startSweeping(services, deadlines);
   app.addHook('onClose', async () => {
     await stopSweeping();
+    services.mailer?.close();
     await database.close();
   });
   return { app, services };

@@ -28,7 +28,7 @@ export function eventually(check) {
 export function launch(args, env = {}, nodeFlags = []) {
   // These processes end before the optimising compiler would pay for itself.
   const child = spawn(process.execPath, ['--liftoff-only', ...nodeFlags, inject('command'), ...args], {
-    env: { PORT: '0', HOST: '127.0.0.1', RATE_LIMITS: 'off', SETUP_CODE: '123456', ...env },
+    env: { PORT: '0', HOST: '127.0.0.1', RATE_LIMITS: 'off', ENCODER: 'off', SETUP_CODE: '123456', ...env },
   });
   const printed = { stdout: '', stderr: '' };
   child.stdout.on('data', (chunk) => (printed.stdout += chunk));

@@ -12,12 +12,13 @@ export const ROUTES = new Map(
 );
 
 export async function goodRequest(world, key) {
-  const { id, params = {}, query = {}, body = {} } = ROUTE_TABLE[key][1] ?? {};
+  const { id, params = {}, query = {}, body = {}, file } = ROUTE_TABLE[key][1] ?? {};
   const resolve = (part) => (typeof part === 'function' ? part(world) : part);
   return {
     params: { id: id && (await world.id(id)), ...(await resolve(params)) },
     query: await resolve(query),
     body: await resolve(body),
+    file: await resolve(file),
     headers: {},
   };
 }
@@ -25,17 +26,15 @@ export async function goodRequest(world, key) {
 const asText = (value) => (typeof value === 'string' ? value : (JSON.stringify(value) ?? ''));
 const escaped = (value) => new URLSearchParams({ value: asText(value) }).toString().slice('value='.length);
 
-export function send(caller, key, { params, query, body, headers }) {
+export function send(caller, key, { params, query, body, file, headers }) {
   const { method, path, body: takesBody } = ROUTES.get(key);
   const given = (part) => Object.entries(part).filter(([, value]) => value !== undefined);
   const search = given(query).map(([name, value]) => `${name}=${escaped(value)}`);
-  return caller.call(
-    method,
-    `${path.replace(/:(\w+)/g, (_, name) => escaped(params[name]))}?${search.join('&')}`,
-    takesBody && JSON.stringify(body),
-    {
-      ...Object.fromEntries(given(headers).map(([name, value]) => [name, asText(value)])),
-      'content-type': 'application/json',
-    },
-  );
+  const address = `${path.replace(/:(\w+)/g, (_, name) => escaped(params[name]))}?${search.join('&')}`;
+  const sent = Object.fromEntries(given(headers).map(([name, value]) => [name, asText(value)]));
+  if (file) return caller.upload(address, file, sent);
+  return caller.call(method, address, takesBody && JSON.stringify(body), {
+    ...sent,
+    'content-type': 'application/json',
+  });
 }

@@ -23,7 +23,13 @@ export async function startServer({ env = {}, database = undefined, standIn = un
   const clock = new SettableClock();
   const resetClock = () => clock.set(Date.parse(START), { frozen: true });
   resetClock();
-  const settings = readSettings({ DATA_DIR: dataDir, RATE_LIMITS: 'off', SETUP_CODE: '123456', ...env });
+  const settings = readSettings({
+    DATA_DIR: dataDir,
+    RATE_LIMITS: 'off',
+    ENCODER: 'off',
+    SETUP_CODE: '123456',
+    ...env,
+  });
   const { app, services } = await buildApp({
     settings,
     database: database ?? (await openTestDatabase()),
@@ -42,13 +48,22 @@ export async function startServer({ env = {}, database = undefined, standIn = un
         payload,
         headers: { ...auth, ...headers },
       });
-      return { status: reply.statusCode, body: reply.json() };
+      const isJson = reply.headers['content-type']?.includes('json');
+      return { status: reply.statusCode, body: isJson ? reply.json() : reply.body };
+    }
+    /** Sends text or bytes as the multipart field `file`, as a browser's form does. */
+    async function upload(path, content, headers = {}) {
+      const form = new FormData();
+      form.set('file', new Blob([content]), 'file');
+      const encoded = new Response(form);
+      const type = { 'content-type': encoded.headers.get('content-type') };
+      return call('POST', path, Buffer.from(await encoded.arrayBuffer()), { ...headers, ...type });
     }
     const methods = ['get', 'post', 'put', 'patch', 'delete'].map((name) => [
       name,
       (...args) => call(name.toUpperCase(), ...args),
     ]);
-    return { token, call, connect: () => connect(origin, token), ...Object.fromEntries(methods) };
+    return { token, call, upload, connect: () => connect(origin, token), ...Object.fromEntries(methods) };
   }
 
   /** A signed-in account, made without the cost of hashing a password. */

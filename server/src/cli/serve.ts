@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import type { FastifyInstance } from 'fastify';
+import type { Settings } from '../core/settings';
 import { describeAddress } from './announce';
 
 /** Beside the bundled server, in `dist`. */
@@ -36,12 +37,13 @@ function drainOnSignal(app: FastifyInstance): void {
 /** Listens, says where, and on SIGTERM or Ctrl-C finishes the calls in progress before it exits. */
 export async function serve(
   app: FastifyInstance,
-  { host, port, notes }: { host: string; port: number; notes: string[] },
+  { HOST, PORT, PUBLIC_URL }: Settings,
+  notes: string[],
 ): Promise<void> {
-  await app.listen({ host, port }).catch(async (error: unknown) => {
+  await app.listen({ host: HOST, port: PORT }).catch(async (error: unknown) => {
     await app.close();
     throw error;
   });
   drainOnSignal(app);
-  console.log([...describeAddress(app.server.address() as AddressInfo), ...notes].join('\n'));
+  console.log([...describeAddress(app.server.address() as AddressInfo, PUBLIC_URL), ...notes].join('\n'));
 }

@@ -34,9 +34,5 @@ export async function start(settings: Settings): Promise<void> {
   for (const chore of [dailyBackups, orphanSweep]) app.addHook('preClose', startChore(services, chore));
   if (isEmbedded) app.addHook('preClose', await acceptTasks(services));
   const setupCode = await setupCodeOf(services);
-  await serve(app, {
-    host: settings.HOST ?? '0.0.0.0',
-    port: settings.PORT,
-    notes: setupCode ? [`Set-up code: ${setupCode}`] : [],
-  });
+  await serve(app, settings, setupCode ? [`Set-up code: ${setupCode}`] : []);
 }

@@ -1,20 +1,27 @@
 import { MINUTE } from '@sports-complex/contract';
 import type { Services } from './services';
 
-export type Chore = { name: string; every: number; run(services: Services): Promise<void> };
+export type Chore = {
+  name: string;
+  every: number;
+  /** `stopping` aborts when the server does, for a long run to end early. */
+  run(services: Services, stopping: AbortSignal): Promise<void>;
+};
 
 /** Returns a function that stops the schedule and waits for a run in progress. */
 export function startChore(services: Services, { name, every, run }: Chore): () => Promise<void> {
+  const stopping = new AbortController();
   let running: Promise<void> | undefined;
   function check(): void {
-    running ??= run(services)
+    running ??= run(services, stopping.signal)
       .catch((err: unknown) => services.log.error({ err }, `${name} failed`))
       .finally(() => (running = undefined));
   }
-  // The first minute is left to the phones that reconnect after a restart.
-  const timers = [setTimeout(check, MINUTE), setInterval(check, every)];
+  // A rare chore leaves the first minute to the phones that reconnect after a restart.
+  const timers = [setInterval(check, every), ...(every > MINUTE ? [setTimeout(check, MINUTE)] : [])];
   return async () => {
     timers.forEach(clearTimeout);
+    stopping.abort();
     await running;
   };
 }

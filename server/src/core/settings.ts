@@ -14,11 +14,18 @@ function isAddressRange(text: string): boolean {
   return rest.length === 0 && /^[1-9]\d*$/.test(bits) && Number(bits) <= width;
 }
 
+/** Whether a name or address reaches only this machine. */
+export function isLoopback(host: string): boolean {
+  return /^(localhost|127(\.\d+){3}|::1|\[::1\])$/i.test(host);
+}
+
 const onOrOff = z
   .string()
   .toLowerCase()
   .pipe(z.enum(['on', 'off'], 'must be on or off'))
   .default('on');
+
+const folder = z.string().transform((path) => resolve(path));
 
 const environment = z.object({
   PORT: z.coerce
@@ -27,11 +34,12 @@ const environment = z.object({
     .min(0, PORT_MESSAGE)
     .max(65535, PORT_MESSAGE)
     .default(3000),
-  HOST: z.string().optional(),
-  DATA_DIR: z
-    .string()
-    .default('data')
-    .transform((path) => resolve(path)),
+  HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'must be like https://courts.example.com' })
+    .transform((url) => new URL(url).origin)
+    .optional(),
+  DATA_DIR: folder.prefault('data'),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
@@ -48,10 +56,9 @@ const environment = z.object({
     )
     .optional(),
   BACKUPS: onOrOff,
-  BACKUP_DIR: z
-    .string()
-    .transform((path) => resolve(path))
-    .optional(),
+  BACKUP_DIR: folder.optional(),
+  ENCODER: onOrOff,
+  ENCODER_DIR: folder.optional(),
   ASSISTANT_MODEL_URL: z
     .url({ protocol: /^https?$/, error: 'must be like http://localhost:11434/v1' })
     .optional(),

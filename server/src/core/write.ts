@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 import { SIGNAL_CHANNEL } from '../db/connection';
 import { PLAN_ONCE, type Queries } from '../db/queries';
 import type { Db } from '../db/schema';
+import { nextStepOfCall } from './retries';
 import { type Services, perServer } from './services';
 import { type Audience, type Recipients, type Signal, packSignals } from './signals';
 
@@ -73,15 +74,17 @@ const writeQueue = perServer(() => pLimit(1));
 /**
  * Runs `change` as a transaction whose every query holds the complex's one write lock, in whichever process.
  * So a rule checked inside still holds at the commit, and nothing can deadlock. Keep slow work outside.
+ * A retried call gets the first result in place of a second change, so that result must be plain data.
  */
 export async function write<T>(services: Services, change: (tx: Write) => Promise<T>): Promise<T> {
   const receipt = randomUUID();
+  const once = nextStepOfCall();
   const commit = (): Promise<{ tx: Write; result: T }> =>
     services.transaction({
       opening: TAKE_LOCK,
       async work(db) {
         const tx = new Write(services, db, services.clock.now());
-        return { tx, result: await change(tx) };
+        return { tx, result: await once(tx, () => change(tx)) };
       },
       closing([revision], { tx }) {
         const payloads = packSignals(tx.signals(Number(revision?.value)), receipt);

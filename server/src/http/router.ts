@@ -6,12 +6,14 @@ import {
   errorBody,
   idempotencyHeader,
 } from '@sports-complex/contract';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { forbidden, notSignedIn } from '../core/errors';
+import { answerOnce } from '../core/retries';
 import type { Actor, Services } from '../core/services';
 import { authenticate } from '../core/sessions';
+import { type CsvFile, sendCsv } from './csv';
 import { limitCalls } from './rate-limits';
-import { answerOnce } from './repeats';
+import { withUpload } from './uploads';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -31,9 +33,13 @@ export class PreparedJson<T> {
 export type Call<R extends Route> = RouteRequest<R> & {
   actor: R extends { access: 'public' } ? null : Actor;
   request: FastifyRequest;
+  reply: FastifyReply;
+  file: R extends { upload: object } ? Buffer : undefined;
 };
 
-type Answer<R extends Route> = RouteReply<R> | PreparedJson<RouteReply<R>>;
+type Answer<R extends Route> = R extends { download: 'csv' }
+  ? CsvFile
+  : RouteReply<R> | PreparedJson<RouteReply<R>>;
 
 /** Serves a route of the contract. Fields that its reply schema doesn't name are dropped. */
 export type Router = <R extends Route>(route: R, handle: (call: Call<R>) => Promise<Answer<R>>) => void;
@@ -57,6 +63,8 @@ export function createRouter(app: FastifyInstance, services: Services, tag: stri
       headers: route.headers,
       body: route.body,
     };
+    // A route that declares the header keeps its own keys, as bookings do in their shared transactions.
+    const isRetriedHere = route.method !== 'GET' && route.headers !== idempotencyHeader;
     app.route({
       method: route.method,
       url: API_PREFIX + route.path,
@@ -65,7 +73,10 @@ export function createRouter(app: FastifyInstance, services: Services, tag: stri
         tags: [route.access === 'staff' ? 'staff' : tag],
         security: route.access === 'public' ? [] : [{ token: [] }],
         ...Object.fromEntries(Object.entries(parts).filter(([, schema]) => schema)),
-        response: { 200: route.reply, default: errorBody },
+        response: {
+          200: route.download ? { content: { 'text/csv': { schema: route.reply } } } : route.reply,
+          default: errorBody,
+        },
       },
       async onRequest(request) {
         if (route.access !== 'public') request.actor = await authenticate(services, bearerToken(request));
@@ -80,12 +91,16 @@ export function createRouter(app: FastifyInstance, services: Services, tag: stri
       },
       async handler(request, reply) {
         const { params, query, headers, body, actor } = request;
-        const run = (): Promise<Answer<R>> =>
-          handle({ params, query, headers, body, actor, request } as unknown as Call<R>);
-        const answer = await (route.headers === idempotencyHeader
-          ? run()
-          : answerOnce(services, request, run));
+        function run(file?: Buffer): Promise<Answer<R>> {
+          const call = { params, query, headers, body, actor, request, reply, file } as unknown as Call<R>;
+          const key = headers['idempotency-key'];
+          if (!key || !actor || !isRetriedHere) return handle(call);
+          const intent = JSON.stringify([actor.id, key, request.method, request.url, body]);
+          return answerOnce(services, [intent, file ?? ''], () => handle(call));
+        }
+        const answer = await (route.upload ? withUpload(services, request, route.upload, run) : run());
         reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+        if (route.download) return sendCsv(reply, answer as CsvFile);
         if (!(answer instanceof PreparedJson)) return answer;
         return reply.type('application/json; charset=utf-8').send(answer.bytes);
       },

@@ -1,2 +1,3 @@
 export { type Notice, notify, notifyPlayers, notifyStaff } from './notify';
 export { notificationsFeature } from './routes';
+export { sendMailNow } from './send-mail';

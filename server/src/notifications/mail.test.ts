@@ -1,6 +1,7 @@
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { at, openComplex, slot } from '../../test/complex';
 import { act, eventBody, register } from '../../test/events';
+import { eventually } from '../../test/process';
 import { useServer } from '../../test/server';
 import { useSmtp } from '../../test/smtp';
 
@@ -9,7 +10,6 @@ const server = useServer({ env: { SMTP_URL } });
 const DAY = '2027-03-12';
 
 test("only notices that can't wait go by e-mail, and a toggle stops the mail but not the inbox", async () => {
-  const send = vi.spyOn(server.services.mailer, 'send');
   const { staff, padel1 } = await openComplex(server);
   const [ana, bo, cy, di] = await Promise.all(['Ana', 'Bo', 'Cy', 'Di'].map((name) => server.addUser(name)));
   await di.patch('/me', { muted_kinds: ['slot_freed'] });
@@ -31,13 +31,12 @@ test("only notices that can't wait go by e-mail, and a toggle stops the mail but
   await register(cy, event);
   await act(ana, 'cancel', first);
 
-  expect(send.mock.calls.map(([{ to, text }]) => `${to} ${text}`)).toEqual([
+  await eventually(() => expect(mails).toHaveLength(4));
+  expect(mails.map(({ to, text }) => `${to} ${text.split('\r\n\r\n')[1]}`).sort()).toEqual([
     expect.stringMatching(/^ana@.* The desk cancelled Padel 1/),
-    expect.stringMatching(/^bo@.* Padel 1 is free/),
     expect.stringMatching(/^bo@.* Ana invited you/),
+    expect.stringMatching(/^bo@.* Padel 1 is free/),
     expect.stringMatching(/^cy@.* A place opened up/),
   ]);
-  await Promise.all(send.mock.results.map(({ value }) => value));
-  expect(mails).toHaveLength(4);
   expect((await di.get('/notifications')).body.items.map(({ kind }) => kind)).toContain('slot_freed');
 });

@@ -1,6 +1,5 @@
 import type { NotificationKind, NotificationLink } from '@sports-complex/contract';
 import { sql } from 'kysely';
-import { catalogIn } from '../complex';
 import type { Write } from '../core/write';
 
 export type Notice = {
@@ -14,7 +13,10 @@ export type Notice = {
   urgent?: boolean;
 };
 
-/** Stores each notice in its member's inbox and, once the write commits, delivers it. */
+/**
+ * Stores each notice in its member's inbox, and an urgent one in the outbox too, and delivers it once the write
+ * commits. One of a kind that the member has switched off is stored as read, and goes no further.
+ */
 export async function notify(tx: Write, notices: Notice[]): Promise<void> {
   if (notices.length === 0) return;
   const recipients = await tx.db
@@ -24,20 +26,27 @@ export async function notify(tx: Write, notices: Notice[]): Promise<void> {
     .where('deleted', '=', false)
     .execute();
   const recipientOf = new Map(recipients.map((recipient) => [recipient.id, recipient]));
-  const rows = notices
-    .filter(({ user_id }) => recipientOf.has(user_id))
-    .map((notice) => ({ named_user_ids: [], ...notice, id: crypto.randomUUID() }));
+  const rows = notices.flatMap(({ urgent = false, named_user_ids = [], ...notice }) => {
+    const recipient = recipientOf.get(notice.user_id);
+    if (!recipient) return [];
+    const read = recipient.muted_kinds.includes(notice.kind);
+    const by_mail = urgent && !read && recipient.email !== null && tx.services.mailer !== null;
+    return { ...notice, id: crypto.randomUUID(), named_user_ids, read, by_mail };
+  });
+  const toMail = rows.filter(({ by_mail }) => by_mail).map(({ id }) => id);
   await sql`
-    insert into notifications (id, user_id, named_user_ids, kind, text, link, created_at)
-    select id, user_id, named_user_ids, kind, text, link, ${tx.instant}
-    from json_populate_recordset(null::notifications, ${JSON.stringify(rows)})`.execute(tx.db);
+    with stored as (
+      insert into notifications (id, user_id, named_user_ids, kind, text, link, read, created_at)
+      select id, user_id, named_user_ids, kind, text, link, read, ${tx.instant}
+      from json_populate_recordset(null::notifications, ${JSON.stringify(rows)})
+      returning id, user_id, position, created_at
+    )
+    insert into outbox (user_id, position, due_at)
+    select user_id, position, created_at from stored where id = any(${toMail}::uuid[])`.execute(tx.db);
 
-  for (const { id, user_id, kind, text, link, urgent } of rows) {
-    const recipient = recipientOf.get(user_id);
-    const muted = recipient?.muted_kinds.includes(kind) ?? false;
-    const notification = { id, kind, text, link, read: false, created_at: tx.instant };
-    tx.send({ user_id }, { type: 'notification', notification, muted });
-    if (urgent && !muted && recipient?.email) await emailAfterCommit(tx, recipient.email, text);
+  for (const { id, user_id, kind, text, link, read } of rows) {
+    const notification = { id, kind, text, link, read, created_at: tx.instant };
+    tx.send({ user_id }, { type: 'notification', notification, muted: read });
   }
 }
 
@@ -49,40 +58,29 @@ export async function notifyPlayers(
   tx: Write,
   { kind, text, link }: Pick<Notice, 'kind' | 'text' | 'link'>,
 ): Promise<void> {
-  const notification = { id: crypto.randomUUID(), kind, text, link, read: false, created_at: tx.instant };
+  const notification = { id: crypto.randomUUID(), kind, text, link, created_at: tx.instant };
   const { rows } = await sql<{ muted: boolean; user_ids: string[] }>`
     with player as (select id, ${kind} = any(muted_kinds) as muted from users where role = 'player' and not hidden),
     stored as (
-      insert into notifications (id, user_id, kind, text, link, created_at)
-      select ${notification.id}, id, ${kind}, ${text}, ${JSON.stringify(link)}, ${tx.instant} from player
+      insert into notifications (id, user_id, kind, text, link, read, created_at)
+      select ${notification.id}, id, ${kind}, ${text}, ${JSON.stringify(link)}, muted, ${tx.instant} from player
     )
     select muted, json_agg(id) as user_ids
     from (select *, row_number() over () / ${sql.lit(PLAYERS_PER_MESSAGE)} as batch from player) as numbered
     group by muted, batch`.execute(tx.db);
   for (const { muted, user_ids } of rows)
-    tx.send({ user_ids }, { type: 'notification', notification, muted });
+    tx.send({ user_ids }, { type: 'notification', notification: { ...notification, read: muted }, muted });
 }
 
 /** For what joins one of their queues. `except` have been told already, or did it themselves. */
 export async function notifyStaff(
   tx: Write,
   notice: Omit<Notice, 'user_id'>,
-  except: string[],
+  except: string[] = [],
 ): Promise<void> {
   const staff = await tx.db.selectFrom('users').select('id').where('role', '=', 'staff').execute();
   await notify(
     tx,
     staff.filter(({ id }) => !except.includes(id)).map(({ id }) => ({ ...notice, user_id: id })),
   );
-}
-
-async function emailAfterCommit(tx: Write, to: string, text: string): Promise<void> {
-  const { mailer, log } = tx.services;
-  if (!mailer) return;
-  const { name } = await catalogIn(tx);
-  tx.afterCommit.push(() => {
-    mailer
-      .send({ senderName: name, to, subject: text.split('. ')[0] ?? name, text })
-      .catch((err: unknown) => log.warn({ err }, 'A notice could not be e-mailed'));
-  });
 }

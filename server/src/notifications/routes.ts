@@ -1,10 +1,15 @@
 import { DONE, notificationRoutes } from '@sports-complex/contract';
+import { startChore } from '../core/chore';
 import { write } from '../core/write';
 import type { Feature } from '../http/feature';
 import { countUnread, listNotifications, markRead } from './inbox';
+import { mailDelivery } from './outbox';
 
 export const notificationsFeature: Feature = {
   name: 'notifications',
+  async extend(scope, services) {
+    if (services.mailer) scope.addHook('preClose', startChore(services, mailDelivery));
+  },
   routes(route, services) {
     route(notificationRoutes.list, ({ actor, query }) => listNotifications(services.db, actor.id, query));
     route(notificationRoutes.unread, ({ actor }) => countUnread(services.db, actor.id));

@@ -32,8 +32,7 @@ async function recordPhoto(tx: Write, userId: string, url: string): Promise<void
 export async function storePhoto(services: Services, userId: string, bytes: Buffer): Promise<string> {
   const url = await saveFile(services.settings, await encodePhoto(bytes));
   try {
-    await write(services, (tx) => recordPhoto(tx, userId, url));
-    return url;
+    return await write(services, (tx) => recordPhoto(tx, userId, url).then(() => url));
   } catch (error) {
     deleteFile(services, url);
     throw error;

@@ -1,3 +1,4 @@
+import { picture } from '../photos';
 import { ANYONE, MEMBERS, tomorrow } from './common';
 
 export const makers = {};
@@ -7,7 +8,7 @@ export const routes = {
   'GET /status': [ANYONE],
   'GET /regions': [ANYONE],
   'POST /stand-in/clock': [ANYONE, { body: { now: tomorrow('09:00') } }],
-  'POST /uploads': [[401, 400, 400]],
+  'POST /uploads': [MEMBERS, { file: () => picture().jpeg().toBuffer() }],
   'GET /notifications': [MEMBERS],
   'GET /notifications/unread': [MEMBERS],
   'POST /notifications/read': [MEMBERS],

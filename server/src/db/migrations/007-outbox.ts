@@ -1,3 +1,24 @@
 export const outbox = `
-select;
+-- A mail goes with its notice, so a deletion leaves none behind.
+create table outbox (
+  user_id uuid not null,
+  position bigint primary key,
+  tries int not null default 0,
+  due_at timestamptz,
+  fault text,
+  foreign key (user_id, position) references notifications on update cascade on delete cascade
+);
+
+create table retry_keys (
+  id text primary key,
+  sealed text not null,
+  created_at timestamptz not null
+);
+create index retry_keys_by_age on retry_keys (created_at);
+
+create table troubles (
+  service text primary key,
+  fault text not null,
+  since timestamptz not null
+);
 `;

@@ -14,7 +14,20 @@ type NotificationsTable = {
   created_at: string;
 };
 
+/** A notice that is still to be e-mailed. */
+type OutboxTable = {
+  user_id: string;
+  position: number;
+  tries: Generated<number>;
+  /** Null once given up. */
+  due_at: string | null;
+  fault: string | null;
+};
+
 export type CoreTables = {
+  outbox: OutboxTable;
+  retry_keys: { id: string; sealed: string; created_at: string };
+  troubles: { service: 'mail' | 'backups'; fault: string; since: string };
   revision: { value: number };
   notifications: NotificationsTable;
 };
