@@ -10,6 +10,7 @@ export const photoRoutes = defineRoutes({
     method: 'POST',
     path: '/uploads',
     summary: 'Upload a JPEG, PNG or WebP photo as the multipart field "file"',
+    social: true,
     upload: { thing: 'photo', megabytes: 25 },
     reply: z.object({ url: z.string() }),
   },

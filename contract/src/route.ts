@@ -10,6 +10,8 @@ export type Route = {
   summary: string;
   /** A signed-in member, unless the route says otherwise. */
   access?: 'public' | 'staff';
+  /** Others would see it, so it is refused to a member who is suspended or has asked to be deleted. */
+  social?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   headers?: z.ZodType;

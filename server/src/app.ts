@@ -88,6 +88,7 @@ export async function buildApp(options: AppOptions): Promise<{ app: FastifyInsta
   }
   if (options.webRoot) await serveWebApp(app, options.webRoot);
 
+  for (const feature of features) await feature.start?.(services);
   await applyDeadlines();
   const stopSweeping = startSweeping(services, deadlines);
   app.addHook('onClose', async () => {

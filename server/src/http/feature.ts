@@ -10,6 +10,8 @@ export type Feature = {
   routes?(route: Router, services: Services): void;
   /** For what the contract's JSON routes can't express, such as files. Runs first, in the feature's own scope. */
   extend?(scope: FastifyInstance, services: Services): Promise<void>;
+  /** Runs once the database is migrated, before the server listens. */
+  start?(services: Services): Promise<void>;
   socketHandlers?: SocketHandler[];
   deadlines?: Deadline[];
 };
