@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { court, kiosk } from './complex';
+import { court, gameMinutes, kiosk } from './complex';
 import { cents, id, instant, localDate, pageOf } from './fields';
 import { defineRoutes } from './route';
 import { sport } from './sports';
@@ -35,13 +35,30 @@ export type CourtGrid = z.output<typeof courtGrid>;
 export const kioskGrid = z.object({ ...gridFields, kiosks: z.array(kiosk.extend(statuses)) });
 export type KioskGrid = z.output<typeof kioskGrid>;
 
+const gridQuery = z.object({ date: localDate.optional(), sport: sport.optional() });
+
 export const availabilityRoutes = defineRoutes({
   courts: {
     method: 'GET',
     path: '/availability',
     summary: "A day's courts by slot",
-    query: z.object({ date: localDate.optional(), sport: sport.optional() }),
+    query: gridQuery,
     reply: courtGrid,
+  },
+  courtsAsVisitor: {
+    method: 'GET',
+    path: '/public/availability',
+    summary: "A day's courts by slot, with no sign-in and no reasons for blocks",
+    access: 'public',
+    query: gridQuery,
+    reply: courtGrid,
+  },
+  offers: {
+    method: 'GET',
+    path: '/offers',
+    summary: "Every start that a member could book on a day, by default at each court's usual length",
+    query: gridQuery.extend({ minutes: z.coerce.number<number>().pipe(gameMinutes).optional() }),
+    reply: pageOf(offer),
   },
   kiosks: {
     method: 'GET',
@@ -50,7 +67,6 @@ export const availabilityRoutes = defineRoutes({
     query: z.object({ date: localDate.optional() }),
     reply: kioskGrid,
   },
-
   nearby: {
     method: 'GET',
     path: '/availability/nearby',

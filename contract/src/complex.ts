@@ -1,9 +1,37 @@
 import { z } from 'zod';
-import { byId, cents, done, id, instant, line, localTime, pageOf, queryFlag } from './fields';
+import {
+  asOneLine,
+  byId,
+  cents,
+  done,
+  id,
+  instant,
+  line,
+  localTime,
+  pageOf,
+  queryFlag,
+  text,
+} from './fields';
+import { houseRules } from './house-rules';
 import { defineRoutes } from './route';
 import { sport } from './sports';
 
+export * from './complex-catalog';
+
 export const MAX_RESOURCES = 200;
+export const MAX_PRICE_ROWS = 100;
+export const MAX_LENGTHS = 8;
+
+/** Left empty, it is stored as null. */
+function optionalLine(label: string, maxLength: number): z.ZodNullable<z.ZodString> {
+  return text(label, maxLength)
+    .overwrite(asOneLine)
+    .nullable()
+    .overwrite((value) => value || null);
+}
+
+const WEEKDAY_MESSAGE = 'Weekdays run from 0 (Sunday) to 6';
+const weekday = z.int(WEEKDAY_MESSAGE).min(0, WEEKDAY_MESSAGE).max(6, WEEKDAY_MESSAGE);
 
 export const complexDetails = z.object({
   name: line('The name', 60),
@@ -16,9 +44,15 @@ export const complexDetails = z.object({
 });
 export type ComplexDetails = z.output<typeof complexDetails>;
 
+export const complexProfile = complexDetails.extend({
+  address: optionalLine('The address', 200),
+  phone: optionalLine('The phone number', 40),
+});
+export type ComplexProfile = z.output<typeof complexProfile>;
+
 /** Closing at or before the opening time means closing on the next day. */
 export const openingHours = z.object({
-  weekday: z.int('Weekdays run from 0 (Sunday) to 6').min(0).max(6, 'Weekdays run from 0 (Sunday) to 6'),
+  weekday,
   opens: localTime,
   closes: localTime,
   slot_minutes: z
@@ -29,11 +63,24 @@ export const openingHours = z.object({
 });
 export type OpeningHours = z.output<typeof openingHours>;
 
+export const gameMinutes = z
+  .int('Give the length in minutes')
+  .min(15, 'A game lasts 15 minutes or more')
+  .max(1440, 'A game lasts a day at most');
+
 export const courtFields = z.object({
   name: line('The name', 40),
   sport,
   price_per_hour_cents: cents,
   active: z.boolean(),
+  /** The usual length first. Null takes one slot, or several up to 2 hours. */
+  lengths_minutes: z
+    .array(gameMinutes)
+    .max(MAX_LENGTHS, `A court has ${MAX_LENGTHS} lengths at most`)
+    .nullable()
+    .overwrite((lengths) => (lengths?.length ? [...new Set(lengths)] : null)),
+  avoid_gaps: z.boolean(),
+  covered: z.boolean(),
 });
 export const court = courtFields.extend({ id });
 export type Court = z.output<typeof court>;
@@ -50,8 +97,22 @@ export type Kiosk = z.output<typeof kiosk>;
 export const resourceType = z.enum(['court', 'kiosk'], 'Choose court or kiosk');
 export type ResourceType = z.output<typeof resourceType>;
 
+/** An hourly price between two times of the days that open on some weekdays. Later rows win. */
+export const priceRow = z.object({
+  court_ids: z.array(id).min(1, 'Choose at least one court').max(MAX_RESOURCES),
+  weekdays: z.array(weekday).min(1, 'Choose at least one day').max(7, 'A week has 7 days'),
+  from: localTime,
+  /** At or before `from`, the row runs on past midnight. */
+  to: localTime,
+  price_per_hour_cents: cents,
+  label: optionalLine('The label', 30).optional(),
+});
+export type PriceRow = z.output<typeof priceRow>;
+
 /** Courts and kiosks that are switched off are listed too; removed ones are not. */
-export const complex = complexDetails.extend({
+export const complex = complexProfile.extend({
+  rules: houseRules,
+  prices: z.array(priceRow),
   utc_offsets: z.array(z.object({ from: instant, minutes: z.number() })),
   hours: z.array(openingHours),
   courts: z.array(court),
@@ -60,22 +121,57 @@ export const complex = complexDetails.extend({
 export type Complex = z.output<typeof complex>;
 
 /** A change that would strand bookings answers 409 `bookings_affected` until it is sent with this set. */
-export const strandingQuery = z.object({ cancel_affected: queryFlag });
+export const strandingQuery = z.object({
+  cancel_affected: queryFlag,
+  /** The `shown` of the 409 that staff agreed to; any other set of bookings answers 409 again. */
+  shown: z.string().max(64).optional(),
+});
 
 const activeByDefault = { active: z.boolean().default(true) };
 
 export const complexRoutes = defineRoutes({
-  read: { method: 'GET', path: '/complex', summary: 'Details, hours, courts and kiosks', reply: complex },
+  read: {
+    method: 'GET',
+    path: '/complex',
+    summary: 'Details, rules, hours, prices, courts and kiosks',
+    reply: complex,
+  },
+  readAsVisitor: {
+    method: 'GET',
+    path: '/public/complex',
+    summary: 'The complex, with no sign-in',
+    access: 'public',
+    reply: complex,
+  },
   courts: { method: 'GET', path: '/courts', summary: 'Courts in use', reply: pageOf(court) },
   kiosks: { method: 'GET', path: '/kiosks', summary: 'Kiosks in use', reply: pageOf(kiosk) },
   update: {
     method: 'PATCH',
     path: '/admin/complex',
-    summary: "Change the complex's name, time zone or currency",
+    summary: "Change the complex's name, address, phone, time zone or currency",
     access: 'staff',
     query: strandingQuery,
-    body: complexDetails.partial(),
-    reply: complexDetails,
+    body: complexProfile.partial(),
+    reply: complexProfile,
+  },
+  setRules: {
+    method: 'PATCH',
+    path: '/admin/rules',
+    summary: 'Change any of the house rules',
+    access: 'staff',
+    query: strandingQuery,
+    body: houseRules.partial(),
+    reply: houseRules,
+  },
+  setPrices: {
+    method: 'PUT',
+    path: '/admin/prices',
+    summary: 'Replace all the price rows',
+    access: 'staff',
+    body: z.object({
+      items: z.array(priceRow).max(MAX_PRICE_ROWS, `There can be ${MAX_PRICE_ROWS} price rows at most`),
+    }),
+    reply: pageOf(priceRow),
   },
   setHours: {
     method: 'PUT',
@@ -91,7 +187,9 @@ export const complexRoutes = defineRoutes({
     path: '/admin/courts',
     summary: 'Add a court',
     access: 'staff',
-    body: courtFields.extend(activeByDefault),
+    body: courtFields
+      .partial({ lengths_minutes: true, avoid_gaps: true, covered: true })
+      .extend(activeByDefault),
     reply: court,
   },
   updateCourt: {

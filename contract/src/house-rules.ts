@@ -1,1 +1,60 @@
-export {};
+import { z } from 'zod';
+import { HOUR, MINUTE, toInstant } from './calendar';
+import { line, localTime } from './fields';
+import { countOf } from './wording';
+
+function wholeNumber(unit: string, min: number, max: number): z.ZodInt {
+  const message = `Give a whole number of ${unit} from ${min} to ${max}`;
+  return z.int(message).min(min, message).max(max, message);
+}
+
+/** Ending at or before its start means ending on the next day. */
+export const kioskPeriod = z.object({ name: line("The period's name", 30), from: localTime, to: localTime });
+export type KioskPeriod = z.output<typeof kioskPeriod>;
+
+export const MAX_KIOSK_PERIODS = 8;
+
+export const houseRules = z.object({
+  /** Members can book through the whole of this day after today. */
+  days_ahead: wholeNumber('days', 0, 365),
+  max_upcoming: wholeNumber('bookings', 1, 1000),
+  cancel_notice_hours: wholeNumber('hours', 0, 720),
+  /** A new booking can be cancelled for this long, whatever the notice. */
+  undo_minutes: wholeNumber('minutes', 0, 1440),
+  kiosk_periods: z
+    .array(kioskPeriod)
+    .min(1, 'Give at least one kiosk period')
+    .max(MAX_KIOSK_PERIODS, `A day has ${MAX_KIOSK_PERIODS} kiosk periods at most`),
+});
+export type HouseRules = z.output<typeof houseRules>;
+
+export const DEFAULT_RULES: HouseRules = {
+  days_ahead: 14,
+  max_upcoming: 3,
+  cancel_notice_hours: 12,
+  undo_minutes: 0,
+  kiosk_periods: [
+    { name: 'lunch', from: '11:00', to: '16:00' },
+    { name: 'evening', from: '17:00', to: '23:00' },
+  ],
+};
+
+/**
+ * The last instant at which a member can cancel or move a booking that starts then.
+ * `madeAt` is for a new booking only, since a move gives no new minutes to undo.
+ */
+export function cancelUntil(rules: HouseRules, startsAt: string, madeAt?: number): string {
+  const start = Date.parse(startsAt);
+  const byNotice = start - rules.cancel_notice_hours * HOUR;
+  if (madeAt === undefined || rules.undo_minutes === 0) return toInstant(byNotice);
+  return toInstant(Math.max(byNotice, Math.min(start, madeAt + rules.undo_minutes * MINUTE)));
+}
+
+export function bookingLimitMessage({ max_upcoming }: HouseRules): string {
+  return `You already have ${countOf(max_upcoming, 'upcoming court booking')}, which is the limit. Cancel one or play it first.`;
+}
+
+/** "14 days ahead", "on the day" */
+export function formatDaysAhead({ days_ahead }: HouseRules): string {
+  return days_ahead === 0 ? 'on the day' : `${countOf(days_ahead, 'day')} ahead`;
+}

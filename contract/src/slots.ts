@@ -1,65 +1,69 @@
-import { BOOKING_DAYS_AHEAD, KIOSK_PERIODS } from './booking-rules';
 import {
   type Calendar,
   MINUTE,
   type Moment,
   type Span,
   minutesIn,
+  overlaps,
   shiftDate,
   toInstant,
   toMillis,
   weekdayOf,
 } from './calendar';
 import type { OpeningHours, ResourceType } from './complex';
+import { DEFAULT_RULES, type HouseRules } from './house-rules';
 
 export type Slot = Readonly<Span & { time: string }>;
 
-export type Timetable = { readonly calendar: Calendar; readonly hours: readonly OpeningHours[] };
+export type Timetable = {
+  readonly calendar: Calendar;
+  readonly hours: readonly OpeningHours[];
+  readonly rules?: HouseRules;
+};
 
-type DayPlan = Record<ResourceType, readonly Slot[]> & { open: Span | null };
+const MAX_KEPT_DAYS = 800;
 
-const CLOSED: DayPlan = { open: null, court: [], kiosk: [] };
-const MAX_KEPT_DAYS = 400;
-
-function planDay({ calendar, hours }: Timetable, date: string): DayPlan {
-  const weekday = weekdayOf(date);
-  const day = hours.find((other) => other.weekday === weekday);
-  if (!day) return CLOSED;
-  const open = {
-    starts_at: calendar.instantOf(date, day.opens),
-    ends_at: calendar.instantOf(day.closes <= day.opens ? shiftDate(date, 1) : date, day.closes),
-  };
-  const step = day.slot_minutes * MINUTE;
-  return {
-    open,
-    court: Array.from({ length: Math.floor(minutesIn(open) / day.slot_minutes) }, (_, index) => {
-      const start = Date.parse(open.starts_at) + index * step;
-      return { starts_at: toInstant(start), ends_at: toInstant(start + step), time: calendar.timeOf(start) };
-    }),
-    kiosk: KIOSK_PERIODS.map(({ from, to }) => ({
-      starts_at: calendar.instantOf(date, from),
-      ends_at: calendar.instantOf(date, to),
-      time: from,
-    })),
+/** Remembers what is worked out for a day: every booking and search asks about the same few. */
+export function perDay<Source extends object, T>(
+  compute: (source: Source, date: string) => T,
+): (source: Source, date: string) => T {
+  const kept = new WeakMap<Source, Map<string, T>>();
+  return (source, date) => {
+    const days = kept.get(source) ?? new Map<string, T>();
+    if (days.has(date)) return days.get(date) as T;
+    if (days.size >= MAX_KEPT_DAYS) days.clear();
+    const value = compute(source, date);
+    kept.set(source, days.set(date, value));
+    return value;
   };
 }
 
-/** Every booking and search asks about the same few days. */
-const plans = new WeakMap<Timetable, Map<string, DayPlan>>();
+export function hoursOn({ hours }: Timetable, date: string): OpeningHours | undefined {
+  const weekday = weekdayOf(date);
+  return hours.find((day) => day.weekday === weekday);
+}
 
-function planOf(timetable: Timetable, date: string): DayPlan {
-  const days = plans.get(timetable) ?? new Map<string, DayPlan>();
-  const kept = days.get(date);
-  if (kept) return kept;
-  if (days.size >= MAX_KEPT_DAYS) days.clear();
-  const plan = planDay(timetable, date);
-  plans.set(timetable, days.set(date, plan));
-  return plan;
+function spanFrom(calendar: Calendar, date: string, from: string, to: string): Span {
+  return {
+    starts_at: calendar.instantOf(date, from),
+    ends_at: calendar.instantOf(to <= from ? shiftDate(date, 1) : date, to),
+  };
 }
 
 /** From opening to closing, which may be after midnight. Null on a closed day. */
-export function openSpan(timetable: Timetable, date: string): Readonly<Span> | null {
-  return planOf(timetable, date).open;
+export const openSpan = perDay((timetable: Timetable, date): Readonly<Span> | null => {
+  const day = hoursOn(timetable, date);
+  return day ? spanFrom(timetable.calendar, date, day.opens, day.closes) : null;
+});
+
+/**
+ * Two times of a day as the complex means them. Where Friday closes at 02:00, Friday's 01:00 is early on
+ * Saturday. An end at or before the start is on the next day.
+ */
+export function spanOn(timetable: Timetable, date: string, from: string, to: string): Span {
+  const day = hoursOn(timetable, date);
+  const isAfterMidnight = day && day.closes <= day.opens && from < day.closes;
+  return spanFrom(timetable.calendar, isAfterMidnight ? shiftDate(date, 1) : date, from, to);
 }
 
 /** The day under which a moment is listed: 00:30 belongs to yesterday while yesterday's hours still run. */
@@ -70,12 +74,33 @@ export function openingDateOf(timetable: Timetable, moment: Moment): string {
   return lateHours && toMillis(moment) < Date.parse(lateHours.ends_at) ? yesterday : date;
 }
 
+const courtSlotsOn = perDay((timetable: Timetable, date): readonly Slot[] => {
+  const [day, open] = [hoursOn(timetable, date), openSpan(timetable, date)];
+  if (!day || !open) return [];
+  const step = day.slot_minutes * MINUTE;
+  return Array.from({ length: Math.floor(minutesIn(open) / day.slot_minutes) }, (_, index) => {
+    const start = Date.parse(open.starts_at) + index * step;
+    const time = timetable.calendar.timeOf(start);
+    return { starts_at: toInstant(start), ends_at: toInstant(start + step), time };
+  });
+});
+
+/** The kiosk periods that overlap a day's opening hours, in order. */
+export const periodsOn = perDay((timetable: Timetable, date): readonly (Slot & { name: string })[] => {
+  const open = openSpan(timetable, date);
+  return (timetable.rules ?? DEFAULT_RULES).kiosk_periods
+    .map(({ name, from, to }) => ({ ...spanOn(timetable, date, from, to), time: from, name }))
+    .filter((period) => open && overlaps(period, open) && minutesIn(period) > 0)
+    .filter((period) => openingDateOf(timetable, period.starts_at) === date)
+    .sort((a, b) => a.starts_at.localeCompare(b.starts_at));
+});
+
 export function slotsOn(timetable: Timetable, type: ResourceType, date: string): Slot[] {
-  return [...planOf(timetable, date)[type]];
+  return [...(type === 'court' ? courtSlotsOn : periodsOn)(timetable, date)];
 }
 
-export function lastBookableDate({ calendar }: Timetable, now: number): string {
-  return shiftDate(calendar.dateOf(now), BOOKING_DAYS_AHEAD);
+export function lastBookableDate({ calendar, rules }: Timetable, now: number): string {
+  return shiftDate(calendar.dateOf(now), (rules ?? DEFAULT_RULES).days_ahead);
 }
 
 /** The days that players can book, first the one whose hours run now. */

@@ -46,3 +46,8 @@ export function formatLength(minutes: number): string {
   const hours = Math.floor(minutes / 60);
   return minutes % 60 === 0 ? countOf(hours, 'hour') : `${hours} h ${minutes % 60} min`;
 }
+
+/** "lunch or evening", "1 hour, 1 h 30 min or 2 hours" */
+export function formatChoices(choices: readonly string[]): string {
+  return [choices.slice(0, -1).join(', '), choices.at(-1)].filter(Boolean).join(' or ');
+}

@@ -5,6 +5,7 @@ import {
   availabilityRoutes,
   bookingRoutes,
   calendarFromOffsets,
+  catalogOf,
   slotsOn,
 } from '@sports-complex/contract';
 import { act } from '@testing-library/react-native';
@@ -12,7 +13,7 @@ import { fakeServer } from './fake-server';
 import { COMPLEX, DESK_BOOKING } from './fixtures';
 
 export const [PADEL_1, PADEL_2] = COMPLEX.courts;
-export const TIMETABLE = { calendar: calendarFromOffsets(COMPLEX.utc_offsets), hours: COMPLEX.hours };
+export const TIMETABLE = catalogOf(COMPLEX, calendarFromOffsets(COMPLEX.utc_offsets));
 export const BOOKING: Booking = DESK_BOOKING;
 export const SLOT = { resource_id: PADEL_1.id, starts_at: BOOKING.starts_at, ends_at: BOOKING.ends_at };
 

@@ -1,7 +1,9 @@
 import {
   type Calendar,
+  type Catalog,
   type Complex,
   calendarFromOffsets,
+  catalogOf,
   complexRoutes,
   formatMoney,
 } from '@sports-complex/contract';
@@ -9,7 +11,7 @@ import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { type ReactNode, createContext, use, useMemo } from 'react';
 import { call, useNow } from '@/api';
 
-type Loaded = { complex: Complex; calendar: Calendar; money: (cents: number) => string };
+type Loaded = { complex: Complex; catalog: Catalog; money: (cents: number) => string };
 
 const ComplexContext = createContext<Loaded | null>(null);
 
@@ -21,7 +23,7 @@ export function ComplexProvider({ complex, children }: { complex: Complex; child
   const loaded = useMemo(
     () => ({
       complex,
-      calendar: calendarFromOffsets(complex.utc_offsets),
+      catalog: catalogOf(complex, calendarFromOffsets(complex.utc_offsets)),
       money: (cents: number) => formatMoney(cents, complex.currency),
     }),
     [complex],
@@ -39,8 +41,13 @@ export function useComplex(): Complex {
   return useLoaded().complex;
 }
 
+/** The complex in the form that offers, quotes and slots are worked out from. */
+export function useCatalog(): Catalog {
+  return useLoaded().catalog;
+}
+
 export function useCalendar(): Calendar {
-  return useLoaded().calendar;
+  return useCatalog().calendar;
 }
 
 export function useMoney(): (cents: number) => string {

@@ -1,1 +1,9 @@
-export { ComplexProvider, useCalendar, useComplex, useComplexQuery, useMoney, useToday } from './context';
+export {
+  ComplexProvider,
+  useCalendar,
+  useCatalog,
+  useComplex,
+  useComplexQuery,
+  useMoney,
+  useToday,
+} from './context';

@@ -32,8 +32,12 @@ const dayCache = perServer(({ signals }) => {
   return cache;
 });
 
+export async function today(services: Services): Promise<string> {
+  return openingDateOf(await readCatalog(services), services.clock.now());
+}
+
 async function readDay(services: Services, wanted: string | undefined): Promise<CachedDay> {
-  const date = wanted ?? openingDateOf(await readCatalog(services), services.clock.now());
+  const date = wanted ?? (await today(services));
   const cache = dayCache(services);
   const day = await cache.get(date, async () => ({
     ...(await loadDay(services.db, await readCatalog(services), date, services.clock.now())),
@@ -64,4 +68,10 @@ export async function courtGridReply(
     new PreparedJson({ ...grid, courts: grid.courts.filter((court) => !sport || court.sport === sport) });
   replies.set(sport, reply);
   return reply;
+}
+
+/** A block's reason can name people, so visitors aren't given it. */
+export async function visitorsGrid(services: Services, date?: string, sport?: Sport): Promise<CourtGrid> {
+  const { value: grid } = await courtGridReply(services, date, sport);
+  return { ...grid, blocks: grid.blocks.map((block) => ({ ...block, reason: '' })) };
 }

@@ -1,5 +1,6 @@
+export { acceptOrder } from './accept';
 export { announceCells, announceEffectOf, announceVacated } from './announce';
 export { type FreePlace, findFreePlaces, nearestFreePlaces } from './free-places';
 export { readCourtGrid, readKioskGrid } from './grids';
-export { type Occupancy, type Occupant, loadOccupancy } from './occupancy';
+export { type Occupancy, type Occupant, loadOccupancy, loadSurroundings } from './occupancy';
 export { availabilityFeature } from './routes';

@@ -1,5 +1,5 @@
-import { type Place, type SlotStatus, type Span, overlaps, toInstant } from '@sports-complex/contract';
-import { sql } from 'kysely';
+import { DAY, type Place, type SlotStatus, type Span, overlaps, toInstant } from '@sports-complex/contract';
+import { type RawBuilder, sql } from 'kysely';
 import { PLAN_ONCE } from '../db/queries';
 import type { Db } from '../db/schema';
 
@@ -12,8 +12,8 @@ export type Occupant = Place & {
   reason: string | null;
 };
 
-/** No booking is longer, which bounds the index scan. */
-const LONGEST_BOOKING = sql`interval '8 hours'`;
+/** A booking lies in one day's opening hours, which a clock change can stretch. That bounds the index scan. */
+const LONGEST_BOOKING = sql`interval '26 hours'`;
 const PRECEDENCE: SlotStatus[] = ['free', 'held', 'booked', 'blocked'];
 
 /** What stands on some places at one moment. A lapsed hold is free, swept or not. */
@@ -41,9 +41,13 @@ export class Occupancy {
     else this.#byResource.set(occupant.resource_id, [occupant]);
   }
 
+  on(resourceId: string): readonly Occupant[] {
+    return this.#byResource.get(resourceId) ?? [];
+  }
+
   statusOf(resourceId: string, span: Span, ignoredId?: string): SlotStatus {
     let status: SlotStatus = 'free';
-    for (const occupant of this.#byResource.get(resourceId) ?? []) {
+    for (const occupant of this.on(resourceId)) {
       if (occupant.id === ignoredId || !overlaps(occupant, span)) continue;
       if (PRECEDENCE.indexOf(occupant.status) > PRECEDENCE.indexOf(status)) status = occupant.status;
     }
@@ -51,15 +55,20 @@ export class Occupancy {
   }
 }
 
+function asRows(places: Place[]): RawBuilder<unknown> {
+  const bare = places.map(({ resource_id, starts_at, ends_at }) => ({ resource_id, starts_at, ends_at }));
+  return sql`json_to_recordset(${JSON.stringify(bare)})
+    as wanted (resource_id uuid, starts_at timestamptz, ends_at timestamptz)`;
+}
+
 /** One statement, so that the revision is that of the rows. */
-export async function loadOccupancy(db: Db, places: Place[], now: number): Promise<Occupancy> {
+async function loadWithin(db: Db, wanted: RawBuilder<unknown>, now: number): Promise<Occupancy> {
   // OFFSET 0 keeps each look-up on its index even when the planner has no statistics.
   const { rows } = await sql<{ revision: number } & (Occupant | { id: null })>`
     ${PLAN_ONCE} select revision.value as revision, found.*
     from revision left join (
       select occupant.*
-      from json_to_recordset(${JSON.stringify(places)})
-        as wanted (resource_id uuid, starts_at timestamptz, ends_at timestamptz),
+      from ${wanted},
       lateral (
         select id, resource_id, starts_at, ends_at, case status when 'held' then status else 'booked' end as status,
           hold_expires_at, null::uuid as series_id, null as reason
@@ -76,4 +85,26 @@ export async function loadOccupancy(db: Db, places: Place[], now: number): Promi
     ) as found on true`.execute(db);
   const distinct = new Map(rows.flatMap((row) => (row.id === null ? [] : [[row.id, row] as const])));
   return new Occupancy(distinct.values(), rows[0]?.revision ?? 0, now);
+}
+
+/** What overlaps these places. */
+export function loadOccupancy(db: Db, places: Place[], now: number): Promise<Occupancy> {
+  return loadWithin(db, asRows(places), now);
+}
+
+/** All that bears on orders for these places: what shares their slots, and on a court that avoids gaps its day. */
+export function loadSurroundings(db: Db, places: Place[], now: number): Promise<Occupancy> {
+  // The rules refuse the rest, and looking them up could read years of history.
+  const possible = places.filter(
+    ({ starts_at, ends_at }) => starts_at < ends_at && Date.parse(ends_at) - Date.parse(starts_at) < 2 * DAY,
+  );
+  const widened = sql`(
+    select resource_id, starts_at - reach as starts_at, ends_at + greatest(reach, interval '2 hours') as ends_at
+    from ${asRows(possible)},
+    lateral (
+      select case when avoid_gaps then ${LONGEST_BOOKING} else interval '0' end as reach
+      from resources where id = wanted.resource_id offset 0
+    ) as court
+  ) as wanted`;
+  return loadWithin(db, widened, now);
 }

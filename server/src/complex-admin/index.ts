@@ -3,14 +3,21 @@ import { write } from '../core/write';
 import { onePage } from '../db/paging';
 import { consentOf } from '../desk';
 import type { Feature } from '../http/feature';
+import { setPrices } from './prices';
 import { addResource, changeResource } from './resources';
-import { changeDetails, setHours } from './timetable';
+import { changeDetails, setHours, setRules } from './timetable';
 
 export const complexAdminFeature: Feature = {
   name: 'complex-admin',
   routes(route, services) {
     route(complexRoutes.update, (call) =>
       write(services, (tx) => changeDetails(tx, consentOf(call), call.body)),
+    );
+    route(complexRoutes.setRules, (call) =>
+      write(services, (tx) => setRules(tx, consentOf(call), call.body)),
+    );
+    route(complexRoutes.setPrices, async ({ body }) =>
+      onePage(await write(services, (tx) => setPrices(tx, body.items))),
     );
     route(complexRoutes.setHours, async (call) =>
       onePage(await write(services, (tx) => setHours(tx, consentOf(call), call.body.items))),

@@ -1,5 +1,6 @@
 import {
-  type ComplexDetails,
+  type ComplexProfile,
+  type HouseRules,
   type OpeningHours,
   type Place,
   WEEKDAY_NAMES,
@@ -38,7 +39,7 @@ function checkWeek(week: OpeningHours[]): void {
 function fitsHours(catalog: Catalog, booking: Place): boolean {
   const spans =
     catalog.resources.get(booking.resource_id)?.type === 'kiosk'
-      ? slotsOn(catalog, 'kiosk', catalog.calendar.dateOf(booking.starts_at))
+      ? slotsOn(catalog, 'kiosk', openingDateOf(catalog, booking.starts_at))
       : [openSpan(catalog, openingDateOf(catalog, booking.starts_at))];
   return spans.some((span) => span && contains(span, booking));
 }
@@ -72,12 +73,27 @@ export async function setHours(tx: Write, consent: Consent, week: OpeningHours[]
 export async function changeDetails(
   tx: Write,
   consent: Consent,
-  changes: Partial<ComplexDetails>,
-): Promise<ComplexDetails> {
+  changes: Partial<ComplexProfile>,
+): Promise<ComplexProfile> {
   const before = await catalogIn(tx);
-  const details = checkDetails({ ...before, ...changes });
+  const details = { ...changes, ...checkDetails({ ...before, ...changes }) };
   const save = (): Promise<unknown> => tx.db.updateTable('complex').set(details).execute();
   if (details.time_zone === before.time_zone) await save().then(() => catalogChanged(tx));
   else await changeTimetable(tx, consent, save);
-  return details;
+  return catalogIn(tx);
+}
+
+export async function setRules(
+  tx: Write,
+  consent: Consent,
+  changes: Partial<HouseRules>,
+): Promise<HouseRules> {
+  const rules = { ...(await catalogIn(tx)).rules, ...changes };
+  await changeTimetable(tx, consent, () =>
+    tx.db
+      .updateTable('complex')
+      .set({ rules: JSON.stringify(rules) })
+      .execute(),
+  );
+  return rules;
 }

@@ -1,4 +1,10 @@
-import type { ComplexDetails, Court, Kiosk, OpeningHours, Timetable } from '@sports-complex/contract';
+import {
+  DEFAULT_RULES,
+  type OpeningHours,
+  type Resource,
+  type Catalog as SharedCatalog,
+  catalogOf,
+} from '@sports-complex/contract';
 import { type Selectable, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { LiveCache } from '../core/live-cache';
@@ -9,57 +15,55 @@ import { PLAN_ONCE } from '../db/queries';
 import type { Db, Tables } from '../db/schema';
 import { calendarOf } from './calendar';
 
-export type Resource = (Court & { type: 'court' }) | (Kiosk & { type: 'kiosk'; sport: null });
+export type { Resource };
 
-/** The complex as staff have set it up. Courts and kiosks are in name order, switched-off ones included. */
-export type Catalog = ComplexDetails &
-  Timetable & {
-    isSetUp: boolean;
-    courts: (Resource & { type: 'court' })[];
-    kiosks: (Resource & { type: 'kiosk' })[];
-    resources: ReadonlyMap<string, Resource>;
-  };
-
-const BEFORE_SET_UP: ComplexDetails = { name: 'Sports complex', time_zone: 'UTC', currency: 'USD' };
-const nameOrder = new Intl.Collator('en', { numeric: true });
+export type Catalog = SharedCatalog & { isSetUp: boolean };
 
 type Stored = {
-  details: ComplexDetails | null;
+  details: Selectable<Tables['complex']> | null;
   hours: OpeningHours[];
   rows: Selectable<Tables['resources']>[];
 };
 
+const BEFORE_SET_UP: NonNullable<Stored['details']> = {
+  name: 'Sports complex',
+  time_zone: 'UTC',
+  currency: 'USD',
+  address: null,
+  phone: null,
+  rules: {},
+  prices: [],
+};
+const nameOrder = new Intl.Collator('en', { numeric: true });
+
 const SELECT_STORED = sql<{ json: string }>`
   ${PLAN_ONCE} select json_build_object(
-    'details', (select json_build_object('name', name, 'time_zone', time_zone, 'currency', currency) from complex),
+    'details', (select to_json(complex) from complex),
     'hours', (select coalesce(json_agg(opening_hours order by weekday), '[]') from opening_hours),
     'rows', (select coalesce(json_agg(resources), '[]') from resources where not retired)
   )::text as json`;
 
-function catalogOf({ details, hours, rows }: Stored): Catalog {
-  const resources = rows
-    .sort((a, b) => nameOrder.compare(a.name, b.name))
-    .map(({ id, name, active, sport, capacity, rate_cents }): Resource =>
+function fromStored({ details, hours, rows }: Stored): Catalog {
+  const { name, time_zone, currency, address, phone, rules, prices } = details ?? BEFORE_SET_UP;
+  rows.sort((a, b) => nameOrder.compare(a.name, b.name));
+  const courts = rows.flatMap(
+    ({ id, name, active, sport, rate_cents, lengths_minutes, avoid_gaps, covered }) =>
       sport
-        ? { type: 'court', id, name, active, sport, price_per_hour_cents: rate_cents }
-        : { type: 'kiosk', id, name, active, sport, capacity: capacity ?? 0, price_cents: rate_cents },
-    );
-  const complex = details ?? BEFORE_SET_UP;
-  return {
-    ...complex,
-    isSetUp: details !== null,
-    calendar: calendarOf(complex.time_zone),
-    hours,
-    courts: resources.filter((resource) => resource.type === 'court'),
-    kiosks: resources.filter((resource) => resource.type === 'kiosk'),
-    resources: new Map(resources.map((resource) => [resource.id, resource])),
-  };
+        ? { id, name, active, sport, price_per_hour_cents: rate_cents, lengths_minutes, avoid_gaps, covered }
+        : [],
+  );
+  const kiosks = rows.flatMap(({ id, name, active, capacity, rate_cents }) =>
+    capacity ? { id, name, active, capacity, price_cents: rate_cents } : [],
+  );
+  const profile = { name, time_zone, currency, address, phone };
+  const complex = { ...profile, rules: { ...DEFAULT_RULES, ...rules }, prices, hours, courts, kiosks };
+  return { ...catalogOf(complex, calendarOf(time_zone)), isSetUp: details !== null };
 }
 
 /** The same stored text gives the same object, so that the slots worked out from it are kept. */
 const catalogs = new LRUCache<string, Catalog>({
   max: 4,
-  memoMethod: (json) => catalogOf(JSON.parse(json) as Stored),
+  memoMethod: (json) => fromStored(JSON.parse(json) as Stored),
 });
 
 async function loadCatalog(db: Db): Promise<Catalog> {

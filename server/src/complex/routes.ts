@@ -1,4 +1,4 @@
-import { complexRoutes } from '@sports-complex/contract';
+import { type Complex, complexRoutes } from '@sports-complex/contract';
 import { onePage } from '../db/paging';
 import type { Feature } from '../http/feature';
 import { utcOffsetsAround } from './calendar';
@@ -7,14 +7,12 @@ import { readCatalog } from './catalog';
 export const complexFeature: Feature = {
   name: 'complex',
   routes(route, services) {
-    route(complexRoutes.read, async () => {
+    async function readComplex(): Promise<Complex> {
       const catalog = await readCatalog(services);
-      return {
-        ...catalog,
-        hours: [...catalog.hours],
-        utc_offsets: utcOffsetsAround(catalog.time_zone, services.clock.now()),
-      };
-    });
+      return { ...catalog, utc_offsets: utcOffsetsAround(catalog.time_zone, services.clock.now()) };
+    }
+    route(complexRoutes.read, readComplex);
+    route(complexRoutes.readAsVisitor, readComplex);
     route(complexRoutes.courts, async () =>
       onePage((await readCatalog(services)).courts.filter(({ active }) => active)),
     );

@@ -1,4 +1,5 @@
-import { MEMBERS, PARTIES_ONLY, STAFF, complex, idOf, place, span } from './common';
+import { DEFAULT_RULES } from '@sports-complex/contract';
+import { ANYONE, MEMBERS, PARTIES_ONLY, STAFF, complex, idOf, place, span } from './common';
 
 const court = { name: 'Sand 1', sport: 'beach_tennis', price_per_hour_cents: 3000 };
 const kiosk = { name: 'Kiosk 3', capacity: 8, price_cents: 3000 };
@@ -12,6 +13,11 @@ export const makers = {
 
 export const routes = {
   'GET /complex': [MEMBERS],
+  'GET /public/complex': [ANYONE],
+  'GET /public/availability': [ANYONE],
+  'GET /offers': [MEMBERS, { query: { sport: 'padel', minutes: 60 } }],
+  'PATCH /admin/rules': [STAFF, { body: DEFAULT_RULES }],
+  'PUT /admin/prices': [STAFF, { body: { items: [] } }],
   'GET /courts': [MEMBERS],
   'GET /kiosks': [MEMBERS],
   'GET /availability': [MEMBERS],

@@ -1,0 +1,80 @@
+import { MINUTE, type Span, minutesOfDay, weekdayOf } from './calendar';
+import type { Catalog, Court, PriceRow } from './complex';
+
+const MINUTES_IN_DAY = 24 * 60;
+/** Clocks change only on a quarter hour, so within one the wall clock runs evenly. */
+const QUARTER_HOUR = 15 * MINUTE;
+
+export type Rate = { price_per_hour_cents: number; label: string | null };
+
+/** From and to are milliseconds. */
+type Interval = { from: number; to: number };
+export type RatedInterval = Interval & Rate;
+
+/** A row that ends at or before its start runs on past midnight, and so 00:00–00:00 is the whole day. */
+function rowCovers({ from, to }: PriceRow, time: string): boolean {
+  return from < to ? from <= time && time < to : from <= time || time < to;
+}
+
+/** The hourly price of a court at a time of the day that opens on `weekday`. Later rows win. */
+export function rateAt(prices: readonly PriceRow[], court: Court, weekday: number, time: string): Rate {
+  const row = prices.findLast(
+    (row) => rowCovers(row, time) && row.weekdays.includes(weekday) && row.court_ids.includes(court.id),
+  );
+  return { price_per_hour_cents: (row ?? court).price_per_hour_cents, label: row?.label ?? null };
+}
+
+/** Cuts a span wherever a price could change, and gives each piece's wall-clock start. */
+function piecesOf({ calendar, prices }: Catalog, span: Span): (Interval & { time: string })[] {
+  const [start, end] = [Date.parse(span.starts_at), Date.parse(span.ends_at)];
+  if (prices.length === 0) return [{ from: start, to: end, time: '00:00' }];
+  const edges = prices.flatMap(({ from, to }) => [minutesOfDay(from), minutesOfDay(to)]);
+  const pieces = [];
+  for (let from = start; from < end;) {
+    const time = calendar.timeOf(from);
+    const minute = minutesOfDay(time);
+    const waits = edges.map((edge) => (edge > minute ? edge : edge + MINUTES_IN_DAY) - minute);
+    const to = Math.min(end, from + Math.min(...waits) * MINUTE, from - (from % QUARTER_HOUR) + QUARTER_HOUR);
+    pieces.push({ from, to, time });
+    from = to;
+  }
+  return pieces;
+}
+
+/** Any court's rates, in order, over a span of the day that opens on `date`. */
+export function ratesOver(catalog: Catalog, date: string, span: Span): (court: Court) => RatedInterval[] {
+  const weekday = weekdayOf(date);
+  const pieces = piecesOf(catalog, span);
+  return (court) => {
+    const rows = catalog.prices.filter(({ court_ids }) => court_ids.includes(court.id));
+    const rates: RatedInterval[] = [];
+    for (const { from, to, time } of pieces) {
+      const rate = rateAt(rows, court, weekday, time);
+      const last = rates.at(-1);
+      if (last?.price_per_hour_cents === rate.price_per_hour_cents && last.label === rate.label) last.to = to;
+      else rates.push({ from, to, ...rate });
+    }
+    return rates;
+  };
+}
+
+const smallestUnits = new Map<string, number>();
+
+function smallestUnitOf(currency: string): number {
+  if (!smallestUnits.has(currency)) {
+    const format = new Intl.NumberFormat('en', { style: 'currency', currency });
+    smallestUnits.set(currency, format.resolvedOptions().maximumFractionDigits === 0 ? 100 : 1);
+  }
+  return smallestUnits.get(currency) ?? 1;
+}
+
+/** Minute by minute, and rounded once. */
+export function costOf(rates: RatedInterval[], { from, to }: Interval, currency: string): number {
+  let centMinutes = 0;
+  for (const rate of rates) {
+    const minutes = (Math.min(to, rate.to) - Math.max(from, rate.from)) / MINUTE;
+    if (minutes > 0) centMinutes += minutes * rate.price_per_hour_cents;
+  }
+  const unit = smallestUnitOf(currency);
+  return Math.round(centMinutes / (60 * unit)) * unit;
+}
