@@ -15,7 +15,7 @@ export type DayOffer = Offer & {
   /** Its start on the complex's clock. */
   time: string;
   /** The time beside it that would then be too short for another game. */
-  wasted_minutes: number;
+  wasted_minutes?: number;
 };
 
 export type OfferFilter = {
@@ -73,9 +73,7 @@ function offersOf(catalog: Catalog, occupied: Occupied, resource: Resource, sear
       .filter(
         (period) => !isTooLateToBook(period, now, false) && !taken.some((span) => overlaps(span, period)),
       )
-      .map((period) =>
-        offerOf(resource, period, { date, ends_at: period.ends_at, price_cents, wasted_minutes: 0 }),
-      );
+      .map((period) => offerOf(resource, period, { date, ends_at: period.ends_at, price_cents }));
   }
 
   const { starts, rates, instantAt } = tariffOn(catalog, date);
@@ -130,7 +128,7 @@ export function longerOffers(catalog: Catalog, occupied: Occupied, moving: Movin
       const verdict = judgeOrder(catalog, occupied, { resource_id, starts_at, ends_at, moving }, { now });
       if (verdict.refusal) return [];
       const slot = { starts_at, ends_at, time: catalog.calendar.timeOf(starts_at) };
-      return offerOf(court, slot, { date, ends_at, price_cents: verdict.price_cents, wasted_minutes: 0 });
+      return offerOf(court, slot, { date, ends_at, price_cents: verdict.price_cents });
     });
 }
 
@@ -141,7 +139,9 @@ export function bestOffer<O extends DayOffer>(
 ): O | undefined {
   return (
     offers.find(({ resource_id }) => resource_id === usualCourtId) ??
-    [...offers].sort((a, b) => a.price_cents - b.price_cents || a.wasted_minutes - b.wasted_minutes)[0]
+    [...offers].sort(
+      (a, b) => a.price_cents - b.price_cents || (a.wasted_minutes ?? 0) - (b.wasted_minutes ?? 0),
+    )[0]
   );
 }
 

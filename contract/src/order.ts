@@ -116,11 +116,9 @@ function whyNotCourt(asked: Case, court: Court): OrderRefusal | null {
   const refusal = whyNotLength(asked, court) ?? whyTooLate(asked, firstSlot ?? order);
   if (refusal) return refusal;
 
-  const staysPut = keepsStart && moving.resource_id === court.id;
-  if (staysPut && order.ends_at <= moving.ends_at) return null;
-  // What ends before a game that stays put may share its first slot, but is not in its way.
-  const taken =
-    staysPut && !firstSlot ? asked.taken.filter((span) => span.ends_at > order.starts_at) : asked.taken;
+  if (keepsStart && moving.resource_id === court.id && contains(moving, order)) return null;
+  // A game off the slots can share its first one with the game before.
+  const taken = firstSlot ? asked.taken : asked.taken.filter((span) => span.ends_at > order.starts_at);
   const { obstacle } = fitterOf(catalog, court, { date, taken, now })(
     Date.parse(order.starts_at),
     minutesIn(order),

@@ -13,9 +13,9 @@ import {
   summariseDay,
 } from '@sports-complex/contract';
 import { type UseQueryResult, useQueries, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useNow } from '@/api';
-import { useCalendar, useComplex } from '@/complex';
+import { useCatalog } from '@/complex';
 import { onServerMessage } from '@/realtime';
 import { type GridOf, fetchNearby, gridQuery } from './api';
 import { keepGridsLive } from './live-grids';
@@ -24,9 +24,7 @@ import { sharesSlot } from './slot-state';
 keepGridsLive();
 
 export function useTimetable(): Timetable {
-  const calendar = useCalendar();
-  const { hours } = useComplex();
-  return useMemo(() => ({ calendar, hours }), [calendar, hours]);
+  return useCatalog();
 }
 
 export function useGrid<T extends ResourceType>(type: T, date: string): UseQueryResult<GridOf<T>> {
