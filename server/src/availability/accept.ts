@@ -1,5 +1,5 @@
 import { type AcceptedOrder, type Orderer, type PlaceOrder, judgeOrder } from '@sports-complex/contract';
-import type { Catalog } from '../complex';
+import type { Catalog, Resource } from '../complex';
 import { ApiError } from '../core/errors';
 import type { Occupancy } from './occupancy';
 
@@ -11,10 +11,11 @@ export function acceptOrder(
   catalog: Catalog,
   occupancy: Occupancy,
   order: PlaceOrder,
-  { checkMember, ...orderer }: Orderer & { checkMember?: () => void },
+  { checkMember, ...orderer }: Orderer & { checkMember?: (resource: Resource) => void },
 ): AcceptedOrder {
   const verdict = judgeOrder(catalog, occupancy.on(order.resource_id), order, orderer);
-  if (!verdict.refusal || verdict.refusal.status === 409) checkMember?.();
+  const resource = catalog.resources.get(order.resource_id);
+  if (resource && (!verdict.refusal || verdict.refusal.status === 409)) checkMember?.(resource);
   if (!verdict.refusal) return verdict;
   const { status, code, message, details } = verdict.refusal;
   throw new ApiError(status, code, message, details);

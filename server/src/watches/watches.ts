@@ -68,7 +68,7 @@ export async function removeWatchesOf(tx: Write, userId: string): Promise<void> 
 }
 
 /** Tells each watcher, once, of a bookable slot among those that have just become free. */
-export async function fireWatches(tx: Write, freed: Place[]): Promise<void> {
+export async function fireWatches(tx: Write, freed: Place[], exceptUserId?: string | null): Promise<void> {
   const catalog = await catalogIn(tx);
   const lastDate = lastBookableDate(catalog, tx.now);
   const slots = freed
@@ -82,6 +82,7 @@ export async function fireWatches(tx: Write, freed: Place[]): Promise<void> {
     using json_to_recordset(${JSON.stringify(slots)}) as slot (resource_id uuid, starts_at timestamptz, ends_at timestamptz)
       join resources on resources.id = slot.resource_id
     where watches.sport = resources.sport and watches.starts_at <= slot.starts_at and slot.ends_at <= watches.ends_at
+      and watches.user_id is distinct from ${exceptUserId ?? null}
     returning watches.user_id, resources.name, slot.*`.execute(tx.db);
   const notices = new Map<string, Notice>();
   for (const { user_id, name, ...slot } of rows) {
