@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { toMillis } from './calendar';
 import { byId, cents, done, id, instant, line, pageOf, pageQuery, text } from './fields';
-import { paymentStatus } from './payments';
+import { balanceFields } from './payments';
 import { defineRoutes } from './route';
 import { sport } from './sports';
 import { player } from './users';
@@ -73,8 +73,8 @@ export const registration = z.object({
   user: player,
   partner: player.nullable(),
   status: registrationStatus,
-  payment_status: paymentStatus,
-  /** What was paid, or else what the event costs now. */
+  ...balanceFields,
+  /** A fee that was raised afterwards doesn't bind it. */
   fee_cents: cents,
   /** When an `invited` registration loses its place. */
   hold_expires_at: instant.nullable(),

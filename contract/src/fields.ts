@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export const MAX_AMOUNT_CENTS = 100_000_000;
+/** A thousand million whole units. */
+export const MAX_AMOUNT_CENTS = 100_000_000_000;
 export const PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
 

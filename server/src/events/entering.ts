@@ -52,6 +52,7 @@ export async function enter(
       partner_id: acceptedPartnerId,
       partner_accepted: acceptedPartnerId !== undefined,
       status: 'waitlisted',
+      price_cents: event.fee_cents,
       created_at: tx.instant,
     })
     .returning('id')

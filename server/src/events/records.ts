@@ -3,9 +3,7 @@ import {
   INVITE_HOLD_HOURS,
   type Page,
   type PageQuery,
-  type PaymentStatus,
   type Registration,
-  holdsPlace,
   toInstant,
 } from '@sports-complex/contract';
 import type { Expression, ExpressionBuilder, Selectable, SqlBool } from 'kysely';
@@ -13,6 +11,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { missing } from '../core/errors';
 import { positionKey, readCursor, toPage } from '../db/paging';
 import type { Db, Tables } from '../db/schema';
+import { feeBalance } from '../payments';
 
 export const INVITE_HOLD = INVITE_HOLD_HOURS * HOUR;
 
@@ -33,18 +32,13 @@ export function requireEvent(db: Db, id: string): Promise<EventRow> {
     .executeTakeFirstOrThrow(() => missing('event'));
 }
 
-function paymentStatusOf(row: Selectable<Tables['registrations']>, feeCents: number): PaymentStatus {
-  if (row.paid_cents !== null) return row.refunded ? 'refunded' : 'paid';
-  return feeCents > 0 && holdsPlace(row) ? 'pending' : 'none';
-}
-
 /** In the order of arrival. */
 export async function findEntries(db: Db, filter: Filter, limit?: number): Promise<Entry[]> {
   const rows = await db
     .selectFrom('registrations')
     .innerJoin('events', 'events.id', 'registrations.event_id')
     .selectAll('registrations')
-    .select(['title', 'format', 'starts_at', 'ends_at', 'registration_closes', 'fee_cents'])
+    .select(['title', 'format', 'starts_at', 'ends_at', 'registration_closes'])
     .select((eb) => {
       const players = eb.selectFrom('users').select(['users.id', 'name', 'photo_url']);
       const inLine = eb
@@ -67,8 +61,8 @@ export async function findEntries(db: Db, filter: Filter, limit?: number): Promi
     .execute();
   return rows.map((row) => ({
     ...row,
-    fee_cents: row.paid_cents ?? row.fee_cents,
-    payment_status: paymentStatusOf(row, row.fee_cents),
+    ...feeBalance(row),
+    fee_cents: row.price_cents,
     hold_expires_at:
       row.status === 'invited' && row.held_since
         ? toInstant(Math.min(Date.parse(row.held_since) + INVITE_HOLD, Date.parse(row.starts_at)))

@@ -1,30 +1,57 @@
 import { formatMoney } from '@sports-complex/contract';
 import { catalogIn } from '../complex';
 import type { PaymentService } from '../core/payment-service';
-import { postToLedger } from './ledger';
+import { readCredit } from './credit';
+import { onBill, record } from './movements';
 
 /** Pays from the account credit that staff add when a member pays them. */
 export const creditPayments: PaymentService = {
-  async charge(tx, payment) {
-    const charged = await postToLedger(tx, {
-      ...payment,
-      kind: 'charge',
-      amount_cents: -payment.amount_cents,
-    });
-    if (charged) return { status: 'paid' };
-    const { currency } = await catalogIn(tx);
-    const { credit_cents } = await tx.db
-      .selectFrom('users')
-      .select('credit_cents')
-      .where('id', '=', payment.user_id)
-      .executeTakeFirstOrThrow();
-    const [credit, due] = [credit_cents, payment.amount_cents].map((amount) => formatMoney(amount, currency));
-    return {
-      status: 'pending',
-      message: `You have ${credit} of credit and this costs ${due}. Ask the desk to add credit, or pay at the desk.`,
-    };
+  async pay(tx, { bill, payer_id, amount_cents, is_share }) {
+    const creditCents = await readCredit(tx.db, payer_id);
+    if (creditCents < amount_cents) {
+      const { currency } = await catalogIn(tx);
+      const [credit, due] = [creditCents, amount_cents].map((cents) => formatMoney(cents, currency));
+      return {
+        status: 'pending',
+        message: `You have ${credit} of credit and this costs ${due}. Ask the desk to add credit, or pay at the desk.`,
+      };
+    }
+    const reason = is_share ? 'share' : null;
+    await record(tx, [
+      {
+        ...onBill(bill),
+        kind: 'payment',
+        method: 'credit',
+        payer_id,
+        amount_cents,
+        reason,
+        made_by: payer_id,
+      },
+    ]);
+    return { status: 'paid' };
   },
-  async refund(tx, payments) {
-    await postToLedger(tx, ...payments.map((payment) => ({ ...payment, kind: 'refund' as const })));
+  charge(tx, { user_id, subject_id, amount_cents, description }) {
+    const bill = {
+      type: 'booking',
+      id: subject_id,
+      owner_id: user_id,
+      price_cents: 0,
+      paid_cents: 0,
+      description,
+    } as const;
+    return this.pay(tx, { bill, payer_id: user_id, amount_cents, is_share: false });
   },
+  refund: (tx, payments) =>
+    record(
+      tx,
+      payments.map((p) => ({
+        ...p,
+        kind: 'refund',
+        method: 'credit',
+        amount_cents: -p.amount_cents,
+        payer_id: p.user_id,
+        bill_type: 'booking',
+        bill_id: p.subject_id,
+      })),
+    ),
 };

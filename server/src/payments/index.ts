@@ -1,2 +1,20 @@
+export type { Bill } from '../core/payment-service';
+export { NOTHING_PAID, bookingBalance, feeBalance } from './balance';
+export { grantCredit, listLedger, mergeMoney, prepaidBy, writeOffCredit } from './credit';
 export { creditPayments } from './credit-payments';
-export { creditChangeFor, listLedger, postToLedger } from './ledger';
+export { listDebts, listDebtsOf, sumDebts } from './debts';
+export { type Payer, listPayments, payersOf, splitPaid } from './history';
+export { creditChangeFor, postToLedger } from './ledger';
+export { hasMovements } from './movements';
+export { payInApp } from './pay-in-app';
+export {
+  type Refund,
+  handBack,
+  refundAbovePrice,
+  refundAll,
+  refundNote,
+  refundPayers,
+  reversePayments,
+} from './refund';
+export { type Taking, notEnoughCredit, takePayments } from './take';
+export { readTaken, readTill, sumByMethod } from './till';

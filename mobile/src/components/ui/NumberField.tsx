@@ -43,7 +43,14 @@ function parseWhole(typed: string): number | null {
 export function MoneyField({ signed, ...field }: NumberFieldProps & { signed?: boolean }): ReactNode {
   // The decimal keypad has no minus sign.
   const keyboardType = signed ? 'numbers-and-punctuation' : 'decimal-pad';
-  return <ParsedField keyboardType={keyboardType} {...field} parse={parseMoney} format={formatAmount} />;
+  return (
+    <ParsedField
+      keyboardType={keyboardType}
+      {...field}
+      parse={(typed) => parseMoney(typed, 'USD')}
+      format={formatAmount}
+    />
+  );
 }
 
 export function NumberField(field: NumberFieldProps): ReactNode {

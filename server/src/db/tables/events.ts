@@ -1,5 +1,6 @@
 import type { EventFields, RegistrationStatus } from '@sports-complex/contract';
 import type { Generated } from 'kysely';
+import type { BillTotalsColumns } from './money';
 
 type EventsTable = EventFields & {
   id: Generated<string>;
@@ -8,7 +9,7 @@ type EventsTable = EventFields & {
   removed: Generated<boolean>;
 };
 
-type RegistrationsTable = {
+type RegistrationsTable = BillTotalsColumns & {
   id: Generated<string>;
   /** The order of arrival, which is the waitlist's order. */
   position: Generated<number>;
@@ -19,9 +20,10 @@ type RegistrationsTable = {
   status: RegistrationStatus;
   /** When it got its place. */
   held_since: string | null;
-  /** Null until the fee is paid. */
-  paid_cents: number | null;
-  refunded: Generated<boolean>;
+  /** The fee that binds it: the lowest that the event has asked since it was made. */
+  price_cents: number;
+  /** Staff have changed the event's time since it was made. */
+  time_changed: Generated<boolean>;
   created_at: string;
 };
 
