@@ -25,7 +25,7 @@ export async function record(tx: Write, movements: Movement[]): Promise<void> {
     .map((movement, position) => ({ id: crypto.randomUUID(), ...movement, position }));
   if (rows.length === 0) return;
   const day = openingDateOf(await catalogIn(tx), tx.now);
-  const given = sql`id, kind, method, amount_cents, payer_id, bill_type, bill_id, reverses_id, description, reason, made_by, idempotency_key`;
+  const given = sql`id, kind, method, amount_cents, payer_id, bill_type, bill_id, reverses_id, description, reason, made_by`;
   await sql`
     with moved as (
       insert into movements (${given}, day, created_at)

@@ -7,7 +7,7 @@ import { dueOn } from './balance';
 import { loadCredit } from './credit';
 import { type Movement, onBill, record } from './movements';
 
-export type Taking = Pick<Movement, 'id' | 'idempotency_key' | 'reason'> & {
+export type Taking = Pick<Movement, 'id' | 'reason'> & {
   bill: Bill;
   amount_cents: number;
   method: PaymentMethod;

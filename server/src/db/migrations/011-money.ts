@@ -19,7 +19,6 @@ create table movements (
   description text not null,
   reason text,
   made_by uuid references users,
-  idempotency_key text,
   day date not null,
   created_at timestamptz not null,
   till_cents bigint generated always as (case when method in ('credit', 'none') then 0 else amount_cents end) stored,
@@ -67,7 +66,7 @@ bill as (
 ),
 movement as (
   select gen_random_uuid() as id, kind, method, amount_cents, payer_id, type as bill_type, bill.id as bill_id, description,
-    null::uuid as made_by, null as idempotency_key, at, stage, 0 as turn
+    null::uuid as made_by, at, stage, 0 as turn
   from bill, lateral (values
     (1, 'payment', 'other', greatest(cents - credit_cents, 0)),
     (3, 'refund', 'none', case when to_pay_back then -cents else 0 end),
@@ -79,18 +78,17 @@ movement as (
     case when subject_id is not null then 'credit'
       when ledger.description = 'Balance closed when the account was deleted' then 'none' else 'other' end,
     case when subject_id is null then amount_cents else -amount_cents end, user_id, type, subject_id, ledger.description,
-    made_by, idempotency_key, created_at, 2, position
+    made_by, created_at, 2, position
   from ledger left join bill on bill.id = subject_id
 )
-insert into movements (id, kind, method, amount_cents, payer_id, bill_type, bill_id, description, made_by, idempotency_key, created_at, day)
-select id, kind, method, amount_cents, payer_id, bill_type, bill_id, description, made_by, idempotency_key, at,
+insert into movements (id, kind, method, amount_cents, payer_id, bill_type, bill_id, description, made_by, created_at, day)
+select id, kind, method, amount_cents, payer_id, bill_type, bill_id, description, made_by, at,
   wall::date - case when closes <= opens and wall::time < closes::time then 1 else 0 end
 from (select *, at at time zone (select name from zone) as wall from movement) as dated
   left join opening_hours on weekday = extract(dow from wall::date - 1)::int
 order by stage, turn, at;
 
 drop table ledger;
-create view ledger as select payer_id as user_id, credit_cents as amount_cents, idempotency_key from movements;
 `;
 
 const RUNNING_TOTALS = `
@@ -124,7 +122,6 @@ create index movements_by_bill on movements (bill_id) where bill_id is not null;
 create index movements_of_credit on movements (payer_id, position) where credit_cents <> 0;
 create index movements_by_day on movements (day, position);
 create unique index movements_reverse_once on movements (reverses_id) where reverses_id is not null;
-create unique index movements_by_key on movements (idempotency_key) where idempotency_key is not null;
 create trigger movements_are_append_only before update or delete on movements
   for each statement execute function refuse_change();
 

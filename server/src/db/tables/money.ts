@@ -27,8 +27,6 @@ type MovementsTable = Effects & {
   reason: MovementReason | null;
   /** Null when a deadline made it. */
   made_by: string | null;
-  /** Prefixed with the sender's id. */
-  idempotency_key: string | null;
   /** The till's day, stored so that later hours or another zone can't move it. */
   day: string;
   created_at: string;
@@ -36,5 +34,4 @@ type MovementsTable = Effects & {
 
 export type MoneyTables = {
   movements: MovementsTable;
-  ledger: { user_id: string; amount_cents: number; idempotency_key: string | null };
 };
