@@ -27,7 +27,9 @@ export type NotificationKind = z.output<typeof notificationKind>;
 export const notificationLink = z.discriminatedUnion('type', [
   place.extend({ type: z.literal('slot') }),
   z.object({ type: z.enum(['booking', 'event', 'challenge', 'match']), id }),
-  z.object({ type: z.enum(['credit', 'settings', 'events', 'assistant', 'deletions', 'members']) }),
+  z.object({
+    type: z.enum(['bookings', 'credit', 'settings', 'events', 'assistant', 'deletions', 'members']),
+  }),
 ]);
 export type NotificationLink = z.output<typeof notificationLink>;
 

@@ -10,7 +10,7 @@ import { openSession } from '../src/core/sessions';
 import { readSettings } from '../src/core/settings';
 import { write } from '../src/core/write';
 import { searchKey } from '../src/db/search-key';
-import { postToLedger } from '../src/payments';
+import { grantCredit } from '../src/payments';
 import { openTestDatabase, runAsReplica } from './database';
 import { connect } from './socket';
 
@@ -75,8 +75,7 @@ export async function startServer({ env = {}, database = undefined, standIn = un
         .values({ name, search_name: searchKey(name), email, role, created_at: tx.instant })
         .returning('id')
         .executeTakeFirstOrThrow();
-      const topUp = { kind: 'top_up', amount_cents: credit, description: 'Credit added' };
-      await postToLedger(tx, { ...topUp, user_id: id, made_by: null, subject_id: null });
+      await grantCredit(tx, [{ user_id: id, amount_cents: credit, description: 'Credit added' }], null);
       return { id, name, email, ...client(await openSession(tx, id)) };
     });
   }

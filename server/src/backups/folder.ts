@@ -1,19 +1,15 @@
 import { existsSync } from 'node:fs';
-import { readdir, rm } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { DAY, toInstant } from '@sports-complex/contract';
+import { toInstant } from '@sports-complex/contract';
 import type { Settings } from '../core/settings';
-
-const DAILY_BACKUPS_KEPT = 7;
-/** A day under 30, so that a deleted account has left every backup within 30 days. */
-const MAX_AGE = 29 * DAY;
 
 /** Follows a backup's name in the folder where it is being put together. */
 export const DRAFT_MARK = '.draft-';
 const NAME = /^(daily|manual|replaced)-(\d{4}-\d\d-\d\dT\d\d)-(\d\d)-(\d\d)Z\.tar\.gz(\.draft-\w+)?$/;
 
 type Kind = 'daily' | 'manual' | 'replaced';
-type Stored = { path: string; kind: Kind | 'draft'; takenAt: number };
+export type Stored = { path: string; kind: Kind | 'draft'; takenAt: number };
 
 function folderOf({ BACKUP_DIR, DATA_DIR }: Settings): string {
   return BACKUP_DIR ?? join(DATA_DIR, 'backups');
@@ -35,9 +31,7 @@ export async function listBackups(settings: Settings): Promise<Stored[]> {
   return stored.sort((a, b) => b.takenAt - a.takenAt);
 }
 
-export async function removeOldBackups(settings: Settings, now: number): Promise<void> {
-  const stored = await listBackups(settings);
-  const surplus = stored.filter(({ kind }) => kind === 'daily').slice(DAILY_BACKUPS_KEPT);
-  const expired = stored.filter(({ kind, takenAt }) => now - takenAt > (kind === 'draft' ? DAY : MAX_AGE));
-  for (const { path } of [...surplus, ...expired]) await rm(path, { recursive: true, force: true });
+export async function lastBackupAt(settings: Settings, now: number): Promise<string | null> {
+  const last = (await listBackups(settings)).find(({ kind, takenAt }) => kind !== 'draft' && takenAt <= now);
+  return last ? toInstant(last.takenAt) : null;
 }

@@ -1,56 +1,39 @@
-import { tzOffset } from '@date-fns/tz';
-import {
-  type Calendar,
-  DAY,
-  MINUTE,
-  type UtcOffset,
-  createCalendar,
-  toInstant,
-} from '@sports-complex/contract';
-import { LRUCache } from 'lru-cache';
+import { type Calendar, DAY, type UtcOffset, createCalendar, toInstant } from '@sports-complex/contract';
+import moment, { type MomentZone } from 'moment-timezone';
 
-/** Clocks change only on a quarter hour, so one slow `Intl` look-up serves all of it. */
-const QUARTER_HOUR = 15 * MINUTE;
+// The only source of zone data. Node's own is as old as that Node, and countries change their clocks.
+
 const OFFSET_REACH = 3 * 365 * DAY;
-/** No zone changes its clocks twice in this time. */
-const SCAN_STEP = 7 * DAY;
 
-const calendars = new LRUCache<string, Calendar>({
-  max: 20,
-  memoMethod(zone) {
-    const offsets = new LRUCache<number, number>({
-      max: 20_000,
-      memoMethod: (quarter) => tzOffset(zone, new Date(quarter * QUARTER_HOUR)),
-    });
-    return createCalendar((millis) => offsets.memo(Math.floor(millis / QUARTER_HOUR)));
-  },
-});
+/** The IANA name for a zone typed in any letter case, with spaces or underscores. */
+export function zoneNamed(typed: string): string | undefined {
+  const wanted = typed.replaceAll(' ', '_').toLowerCase();
+  return moment.tz.names().find((name) => name.toLowerCase() === wanted);
+}
+
+/** Release 1.0 also stored names that only `Intl` knows, such as PST. */
+function rulesOf(zone: string): MomentZone {
+  const rules =
+    moment.tz.zone(zone) ??
+    moment.tz.zone(new Intl.DateTimeFormat('en', { timeZone: zone }).resolvedOptions().timeZone);
+  if (!rules) throw new Error(`${zone} is not a time zone.`);
+  return rules;
+}
+
+/** The library counts minutes behind UTC. */
+function minutesAhead(rules: MomentZone, millis: number): number {
+  return 0 - Math.round(rules.utcOffset(millis));
+}
 
 export function calendarOf(zone: string): Calendar {
-  return calendars.memo(zone);
+  const rules = rulesOf(zone);
+  return createCalendar((millis) => minutesAhead(rules, millis));
 }
-
-function scanOffsets(zone: string, around: number): UtcOffset[] {
-  const offsetAt = (millis: number): number => tzOffset(zone, new Date(millis));
-  const start = around - OFFSET_REACH;
-  const offsets = [{ from: toInstant(start), minutes: offsetAt(start) }];
-  for (let moment = start; moment < around + OFFSET_REACH; moment += SCAN_STEP) {
-    const minutes = offsetAt(moment);
-    if (minutes === offsets.at(-1)?.minutes) continue;
-    // The library's own scan finds only the hour, and some zones change on the half hour.
-    let change = moment;
-    for (const step of [DAY, QUARTER_HOUR]) while (offsetAt(change - step) === minutes) change -= step;
-    offsets.push({ from: toInstant(change), minutes });
-  }
-  return offsets;
-}
-
-const offsetTables = new LRUCache<string, UtcOffset[]>({ max: 4 });
 
 /** The zone's offsets for some years either side of `now`. */
 export function utcOffsetsAround(zone: string, now: number): UtcOffset[] {
-  const today = Math.floor(now / DAY) * DAY;
-  const offsets = offsetTables.get(zone + today) ?? scanOffsets(zone, today);
-  offsetTables.set(zone + today, offsets);
-  return offsets;
+  const rules = rulesOf(zone);
+  const start = Math.floor(now / DAY) * DAY - OFFSET_REACH;
+  const changes = rules.untils.filter((moment) => moment > start && moment < start + 2 * OFFSET_REACH);
+  return [start, ...changes].map((from) => ({ from: toInstant(from), minutes: minutesAhead(rules, from) }));
 }

@@ -1,10 +1,11 @@
 import { DAY, MINUTE, toInstant } from '@sports-complex/contract';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Chore } from '../core/chore';
 import { LONGEST_SEND, MAIL_CONNECTIONS } from '../core/mailer';
 import type { Services } from '../core/services';
 import { noteTrouble } from '../core/troubles';
 import { type Write, write } from '../core/write';
-import type { Db } from '../db/schema';
+import type { Db, Tables } from '../db/schema';
 import { type Failure, tryMail } from './send-mail';
 
 /** One connection stays free for sign-in codes. */
@@ -15,7 +16,7 @@ const FIRST_DELAY = 15_000;
 const LONGEST_DELAY = 10 * MINUTE;
 const GIVE_UP_AFTER = DAY;
 /** Counted in tries, so that a clock that jumps gives nothing up. */
-export const MAX_TRIES = GIVE_UP_AFTER / LONGEST_DELAY;
+const MAX_TRIES = GIVE_UP_AFTER / LONGEST_DELAY;
 const MAX_SUBJECT_LENGTH = 110;
 
 type Taken = { position: number; tries: number; email: string | null; text: string };
@@ -30,16 +31,22 @@ function subjectOf(text: string): string {
     .replace(/[.,:;]?\s+\S*$/, '')}…`;
 }
 
+export function selectOutbox(
+  db: Db,
+): SelectQueryBuilder<Tables, 'outbox' | 'users' | 'notifications', object> {
+  return db
+    .selectFrom('outbox')
+    .innerJoin('users', 'users.id', 'outbox.user_id')
+    .innerJoin('notifications', (join) =>
+      join
+        .onRef('notifications.user_id', '=', 'outbox.user_id')
+        .onRef('notifications.position', '=', 'outbox.position'),
+    );
+}
+
 function nextDue(db: Db, now: number): Promise<Taken | undefined> {
   return (
-    db
-      .selectFrom('outbox')
-      .innerJoin('users', 'users.id', 'outbox.user_id')
-      .innerJoin('notifications', (join) =>
-        join
-          .onRef('notifications.user_id', '=', 'outbox.user_id')
-          .onRef('notifications.position', '=', 'outbox.position'),
-      )
+    selectOutbox(db)
       .select(['outbox.position', 'tries', 'email', 'text'])
       // A time further off than any delay was set by a clock that has since been put right.
       .where((eb) => eb('due_at', '<=', toInstant(now)).or('due_at', '>', toInstant(now + 2 * LONGEST_DELAY)))
@@ -55,7 +62,7 @@ async function takeNext(tx: Write): Promise<Taken | undefined> {
   if (!mail) return undefined;
   await tx.db
     .updateTable('outbox')
-    .set({ due_at: toInstant(tx.now + LEASE) })
+    .set({ is_taken: true, due_at: toInstant(tx.now + LEASE) })
     .where('position', '=', mail.position)
     .execute();
   return mail;
@@ -69,7 +76,12 @@ async function settle(tx: Write, { position, tries }: Taken, failure: Failure | 
   const delay = Math.min(FIRST_DELAY * 2 ** tries, LONGEST_DELAY);
   await tx.db
     .updateTable('outbox')
-    .set({ tries: tries + 1, fault: failure.fault, due_at: isOver ? null : toInstant(tx.now + delay) })
+    .set({
+      is_taken: false,
+      tries: tries + 1,
+      fault: failure.fault,
+      due_at: isOver ? null : toInstant(tx.now + delay),
+    })
     .where('position', '=', position)
     .execute();
 }

@@ -25,7 +25,7 @@ export async function tryMail(services: Services, letter: Letter): Promise<Failu
       log.warn({ code, command }, 'A mail could not be sent');
       const isFinal =
         command === 'RCPT TO' && response.startsWith('5') && !NOT_ABOUT_THE_ADDRESS.test(response);
-      return { fault: faultOf(error), isFinal };
+      return { fault: faultOf(error).replaceAll(letter.to, 'the address'), isFinal };
     },
   );
 }

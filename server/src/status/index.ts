@@ -4,6 +4,7 @@ import { ApiError } from '../core/errors';
 import { perServer } from '../core/services';
 import type { Feature } from '../http/feature';
 import { listRegions } from './regions';
+import { serveUpkeep } from './upkeep';
 
 const regionsOf = perServer(listRegions);
 
@@ -14,6 +15,7 @@ export const statusFeature: Feature = {
       if (!services.signals.live) throw new ApiError(503, 'not_ready', "The database can't be reached.");
       return { status: 'ok' as const };
     });
+    serveUpkeep(route, services);
     route(statusRoutes.regions, () => regionsOf(services));
     route(statusRoutes.read, async () => {
       const { isSetUp, name } = await readCatalog(services);

@@ -4,6 +4,7 @@ create table outbox (
   user_id uuid not null,
   position bigint primary key,
   tries int not null default 0,
+  is_taken boolean not null default false,
   due_at timestamptz,
   fault text,
   foreign key (user_id, position) references notifications on update cascade on delete cascade

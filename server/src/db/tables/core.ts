@@ -19,6 +19,8 @@ type OutboxTable = {
   user_id: string;
   position: number;
   tries: Generated<number>;
+  /** A process is sending it, and has until `due_at`. */
+  is_taken: Generated<boolean>;
   /** Null once given up. */
   due_at: string | null;
   fault: string | null;

@@ -1,0 +1,2 @@
+export { UpkeepScreen } from './components/UpkeepScreen';
+export { useUpkeepCount } from './hooks';
