@@ -17,9 +17,16 @@ export class LiveCache<T> {
   }
 
   get(key: string, load: () => Promise<T>): Promise<T> {
-    const cached = this.#entries.get(key);
-    if (cached) return cached;
-    const pending = load();
+    return this.#entries.get(key) ?? this.#keep(key, load());
+  }
+
+  /** Brings an entry up to date in place, once its read is in. */
+  update(key: string, change: (value: T) => T): void {
+    const pending = this.#entries.peek(key);
+    if (pending) void this.#keep(key, pending.then(change));
+  }
+
+  #keep(key: string, pending: Promise<T>): Promise<T> {
     if (this.signals.live) this.#entries.set(key, pending);
     pending.catch(() => this.delete(key));
     return pending;

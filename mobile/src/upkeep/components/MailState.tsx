@@ -6,7 +6,7 @@ import { TroubleNotice } from './TroubleNotice';
 
 function reportTest({ sent }: { sent: boolean }): void {
   if (sent) toast.success('Sent. Look in your mailbox');
-  else toast.error(new Error('The test mail could not be sent.'));
+  else toast.error('The test mail could not be sent.');
 }
 
 export function MailState({ mail }: { mail: Upkeep['mail'] }): ReactElement {
