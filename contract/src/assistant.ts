@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { place, spanFields } from './availability';
-import { byId, cents, done, id, instant, line, localDate, pageOf, pageQuery, text } from './fields';
+import { cents, done, id, instant, localDate, pageOf, pageQuery, text } from './fields';
 import { defineRoutes } from './route';
 import { sport } from './sports';
 
 export const MAX_CHAT_LENGTH = 500;
-export const MAX_FACTS = 200;
 export const ASSISTANT_TIMEOUT = 20_000;
 export const ASSISTANT_UNAVAILABLE_MESSAGE = 'Assistant unavailable, try again';
 
@@ -110,30 +109,11 @@ export const chatMessage = z.object({
   /** Both null on the member's own messages. */
   reply_to: id.nullable(),
   action: chatAction.nullable(),
+  /** Sent to a person at the desk, or written by one. */
+  desk: z.boolean(),
   created_at: instant,
 });
 export type ChatMessage = z.output<typeof chatMessage>;
-
-export const factFields = z.object({
-  topic: line('The topic', 80),
-  text: text('The answer', 1000).min(1, 'The answer is required'),
-});
-export type FactFields = z.output<typeof factFields>;
-
-export const fact = factFields.extend({
-  id,
-  /** The member's question that it was written to answer, if any. */
-  question: z.string().nullable(),
-});
-export type Fact = z.output<typeof fact>;
-
-export const unansweredQuestion = z.object({
-  id,
-  text: z.string(),
-  times_asked: z.int(),
-  last_asked_at: instant,
-});
-export type UnansweredQuestion = z.output<typeof unansweredQuestion>;
 
 export const assistantRoutes = defineRoutes({
   thread: {
@@ -147,54 +127,6 @@ export const assistantRoutes = defineRoutes({
     method: 'DELETE',
     path: '/chat',
     summary: 'Clear the thread and what the assistant remembers',
-    reply: done,
-  },
-  facts: {
-    method: 'GET',
-    path: '/admin/facts',
-    summary: 'What the assistant knows about the complex',
-    access: 'staff',
-    reply: pageOf(fact),
-  },
-  createFact: {
-    method: 'POST',
-    path: '/admin/facts',
-    summary: 'Add a fact; `question_id` names an unanswered question that it settles',
-    access: 'staff',
-    body: factFields.extend({ question_id: id.optional() }),
-    reply: fact,
-  },
-  updateFact: {
-    method: 'PATCH',
-    path: '/admin/facts/:id',
-    summary: 'Change a fact',
-    access: 'staff',
-    params: byId,
-    body: factFields.partial(),
-    reply: fact,
-  },
-  removeFact: {
-    method: 'DELETE',
-    path: '/admin/facts/:id',
-    summary: 'Remove a fact',
-    access: 'staff',
-    params: byId,
-    reply: done,
-  },
-  unanswered: {
-    method: 'GET',
-    path: '/admin/unanswered-questions',
-    summary: 'Questions that the assistant could not answer, latest first and without names',
-    access: 'staff',
-    query: pageQuery,
-    reply: pageOf(unansweredQuestion),
-  },
-  dismissQuestion: {
-    method: 'DELETE',
-    path: '/admin/unanswered-questions/:id',
-    summary: 'Dismiss an unanswered question',
-    access: 'staff',
-    params: byId,
     reply: done,
   },
 });

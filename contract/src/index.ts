@@ -14,6 +14,7 @@ export * from './desk';
 export * from './desk-messages';
 export * from './events';
 export * from './facts';
+export * from './facts-from-text';
 export * from './fields';
 export * from './first-day';
 export * from './games';

@@ -8,6 +8,7 @@ import { complexFeature } from './complex';
 import { complexAdminFeature } from './complex-admin';
 import { deletionFeature } from './deletion';
 import { deskFeature } from './desk';
+import { deskMessagesFeature } from './desk-messages';
 import { eventsFeature } from './events';
 import { matchesFeature } from './matches';
 import { membersFeature } from './members';
@@ -31,6 +32,7 @@ export const FEATURES: Feature[] = [
   checkoutFeature,
   notificationsFeature,
   assistantFeature,
+  deskMessagesFeature,
   rankingFeature,
   matchesFeature,
   challengesFeature,

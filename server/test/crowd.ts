@@ -1,4 +1,3 @@
-import { recordUnanswered } from '../src/assistant/facts';
 import { storeExchange } from '../src/assistant/thread/messages';
 import { write } from '../src/core/write';
 import { at, slot } from './complex';
@@ -52,10 +51,10 @@ async function addRanking({ server, owner, padel1 }, player, date) {
 
 async function addTalk({ server, owner, staff }, player, date) {
   const reply = { text: 'Hello', cards: [], understood: null, prompts: [] };
-  await write(server.services, async (tx) => {
-    await storeExchange(tx, owner.id, { id: crypto.randomUUID(), text: 'Hi' }, reply);
-    await recordUnanswered(tx, player, `Is there a sauna on ${date}?`);
-  });
+  await write(server.services, (tx) =>
+    storeExchange(tx, owner.id, { id: crypto.randomUUID(), text: 'Hi' }, reply),
+  );
+  await idOf(player.post('/desk-messages', { text: 'Is there a sauna?' }));
   await idOf(staff.post('/admin/facts', { topic: date, text: 'Closed.' }));
 }
 

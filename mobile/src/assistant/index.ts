@@ -1,2 +1,1 @@
 export { ChatScreen } from './components/ChatScreen';
-export { FactsScreen } from './components/FactsScreen';

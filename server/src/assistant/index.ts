@@ -1,3 +1,3 @@
-export { createFact } from './facts';
+export { createFact, createFacts } from './facts';
 export { assistantFeature } from './routes';
-export { forgetChatOf } from './thread';
+export { addDeskLine, forgetChatOf } from './thread';

@@ -1,9 +1,9 @@
-import { DONE, assistantRoutes } from '@sports-complex/contract';
+import { DONE, assistantRoutes, factRoutes } from '@sports-complex/contract';
 import { write } from '../core/write';
 import { onePage } from '../db/paging';
 import type { Feature } from '../http/feature';
 import { warmUp } from './built-in';
-import { createFact, listFacts, listUnanswered, removeFact, takeQuestion, updateFact } from './facts';
+import { createFact, createFacts, listFacts, removeFact, updateFact } from './facts';
 import { answerChat, clearThread, inTurn, listThread } from './thread';
 
 export const assistantFeature: Feature = {
@@ -16,18 +16,14 @@ export const assistantFeature: Feature = {
       await inTurn(services, actor.id, () => write(services, (tx) => clearThread(tx, actor.id)));
       return DONE;
     });
-    route(assistantRoutes.facts, async () => onePage(await listFacts(services.db)));
-    route(assistantRoutes.createFact, ({ body }) => write(services, (tx) => createFact(tx, body)));
-    route(assistantRoutes.updateFact, ({ params, body }) =>
-      write(services, (tx) => updateFact(tx, params.id, body)),
+    route(factRoutes.list, async () => onePage(await listFacts(services.db)));
+    route(factRoutes.create, ({ body }) => write(services, (tx) => createFact(tx, body)));
+    route(factRoutes.createMany, async ({ body }) =>
+      onePage(await write(services, (tx) => createFacts(tx, body.items))),
     );
-    route(assistantRoutes.removeFact, async ({ params }) => {
+    route(factRoutes.update, ({ params, body }) => write(services, (tx) => updateFact(tx, params.id, body)));
+    route(factRoutes.remove, async ({ params }) => {
       await write(services, (tx) => removeFact(tx, params.id));
-      return DONE;
-    });
-    route(assistantRoutes.unanswered, ({ query }) => listUnanswered(services.db, query));
-    route(assistantRoutes.dismissQuestion, async ({ params }) => {
-      await write(services, (tx) => takeQuestion(tx, params.id));
       return DONE;
     });
   },

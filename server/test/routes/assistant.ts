@@ -1,15 +1,10 @@
-import { recordUnanswered } from '../../src/assistant/facts';
-import { write } from '../../src/core/write';
 import { MEMBERS, STAFF, idOf } from './common';
 
 const fact = { topic: 'Towels', text: 'Bring your own.' };
 
 export const makers = {
   fact: (w) => idOf(w.staff.post('/admin/facts', { topic: 'Parking', text: 'It is free.' })),
-  async question(w) {
-    await write(w.server.services, (tx) => recordUnanswered(tx, w.owner, 'Is there a sauna?'));
-    return idOf(w.staff.get('/admin/unanswered-questions'));
-  },
+  message: (w) => idOf(w.owner.post('/desk-messages', { text: 'Is there a sauna?' })),
 };
 
 export const routes = {
@@ -19,6 +14,10 @@ export const routes = {
   'POST /admin/facts': [STAFF, { body: fact }],
   'PATCH /admin/facts/:id': [STAFF, { id: 'fact', body: fact }],
   'DELETE /admin/facts/:id': [STAFF, { id: 'fact' }],
-  'GET /admin/unanswered-questions': [STAFF],
-  'DELETE /admin/unanswered-questions/:id': [STAFF, { id: 'question' }],
+  'POST /admin/facts/batch': [STAFF, { body: { items: [fact] } }],
+  'POST /desk-messages': [MEMBERS, { body: { text: 'Running late' } }],
+  'GET /admin/desk-messages': [STAFF],
+  'GET /admin/desk-messages/waiting': [STAFF],
+  'POST /admin/desk-messages/:id/reply': [STAFF, { id: 'message', body: { text: 'There is.' } }],
+  'POST /admin/desk-messages/:id/close': [STAFF, { id: 'message' }],
 };

@@ -1,2 +1,1 @@
-export { createFact, listFacts, removeFact, updateFact } from './facts';
-export { forgetQuestionsOf, listUnanswered, recordUnanswered, takeQuestion } from './unanswered';
+export { createFact, createFacts, forgetQuestionsOf, listFacts, removeFact, updateFact } from './facts';

@@ -3,7 +3,6 @@ import { notSignedIn } from '../../core/errors';
 import { defineThrottle } from '../../core/throttle';
 import { type Write, write } from '../../core/write';
 import { type SocketCall, defineSocketHandler } from '../../realtime/socket-handler';
-import { recordUnanswered } from '../facts';
 import { findReply, storeExchange, storeMemory } from './messages';
 import { type Outcome, respond } from './respond';
 import { inTurn } from './turns';
@@ -29,7 +28,7 @@ function deliver(tx: Write, { actor, reply }: SocketCall, message: ChatServerMes
 async function record(tx: Write, call: SocketCall, message: ChatSend, answer: Outcome): Promise<void> {
   const asker = await tx.db
     .selectFrom('users')
-    .select(['id', 'name'])
+    .select('id')
     .where('id', '=', call.actor.id)
     .where('deleted', '=', false)
     .executeTakeFirstOrThrow(notSignedIn);
@@ -38,7 +37,6 @@ async function record(tx: Write, call: SocketCall, message: ChatSend, answer: Ou
   if (earlier) return deliver(tx, call, earlier);
   deliver(tx, call, await storeExchange(tx, asker.id, message, answer));
   await storeMemory(tx, asker.id, answer.memory);
-  if (answer.unanswered) await recordUnanswered(tx, asker, message.text);
 }
 
 export const answerChat = defineSocketHandler(chatSend, async (message, call) => {

@@ -1,3 +1,3 @@
 export { answerChat } from './converse';
-export { clearThread, forgetChatOf, listThread } from './messages';
+export { addDeskLine, clearThread, forgetChatOf, listThread } from './messages';
 export { inTurn } from './turns';

@@ -57,6 +57,23 @@ export async function storeExchange(
   return { type: 'chat.reply', id, reply_to: message.id, text, created_at: tx.instant, ...action };
 }
 
+/** Shows a message to the desk in its sender's thread, or with `reply_to` the desk's reply. */
+export async function addDeskLine(
+  tx: Write,
+  userId: string,
+  line: { text: string } & ({ id: string } | { reply_to: string }),
+): Promise<void> {
+  const author =
+    'reply_to' in line
+      ? { role: 'assistant' as const, action: JSON.stringify({ cards: [], understood: null, prompts: [] }) }
+      : { role: 'user' as const };
+  await tx.db
+    .insertInto('chat_messages')
+    .values({ ...line, ...author, user_id: userId, desk: true, created_at: tx.instant })
+    .execute();
+  tx.outdate({ user_id: userId }, 'chat');
+}
+
 export async function readMemory(db: Db, userId: string): Promise<unknown> {
   const row = await db
     .selectFrom('chat_memories')

@@ -1,10 +1,11 @@
-import type { ChatAction, ChatMessage, FactFields } from '@sports-complex/contract';
+import type { ChatAction, ChatMessage, DeskMessageStatus, FactFields } from '@sports-complex/contract';
 import type { ColumnType, Generated, JSONColumnType } from 'kysely';
 
 type ChatMessagesTable = Pick<ChatMessage, 'role' | 'text' | 'reply_to' | 'created_at'> & {
   user_id: string;
   id: Generated<string>;
   position: Generated<number>;
+  desk: Generated<boolean>;
   action: JSONColumnType<ChatAction | null, string | null>;
 };
 
@@ -15,21 +16,23 @@ type FactsTable = FactFields & {
   asker_ids: Generated<string[]>;
 };
 
-type UnansweredQuestionsTable = {
+type DeskMessagesTable = {
   id: Generated<string>;
   position: Generated<number>;
-  text: string;
-  /** Equal for texts that differ only in case, accents or punctuation. */
-  wording_hash: string;
-  /** Read only to delete a member's data. */
+  user_id: string | null;
+  /** Whose words it holds, also when it has no sender. Read only to delete a member's data. */
   asker_ids: string[];
+  text: string;
   times_asked: Generated<number>;
-  last_asked_at: string;
+  status: Generated<DeskMessageStatus>;
+  reply: string | null;
+  fact_id: string | null;
+  created_at: string;
 };
 
 export type AssistantTables = {
   chat_messages: ChatMessagesTable;
   chat_memories: { user_id: string; memory: ColumnType<unknown, string, string> };
   facts: FactsTable;
-  unanswered_questions: UnansweredQuestionsTable;
+  desk_messages: DeskMessagesTable;
 };

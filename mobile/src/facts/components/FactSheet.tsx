@@ -1,31 +1,22 @@
-import {
-  type Fact,
-  type FactFields,
-  type UnansweredQuestion,
-  assistantRoutes,
-  factFields,
-} from '@sports-complex/contract';
+import { type Fact, type FactFields, factFields, topicOf } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
-import { call, useWrite } from '@/api';
-import { Button, FormSheet, FormText, Notice, confirm, useZodForm } from '@/components/ui';
+import { Button, FormSheet, FormText, Notice, changesIn, confirm, useZodForm } from '@/components/ui';
+import { useAddFact, useChangeFact, useRemoveFact } from '../hooks';
 
 /** A fact to edit, or a question that a new one answers, or neither. */
-export type FactSubject = { fact?: Fact; question?: UnansweredQuestion };
+type Props = { fact?: Fact; question?: { id: string; text: string }; onClose(): void };
 
-export function FactSheet({ fact, question, onClose }: FactSubject & { onClose(): void }): ReactElement {
-  const form = useZodForm(factFields, fact ?? { topic: '', text: '' });
-  const save = useWrite(
-    (body: FactFields) =>
-      fact
-        ? call(assistantRoutes.updateFact, { params: { id: fact.id }, body })
-        : call(assistantRoutes.createFact, { body: { ...body, question_id: question?.id } }),
-    { outdates: ['facts'], silent: true, success: 'Fact saved', onSuccess: onClose },
-  );
-  const removal = useWrite((id: string) => call(assistantRoutes.removeFact, { params: { id } }), {
-    outdates: ['facts'],
-    success: 'Fact removed',
-    onSuccess: onClose,
-  });
+export function FactSheet({ fact, question, onClose }: Props): ReactElement {
+  const form = useZodForm(factFields, fact ?? { topic: question ? topicOf(question.text) : '', text: '' });
+  const adding = useAddFact({ silent: true });
+  const changing = useChangeFact();
+  const removal = useRemoveFact(onClose);
+
+  async function save(fields: FactFields): Promise<void> {
+    if (fact) await changing.mutateAsync({ id: fact.id, changes: changesIn(form, fields) });
+    else await adding.mutateAsync({ ...fields, question_id: question?.id });
+    onClose();
+  }
 
   async function remove({ id, topic }: Fact): Promise<void> {
     if (await confirm({ title: `Remove "${topic}"?`, confirmLabel: 'Remove', destructive: true }))
@@ -39,7 +30,7 @@ export function FactSheet({ fact, question, onClose }: FactSubject & { onClose()
       title={fact ? 'Edit fact' : 'New fact'}
       onClose={onClose}
       submitLabel="Save fact"
-      onSubmit={save.mutateAsync}
+      onSubmit={save}
     >
       {!!asked && <Notice title="A member asked" message={asked} />}
       <FormText form={form} name="topic" label="Topic" hint="A word or two, such as Parking." />

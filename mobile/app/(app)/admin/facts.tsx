@@ -1,1 +1,0 @@
-export { FactsScreen as default } from '@/assistant';

@@ -1,0 +1,1 @@
+export { PasteFactsScreen as default } from '@/facts';

@@ -1,0 +1,47 @@
+import { type Fact, type FactFields, type Page, factRoutes } from '@sports-complex/contract';
+import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
+import { call, useWrite } from '@/api';
+
+type Writing<Variables, Reply = unknown> = UseMutationResult<Reply, Error, Variables>;
+
+export function useFacts(): UseQueryResult<Fact[]> {
+  return useQuery({
+    queryKey: ['facts', 'list'],
+    queryFn: () => call(factRoutes.list),
+    select: ({ items }) => items,
+  });
+}
+
+export function useAddFact({ silent }: { silent?: boolean } = {}): Writing<
+  FactFields & { question_id?: string }
+> {
+  return useWrite((body) => call(factRoutes.create, { body }), {
+    outdates: ['facts', 'desk_messages'],
+    success: 'Fact saved',
+    silent,
+  });
+}
+
+export function useAddFacts(): Writing<FactFields[], Page<Fact>> {
+  return useWrite((items) => call(factRoutes.createMany, { body: { items } }), {
+    outdates: ['facts'],
+    success: 'Facts saved',
+    silent: true,
+  });
+}
+
+export function useChangeFact(): Writing<{ id: string; changes: Partial<FactFields> }> {
+  return useWrite(({ id, changes }) => call(factRoutes.update, { params: { id }, body: changes }), {
+    outdates: ['facts'],
+    success: 'Fact saved',
+    silent: true,
+  });
+}
+
+export function useRemoveFact(onSuccess: () => void): Writing<string> {
+  return useWrite((id) => call(factRoutes.remove, { params: { id } }), {
+    outdates: ['facts', 'desk_messages'],
+    success: 'Fact removed',
+    onSuccess,
+  });
+}

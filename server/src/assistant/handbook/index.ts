@@ -1,0 +1,2 @@
+export { type Finding, Handbook } from './handbook';
+export type { Passage } from './passage';

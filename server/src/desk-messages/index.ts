@@ -1,0 +1,1 @@
+export { deskMessagesFeature } from './routes';
