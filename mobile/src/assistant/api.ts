@@ -29,8 +29,16 @@ export async function addToThread(reply: ChatServerMessage, question: string | u
   const { id, reply_to, text, created_at, cards, understood, prompts } = reply;
   if (cached && newest && question && !newest.items.some((message) => message.id === id)) {
     const items: ChatMessage[] = [
-      { id, role: 'assistant', text, reply_to, action: { cards, understood, prompts }, created_at },
-      { id: reply_to, role: 'user', text: question, reply_to: null, action: null, created_at },
+      {
+        id,
+        role: 'assistant',
+        text,
+        reply_to,
+        action: { cards, understood, prompts },
+        desk: false,
+        created_at,
+      },
+      { id: reply_to, role: 'user', text: question, reply_to: null, action: null, desk: false, created_at },
       ...newest.items,
     ];
     queryClient.setQueryData<Thread>(THREAD_KEY, { ...cached, pages: [{ ...newest, items }, ...older] });

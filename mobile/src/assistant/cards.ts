@@ -3,6 +3,11 @@ import { type Href, router } from 'expo-router';
 import type { IconName } from '@/components/ui';
 import { openTab } from '@/lib/open-tab';
 
+export type CardOf<Type extends ChatCard['type']> = Extract<ChatCard, { type: Type }>;
+
+/** A card that leaves the chat for another screen. */
+export type ScreenCard = Exclude<ChatCard, CardOf<'message_desk'>>;
+
 /** A card for one court or kiosk at one time. */
 export type SlotCard = Extract<ChatCard, { resource_id: string }>;
 
@@ -41,7 +46,7 @@ export function iconOf(card: ChatCard): IconName {
   return card.type === 'open_screen' ? SCREENS[card.screen].icon : ICONS[card.type];
 }
 
-function hrefOf(card: ChatCard): Href {
+function hrefOf(card: ScreenCard): Href {
   switch (card.type) {
     case 'book_court':
     case 'reserve_kiosk':
@@ -86,14 +91,12 @@ function hrefOf(card: ChatCard): Href {
         params: { booking_id, side_a: side_a.join(), side_b: side_b.join(), sets },
       };
     }
-    case 'message_desk':
-      return { pathname: '/messages/new', params: { text: card.text } };
     case 'open_screen':
       return SCREENS[card.screen].href;
   }
 }
 
-export function openCard(card: ChatCard): void {
+export function openCard(card: ScreenCard): void {
   if (card.type === 'open_screen' && SCREENS[card.screen].isTab) openTab(hrefOf(card));
   else router.navigate(hrefOf(card));
 }

@@ -5,13 +5,13 @@ import { useNow } from '@/api';
 import { useUpcomingBookings } from '@/bookings';
 import { useCalendar } from '@/complex';
 import { openTab } from '@/lib/open-tab';
-import { iconOf, openCard } from '../cards';
+import { type ScreenCard, iconOf, openCard } from '../cards';
 import { CardRow } from './CardRow';
 import { LiveSlotCard } from './LiveSlotCard';
 
 type CardProps<T extends ChatCard['type']> = { card: Extract<ChatCard, { type: T }> };
 
-function LinkCard({ card, detail = card.detail }: { card: ChatCard; detail?: string }): ReactElement {
+function LinkCard({ card, detail = card.detail }: { card: ScreenCard; detail?: string }): ReactElement {
   return <CardRow icon={iconOf(card)} title={card.label} detail={detail} onPress={() => openCard(card)} />;
 }
 
@@ -46,7 +46,7 @@ function WatchCard({ card }: CardProps<'watch_slot'>): ReactElement {
   );
 }
 
-export function ActionCard({ card }: { card: ChatCard }): ReactElement {
+export function ActionCard({ card }: { card: ScreenCard }): ReactElement {
   if ('resource_id' in card) return <LiveSlotCard card={card} />;
   if (card.type === 'cancel_booking') return <CancelCard card={card} />;
   return card.type === 'watch_slot' ? <WatchCard card={card} /> : <LinkCard card={card} />;

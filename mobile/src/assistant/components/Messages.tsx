@@ -5,16 +5,19 @@ import { useCalendar, useToday } from '@/complex';
 import { Text } from '@/components/ui';
 import { ActionCard } from './ActionCard';
 import { Bubble } from './Bubble';
+import { DeskCard } from './DeskCard';
 import type { ReplyPlace } from './ThreadScroller';
 
 type Props = { messages: ChatMessage[]; onLastLayout(place: ReplyPlace): void };
+
+const isToDesk = (message?: ChatMessage): boolean => message?.role === 'user' && message.desk;
 
 /** Oldest first. Each day has a heading, since a reply's "tomorrow" counts from the day it was written. */
 export function Messages({ messages, onLastLayout }: Props): ReactElement[] {
   const calendar = useCalendar();
   const today = useToday();
   const dates = messages.map(({ created_at }) => calendar.dateOf(created_at));
-  return messages.map(({ id, role, text, action, created_at }, index) => (
+  return messages.map(({ id, role, desk, text, action, created_at }, index) => (
     <View
       key={id}
       className="gap-2"
@@ -27,10 +30,14 @@ export function Messages({ messages, onLastLayout }: Props): ReactElement[] {
           {formatDay(calendar.dateOf(created_at), today)}
         </Text>
       )}
-      <Bubble from={role} text={text} />
+      <Bubble from={role} desk={desk} text={text} />
       {action?.cards.map((card, position) => (
         <View key={position} className="w-[88%] min-w-[270px] max-w-[400px] gap-2">
-          <ActionCard card={card} />
+          {card.type === 'message_desk' ? (
+            <DeskCard card={card} isSent={isToDesk(messages[index + 1])} />
+          ) : (
+            <ActionCard card={card} />
+          )}
         </View>
       ))}
     </View>
