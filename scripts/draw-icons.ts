@@ -14,7 +14,12 @@ const MARK = `
 const ICON = `<rect width="1024" height="1024" fill="${colors.primary}"/>
   <g transform="translate(512 512) scale(1.25) translate(-512 -492)">${MARK}</g>`;
 
+/** Android draws a notification's icon from its outline alone. */
+const OUTLINE = `<g transform="translate(512 512) scale(1.9) translate(-512 -487)">
+  ${MARK.replace(/#\w{6}/g, colors.white)}</g>`;
+
 const FILES = [
+  { path: 'mobile/assets/notification.png', drawing: OUTLINE, size: 96 },
   { path: 'mobile/assets/icon.png', drawing: ICON, size: 1024 },
   { path: 'mobile/assets/mark.png', drawing: MARK, size: 1024 },
   { path: 'mobile/public/icon-192.png', drawing: ICON, size: 192 },

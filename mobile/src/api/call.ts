@@ -3,6 +3,7 @@ import {
   type Route,
   type RouteInput,
   type RouteReply,
+  accountRoutes,
   errorBody,
   statusRoutes,
 } from '@sports-complex/contract';
@@ -139,6 +140,14 @@ export async function isServerAt(origin: string): Promise<boolean> {
   const { health } = statusRoutes;
   const answer = await exchange(health, { origin, path: health.path, timeout: TIMEOUT_MS }).catch(() => null);
   return health.reply.safeParse(answer?.reply).success;
+}
+
+/** True once the session is known to be over. */
+export async function endSession(token: string): Promise<boolean> {
+  const { logOut } = accountRoutes;
+  const request = { path: logOut.path, headers: { authorization: `Bearer ${token}` }, timeout: TIMEOUT_MS };
+  const answer = await exchange(logOut, request).catch(() => null);
+  return answer !== null && (answer.status < 300 || answer.status === 401);
 }
 
 /** Sends the multipart field `file`. */

@@ -3,9 +3,10 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { call } from './call';
-import { serverUrl } from './device';
+import { loadDevice, serverUrl } from './device';
 import { isApiError } from './errors';
 import { onNetworkChange } from './network-changes';
+import { reportSignOuts } from './sign-out';
 
 const RECHECK_MS = 3000;
 
@@ -22,6 +23,8 @@ export function checkServer(): void {
 /** Notices when the server goes away and when it is back. Returns a function that stops watching. */
 export function watchConnectivity(): () => void {
   const stopListening = onNetworkChange(checkServer);
+  const stopReporting = onlineManager.subscribe((online) => online && void reportSignOuts());
+  void loadDevice().then(reportSignOuts);
   const timer = setInterval(() => {
     if (!onlineManager.isOnline() && focusManager.isFocused()) checkServer();
   }, RECHECK_MS);
@@ -30,6 +33,7 @@ export function watchConnectivity(): () => void {
   );
   return () => {
     stopListening();
+    stopReporting();
     clearInterval(timer);
     foreground.remove();
   };

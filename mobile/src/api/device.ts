@@ -1,12 +1,15 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useSyncExternalStore } from 'react';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { deviceStorage } from '@/lib/device-storage';
+import { forgetPreferences } from '@/lib/preferences';
 import { forgetAccountData } from './query-client';
 
 type Device = {
   token: string | null;
+  /** Sessions that were signed out of while the server couldn't be told. */
+  tokensToEnd: string[];
   typedAddress: string;
   /** How far the server's clock is ahead of this device's. */
   clockOffset: number;
@@ -14,9 +17,9 @@ type Device = {
 
 /** What this device remembers between launches, apart from cached replies. */
 export const useDevice = create<Device>()(
-  persist((): Device => ({ token: null, typedAddress: '', clockOffset: 0 }), {
+  persist((): Device => ({ token: null, tokensToEnd: [], typedAddress: '', clockOffset: 0 }), {
     name: 'device',
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createJSONStorage(() => deviceStorage),
   }),
 );
 
@@ -55,10 +58,11 @@ export function currentToken(): string | null {
   return useDevice.getState().token;
 }
 
-/** The cache belongs to one account, so it goes whenever the token changes. */
+/** The next account inherits neither this one's cache nor its choices. */
 export function setToken(token: string | null): void {
   useDevice.setState({ token });
   forgetAccountData();
+  if (!token) forgetPreferences();
 }
 
 export function authHeaders(): Record<string, string> {

@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DAY, type Topic } from '@sports-complex/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { type Query, QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
+import { deviceStorage } from '@/lib/device-storage';
 import { isApiError } from './errors';
 import { serializeReplies } from './stored-replies';
 
@@ -32,7 +32,7 @@ export const queryClient = new QueryClient({
 });
 
 const persister = createAsyncStoragePersister({
-  storage: AsyncStorage,
+  storage: deviceStorage,
   key: 'replies',
   serialize: serializeReplies,
 });

@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { PayMethod, Sport } from '@sports-complex/contract';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { deviceStorage } from './device-storage';
 
 type Preferences = { sport: Sport | null; range: { from: number; to: number } | null; payMethod: PayMethod };
 
@@ -9,10 +9,14 @@ type Preferences = { sport: Sport | null; range: { from: number; to: number } | 
 export const usePreferences = create(
   persist((): Preferences => ({ sport: null, range: null, payMethod: 'desk' }), {
     name: 'preferences',
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createJSONStorage(() => deviceStorage),
   }),
 );
 
 export function remember(choices: Partial<Preferences>): void {
   usePreferences.setState(choices);
+}
+
+export function forgetPreferences(): void {
+  usePreferences.setState(usePreferences.getInitialState());
 }

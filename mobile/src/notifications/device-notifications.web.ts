@@ -15,15 +15,16 @@ export const deviceNotifications: DeviceNotifications = {
     return permission();
   },
 
-  showInBackground(text, onOpen) {
+  // Phones' browsers let only the service worker show one.
+  async showInBackground({ text, id, link }) {
     if (!document.hidden || permission() !== 'granted') return;
-    try {
-      new Notification(text, { icon: '/icon-192.png' }).onclick = () => {
-        window.focus();
-        onOpen();
-      };
-    } catch {
-      // Chrome on Android lets no page do this. The notice is in the inbox all the same.
-    }
+    const registration = await navigator.serviceWorker.ready;
+    await registration.showNotification(text, { icon: '/icon-192.png', tag: id, data: { id, link } });
+  },
+
+  onOpened(handler) {
+    const open = ({ data }: MessageEvent): void => data.opened && handler(data.opened);
+    navigator.serviceWorker?.addEventListener('message', open);
+    return () => navigator.serviceWorker?.removeEventListener('message', open);
   },
 };

@@ -1,9 +1,9 @@
 import { type Notification, notificationRoutes } from '@sports-complex/contract';
-import { useQuery } from '@tanstack/react-query';
+import { type UseMutationResult, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { type PagedQuery, call, usePagedQuery } from '@/api';
+import { type PagedQuery, call, usePagedQuery, useWrite } from '@/api';
 import { pushService } from './push-service';
 import type { PushPermission } from './types';
 
@@ -19,6 +19,10 @@ export function useUnreadCount(): number {
     queryFn: () => call(notificationRoutes.unread),
   });
   return unread.data?.count ?? 0;
+}
+
+export function useMarkAllRead(): UseMutationResult<unknown, Error, void> {
+  return useWrite(() => call(notificationRoutes.markRead), { outdates: ['notifications'] });
 }
 
 const usePermission = create<PushPermission | null>(() => null);

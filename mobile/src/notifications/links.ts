@@ -1,7 +1,7 @@
 import { type NotificationLink, notificationRoutes } from '@sports-complex/contract';
 import { type Href, router } from 'expo-router';
 import { callQuietly, invalidate } from '@/api';
-import type { PushMessage } from './types';
+import type { OpenedNotice } from './types';
 
 const DETAIL_PAGES = {
   booking: 'bookings',
@@ -19,7 +19,7 @@ function hrefOf(link: NotificationLink): Href {
   return 'id' in link ? `/${DETAIL_PAGES[link.type]}/${link.id}` : `/${link.type}`;
 }
 
-export function openNotice({ id, link }: Pick<PushMessage, 'id' | 'link'>): void {
+export function openNotice({ id, link }: OpenedNotice): void {
   router.push(hrefOf(link));
   // Offline, it simply stays unread.
   if (id)

@@ -1,5 +1,6 @@
 import {
   HOUR,
+  MINUTE,
   type Notification,
   accountRoutes,
   bookingRoutes,
@@ -11,7 +12,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { registerTaskAsync } from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import { router } from 'expo-router';
-import { queryClient } from '@/api';
+import { queryClient, syncClock } from '@/api';
 import {
   InboxButton,
   InboxScreen,
@@ -32,20 +33,24 @@ const NOTICE: Notification = {
   created_at: NOW,
 };
 
+const [foregroundHandler] = jest.mocked(Notifications.setNotificationHandler).mock.calls[0]!;
+
 function Delivery() {
   useNotificationDelivery();
   return <InboxButton />;
 }
 
-test('a notice shows at once and is counted; a muted one is only counted', async () => {
+test('a notice shows at once and is counted; a switched-off one does neither', async () => {
   const server = fakeServer();
   await renderScreen(<Delivery />);
-  server.on(notificationRoutes.unread, { count: 1 });
-  server.push({ type: 'notification', notification: NOTICE, muted: true });
-  expect(await screen.findByRole('button', { name: 'Inbox, 1 unread' })).toBeVisible();
+  server.push({ type: 'notification', notification: { ...NOTICE, read: true }, muted: true });
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   expect(screen.queryByText(NOTICE.text)).toBeNull();
+  expect(screen.getByRole('button', { name: 'Inbox' })).toBeVisible();
+  server.on(notificationRoutes.unread, { count: 1 });
   server.push({ type: 'notification', notification: NOTICE, muted: false });
   expect(await screen.findByText(NOTICE.text)).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Inbox, 1 unread' })).toBeVisible();
 });
 
 test('a notice in the inbox opens what it is about and is marked as read', async () => {
@@ -78,12 +83,16 @@ describe("the phone's reminders", () => {
 
   beforeEach(() => {
     scheduled = [];
+    const cancel = async (id?: string) =>
+      void (scheduled = scheduled.filter(({ identifier }) => identifier !== id));
+    jest.mocked(Notifications.cancelScheduledNotificationAsync).mockImplementation(cancel);
     jest
-      .mocked(Notifications.scheduleNotificationAsync)
-      .mockImplementation(async (request) => String(scheduled.push(request)));
-    jest
-      .mocked(Notifications.cancelAllScheduledNotificationsAsync)
-      .mockImplementation(async () => void (scheduled = []));
+      .mocked(Notifications.getAllScheduledNotificationsAsync)
+      .mockImplementation(async () => scheduled as never);
+    jest.mocked(Notifications.scheduleNotificationAsync).mockImplementation(async (request) => {
+      void cancel(request.identifier);
+      return String(scheduled.push(request));
+    });
   });
 
   async function openWithBooking() {
@@ -115,6 +124,23 @@ describe("the phone's reminders", () => {
     server.on(bookingRoutes.list, { items: [], next_cursor: null });
     server.push({ type: 'changed', topics: ['bookings'] });
     await waitFor(() => expect(scheduled).toEqual([]));
+  });
+
+  test('keep one that is due but delayed, and do not ring it again once it has rung', async () => {
+    await openWithBooking();
+    screen.unmount();
+    syncClock(new Date(Date.parse(reminderTime(BOOKING.starts_at)) + 5 * MINUTE).toISOString());
+    await wakeInBackground();
+    expect(scheduled).toHaveLength(1);
+    scheduled = [];
+    await wakeInBackground();
+    expect(scheduled).toEqual([]);
+  });
+
+  test('show while the app is open', async () => {
+    expect(await foregroundHandler?.handleNotification({} as never)).toMatchObject({
+      shouldShowBanner: true,
+    });
   });
 
   test('catch up when the app returns to the foreground', async () => {

@@ -1,5 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { newId } from '@/api';
+import { deviceStorage } from '@/lib/device-storage';
 import { deviceNotifications } from './device-notifications';
 import type { PushMessage, PushService } from './types';
 
@@ -16,8 +16,8 @@ export function deliverPush(message: PushMessage): void {
 export const pushService: PushService = {
   async register() {
     if ((await deviceNotifications.askPermission()) !== 'granted') return null;
-    const token = (await AsyncStorage.getItem(TOKEN_KEY)) ?? `local-${newId()}`;
-    await AsyncStorage.setItem(TOKEN_KEY, token);
+    const token = (await deviceStorage.getItem(TOKEN_KEY)) ?? `local-${newId()}`;
+    await deviceStorage.setItem(TOKEN_KEY, token);
     return token;
   },
   onReceive(handler) {

@@ -14,7 +14,10 @@ export type PushService = {
   permission(): Promise<PushPermission>;
 };
 
-export type Reminder = PushMessage & { inSeconds: number };
+/** `key` changes when the booking moves. `inSeconds` is 0 or less once the reminder is due. */
+export type Reminder = PushMessage & { key: string; inSeconds: number };
+
+export type OpenedNotice = Pick<PushMessage, 'id' | 'link'>;
 
 /** The operating system's side of notifications. */
 export type DeviceNotifications = {
@@ -25,6 +28,7 @@ export type DeviceNotifications = {
   /** Missing where nothing can be shown while the app is closed. */
   replaceReminders?: (reminders: Reminder[]) => Promise<void>;
   /** Shows a message that arrives while the app is out of sight. */
-  showInBackground?: (text: string, onOpen: () => void) => void;
-  onReminderOpened?: (handler: (link: NotificationLink) => void) => () => void;
+  showInBackground?: (message: PushMessage) => Promise<void>;
+  /** Calls back when one of the system's notifications is tapped. Returns a function that stops listening. */
+  onOpened(handler: (notice: OpenedNotice) => void): () => void;
 };

@@ -13,9 +13,8 @@ import type { PushMessage } from './types';
 import { useBookingReminders } from './useBookingReminders';
 
 function show(message: PushMessage): void {
-  const open = (): void => openNotice(message);
-  toast.info(message.text, open);
-  deviceNotifications.showInBackground?.(message.text, open);
+  toast.info(message.text, () => openNotice(message));
+  void deviceNotifications.showInBackground?.(message);
 }
 
 async function saveToken(): Promise<void> {
@@ -46,7 +45,7 @@ export function useNotificationDelivery(): void {
   useRegistration();
   useBookingReminders();
   useEffect(() => pushService.onReceive(show), []);
-  useEffect(() => deviceNotifications.onReminderOpened?.((link) => openNotice({ link })), []);
+  useEffect(() => deviceNotifications.onOpened(openNotice), []);
   useEffect(
     () =>
       onServerMessage((message) => {

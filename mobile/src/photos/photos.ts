@@ -1,25 +1,23 @@
 import { photoRoutes } from '@sports-complex/contract';
-import {
-  UIImagePickerPreferredAssetRepresentationMode,
-  launchImageLibraryAsync,
-  requestMediaLibraryPermissionsAsync,
-} from 'expo-image-picker';
-import { Platform } from 'react-native';
+import { UIImagePickerPreferredAssetRepresentationMode, launchImageLibraryAsync } from 'expo-image-picker';
 import { upload } from '@/api';
 
 export type Pick = { outcome: 'picked'; uri: string } | { outcome: 'cancelled' | 'denied' };
 
+/** The system's picker hands over only the chosen photo, so no permission is asked for. A device may still refuse. */
 export async function pickPhoto(): Promise<Pick> {
-  // A browser asks nothing, and opens its file dialog only in the same turn as the tap.
-  if (Platform.OS !== 'web' && !(await requestMediaLibraryPermissionsAsync()).granted)
-    return { outcome: 'denied' };
-  const { assets } = await launchImageLibraryAsync({
-    mediaTypes: 'images',
-    quality: 0.85,
-    // JPEG, since the server reads no HEIC.
-    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
-  });
-  return assets?.[0] ? { outcome: 'picked', uri: assets[0].uri } : { outcome: 'cancelled' };
+  try {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      quality: 0.85,
+      // JPEG, since the server reads no HEIC.
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+    });
+    return assets?.[0] ? { outcome: 'picked', uri: assets[0].uri } : { outcome: 'cancelled' };
+  } catch (error) {
+    if (/permission/i.test(String(error))) return { outcome: 'denied' };
+    throw error;
+  }
 }
 
 export async function uploadPhoto(uri: string): Promise<string> {

@@ -1,3 +1,4 @@
+export { signOut } from '@/api';
 export {
   openAfterSignIn,
   openPendingLink,
@@ -5,13 +6,4 @@ export {
   signUpThenOpen,
   useKeepPendingLink,
 } from './pending-link';
-export {
-  MeContext,
-  rememberMe,
-  signIn,
-  signOut,
-  useIsStaff,
-  useMe,
-  useMeQuery,
-  useUpdateMe,
-} from './session';
+export { MeContext, rememberMe, signIn, useIsStaff, useMe, useMeQuery, useUpdateMe } from './session';

@@ -1,7 +1,7 @@
 import { type ProfileChanges, type SignedIn, type User, accountRoutes } from '@sports-complex/contract';
 import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
-import { call, callQuietly, queryClient, setToken, useToken, useWrite } from '@/api';
+import { call, queryClient, setToken, useToken, useWrite } from '@/api';
 
 const ME_KEY = ['me'] as const;
 
@@ -14,12 +14,6 @@ export function rememberMe(user: User): void {
 export function signIn({ token, user }: SignedIn): void {
   setToken(token);
   rememberMe(user);
-}
-
-/** Signs out of this device at once, even if the server can't be told. */
-export function signOut(): void {
-  void callQuietly(accountRoutes.logOut);
-  setToken(null);
 }
 
 export function useMeQuery(): UseQueryResult<User> {

@@ -1,6 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { serverUrl } from '@/api';
 import { classes } from '@/lib/classes';
 import { useIsDark } from './Surface';
@@ -10,15 +10,14 @@ import { Text } from './Text';
 function Picture({
   url,
   label,
-  onLoad,
-}: { url: string; label: string } & Pick<ImageProps, 'onLoad'>): ReactNode {
+  ...image
+}: { url: string; label: string } & Pick<ImageProps, 'onLoad' | 'contentFit'>): ReactNode {
   return (
     <Image
       source={{ uri: url.startsWith('/') ? serverUrl(url) : url }}
       accessibilityLabel={label}
       recyclingKey={url}
-      onLoad={onLoad}
-      contentFit="cover"
+      {...image}
       style={StyleSheet.absoluteFill}
     />
   );
@@ -63,10 +62,11 @@ export function Avatar({
   );
 }
 
-const TALLEST = 3 / 4;
+const TALLEST = 9 / 16;
 const WIDEST = 16 / 9;
+const MAX_SCREEN_SHARE = 0.7;
 
-/** Takes the picture's own shape, within limits, so that a portrait keeps its heads. */
+/** Always shows the whole picture, in a frame of its own shape unless that is extreme. */
 export function Photo({
   url,
   label,
@@ -77,14 +77,17 @@ export function Photo({
   className?: string;
 }): ReactNode {
   const [shape, setShape] = useState(4 / 3);
+  const aspectRatio = Math.min(Math.max(shape, TALLEST), WIDEST);
+  const maxWidth = useWindowDimensions().height * MAX_SCREEN_SHARE * aspectRatio;
   return (
     <View
-      className={classes('overflow-hidden rounded-card bg-muted/20', className)}
-      style={{ aspectRatio: Math.min(Math.max(shape, TALLEST), WIDEST) }}
+      className={classes('w-full self-center overflow-hidden rounded-card bg-muted/20', className)}
+      style={{ aspectRatio, maxWidth }}
     >
       <Picture
         url={url}
         label={label}
+        contentFit="contain"
         onLoad={({ source }) => source.height > 0 && setShape(source.width / source.height)}
       />
     </View>

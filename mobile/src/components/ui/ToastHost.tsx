@@ -1,12 +1,13 @@
 import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { type ToastKind, resumeToast } from '@/lib/toast';
+import { type ToastAction, type ToastKind, dismissToast, resumeToast } from '@/lib/toast';
+import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
-import { useIsWide } from './room';
 import { Surface, type Tone } from './Surface';
-import { Text } from './Text';
+import { PinnedText, Text } from './Text';
 
 const KINDS: Record<ToastKind, { name: IconName; tone: Tone }> = {
   success: { name: 'checkmark-circle', tone: 'success' },
@@ -14,20 +15,42 @@ const KINDS: Record<ToastKind, { name: IconName; tone: Tone }> = {
   error: { name: 'alert-circle', tone: 'danger' },
 };
 
-function renderToast({ type, text1, isVisible, onPress }: ToastConfigParams<unknown>): ReactNode {
+/** Clear of the tabs, and of a screen's pinned button. */
+const ABOVE_BOTTOM_BAR = 88;
+
+type Params = ToastConfigParams<{ action?: ToastAction }>;
+
+function renderToast({ type, text1, isVisible, onPress, props: { action } }: Params): ReactNode {
   if (!isVisible) return null;
   return (
-    <Surface>
-      <Pressable
-        role="alert"
-        onPress={onPress}
-        className="min-h-14 w-[92%] max-w-[480px] flex-row items-center gap-3 rounded-2xl border border-line bg-white px-4 py-3 shadow-lg"
-      >
-        <Icon {...KINDS[type as ToastKind]} size={22} />
-        <Text variant="small" weight="semibold" className="flex-1">
-          {text1}
-        </Text>
-      </Pressable>
+    <Surface dark>
+      <PinnedText>
+        <View className="w-[92%] max-w-[480px] flex-row items-center rounded-2xl border border-white/20 bg-chrome-raised shadow-lg">
+          <Pressable
+            role="alert"
+            onPress={onPress}
+            className="min-h-14 flex-1 flex-row items-center gap-3 px-4 py-3"
+          >
+            <Icon {...KINDS[type as ToastKind]} size={22} />
+            <Text variant="small" weight="semibold" className="flex-1">
+              {text1}
+            </Text>
+          </Pressable>
+          {action && (
+            <Button
+              writes
+              label={action.label}
+              variant="ghost"
+              size="small"
+              className="mr-1.5"
+              onPress={() => {
+                dismissToast();
+                action.onPress();
+              }}
+            />
+          )}
+        </View>
+      </PinnedText>
     </Surface>
   );
 }
@@ -36,9 +59,14 @@ const CONFIG = { success: renderToast, info: renderToast, error: renderToast };
 
 /** A sheet covers the app's own host, so it has one too, and hands its toast back when it closes. */
 export function ToastHost({ overSheet }: { overSheet?: boolean }): ReactNode {
-  const { top } = useSafeAreaInsets();
-  const isWide = useIsWide();
+  const { top, bottom } = useSafeAreaInsets();
   useEffect(() => resumeToast, []);
-  // It leaves the buttons of a screen's header, or of a sheet's, uncovered.
-  return <Toast config={CONFIG} topOffset={top + (overSheet || isWide ? 6 : 68)} />;
+  return (
+    <Toast
+      config={CONFIG}
+      position={overSheet ? 'top' : 'bottom'}
+      topOffset={top + 6}
+      bottomOffset={bottom + ABOVE_BOTTOM_BAR}
+    />
+  );
 }

@@ -1,10 +1,10 @@
-import { type Notification, formatInstant, notificationRoutes } from '@sports-complex/contract';
+import { type Notification, formatInstant } from '@sports-complex/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { call, invalidate, useWrite } from '@/api';
+import { invalidate } from '@/api';
 import { useCalendar } from '@/complex';
 import { Badge, Card, IconButton, IconTile, LoadMore, QueryState, Screen, Text } from '@/components/ui';
-import { useInbox, useUnreadCount } from '../hooks';
+import { useInbox, useMarkAllRead, useUnreadCount } from '../hooks';
 import { KINDS } from '../kinds';
 import { openNotice } from '../links';
 
@@ -31,7 +31,7 @@ function NoticeRow({ notice }: { notice: Notification }): ReactNode {
 export function InboxScreen(): ReactNode {
   const inbox = useInbox();
   const unread = useUnreadCount();
-  const markAllRead = useWrite(() => call(notificationRoutes.markRead), { outdates: ['notifications'] });
+  const markAllRead = useMarkAllRead();
   return (
     <Screen
       title="Inbox"

@@ -45,7 +45,7 @@ export function NotificationSettings(): ReactNode {
         onPress={() => deliverPush({ text: 'This is a test notification.', link: { type: 'settings' } })}
       />
       <Text variant="small" tone="muted">
-        A kind that you switch off still reaches your inbox, but quietly.
+        A kind that you switch off brings no badge, pop-up or e-mail.
       </Text>
       <View>
         {NOTIFICATION_KINDS.map((kind) => (
