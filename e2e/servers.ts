@@ -23,7 +23,7 @@ async function dumpEmptyDatabase() {
 /** A new demo in this process, which has compiled the database and trained the assistant once for all its tests. */
 export async function startStandIn({ empty }: { empty: boolean }): Promise<Server> {
   const { app } = await buildStandIn({
-    settings: readSettings({ RATE_LIMITS: 'off' }),
+    settings: readSettings({ RATE_LIMITS: 'off', ENCODER: 'off' }),
     webRoot: join(DIST, 'web'),
     empty,
     cannedAssistant: false,
@@ -38,6 +38,7 @@ export async function startCommand() {
     HOST: '127.0.0.1',
     PORT: '0',
     DATA_DIR: mkdtempSync(join(tmpdir(), 'sports-complex-browser-')),
+    ENCODER: 'off',
     SETUP_CODE: '000000',
   };
   let kill = async () => {};

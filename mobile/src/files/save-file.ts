@@ -5,6 +5,7 @@ import type { FileToSave } from './types';
 const APPLE_TYPES = {
   'text/calendar': 'com.apple.ical.ics',
   'text/csv': 'public.comma-separated-values-text',
+  'image/svg+xml': 'public.svg-image',
 };
 
 /** Opens the phone's share sheet, from which the file can be saved, sent or opened. */

@@ -1,1 +1,5 @@
-export type FileToSave = { name: string; type: 'text/calendar' | 'text/csv'; content: string | ArrayBuffer };
+export type FileToSave = {
+  name: string;
+  type: 'text/calendar' | 'text/csv' | 'image/svg+xml';
+  content: string | ArrayBuffer;
+};

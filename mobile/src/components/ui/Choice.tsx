@@ -84,3 +84,38 @@ export function ChoiceField<T>({
     </Field>
   );
 }
+
+export type ChoicesProps<T> = Pick<ChoiceProps<T>, 'label' | 'options'> & {
+  value: readonly T[] | null | undefined;
+  /** Gets the values in the order in which they were picked. */
+  onChange: (values: T[]) => void;
+  hint?: string;
+  error?: string;
+};
+
+export function ChoicesField<T>({ options, value, onChange, ...field }: ChoicesProps<T>): ReactNode {
+  const picked = value ?? [];
+  return (
+    <Field {...field}>
+      <View role="group" aria-label={field.label} className="flex-row flex-wrap gap-2">
+        {options.map((option) => {
+          const isPicked = picked.includes(option.value);
+          return (
+            <Chip
+              key={String(option.value)}
+              label={option.label}
+              icon={isPicked ? 'checkmark' : undefined}
+              disabled={option.disabled}
+              selected={isPicked}
+              onPress={() =>
+                onChange(
+                  isPicked ? picked.filter((other) => other !== option.value) : [...picked, option.value],
+                )
+              }
+            />
+          );
+        })}
+      </View>
+    </Field>
+  );
+}

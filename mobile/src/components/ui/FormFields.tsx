@@ -7,7 +7,7 @@ import {
   useController,
   useFormState,
 } from 'react-hook-form';
-import { ChoiceField, type ChoiceProps } from './Choice';
+import { ChoiceField, type ChoiceProps, ChoicesField, type ChoicesProps } from './Choice';
 import { DateField, type DateFieldProps, TimeField } from './DateField';
 import { Notice } from './Notice';
 import { MoneyField, NumberField, type NumberFieldProps } from './NumberField';
@@ -89,6 +89,14 @@ export function FormChoice<I extends FieldValues, O>({
   ...props
 }: Bound<I, O, ChoiceProps<unknown>>): ReactNode {
   return <ChoiceField {...props} {...useWiring({ form, name })} />;
+}
+
+export function FormChoices<I extends FieldValues, O>({
+  form,
+  name,
+  ...props
+}: Bound<I, O, ChoicesProps<unknown>>): ReactNode {
+  return <ChoicesField {...props} {...useWiring({ form, name })} />;
 }
 
 export function FormToggle<I extends FieldValues, O>({

@@ -4,7 +4,7 @@ export { Badge } from './Badge';
 export { Button } from './Button';
 export { Card, ListRow } from './Card';
 export { Chip, ChipRow } from './Chip';
-export { ChoiceField, Segmented } from './Choice';
+export { ChoiceField, ChoicesField, Segmented } from './Choice';
 export { ConfirmHost, confirm } from './Confirm';
 export { DateField, TimeField } from './DateField';
 export { EmptyState } from './EmptyState';
@@ -12,6 +12,7 @@ export { Field, FieldRow } from './Field';
 export { changesIn, submitForm, useIsDirty, useIsSubmitting, useZodForm } from './form';
 export {
   FormChoice,
+  FormChoices,
   FormDate,
   FormError,
   FormMoney,
