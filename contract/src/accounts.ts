@@ -118,6 +118,13 @@ export const accountRoutes = defineRoutes({
     body: codeFields,
     reply: signedInByCode,
   },
+  restoreSession: {
+    method: 'POST',
+    path: '/auth/restore',
+    summary: 'For a browser that has lost its token: the session that its cookie names, or nulls',
+    access: 'public',
+    reply: z.object({ token: z.string().nullable(), user: user.nullable() }),
+  },
   logOut: { method: 'POST', path: '/auth/logout', summary: 'End this session', reply: done },
   me: { method: 'GET', path: '/me', summary: 'Your account', reply: user },
   updateMe: {

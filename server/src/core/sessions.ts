@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY, toInstant } from '@sports-complex/contract';
 import type { Deadline } from './deadlines';
-import { notSignedIn } from './errors';
+import { notSignedIn, refused } from './errors';
 import { LiveCache } from './live-cache';
 import { type Actor, type Services, perServer } from './services';
 import type { Write } from './write';
@@ -40,13 +40,21 @@ export async function authenticate(services: Services, token: string): Promise<A
     const { expires_at, ...actor } = await services.db
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.user_id')
-      .select(['users.id', 'role', 'suspended', 'expires_at'])
+      .select(['users.id', 'role', 'suspended', 'hidden', 'expires_at'])
       .where('token_hash', '=', hashToken(token))
       .executeTakeFirstOrThrow(notSignedIn);
     return { actor, expiresAt: Date.parse(expires_at) };
   });
   if (expiresAt <= services.clock.now()) throw notSignedIn();
   return actor;
+}
+
+/** A member who is suspended, or has asked to be deleted, writes nothing that others would see. */
+export function checkMayTakePart({ suspended, hidden }: { suspended: boolean; hidden?: boolean }): void {
+  if (suspended)
+    throw refused('suspended', "Your account is suspended, so you can't do that. Ask at the desk.");
+  if (hidden)
+    throw refused('deletion_requested', "You asked for your data to be deleted, so you can't do that.");
 }
 
 export const sessionsExpire: Deadline = {

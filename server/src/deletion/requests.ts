@@ -84,6 +84,7 @@ export async function requestDeletion(tx: Write, userId: string): Promise<Deleti
     .executeTakeFirstOrThrow();
   await tx.db.updateTable('users').set({ hidden: true }).where('id', '=', userId).execute();
   profileChanged(tx, userId);
+  tx.recheckAccess(userId);
   const request = await readRequest(tx, id);
   const text = `${request.name} asked for their data to be deleted. Complete it within ${DELETION_DAYS} days.`;
   await notifyStaff(tx, { kind: 'account', text, link: { type: 'deletions' }, named_user_ids: [userId] }, [
