@@ -1,29 +1,20 @@
 import { z } from 'zod';
 import { complexDetails } from './complex';
-import { asOneLine, done, line, text } from './fields';
+import { done, line, text } from './fields';
 import { NOTIFICATION_KINDS, notificationKind } from './notifications';
 import { photoUrl } from './photos';
 import { defineRoutes } from './route';
-import { user } from './users';
+import { MAX_NAME_LENGTH, emailAddress as email, orBlank, phoneNumber, user } from './users';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_MINUTES = 10;
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
 
-const EMAIL_MESSAGE = 'Enter an e-mail address such as name@example.com';
 const CODE_MESSAGE = `Enter the ${SIGN_IN_CODE_LENGTH} digits of your code`;
 const LONG_PASSWORD_MESSAGE = `A password can have at most ${MAX_PASSWORD_LENGTH} characters`;
 
-const name = line('Your name', 60);
-/** In any script, but with nothing that could make one address read as a list or as a name. */
-const EMAIL = /^(?!\.|.*\.[.@])[^\s\p{Cc}\p{Cs}@<>()[\]\\,;:"]+@([a-z\dß-\ud7ff-]+\.)+[a-z\dß-\ud7ff-]{2,}$/u;
-const email = z
-  .string(EMAIL_MESSAGE)
-  .overwrite(asOneLine)
-  .toLowerCase()
-  .max(254, EMAIL_MESSAGE)
-  .regex(EMAIL, EMAIL_MESSAGE);
+const name = line('Your name', MAX_NAME_LENGTH);
 const knownPassword = z.string('Enter your password').max(MAX_PASSWORD_LENGTH, LONG_PASSWORD_MESSAGE);
 const newPassword = z
   .string('Choose a password')
@@ -56,6 +47,7 @@ export const profileChanges = z
   .object({
     name,
     photo_url: photoUrl.nullable(),
+    phone: orBlank(phoneNumber),
     push_token: text('The push token', 500).nullable(),
     muted_kinds: z.array(notificationKind).max(NOTIFICATION_KINDS.length),
   })
@@ -118,19 +110,25 @@ export const accountRoutes = defineRoutes({
     body: codeFields,
     reply: signedInByCode,
   },
+  keepSession: {
+    method: 'POST',
+    path: '/auth/keep',
+    summary: 'Keep this session in a cookie, for a browser that may lose its token',
+    reply: done,
+  },
   restoreSession: {
     method: 'POST',
     path: '/auth/restore',
-    summary: 'For a browser that has lost its token: the session that its cookie names, or nulls',
+    summary: 'The token that the cookie holds, or null; no other route reads the cookie',
     access: 'public',
-    reply: z.object({ token: z.string().nullable(), user: user.nullable() }),
+    reply: z.object({ token: z.string().nullable() }),
   },
   logOut: { method: 'POST', path: '/auth/logout', summary: 'End this session', reply: done },
   me: { method: 'GET', path: '/me', summary: 'Your account', reply: user },
   updateMe: {
     method: 'PATCH',
     path: '/me',
-    summary: 'Change your name, photo or notification settings',
+    summary: 'Change your name, photo, phone or notification settings',
     body: profileChanges,
     reply: user,
   },

@@ -3,6 +3,7 @@ import { asOneLine, id, instant } from './fields';
 import { notificationKind } from './notifications';
 
 export const DELETED_PLAYER_NAME = 'Deleted player';
+export const MAX_NAME_LENGTH = 60;
 
 export const role = z.enum(['player', 'staff']);
 export type Role = z.output<typeof role>;
@@ -19,6 +20,17 @@ export const listedPlayer = player.extend({
 });
 export type ListedPlayer = z.output<typeof listedPlayer>;
 
+const EMAIL_MESSAGE = 'Enter an e-mail address such as name@example.com';
+/** In any script, but with nothing that could make one address read as a list or as a name. */
+const EMAIL = /^(?!\.|.*\.[.@])[^\s\p{Cc}\p{Cs}@<>()[\]\\,;:"]+@([a-z\dß-\ud7ff-]+\.)+[a-z\dß-\ud7ff-]{2,}$/u;
+
+export const emailAddress = z
+  .string(EMAIL_MESSAGE)
+  .overwrite(asOneLine)
+  .toLowerCase()
+  .max(254, EMAIL_MESSAGE)
+  .regex(EMAIL, EMAIL_MESSAGE);
+
 const PHONE_MESSAGE = 'Enter a phone number such as +1 555 010 0199';
 
 /** Kept as it was typed, since only people dial it. */
@@ -27,6 +39,15 @@ export const phoneNumber = z
   .overwrite((typed) => asOneLine(typed.normalize('NFKC')).replace(/\p{Pd}/gu, '-'))
   .max(30, PHONE_MESSAGE)
   .regex(/^[(+ ]*(\d[ ()./-]*){5,17}$/, PHONE_MESSAGE);
+
+/** For a field that can be left empty, which makes it null. */
+export function orBlank(field: z.ZodString): z.ZodType<string | null, string | null> {
+  return z
+    .string()
+    .nullable()
+    .transform((typed) => typed?.trim() || null)
+    .pipe(field.nullable());
+}
 
 /** An account, as its owner and staff see it. */
 export const user = player.extend({
@@ -38,7 +59,7 @@ export const user = player.extend({
   push_token: z.string().nullable(),
   credit_cents: z.int(),
   has_password: z.boolean(),
-  /** Still stored in the inbox, but neither pushed nor e-mailed. */
+  /** Stored in the inbox as read, and neither shown nor e-mailed. */
   muted_kinds: z.array(notificationKind),
   suspended: z.boolean(),
   deletion_requested: z.boolean(),

@@ -5,14 +5,15 @@ import { hashToken, openSession } from '../core/sessions';
 import type { Write } from '../core/write';
 import type { Db, Tables } from '../db/schema';
 import { searchKey } from '../db/search-key';
-import { postToLedger } from '../payments';
+import { grantCredit } from '../payments';
+import { rememberNetwork } from './networks';
 
 export type Account = Selectable<Tables['users']>;
 
-type NewAccount = Omit<Insertable<Tables['users']>, 'search_name' | 'created_at'>;
+export type NewAccount = Omit<Insertable<Tables['users']>, 'search_name' | 'created_at'>;
 
 /** Accounts that are not deleted, as their owners and staff see them. */
-export function selectUsers(db: Db): SelectQueryBuilder<Tables, 'users', User & Member> {
+export function selectUsers(db: Db): SelectQueryBuilder<Tables, 'users', Member & Omit<User, 'email'>> {
   return db
     .selectFrom('users')
     .select(['id', 'name', 'photo_url', 'email', 'role', 'push_token', 'credit_cents', 'muted_kinds'])
@@ -29,12 +30,26 @@ export function selectUsers(db: Db): SelectQueryBuilder<Tables, 'users', User & 
     .$narrowType<{ email: string }>();
 }
 
+/** Whoever is signed in has an e-mail address. */
 export function readUser(db: Db, userId: string): Promise<User> {
-  return selectUsers(db).where('id', '=', userId).executeTakeFirstOrThrow(notSignedIn);
+  return selectUsers(db)
+    .where('id', '=', userId)
+    .$narrowType<{ email: string }>()
+    .executeTakeFirstOrThrow(notSignedIn);
 }
 
 export function findAccount(db: Db, email: string): Promise<Account | undefined> {
   return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+}
+
+/** The staff who can be counted on: neither on their way out, nor yet to claim their account. */
+export async function listActingStaff(db: Db): Promise<string[]> {
+  const staff = await db
+    .selectFrom('users')
+    .select('id')
+    .where((eb) => eb.and({ role: 'staff', hidden: false, claimed: true }))
+    .execute();
+  return staff.map(({ id }) => id);
 }
 
 export async function createAccount(tx: Write, fields: NewAccount): Promise<Account> {
@@ -43,19 +58,15 @@ export async function createAccount(tx: Write, fields: NewAccount): Promise<Acco
     .values({ ...fields, search_name: searchKey(fields.name), created_at: tx.instant })
     .returningAll()
     .executeTakeFirstOrThrow();
-  await postToLedger(tx, {
-    user_id: account.id,
-    kind: 'top_up',
-    amount_cents: tx.services.standIn?.welcomeCreditCents ?? 0,
-    description: 'Demo credit',
-    made_by: null,
-    subject_id: null,
-  });
+  const amount_cents = tx.services.standIn?.welcomeCreditCents;
+  if (amount_cents)
+    await grantCredit(tx, [{ user_id: account.id, amount_cents, description: 'Demo credit' }], null);
   tx.outdate('staff', 'members');
   return account;
 }
 
-export async function signIn(tx: Write, userId: string): Promise<SignedIn> {
+export async function signIn(tx: Write, userId: string, network: string): Promise<SignedIn> {
+  await rememberNetwork(tx, userId, network);
   return { token: await openSession(tx, userId), user: await readUser(tx.db, userId) };
 }
 

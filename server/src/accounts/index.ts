@@ -1,5 +1,5 @@
-export { createAccount, selectUsers } from './account';
-export { storeCode } from './codes';
+export { createAccount, findAccount, listActingStaff, selectUsers } from './account';
+export { dropCodes, storeCode } from './codes';
 export { forgetAccountOf } from './forgetting';
 export { restoreOwnerAccess } from './owner-access';
 export { hashPassword } from './passwords';

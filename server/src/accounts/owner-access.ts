@@ -19,6 +19,6 @@ export function restoreOwnerAccess(services: Services, typedEmail: string): Prom
     tx.recheckAccess(account.id);
     tx.outdate({ user_id: account.id }, 'me');
     tx.outdate('staff', 'members');
-    return (await storeCode(tx, email)).code;
+    return (await storeCode(tx, email, 'desk')).code;
   });
 }

@@ -8,14 +8,21 @@ import {
   type User,
   toInstant,
 } from '@sports-complex/contract';
-import { conflict, notSignedIn, refused } from '../core/errors';
+import pLimit from 'p-limit';
+import { type ApiError, conflict, notSignedIn, refused } from '../core/errors';
 import type { Services } from '../core/services';
 import { hashToken } from '../core/sessions';
 import { type Write, write } from '../core/write';
-import { createAccount, endSessionsOf, findAccount, readUser, signIn } from './account';
+import { type Account, endSessionsOf, findAccount, readUser, signIn } from './account';
 import { checkGuess, wrongGuess } from './guesses';
+import { createOwnAccount, writeSignUp } from './sign-ups';
 
 const RESET_WINDOW = HOUR;
+
+/** A crowd that signs in together waits here, where it holds up neither the processors nor the database. */
+const inTurn = pLimit(3);
+
+type Caller = { token: string; network: string };
 
 /** Slow by design, so never call it inside a write. Keyboards differ in how they encode accents. */
 export function hashPassword(password: string): Promise<string> {
@@ -24,37 +31,53 @@ export function hashPassword(password: string): Promise<string> {
 
 function isPasswordOf(
   services: Services,
-  email: string,
-  passwordHash: string | null | undefined,
+  { email, password_hash }: { email: string; password_hash?: string | null },
   password: string,
+  network: string,
 ): Promise<boolean> {
-  return checkGuess(services, { secret: 'password', account: email }, async () =>
-    passwordHash ? verify(passwordHash, password.normalize()) : false,
+  return checkGuess(services, { secret: 'password', email, version: password_hash, network }, async () =>
+    password_hash ? verify(password_hash, password.normalize()) : false,
   );
 }
 
-export async function signUp(services: Services, { name, email, password }: SignUpFields): Promise<SignedIn> {
-  const password_hash = await hashPassword(password);
-  return write(services, async (tx) => {
-    if (await findAccount(tx.db, email)) {
-      throw conflict('email_taken', 'That e-mail already has an account. Sign in instead.', {
-        field: 'email',
-      });
-    }
-    const { id } = await createAccount(tx, { name, email, password_hash });
-    return signIn(tx, id);
+function emailTaken({ claimed }: Account): ApiError {
+  const message = claimed
+    ? 'That e-mail already has an account. Sign in instead.'
+    : 'The desk has already made an account with that e-mail. Sign in with a code to open it.';
+  return conflict('email_taken', message, { field: 'email' });
+}
+
+export function signUp(
+  services: Services,
+  { password, ...fields }: SignUpFields,
+  network: string,
+): Promise<SignedIn> {
+  return inTurn(async () => {
+    const password_hash = await hashPassword(password);
+    return writeSignUp(services, network, async (tx) => {
+      const earlier = await findAccount(tx.db, fields.email);
+      if (earlier) throw emailTaken(earlier);
+      const { id } = await createOwnAccount(tx, { ...fields, password_hash }, network);
+      return signIn(tx, id, network);
+    });
   });
 }
 
-export async function logIn(services: Services, { email, password }: LogInFields): Promise<SignedIn> {
+export function logIn(
+  services: Services,
+  { email, password }: LogInFields,
+  network: string,
+): Promise<SignedIn> {
   const wrong = wrongGuess('password', 'Wrong e-mail or password. Try again, or sign in with a code.');
-  const checkedHash = (await findAccount(services.db, email))?.password_hash;
-  if (!(await isPasswordOf(services, email, checkedHash, password))) throw wrong;
-  return write(services, async (tx) => {
-    const account = await findAccount(tx.db, email);
-    // The password may have been ended while it was being checked.
-    if (!account || account.password_hash !== checkedHash) throw wrong;
-    return signIn(tx, account.id);
+  return inTurn(async () => {
+    const password_hash = (await findAccount(services.db, email))?.password_hash;
+    if (!(await isPasswordOf(services, { email, password_hash }, password, network))) throw wrong;
+    return write(services, async (tx) => {
+      const account = await findAccount(tx.db, email);
+      // The password may have been ended while it was being checked.
+      if (!account || account.password_hash !== password_hash) throw wrong;
+      return signIn(tx, account.id, network);
+    });
   });
 }
 
@@ -65,7 +88,11 @@ export async function allowPasswordReset(tx: Write, token: string): Promise<void
     .execute();
 }
 
-async function checkMayChangePassword(services: Services, token: string, current?: string): Promise<void> {
+async function checkMayChangePassword(
+  services: Services,
+  { token, network }: Caller,
+  current?: string,
+): Promise<void> {
   const { email, password_hash, resetUntil } = await services.db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')
@@ -79,17 +106,18 @@ async function checkMayChangePassword(services: Services, token: string, current
     const message = 'Enter your current password. If you forgot it, sign in with a code first.';
     throw refused('password_required', message, 'current_password');
   }
-  if (!(await isPasswordOf(services, email, password_hash, current))) {
+  if (!(await isPasswordOf(services, { email, password_hash }, current, network))) {
     throw wrongGuess('password', 'That is not your current password.', 'current_password');
   }
 }
 
 export async function changePassword(
   services: Services,
-  token: string,
+  caller: Caller,
   change: PasswordChange,
 ): Promise<User> {
-  await checkMayChangePassword(services, token, change.current_password);
+  const { token } = caller;
+  await checkMayChangePassword(services, caller, change.current_password);
   const password_hash = await hashPassword(change.password);
   return write(services, async (tx) => {
     // Read again, since the session may have been ended while the password was being hashed.

@@ -50,11 +50,11 @@ async function makeOwner(tx: Write, { name, email }: SetUpFields, password_hash:
   return earlier.id;
 }
 
-export async function setUp(services: Services, fields: SetUpFields): Promise<SignedIn> {
+export async function setUp(services: Services, fields: SetUpFields, network: string): Promise<SignedIn> {
   const code = await setupCodeOf(services);
   if (code === null) throw alreadySetUp();
   const isRight = async (): Promise<boolean> => comparable(fields.setup_code) === comparable(code);
-  if (!(await checkGuess(services, { secret: 'setup_code', account: 'owner' }, isRight))) {
+  if (!(await checkGuess(services, { secret: 'setup_code', email: '', network }, isRight))) {
     throw wrongGuess('setup_code', 'That is not the set-up code. The server prints it when it starts.');
   }
   const passwordHash = await hashPassword(fields.password);
@@ -63,6 +63,6 @@ export async function setUp(services: Services, fields: SetUpFields): Promise<Si
     await openComplex(tx, fields.complex, { starter: fields.starter });
     await openFirstSeason(tx);
     await tx.db.deleteFrom('setup_code').execute();
-    return signIn(tx, await makeOwner(tx, fields, passwordHash));
+    return signIn(tx, await makeOwner(tx, fields, passwordHash), network);
   });
 }

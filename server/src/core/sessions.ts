@@ -6,7 +6,7 @@ import { LiveCache } from './live-cache';
 import { type Actor, type Services, perServer } from './services';
 import type { Write } from './write';
 
-const SESSION_LIFE = 365 * DAY;
+export const SESSION_LIFE = 365 * DAY;
 /** The stand-in's clock jumps by years, which must not sign anyone out. */
 const STAND_IN_SESSION_LIFE = 200 * 365 * DAY;
 

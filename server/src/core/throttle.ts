@@ -25,6 +25,8 @@ export type Rate = {
 /** Counts one use by `key`, and throws a 429 past the rate. Not for use inside a write. */
 export type Throttle = {
   (services: Services, key: string): Promise<void>;
+  /** Counts one use too, but answers false in place of throwing. */
+  allows(services: Services, key: string): Promise<boolean>;
   reset(services: Services, key: string): Promise<void>;
 };
 
@@ -68,18 +70,23 @@ export function defineThrottle(rate: Rate): Throttle {
   // Keys such as e-mail addresses stay out of the database and its backups.
   const disguised = (key: string): string => (rate.storedAs ? hashToken(key) : key);
 
-  async function count(services: Services, key: string): Promise<void> {
-    if (services.settings.RATE_LIMITS === 'off') return;
+  async function allows(services: Services, key: string): Promise<boolean> {
     try {
-      await limiter(services).consume(disguised(key));
+      if (services.settings.RATE_LIMITS === 'on') await limiter(services).consume(disguised(key));
+      return true;
     } catch (error) {
-      throw error instanceof RateLimiterRes ? new ApiError(429, 'too_often', rate.message) : error;
+      if (error instanceof RateLimiterRes) return false;
+      throw error;
     }
+  }
+
+  async function count(services: Services, key: string): Promise<void> {
+    if (!(await allows(services, key))) throw new ApiError(429, 'too_often', rate.message);
   }
 
   async function reset(services: Services, key: string): Promise<void> {
     if (services.settings.RATE_LIMITS === 'on') await limiter(services).delete(disguised(key));
   }
 
-  return Object.assign(count, { reset });
+  return Object.assign(count, { allows, reset });
 }

@@ -8,7 +8,7 @@ import type { Write } from '../core/write';
 import { forgetEventsOf } from '../events';
 import { forgetMatchesOf } from '../matches';
 import { checkNotLastStaff } from '../members';
-import { postToLedger } from '../payments';
+import { writeOffCredit } from '../payments';
 import { forgetPhotosOf } from '../photos';
 import { forgetRankingOf } from '../ranking';
 import { readRequest } from './requests';
@@ -46,16 +46,7 @@ export async function completeDeletion(
   await checkNotLastStaff(tx, request.user_id);
   for (const forget of FORGETTING_STEPS) await forget(tx, request.user_id);
 
-  // Read again, since cancelling refunded what was prepaid.
-  const { credit_cents } = await readRequest(tx, requestId);
-  await postToLedger(tx, {
-    user_id: request.user_id,
-    kind: 'adjustment',
-    amount_cents: -credit_cents,
-    description: 'Balance closed when the account was deleted',
-    made_by: staffId,
-    subject_id: null,
-  });
+  await writeOffCredit(tx, request.user_id, staffId);
   await tx.db.updateTable('deletion_requests').set({ status: 'done' }).where('id', '=', requestId).execute();
   return readRequest(tx, requestId);
 }

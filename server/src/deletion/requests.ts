@@ -4,11 +4,9 @@ import {
   type DeletionRequest,
   type Page,
   type PageQuery,
-  toInstant,
 } from '@sports-complex/contract';
-import { type ExpressionOrFactory, type SqlBool, sql } from 'kysely';
+import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import { profileChanged } from '../accounts';
-import { isUpcomingAt } from '../bookings';
 import { missing } from '../core/errors';
 import type { Services } from '../core/services';
 import type { Write } from '../core/write';
@@ -16,6 +14,7 @@ import { positionKey, readCursor, toPage } from '../db/paging';
 import type { Db, Tables } from '../db/schema';
 import { checkNotLastStaff } from '../members';
 import { notifyStaff } from '../notifications';
+import { prepaidBy } from '../payments';
 
 type RequestFilter = ExpressionOrFactory<Tables, 'deletion_requests', SqlBool>;
 
@@ -25,24 +24,12 @@ async function findRequests(
   filter: RequestFilter,
   limit: number,
 ): Promise<(DeletionRequest & { position: number })[]> {
-  // Summed for everyone in one pass: upcoming bookings are few, while each member's history is long.
-  const paidBookings = db
-    .selectFrom('bookings')
-    .select((eb) => ['user_id as payer_id', eb.fn.sum('price_cents').as('cents')])
-    .where(isUpcomingAt(now))
-    .where('payment_status', '=', 'paid')
-    .groupBy('user_id');
-  const prepaid = sql<number>`coalesce(paid.cents, 0) + (
-    select coalesce(sum(paid_cents), 0) from registrations join events on events.id = event_id
-    where user_id = users.id and status <> 'cancelled' and not refunded and ends_at > ${toInstant(now)}
-  )`;
   const rows = await db
     .selectFrom('deletion_requests')
     .where(filter)
     .innerJoin('users', 'users.id', 'user_id')
-    .leftJoin(paidBookings.as('paid'), 'payer_id', 'user_id')
     .selectAll('deletion_requests')
-    .select(['name', 'email', 'credit_cents', prepaid.as('prepaid_cents')])
+    .select(['name', 'email', 'credit_cents', prepaidBy('users.id', now).as('prepaid_cents')])
     .orderBy('position')
     .limit(limit)
     .execute();

@@ -25,5 +25,5 @@ export async function issueCode(tx: Write, staffId: string, userId: string): Pro
     },
   ]);
   tx.outdate('staff', 'members');
-  return storeCode(tx, email);
+  return storeCode(tx, email, 'desk');
 }

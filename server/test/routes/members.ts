@@ -13,6 +13,8 @@ export const routes = {
   'POST /auth/login': [[401, 401, 401], { body: newcomer }],
   'POST /auth/code/request': [ANYONE, { body: newcomer }],
   'POST /auth/code/verify': [[401, 401, 401], { body: { ...newcomer, code: '000000' } }],
+  'POST /auth/keep': [MEMBERS],
+  'POST /auth/restore': [ANYONE],
   'POST /auth/logout': [MEMBERS],
   'GET /me': [MEMBERS],
   'PATCH /me': [MEMBERS, { body: { name: 'Nina' } }],

@@ -24,6 +24,8 @@ type UsersTable = {
   /** Set from the deletion request on: out of the ranking, search and registered lists. */
   hidden: Generated<boolean>;
   deleted: Generated<boolean>;
+  /** Set, with `deleted`, on an unclaimed account that staff merged into another. */
+  merged_into: string | null;
   created_at: string;
 };
 
