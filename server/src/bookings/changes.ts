@@ -1,64 +1,100 @@
-import {
-  type Booking,
-  type DeskBooking,
-  type Place,
-  formatSpan,
-  reminderTime,
-} from '@sports-complex/contract';
-import type { Updateable } from 'kysely';
+import { type Booking, type Place, formatSpan, reminderTime } from '@sports-complex/contract';
+import { type Insertable, type Updateable, sql } from 'kysely';
 import { announceVacated } from '../availability';
 import type { Catalog } from '../complex';
-import type { Payment } from '../core/payment-service';
 import type { Write } from '../core/write';
 import type { Tables } from '../db/schema';
+import type { Notice } from '../notifications';
+import { type Bill, type Refund, refundNote } from '../payments';
 import { fireWatches } from '../watches';
-
-type Parties = Pick<Booking, 'user_id' | 'opponent_id'>;
+import { loadBooking } from './queries';
+import type { StoredBooking } from './stored-booking';
 
 /** "Padel 1 on Thu 7 Jan, 18:00–19:00" */
 export function describe({ calendar }: Catalog, booking: Place & { resource_name: string }): string {
   return `${booking.resource_name} on ${formatSpan(calendar, booking)}`;
 }
 
-export function playersOf({ user_id, opponent_id }: Parties, except?: string | null): string[] {
-  return [user_id, opponent_id].filter((id) => id !== null).filter((id) => id !== except);
+export function billOf(catalog: Catalog, booking: Booking): Bill {
+  const { id, user_id: owner_id, price_cents, paid_cents } = booking;
+  return { type: 'booking', id, owner_id, price_cents, paid_cents, description: describe(catalog, booking) };
 }
 
-export function bookingChanged(tx: Write, booking: Parties): void {
-  for (const user_id of playersOf(booking)) tx.outdate({ user_id }, 'bookings');
-  tx.outdate('staff', 'desk');
+/** Tells every screen that shows this booking to read it again. */
+export function bookingChanged(tx: Write, booking: Booking): void {
+  for (const { id: user_id } of booking.players) {
+    tx.outdate({ user_id }, 'bookings', 'money');
+    if (booking.opponent_id) tx.outdate({ user_id }, 'challenges');
+  }
+  tx.outdate('staff', 'desk', 'money');
+  if (booking.open_spots > 0) tx.outdate('everyone', 'open_games');
+}
+
+/** Reads a booking again after a change, and announces that to those who saw it before or see it now. */
+export async function afterChange(tx: Write, before: Booking): Promise<StoredBooking> {
+  const after = await loadBooking(tx.db, before.id, tx.now);
+  bookingChanged(tx, before);
+  bookingChanged(tx, after);
+  return after;
 }
 
 export async function updateBooking(
   tx: Write,
-  booking: DeskBooking,
+  booking: Booking,
   changes: Updateable<Tables['bookings']>,
-): Promise<DeskBooking> {
-  const row = await tx.db
-    .updateTable('bookings')
-    .set(changes)
-    .where('id', '=', booking.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  bookingChanged(tx, booking);
-  return { ...booking, ...row };
+): Promise<StoredBooking> {
+  await tx.db.updateTable('bookings').set(changes).where('id', '=', booking.id).execute();
+  return afterChange(tx, booking);
+}
+
+export async function seatPlayers(tx: Write, seats: Insertable<Tables['booking_players']>[]): Promise<void> {
+  if (seats.length === 0) return;
+  await sql`
+    insert into booking_players (booking_id, starts_at, user_id, entry)
+    select booking_id, starts_at, user_id, entry
+    from json_populate_recordset(null::booking_players, ${JSON.stringify(seats)})`.execute(tx.db);
+}
+
+type News = Omit<Notice, 'user_id' | 'link'> & {
+  /** Who did it, and so needn't be told. */
+  by: string | null;
+  refunds?: Refund[];
+};
+
+/** One notice for each player, and for anyone else who was refunded, with what happened to their own money. */
+export function noticesOf(
+  catalog: Catalog,
+  booking: Booking,
+  { by, refunds = [], text, ...news }: News,
+): Notice[] {
+  const playerIds = booking.players.map(({ id }) => id);
+  const refunded = refunds.flatMap(({ bill_id, payer_id }) => (bill_id === booking.id && payer_id) || []);
+  return [...new Set([...playerIds, ...refunded])]
+    .filter((user_id) => user_id !== by)
+    .map((user_id) => ({
+      ...news,
+      user_id,
+      text: text + refundNote(refunds, booking.id, user_id, catalog.currency),
+      link: playerIds.includes(user_id) ? { type: 'booking', id: booking.id } : { type: 'credit' },
+    }));
+}
+
+/** How a notice calls whoever changed a booking: a player by name, and anyone else the desk. */
+export function authorOf(
+  booking: Booking,
+  actorId: string | null,
+): { author: string; named_user_ids: string[] } {
+  const player = booking.players.find(({ id }) => id === actorId);
+  return { author: player?.name ?? 'The desk', named_user_ids: player ? [player.id] : [] };
 }
 
 /** Tells grids and watchers that bookings have left these places. */
-export async function vacate(tx: Write, places: Place[]): Promise<void> {
-  await fireWatches(tx, await announceVacated(tx, places));
+export async function vacate(tx: Write, places: Place[], by: string | null): Promise<void> {
+  await fireWatches(tx, await announceVacated(tx, places), by);
 }
 
 /** Null when the booking is made too late for a reminder to be of use. */
-export function reminderFor(tx: Write, startsAt: string): string | null {
+export function reminderFor(startsAt: string, now: number): string | null {
   const time = reminderTime(startsAt);
-  return time > tx.instant ? time : null;
-}
-
-export function paymentFor(
-  catalog: Catalog,
-  booking: Booking,
-  terms: Pick<Payment, 'user_id' | 'amount_cents' | 'made_by'>,
-): Payment {
-  return { ...terms, subject_id: booking.id, description: describe(catalog, booking) };
+  return Date.parse(time) > now ? time : null;
 }

@@ -1,91 +1,176 @@
-import { type DeskBooking, type Place, contains, formatMoney, priceOf } from '@sports-complex/contract';
-import { announceCells, loadOccupancy } from '../availability';
-import { catalogIn } from '../complex';
-import { forbidden, refused } from '../core/errors';
+import {
+  type AcceptedOrder,
+  type Place,
+  type PlaceOrder,
+  type Resource,
+  contains,
+  formatMoney,
+  isLengthening,
+  priceKeptInStaffMove,
+  quoteOf,
+} from '@sports-complex/contract';
+import { acceptOrder, announceCells, loadSurroundings } from '../availability';
+import type { Catalog } from '../complex';
+import { refused } from '../core/errors';
 import type { Actor } from '../core/services';
 import type { Write } from '../core/write';
 import { notify } from '../notifications';
-import { checkInTime } from './cancel';
-import { describe, paymentFor, playersOf, reminderFor, updateBooking, vacate } from './changes';
+import { refundAbovePrice, takePayments } from '../payments';
+import { afterChange, billOf, describe, noticesOf, reminderFor, vacate } from './changes';
 import { holdsLapse } from './deadlines';
-import { checkPlace, slotTaken } from './place-rules';
-import { checkKioskLimit, loadStandings } from './player-rules';
-import { readBooking } from './queries';
+import { type Booker, checkLimit, checkMayBook, loadBookers } from './member-rules';
+import { checkFreeToPlay, checkRoom } from './player-rules';
+import { type Scene, checkAllowed, sceneIn } from './scene';
+import { type BookingColumns, type StoredBooking, cancelTermsOf, promisedDeadlineOf } from './stored-booking';
 
-async function settleDifference(
-  tx: Write,
-  actor: Actor,
-  moved: DeskBooking,
-  difference: number,
-): Promise<void> {
-  if (moved.payment_status !== 'paid' || difference === 0) return;
-  if (!moved.user_id) {
-    throw refused(
-      'price_differs',
-      'This walk-in has paid, and the new slot has another price. Cancel and book again.',
-    );
-  }
-  const terms = { user_id: moved.user_id, amount_cents: Math.abs(difference), made_by: actor.id };
-  const payment = paymentFor(await catalogIn(tx), moved, terms);
-  if (difference < 0) return tx.services.payments.refund(tx, [payment]);
-  if ((await tx.services.payments.charge(tx, payment)).status === 'paid') return;
-  const extra = formatMoney(difference, (await catalogIn(tx)).currency);
+export type Move = Place & Pick<PlaceOrder, 'price_cents' | 'expected_price_cents'>;
+
+export function staysPut(booking: Place, place: Place): boolean {
+  return place.resource_id === booking.resource_id && contains(place, booking) && contains(booking, place);
+}
+
+/** A booking keeps its sport for as long as it keeps its court. */
+function sportOn(resource: Resource, booking: StoredBooking): StoredBooking['sport'] {
+  return resource.id === booking.resource_id ? booking.sport : resource.sport;
+}
+
+/** What a member's own move takes from their credit: the rise in price of a booking that is fully paid. */
+function extraToSettle({ paid_cents, due_cents }: StoredBooking, newPrice: number): number {
+  return paid_cents > 0 && due_cents === 0 ? Math.max(0, newPrice - paid_cents) : 0;
+}
+
+function priceSetBy(actor: Actor, booking: StoredBooking, move: Move): number | undefined {
+  return actor.role === 'staff' ? (move.price_cents ?? priceKeptInStaffMove(booking, move)) : undefined;
+}
+
+function checkMembersMove(
+  catalog: Catalog,
+  owner: Booker | undefined,
+  booking: StoredBooking,
+  to: Place,
+  price: number,
+): void {
+  checkMayBook(owner);
+  const startsToCount = booking.standing_id !== null && !isLengthening(booking, to);
+  const others = owner.bookings.filter(({ id }) => id !== booking.id);
+  if (booking.resource_type === 'kiosk' || startsToCount)
+    checkLimit(catalog, others, booking.resource_type, to);
+  const extra = extraToSettle(booking, price);
+  if (extra <= owner.credit_cents) return;
   throw refused(
     'not_enough_credit',
-    `The new slot costs ${extra} more, and there is not enough credit. Ask the desk to add some.`,
+    `That costs ${formatMoney(extra, catalog.currency)} more, and there is not enough credit. Ask the desk to add some.`,
   );
 }
 
-/** One step: any refusal rolls it back, so the old slot is lost only when the new one is won. */
-export async function moveBooking(tx: Write, actor: Actor, id: string, place: Place): Promise<DeskBooking> {
-  const booking = await readBooking(tx.db, actor, id, tx.now);
+export async function judgeMove(
+  scene: Scene,
+  actor: Actor,
+  booking: StoredBooking,
+  move: Move,
+): Promise<AcceptedOrder & { overLapsedHolds: boolean }> {
+  const { db, now, catalog } = scene;
   const asStaff = actor.role === 'staff';
-  if (!asStaff && booking.user_id !== actor.id) throw forbidden('Only the player who booked can move this.');
-  if (booking.status === 'held')
-    throw refused('held', "A hold can't be moved. Pay for it or switch to the desk first.");
-  if (booking.status !== 'confirmed')
-    throw refused('not_upcoming', `This booking is ${booking.status}, so it can't be moved.`);
-  if (place.resource_id === booking.resource_id && contains(place, booking) && contains(booking, place))
-    return booking;
-  checkInTime(tx, actor, booking, 'moved');
-
-  const catalog = await catalogIn(tx);
-  const resource = checkPlace(catalog, booking.resource_type, place, tx.now, asStaff);
-  if (booking.opponent_id && resource.sport !== booking.sport) {
-    throw refused('other_sport', "A challenge's booking can move only to a court of the same sport.");
-  }
-  if (!asStaff && resource.type === 'kiosk') {
-    const own = (await loadStandings(tx.db, [actor.id], tx.now)).get(actor.id)?.bookings ?? [];
-    checkKioskLimit(
-      catalog,
-      own.filter((other) => other.id !== id),
-      place,
+  checkAllowed(isLengthening(booking, move) ? 'lengthen' : 'move', booking, actor, now);
+  if (booking.user_id && booking.opponent_id && !contains(booking, move))
+    await checkFreeToPlay(
+      scene,
+      { ...move, id: booking.id },
+      [booking.user_id, booking.opponent_id],
+      actor.id,
     );
-  }
-  const price_cents = priceOf(resource, place);
-  const renamed = { ...booking, resource_name: resource.name, sport: resource.sport };
-  await settleDifference(tx, actor, { ...renamed, ...place }, price_cents - booking.price_cents);
-
-  const occupancy = await loadOccupancy(tx.db, [place], tx.now);
-  if (occupancy.statusOf(resource.id, place, id) !== 'free') throw slotTaken();
-  if (occupancy.hasLapsedHolds) await holdsLapse.apply(tx);
-  const moved = await updateBooking(tx, renamed, {
-    ...place,
-    price_cents,
-    remind_at: reminderFor(tx, place.starts_at),
+  const [occupancy, bookers] = await Promise.all([
+    loadSurroundings(db, [move], now),
+    loadBookers(db, asStaff ? [] : [actor.id], now),
+  ]);
+  const price_cents = priceSetBy(actor, booking, move);
+  const order = { ...move, price_cents, resource_type: booking.resource_type, moving: booking };
+  const accepted = acceptOrder(catalog, occupancy, order, {
+    now,
+    asStaff,
+    checkMember(resource) {
+      const sport = sportOn(resource, booking);
+      if (booking.opponent_id && sport !== booking.sport)
+        throw refused('other_sport', "A challenge's booking can move only to a court of the same sport.");
+      if (sport !== booking.sport) checkRoom({ ...booking, sport });
+      if (!asStaff)
+        checkMembersMove(
+          catalog,
+          bookers.get(actor.id),
+          booking,
+          move,
+          quoteOf(catalog, resource, move).price_cents,
+        );
+    },
   });
-  await vacate(tx, [booking]);
+  return { ...accepted, overLapsedHolds: occupancy.hasLapsedHolds };
+}
+
+function termsAfter(
+  catalog: Catalog,
+  actor: Actor,
+  booking: StoredBooking,
+  to: Place,
+): Partial<Pick<BookingColumns, 'cancel_notice_hours' | 'grace_until' | 'standing_id'>> {
+  if (isLengthening(booking, to)) return {};
+  if (actor.role !== 'staff')
+    return { ...cancelTermsOf(catalog.rules, to.starts_at, booking.created_at), standing_id: null };
+  return to.starts_at < booking.starts_at ? { grace_until: promisedDeadlineOf(booking) } : {};
+}
+
+function newsOf(catalog: Catalog, before: StoredBooking, after: StoredBooking): string {
+  const change =
+    after.resource_id === before.resource_id && after.starts_at === before.starts_at
+      ? `now ends at ${catalog.calendar.timeOf(after.ends_at)}`
+      : `has moved to ${describe(catalog, after)}`;
+  const price =
+    after.price_cents === before.price_cents
+      ? ''
+      : ` It now costs ${formatMoney(after.price_cents, catalog.currency)}.`;
+  return `Your booking of ${describe(catalog, before)} ${change}.${price}`;
+}
+
+/** One step: any refusal rolls it back, so the old slot is lost only when the new one is won. */
+export async function moveBooking(
+  tx: Write,
+  actor: Actor,
+  booking: StoredBooking,
+  move: Move,
+): Promise<StoredBooking> {
+  const scene = await sceneIn(tx);
+  const { catalog } = scene;
+  const { resource, price_cents, overLapsedHolds } = await judgeMove(scene, actor, booking, move);
+  if (overLapsedHolds) await holdsLapse.apply(tx);
+  const place = { resource_id: resource.id, starts_at: move.starts_at, ends_at: move.ends_at };
+  await tx.db
+    .updateTable('bookings')
+    .set({
+      ...place,
+      ...termsAfter(catalog, actor, booking, place),
+      sport: sportOn(resource, booking),
+      price_cents,
+      price_set_by_staff: priceSetBy(actor, booking, move) !== undefined,
+      remind_at:
+        place.starts_at === booking.starts_at ? booking.remind_at : reminderFor(place.starts_at, tx.now),
+      calendar_sequence: booking.calendar_sequence + 1,
+    })
+    .where('id', '=', booking.id)
+    .execute();
+
+  const bill = billOf(catalog, { ...booking, ...place, resource_name: resource.name, price_cents });
+  const refunds = await refundAbovePrice(tx, [bill], actor.id);
+  if (actor.role !== 'staff')
+    await takePayments(tx, [
+      { bill, amount_cents: extraToSettle(booking, price_cents), method: 'credit', made_by: actor.id },
+    ]);
+
+  const moved = await afterChange(tx, booking);
+  await vacate(tx, [booking], actor.id);
   announceCells(tx, [{ ...place, status: 'booked' }]);
-  const text = `Your booking of ${describe(catalog, booking)} has moved to ${describe(catalog, moved)}.`;
+  const text = newsOf(catalog, booking, moved);
   await notify(
     tx,
-    playersOf(booking, actor.id).map((user_id) => ({
-      user_id,
-      kind: 'booking_made',
-      text,
-      link: { type: 'booking', id },
-      urgent: true,
-    })),
+    noticesOf(catalog, moved, { by: actor.id, kind: 'booking_made', urgent: true, text, refunds }),
   );
   return moved;
 }

@@ -1,12 +1,13 @@
-import type { DeskBooking } from '@sports-complex/contract';
 import { ApiError } from '../core/errors';
 import { perServer } from '../core/services';
 import { write } from '../core/write';
-import { type Order, placeBookings } from './place';
+import type { Order } from './order';
+import { placeBookings } from './place';
+import type { StoredBooking } from './stored-booking';
 
 const MAX_BATCH = 200;
 
-type Waiting = { order: Order; resolve(booking: DeskBooking): void; reject(error: unknown): void };
+type Waiting = { order: Order; resolve(booking: StoredBooking): void; reject(error: unknown): void };
 
 /**
  * Orders that arrive while a write is under way share the next transaction, and so one sync to disk.
@@ -40,7 +41,7 @@ export const orderQueue = perServer((services) => {
   }
 
   return {
-    submit: (order: Order): Promise<DeskBooking> =>
+    submit: (order: Order): Promise<StoredBooking> =>
       new Promise((resolve, reject) => {
         if (!gathering || gathering.length >= MAX_BATCH) gathering = openBatch();
         gathering.push({ order, resolve, reject });

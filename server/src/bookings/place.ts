@@ -1,151 +1,121 @@
-import { createHash, randomUUID } from 'node:crypto';
 import {
-  DAY,
-  type DeskBooking,
-  HOLD_MINUTES,
   MINUTE,
-  type NewBooking,
-  formatInstant,
-  minutesIn,
+  SLOT_TAKEN_MESSAGE,
+  judgeOrder,
+  lengthsOf,
   openingDateOf,
-  priceOf,
-  slotsOn,
   toInstant,
 } from '@sports-complex/contract';
-import { type Selectable, sql } from 'kysely';
-import { type Occupancy, type Occupant, announceCells, loadOccupancy } from '../availability';
+import { sql } from 'kysely';
+import { type Occupant, announceCells, loadSurroundings } from '../availability';
 import { type Catalog, catalogIn } from '../complex';
-import { ApiError, forbidden, malformed, refused } from '../core/errors';
+import { ApiError, conflict, refused } from '../core/errors';
 import type { Actor } from '../core/services';
 import type { Write } from '../core/write';
-import { PLAN_ONCE } from '../db/queries';
-import type { Tables } from '../db/schema';
 import { type Notice, notify } from '../notifications';
-import { bookingChanged, describe, reminderFor } from './changes';
+import { takePayments } from '../payments';
+import { authorOf, billOf, bookingChanged, describe, noticesOf, seatPlayers } from './changes';
 import { holdsLapse } from './deadlines';
-import { checkPlace, slotTaken } from './place-rules';
-import { type Standing, checkLimits, checkMayBook, loadStandings } from './player-rules';
-import { asOf, selectBookings } from './queries';
+import { type Order, decide, hashOf, keyOf, surveyFor } from './order';
+import { checkFreeToPlay } from './player-rules';
+import { findBookings, hasIdAmong } from './queries';
+import { sceneIn } from './scene';
+import { type BookingRow, type StoredBooking, bookingOf } from './stored-booking';
 
-export type Order = { actor: Actor; booking: NewBooking; opponent_id?: string; idempotency_key?: string };
+type Made = { order: Order; row: BookingRow; booking: StoredBooking; paidAtOnce: boolean };
 
-type Row = DeskBooking & Selectable<Tables['bookings']>;
-type Known = { catalog: Catalog; occupancy: Occupancy; standings: Map<string, Standing> };
-
-function playerOf({ actor, booking }: Order): string | null {
-  return booking.walk_in_name ? null : (booking.user_id ?? actor.id);
-}
-
-function keyOf({ actor, idempotency_key }: Order): string | null {
-  return idempotency_key ? `${actor.id}:${idempotency_key}` : null;
-}
-
-function hashOf({ booking }: Order): string {
-  return createHash('sha256').update(JSON.stringify(booking)).digest('base64url');
-}
-
-/** Applies every rule, the conflict last, and returns the booking that the order makes. */
-function decide(tx: Write, order: Order, { catalog, occupancy, standings }: Known): Row {
-  const { actor, booking } = order;
-  const asStaff = actor.role === 'staff';
-  const user_id = playerOf(order);
-  const held = booking.pay_method === 'app';
-  if (!asStaff && user_id !== actor.id) throw forbidden('Only staff can book for someone else.');
-  if (booking.walk_in_name && booking.user_id)
-    throw malformed('Book for a member or for a walk-in, not both.');
-  if (held && !user_id) throw refused('walk_in_pays_at_desk', 'A walk-in pays at the desk.');
-  const resource = checkPlace(catalog, booking.resource_type, booking, tx.now, asStaff);
-  const standing = user_id ? standings.get(user_id) : undefined;
-  if (user_id) checkMayBook(standing);
-  if (!asStaff) checkLimits(catalog, standing?.bookings ?? [], booking);
-  if (occupancy.statusOf(resource.id, booking) !== 'free') throw slotTaken();
-  const idempotency_key = keyOf(order);
-  return {
-    id: randomUUID(),
-    resource_type: resource.type,
-    resource_id: resource.id,
-    starts_at: booking.starts_at,
-    ends_at: booking.ends_at,
-    guests: booking.guests,
-    pay_method: booking.pay_method,
-    user_id,
-    opponent_id: order.opponent_id ?? null,
-    walk_in_name: booking.walk_in_name ?? null,
-    player_name: booking.walk_in_name ?? standing?.name ?? '',
-    resource_name: resource.name,
-    sport: resource.sport,
-    status: held ? 'held' : 'confirmed',
-    cancel_reason: null,
-    payment_status: held ? 'pending' : 'none',
-    price_cents: priceOf(resource, booking),
-    hold_expires_at: held ? toInstant(tx.now + HOLD_MINUTES * MINUTE) : null,
-    remind_at: user_id && reminderFor(tx, booking.starts_at),
-    no_show: false,
-    match_id: null,
-    idempotency_key,
-    request_hash: idempotency_key && hashOf(order),
-    created_at: tx.instant,
-  };
-}
-
-function occupantOf({ id, resource_id, starts_at, ends_at, hold_expires_at }: Row): Occupant {
+function occupantOf({ id, resource_id, starts_at, ends_at, hold_expires_at }: BookingRow): Occupant {
   const status = hold_expires_at ? 'held' : 'booked';
   return { id, resource_id, starts_at, ends_at, status, hold_expires_at, series_id: null, reason: null };
 }
 
-async function loadEarlierTries(tx: Write, orders: Order[]): Promise<Map<string | null, Row>> {
+async function loadEarlierTries(tx: Write, orders: Order[]): Promise<Map<string | null, StoredBooking>> {
   const keys = orders.map(keyOf).filter((key) => key !== null);
   if (keys.length === 0) return new Map();
   // A retry is rare, so the busy path only asks whether there is one.
   const used = await sql<{ id: string }>`
-    ${PLAN_ONCE} select id from unnest(${keys}::text[]) as key,
+    select id from unnest(${keys}::text[]) as key,
       lateral (select id from bookings where idempotency_key = key offset 0) as earlier`.execute(tx.db);
   if (used.rows.length === 0) return new Map();
-  const ids = used.rows.map(({ id }) => id);
-  const rows = await selectBookings(tx.db).where('bookings.id', 'in', ids).execute();
-  return new Map(rows.map((row) => [row.idempotency_key, asOf(row, tx.now)]));
+  const earlier = await findBookings(tx.db, tx.now, (all) =>
+    all.where(hasIdAmong(used.rows.map(({ id }) => id))),
+  );
+  return new Map(earlier.map((booking) => [booking.idempotency_key, booking]));
+}
+
+function noticesOfMaking(catalog: Catalog, { order, booking }: Made): Notice[] {
+  if (order.quiet || booking.players.every(({ id }) => id === order.actor.id)) return [];
+  const { author, named_user_ids } = authorOf(booking, order.actor.id);
+  const what = describe(catalog, booking);
+  const text = `${author} added you to a game: ${what}.`;
+  return noticesOf(catalog, booking, { by: order.actor.id, kind: 'game_players', text, named_user_ids }).map(
+    (notice) =>
+      notice.user_id === booking.user_id
+        ? { ...notice, kind: 'booking_made', text: `The desk booked ${what} for you.` }
+        : notice,
+  );
+}
+
+async function store(tx: Write, made: Made[]): Promise<void> {
+  if (made.length === 0) return;
+  const rows = made.map(({ row }) => row);
+  await sql`insert into bookings select * from json_populate_recordset(null::bookings, ${JSON.stringify(rows)})`.execute(
+    tx.db,
+  );
+  await seatPlayers(
+    tx,
+    rows.flatMap(({ id: booking_id, starts_at, seated }) =>
+      seated.flatMap(({ id, entry }) =>
+        entry === 'owner' ? [] : { booking_id, starts_at, user_id: id, entry },
+      ),
+    ),
+  );
+}
+
+/** Returns the bookings as they are once paid. */
+async function takeFullPayments(tx: Write, catalog: Catalog, made: Made[]): Promise<StoredBooking[]> {
+  const payments = made.flatMap(({ order: { actor, booking: wanted }, booking, paidAtOnce }) =>
+    paidAtOnce && wanted.paid_by
+      ? {
+          bill: billOf(catalog, booking),
+          amount_cents: booking.price_cents,
+          method: wanted.paid_by,
+          made_by: actor.id,
+        }
+      : [],
+  );
+  if (payments.length === 0) return [];
+  await takePayments(tx, payments);
+  return findBookings(tx.db, tx.now, (all) => all.where(hasIdAmong(payments.map(({ bill }) => bill.id))));
 }
 
 /** Decides the orders in turn, with a fixed number of queries. A refused one gives its error in its place. */
-export async function placeBookings(tx: Write, orders: Order[]): Promise<(DeskBooking | ApiError)[]> {
-  const places = orders
-    .map(({ booking: { resource_id, starts_at, ends_at } }) => ({ resource_id, starts_at, ends_at }))
-    // The rules refuse the rest, and looking them up could read years of history.
-    .filter((place) => minutesIn(place) > 0 && minutesIn(place) * MINUTE <= DAY);
-  const players = orders.map(playerOf).filter((id) => id !== null);
-  const [catalog, occupancy, standings, earlierTries] = await Promise.all([
+export async function placeBookings(tx: Write, orders: Order[]): Promise<(StoredBooking | ApiError)[]> {
+  const [catalog, { occupancy, bookers }, earlierTries] = await Promise.all([
     catalogIn(tx),
-    loadOccupancy(tx.db, places, tx.now),
-    loadStandings(tx.db, players, tx.now),
+    surveyFor(tx.db, orders, tx.now),
     loadEarlierTries(tx, orders),
   ]);
   if (occupancy.hasLapsedHolds) await holdsLapse.apply(tx);
 
-  const made: Row[] = [];
-  const notices: Notice[] = [];
-  function place(order: Order): DeskBooking {
+  const made: Made[] = [];
+  function place(order: Order): StoredBooking {
     const earlier = earlierTries.get(keyOf(order));
     if (earlier?.request_hash === hashOf(order)) return earlier;
     if (earlier)
       throw refused('idempotency_key_reused', 'That Idempotency-Key was used for another booking.');
-    const row = decide(tx, order, { catalog, occupancy, standings });
+    const { row, paidAtOnce } = decide(order, { catalog, now: tx.now, occupancy, bookers });
+    const booking = bookingOf(row, tx.now);
     const occupant = occupantOf(row);
-    made.push(row);
+    const owner = bookers.get(row.user_id ?? '');
+    made.push({ order, row, booking, paidAtOnce });
     occupancy.add(occupant);
+    owner?.bookings.push(row);
+    if (owner && paidAtOnce && order.booking.paid_by === 'credit') owner.credit_cents -= row.price_cents;
+    if (row.idempotency_key) earlierTries.set(row.idempotency_key, booking);
     announceCells(tx, [occupant]);
-    bookingChanged(tx, row);
-    if (row.idempotency_key) earlierTries.set(row.idempotency_key, row);
-    if (row.user_id) standings.get(row.user_id)?.bookings.push(row);
-    if (row.user_id && row.user_id !== order.actor.id) {
-      const text = `The desk booked ${describe(catalog, row)} for you.`;
-      notices.push({
-        user_id: row.user_id,
-        kind: 'booking_made',
-        text,
-        link: { type: 'booking', id: row.id },
-      });
-    }
-    return row;
+    bookingChanged(tx, booking);
+    return booking;
   }
   const outcomes = orders.map((order) => {
     try {
@@ -156,42 +126,52 @@ export async function placeBookings(tx: Write, orders: Order[]): Promise<(DeskBo
     }
   });
 
-  if (made.length > 0) {
-    await sql`${PLAN_ONCE} insert into bookings select * from json_populate_recordset(null::bookings, ${JSON.stringify(made)})`.execute(
-      tx.db,
-    );
-  }
-  await notify(tx, notices);
-  return outcomes;
+  await store(tx, made);
+  const paid = new Map((await takeFullPayments(tx, catalog, made)).map((booking) => [booking.id, booking]));
+  await notify(
+    tx,
+    made.flatMap((one) => noticesOfMaking(catalog, one)),
+  );
+  return outcomes.map((outcome) =>
+    outcome instanceof ApiError ? outcome : (paid.get(outcome.id) ?? outcome),
+  );
 }
 
-export async function placeBooking(tx: Write, order: Order): Promise<DeskBooking> {
-  const [outcome = slotTaken()] = await placeBookings(tx, [order]);
+export async function placeBooking(tx: Write, order: Order): Promise<StoredBooking> {
+  const [outcome = conflict('slot_taken', SLOT_TAKEN_MESSAGE)] = await placeBookings(tx, [order]);
   if (outcome instanceof ApiError) throw outcome;
   return outcome;
 }
 
-type OpenOrder = Pick<Order, 'actor' | 'opponent_id'> & { courts: { id: string }[]; starts_at: string };
+type ChallengeOrder = { actor: Actor; opponent_id: string; courts: { id: string }[]; starts_at: string };
 
-/** Books one slot, to pay at the desk, on the first of these courts that is free. */
+/** Books a challenge's game, to pay at the desk, on the first of these courts that fits its usual length. */
 export async function placeBookingOnAny(
   tx: Write,
-  { courts, starts_at, ...parties }: OpenOrder,
-): Promise<DeskBooking> {
-  const catalog = await catalogIn(tx);
-  const slot = slotsOn(catalog, 'court', openingDateOf(catalog, starts_at)).find(
-    (slot) => slot.starts_at === starts_at,
-  );
-  if (!slot)
-    throw refused('outside_hours', `No slot starts on ${formatInstant(catalog.calendar, starts_at)}.`);
-  const places = courts.map(({ id }) => ({ resource_id: id, starts_at, ends_at: slot.ends_at }));
-  const occupancy = await loadOccupancy(tx.db, places, tx.now);
+  { actor, opponent_id, courts, starts_at }: ChallengeOrder,
+): Promise<StoredBooking> {
+  const scene = await sceneIn(tx);
+  const { catalog, now } = scene;
+  const places = catalog.courts
+    .filter((court) => courts.some(({ id }) => id === court.id))
+    .map((court) => {
+      const [minutes = 0] = lengthsOf(catalog, court, openingDateOf(catalog, starts_at));
+      return {
+        resource_id: court.id,
+        starts_at,
+        ends_at: toInstant(Date.parse(starts_at) + minutes * MINUTE),
+      };
+    });
+  const { occupants } = await loadSurroundings(tx.db, places, now);
   // With none free, the first is still tried, so that a rule's refusal comes before the conflict.
   const place =
-    places.find(({ resource_id }) => occupancy.statusOf(resource_id, slot) === 'free') ?? places[0];
+    places.find((wanted) => !judgeOrder(catalog, occupants, wanted, { now }).refusal) ?? places[0];
   if (!place) throw refused('not_in_use', 'No court is in use for that sport.');
+  await checkFreeToPlay(scene, place, [actor.id, opponent_id], opponent_id);
   return placeBooking(tx, {
-    ...parties,
+    actor,
+    opponent_id,
+    quiet: true,
     booking: { ...place, resource_type: 'court', pay_method: 'desk', guests: [] },
   });
 }

@@ -1,106 +1,145 @@
 import {
-  type DeskBooking,
+  type Booking,
+  type BookingsQuery,
+  DAY,
   type Page,
-  type PageQuery,
   id,
   instant,
+  maySeeBooking,
   toInstant,
 } from '@sports-complex/contract';
-import { type Expression, type SqlBool, sql } from 'kysely';
+import { type Expression, type RawBuilder, type SqlBool, sql } from 'kysely';
 import { z } from 'zod';
 import { missing } from '../core/errors';
 import type { Actor, Services } from '../core/services';
 import { readCursor, toPage } from '../db/paging';
 import type { Db } from '../db/schema';
+import { payersOf } from '../payments';
+import { type Seated, type StoredBooking, bookingOf, shownTo } from './stored-booking';
 
-const pageKey = z.tuple([instant, id]);
+const SEATED = sql<Seated[]>`(
+  select coalesce(json_agg(member order by position), '[]')
+  from (
+    select bookings.user_id, 'owner' as entry, 0 as position
+    union all select user_id, entry, position from booking_players where booking_id = bookings.id
+  ) as seat,
+  lateral (select id, name, photo_url, phone, hidden, suspended, entry from users where id = seat.user_id offset 0) as member)`;
 
-// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Kysely's builder type is best inferred.
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Inferred.
 export function selectBookings(db: Db) {
   return db
     .selectFrom('bookings')
-    .innerJoin('resources', 'resources.id', 'bookings.resource_id')
-
     .selectAll('bookings')
-    .select(['resources.type as resource_type', 'resources.name as resource_name', 'resources.sport'])
-    .select(
-      sql<string>`coalesce(walk_in_name, (select name from users where users.id = user_id))`.as(
-        'player_name',
-      ),
-    );
+    .select([
+      sql<string>`(select name from resources where id = bookings.resource_id)`.as('resource_name'),
+      sql<string>`(select currency from complex)`.as('currency'),
+      sql<string | null>`(select id from challenges where booking_id = bookings.id)`.as('challenge_id'),
+      SEATED.as('seated'),
+      payersOf('bookings.id').as('payers'),
+    ]);
+}
+
+type BookingSelection = ReturnType<typeof selectBookings>;
+
+/** `narrow` adds conditions and an order to a query of the bookings table. */
+export async function findBookings(
+  db: Db,
+  now: number,
+  narrow: (all: BookingSelection) => BookingSelection,
+): Promise<StoredBooking[]> {
+  return (await narrow(selectBookings(db)).execute()).map((row) => bookingOf(row, now));
+}
+
+export function hasIdAmong(ids: string[]): Expression<SqlBool> {
+  return sql`bookings.id = any(${ids}::uuid[])`;
 }
 
 /** Held or confirmed, and not yet over. */
-export function isUpcomingAt(now: number): Expression<SqlBool> {
+export function isUpcomingAt(now: number): RawBuilder<SqlBool> {
   const at = toInstant(now);
-  // As an OR, each status can use its own index, and history is never read.
-  return sql`((status = 'held' or status = 'confirmed') and ends_at > ${at} and coalesce(hold_expires_at > ${at}, true))`;
+  return sql`(status <> 'cancelled' and ends_at > ${at} and coalesce(hold_expires_at > ${at}, true))`;
 }
 
-/** The booking as the next sweep will leave it, so that nothing depends on when that runs. */
-export function asOf<T extends Pick<DeskBooking, 'status' | 'hold_expires_at' | 'ends_at'>>(
-  booking: T,
-  now: number,
-): T {
-  if (booking.hold_expires_at && Date.parse(booking.hold_expires_at) <= now) {
-    return {
-      ...booking,
-      status: 'cancelled',
-      cancel_reason: 'hold_lapsed',
-      payment_status: 'none',
-      hold_expires_at: null,
-    };
-  }
-  if (booking.status === 'confirmed' && Date.parse(booking.ends_at) <= now)
-    return { ...booking, status: 'completed' };
+/** For code that has checked who is asking. */
+export async function loadBooking(db: Db, id: string, now: number): Promise<StoredBooking> {
+  const [booking] = await findBookings(db, now, (all) => all.where('id', '=', id));
+  if (!booking) throw missing('booking');
   return booking;
 }
 
-export function findBooking(db: Db, id: string): Promise<DeskBooking | undefined> {
-  return selectBookings(db).where('bookings.id', '=', id).executeTakeFirst();
+/** For its players and staff. */
+export async function readBooking(db: Db, actor: Actor, id: string, now: number): Promise<StoredBooking> {
+  const booking = await loadBooking(db, id, now);
+  if (!maySeeBooking(booking, actor)) throw missing('booking');
+  return booking;
 }
 
-/** For its player, their opponent and staff. */
-export async function readBooking(db: Db, actor: Actor, id: string, now: number): Promise<DeskBooking> {
-  const booking = await findBooking(db, id);
-  if (!booking || (actor.role !== 'staff' && ![booking.user_id, booking.opponent_id].includes(actor.id))) {
-    throw missing('booking');
-  }
-  return asOf(booking, now);
+/** A booking lies within one day's hours, so what hasn't ended by `now` started after this. */
+export function earliestLiveStart(now: number): string {
+  return toInstant(now - 2 * DAY);
+}
+
+type Search = { where: Expression<SqlBool>[]; order: 'asc' | 'desc'; limit?: number };
+
+/** The bookings that these members own or play in, by their start. */
+export function findBookingsOf(
+  db: Db,
+  now: number,
+  userIds: string[],
+  { where, order, limit }: Search,
+): Promise<StoredBooking[]> {
+  // A page from each of two indexes, since an OR would read a member's whole history.
+  const pageFrom = (source: RawBuilder<unknown>): RawBuilder<unknown> => sql`(
+    select id from ${source} as bookings
+    where ${sql.join([sql`user_id = member_id`, ...where], sql` and `)}
+    order by starts_at ${sql.raw(order)}, id ${sql.raw(order)} limit ${limit ?? null})`;
+  const joined = sql`(
+    select user_id, starts_at, booking_id as id, booking.*
+    from booking_players, lateral (
+      select status, sport, ends_at, hold_expires_at, standing_id from bookings where id = booking_id offset 0
+    ) as booking)`;
+  return findBookings(db, now, (all) =>
+    all
+      .where(
+        sql<SqlBool>`id = any(array(
+          select id from unnest(${userIds}::uuid[]) as member_id,
+            lateral (${pageFrom(sql`bookings`)} union all ${pageFrom(joined)}) as page))`,
+      )
+      .orderBy('starts_at', order)
+      .orderBy('id', order)
+      .limit(limit ?? null),
+  );
+}
+
+export function upcomingOnly(now: number): Expression<SqlBool>[] {
+  return [sql`starts_at > ${earliestLiveStart(now)}`, isUpcomingAt(now)];
+}
+
+function isAmongNextWeeks(weeks: number, now: number): Expression<SqlBool> {
+  return sql`(standing_id is null or ${weeks} > (
+    select count(*) from public.bookings as earlier
+    where earlier.standing_id = bookings.standing_id and earlier.starts_at < bookings.starts_at and ${isUpcomingAt(now)}
+      and (earlier.user_id = member_id
+        or exists (select from booking_players where booking_id = earlier.id and user_id = member_id))))`;
 }
 
 export async function listBookings(
   { db, clock }: Services,
   userId: string,
-  { when, cursor, limit }: PageQuery & { when?: 'upcoming' | 'past' },
-): Promise<Page<DeskBooking>> {
+  { when, standing_weeks, cursor, limit }: BookingsQuery,
+): Promise<Page<Booking>> {
   const now = clock.now();
-  const direction = when === 'upcoming' ? 'asc' : 'desc';
-  const after = readCursor(cursor, pageKey);
-  const inOrder = db
-    .selectFrom('bookings')
-    .select('id')
-    .$if(when === 'upcoming', (query) => query.where(isUpcomingAt(now)))
-    .$if(when === 'past', (query) => query.where((eb) => eb.not(isUpcomingAt(now))))
-    .$if(after !== undefined, (query) =>
-      query.where(sql`(starts_at, id)`, direction === 'asc' ? '>' : '<', sql`(${after?.[0]}, ${after?.[1]})`),
-    )
-    .orderBy('starts_at', direction)
-    .orderBy('id', direction)
-    .limit(limit + 1);
-  // A page from each of two indexes, since an OR would read the member's whole history.
-  const [own, asOpponent] = (['user_id', 'opponent_id'] as const).map((column) =>
-    inOrder.where(column, '=', userId),
-  );
-  const rows = await selectBookings(db)
-    .where('bookings.id', '=', sql<string>`any(array(${own} union all ${asOpponent}))`)
-    .orderBy('starts_at', direction)
-    .orderBy('bookings.id', direction)
-    .limit(limit + 1)
-    .execute();
+  const after = readCursor(cursor, z.tuple([instant, id]));
+  const order = when === 'upcoming' ? 'asc' : 'desc';
+  const where = when === 'upcoming' ? upcomingOnly(now) : [];
+  if (when === 'past') where.push(sql`not ${isUpcomingAt(now)}`);
+  if (standing_weeks) where.push(isAmongNextWeeks(standing_weeks, now));
+  if (after)
+    where.push(sql`(starts_at, id) ${sql.raw(order === 'asc' ? '>' : '<')} (${after[0]}, ${after[1]})`);
+  const bookings = await findBookingsOf(db, now, [userId], { where, order, limit: limit + 1 });
   return toPage(
-    rows.map((row) => asOf(row, now)),
+    bookings.map((booking) => shownTo({ id: userId }, booking)),
     limit,
-    (row) => [row.starts_at, row.id],
+    (booking) => [booking.starts_at, booking.id],
   );
 }

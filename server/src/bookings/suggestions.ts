@@ -1,80 +1,91 @@
 import {
-  type Sport,
+  type DayOffer,
   type Suggestions,
+  bestOfferPerStart,
   bookableDates,
   minutesOfDay,
+  openingDateOf,
   overlaps,
-  toInstant,
   weekdayOf,
 } from '@sports-complex/contract';
-import { type FreePlace, findFreePlaces } from '../availability';
+import { findFreePlaces } from '../availability';
 import { readCatalog } from '../complex';
-import type { Services } from '../core/services';
+import type { Actor, Services } from '../core/services';
+import { type Habit, type Play, usualHabit } from './habits';
+import { findBookingsOf, upcomingOnly } from './queries';
 
-const HISTORY_LENGTH = 30;
 const SUGGESTION_COUNT = 3;
 const SUGGESTION_DAYS = 8;
+/** This week's usual game may be booked already, and then it is next week's turn. */
+const USUAL_GAME_DAYS = 15;
+const USUAL_GAME_LEEWAY_HOURS = 2;
+const GAMES_TO_AVOID = 100;
 
-/** The player's most booked sport, and where and when they have booked it, latest first. */
-export type Habit = {
-  sport: Sport;
-  plays: { resource_id: string; starts_at: string; ends_at: string; weekday: number; time: string }[];
-};
-
-export async function usualHabit(services: Services, userId: string): Promise<Habit | null> {
-  const { calendar, resources } = await readCatalog(services);
-  const recent = await services.db
-    .selectFrom('bookings')
-    .select(['resource_id', 'starts_at', 'ends_at'])
-    .where('user_id', '=', userId)
-    .where('status', '<>', 'cancelled')
-    .orderBy('starts_at', 'desc')
-    .limit(HISTORY_LENGTH)
-    .execute();
-  const bySport = new Map<Sport, Habit['plays']>();
-  for (const booking of recent) {
-    const court = resources.get(booking.resource_id);
-    if (!court?.sport || !court.active) continue;
-    const play = {
-      ...booking,
-      weekday: weekdayOf(calendar.dateOf(booking.starts_at)),
-      time: calendar.timeOf(booking.starts_at),
-    };
-    bySport.set(court.sport, [...(bySport.get(court.sport) ?? []), play]);
-  }
-  const [usual] = [...bySport].sort(([, a], [, b]) => b.length - a.length);
-  return usual ? { sport: usual[0], plays: usual[1] } : null;
+function hoursApart(play: Play, offer: DayOffer): number {
+  return Math.abs(minutesOfDay(play.time) - minutesOfDay(offer.time)) / 60;
 }
 
 /** From 0 to 3: the usual hour counts, and counts threefold on the usual weekday. */
-function fit({ plays }: Habit, place: FreePlace): number {
-  const weekday = weekdayOf(place.date);
-  const total = plays.reduce((sum, play) => {
-    const hoursApart = Math.abs(minutesOfDay(play.time) - minutesOfDay(place.time)) / 60;
-    return sum + Math.max(0, 1 - hoursApart / 2) * (play.weekday === weekday ? 3 : 1);
-  }, 0);
+function fit({ plays }: Habit, offer: DayOffer): number {
+  const weekday = weekdayOf(offer.date);
+  const total = plays.reduce(
+    (sum, play) => sum + Math.max(0, 1 - hoursApart(play, offer) / 2) * (play.weekday === weekday ? 3 : 1),
+    0,
+  );
   return total / plays.length;
 }
 
-export async function suggestSlots(services: Services, userId: string): Promise<Suggestions> {
-  const now = services.clock.now();
-  const habit = await usualHabit(services, userId);
-  const dates = bookableDates(await readCatalog(services), now).slice(0, SUGGESTION_DAYS);
-  const upcoming = habit?.plays.filter((play) => play.ends_at > toInstant(now)) ?? [];
-  const usualCourt = habit?.plays[0]?.resource_id;
+/** The soonest day first; on it the nearest time, and at that the usual court. */
+function nearestTo(usual: Play, offers: DayOffer[]): DayOffer | undefined {
+  return bestOfferPerStart(offers, usual.resource_id)
+    .filter((offer) => hoursApart(usual, offer) <= USUAL_GAME_LEEWAY_HOURS)
+    .sort((a, b) => a.date.localeCompare(b.date) || hoursApart(usual, a) - hoursApart(usual, b))[0];
+}
 
-  const onePerTime = new Map<string, FreePlace>();
-  for (const place of await findFreePlaces(services, { type: 'court', dates, sport: habit?.sport })) {
-    if (!onePerTime.has(place.starts_at) || place.resource_id === usualCourt)
-      onePerTime.set(place.starts_at, place);
+export async function suggestGames(services: Services, actor: Actor): Promise<Suggestions> {
+  const now = services.clock.now();
+  const [catalog, habit, upcoming] = await Promise.all([
+    readCatalog(services),
+    usualHabit(services, actor.id),
+    findBookingsOf(services.db, now, [actor.id], {
+      where: upcomingOnly(now),
+      order: 'asc',
+      limit: GAMES_TO_AVOID,
+    }),
+  ]);
+  const games = upcoming.filter(({ sport }) => sport !== null);
+  const dates = actor.suspended ? [] : bookableDates(catalog, now);
+  const isClear = (offer: DayOffer): boolean => !games.some((game) => overlaps(game, offer));
+
+  async function nextUsualGame({ usual }: Habit): Promise<Suggestions['usual']> {
+    const played = new Set(
+      games
+        .filter(({ sport }) => sport === usual.sport)
+        .map((game) => openingDateOf(catalog, game.starts_at)),
+    );
+    const days = dates
+      .slice(0, USUAL_GAME_DAYS)
+      .filter((date) => weekdayOf(date) === usual.weekday && !played.has(date));
+    const offers = await findFreePlaces(services, {
+      dates: days,
+      sport: usual.sport,
+      minutes: usual.minutes,
+    });
+    const offer = nearestTo(usual, offers.filter(isClear));
+    return offer ? { ...offer, players: usual.players } : null;
   }
-  const items = [...onePerTime.values()]
-    .filter((place) => !upcoming.some((play) => overlaps(play, place)))
+
+  const usual = habit && (await nextUsualGame(habit));
+  const offers = await findFreePlaces(services, {
+    dates: dates.slice(0, SUGGESTION_DAYS),
+    sport: habit?.sport,
+  });
+  const items = bestOfferPerStart(offers.filter(isClear), habit?.court_ids[0])
     // Each day of waiting costs a little, so that of equal fits the sooner wins.
-    .map((place) => ({ place, score: (habit ? fit(habit, place) : 0) - 0.15 * dates.indexOf(place.date) }))
+    .map((offer) => ({ offer, score: (habit ? fit(habit, offer) : 0) - 0.15 * dates.indexOf(offer.date) }))
     .sort((a, b) => b.score - a.score)
     .slice(0, SUGGESTION_COUNT)
-    .map(({ place }) => place)
+    .map(({ offer }) => offer)
     .sort((a, b) => a.starts_at.localeCompare(b.starts_at));
-  return { sport: habit?.sport ?? null, items };
+  return { sport: habit?.sport ?? null, usual_court_ids: habit?.court_ids ?? [], usual, items };
 }

@@ -1,0 +1,88 @@
+import {
+  type Booking,
+  type BookingReader,
+  HOUR,
+  type HouseRules,
+  type Player,
+  type StaffBooking,
+  bookingAsOf,
+  cancelUntil,
+  equalShareOf,
+  sharesOf,
+  toInstant,
+} from '@sports-complex/contract';
+import type { Selectable } from 'kysely';
+import type { Tables } from '../db/schema';
+import type { Entry } from '../db/tables/bookings';
+import { bookingBalance } from '../payments';
+
+export type BookingColumns = Omit<Selectable<Tables['bookings']>, 'payment_status'>;
+
+/** A member in a booking. */
+export type Seated = Player & {
+  entry: Entry | 'owner';
+  phone: string | null;
+  hidden: boolean;
+  suspended: boolean;
+};
+
+export type BookingRow = BookingColumns & {
+  resource_name: string;
+  currency: string;
+  challenge_id: string | null;
+  /** The owner first. */
+  seated: Seated[];
+  payers: { payer_id: string | null; paid_cents: number }[];
+};
+
+/** All that is known of a booking. A route's reply schema keeps only what its reader may have. */
+export type StoredBooking = StaffBooking & Omit<BookingRow, keyof StaffBooking>;
+
+type CancelTerms = Pick<BookingColumns, 'cancel_notice_hours' | 'grace_until'>;
+
+/** The terms of a booking that a member makes or moves. The minutes to undo run from when it was made. */
+export function cancelTermsOf(rules: HouseRules, startsAt: string, createdAt: string): CancelTerms {
+  const deadline = cancelUntil(rules, startsAt, Date.parse(createdAt));
+  return {
+    cancel_notice_hours: rules.cancel_notice_hours,
+    grace_until: deadline > cancelUntil(rules, startsAt) ? deadline : null,
+  };
+}
+
+/** After a staff move to an earlier time, this can lie beyond the start. */
+export function promisedDeadlineOf(booking: CancelTerms & { starts_at: string }): string {
+  const byNotice = toInstant(Date.parse(booking.starts_at) - booking.cancel_notice_hours * HOUR);
+  return booking.grace_until && booking.grace_until > byNotice ? booking.grace_until : byNotice;
+}
+
+export function bookingOf(row: BookingRow, now: number): StoredBooking {
+  const { seated, payers, currency } = row;
+  const current = bookingAsOf(row, now);
+  const party = { ...row, players: seated };
+  const shares = sharesOf(party, currency);
+  const owner = seated.find(({ entry }) => entry === 'owner');
+  const deadline = promisedDeadlineOf(row);
+  return {
+    ...current,
+    ...bookingBalance(current),
+    resource_type: row.sport ? 'court' : 'kiosk',
+    opponent_id: seated.find(({ entry }) => entry === 'challenge')?.id ?? null,
+    players: seated.map(({ id, name, photo_url }) => ({
+      id,
+      name,
+      photo_url,
+      share_cents: shares.get(id) ?? 0,
+      paid_cents: payers.find(({ payer_id }) => payer_id === id)?.paid_cents ?? 0,
+    })),
+    share_cents: equalShareOf(party, currency),
+    invite_code: row.sport && row.invite_code,
+    cancel_until: deadline < row.starts_at ? deadline : row.starts_at,
+    player_name: owner?.name ?? row.walk_in_name ?? '',
+    phone: owner ? owner.phone : row.walk_in_phone,
+  };
+}
+
+export function shownTo({ id }: Pick<BookingReader, 'id'>, booking: StoredBooking): Booking {
+  const player = booking.players.find((candidate) => candidate.id === id);
+  return player ? { ...booking, share_cents: player.share_cents } : { ...booking, invite_code: null };
+}
