@@ -30,6 +30,7 @@ export * from './offers';
 export * from './order';
 export * from './payments';
 export * from './photos';
+export * from './players';
 export * from './points';
 export * from './quote';
 export * from './ranking';

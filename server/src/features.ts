@@ -10,6 +10,7 @@ import { deletionFeature } from './deletion';
 import { deskFeature } from './desk';
 import { deskMessagesFeature } from './desk-messages';
 import { eventsFeature } from './events';
+import { gamesFeature } from './games';
 import { matchesFeature } from './matches';
 import { membersFeature } from './members';
 import { notificationsFeature } from './notifications';
@@ -27,6 +28,7 @@ export const FEATURES: Feature[] = [
   complexAdminFeature,
   availabilityFeature,
   bookingsFeature,
+  gamesFeature,
   watchesFeature,
   deskFeature,
   checkoutFeature,

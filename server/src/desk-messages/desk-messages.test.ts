@@ -17,7 +17,7 @@ const waiting = async () => (await staff.get('/admin/desk-messages/waiting')).bo
 it("takes a message to staff with the member's name, and the reply to their thread and inbox", async () => {
   const [desk, phone] = [await staff.connect(), await ana.connect()];
   const message = await send('Can we hang a banner?');
-  await desk.next({ type: 'changed', topics: ['desk_messages'] });
+  expect((await desk.next({ type: 'changed' })).topics).toEqual(['desk_messages']);
   expect(await messages()).toMatchObject([{ id: message.id, name: 'Ana Lima', status: 'waiting' }]);
   expect(await waiting()).toBe(1);
 
