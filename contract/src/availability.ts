@@ -29,7 +29,12 @@ const gridFields = {
 };
 const statuses = { statuses: z.array(slotStatus) };
 
-export const courtGrid = z.object({ ...gridFields, courts: z.array(court.extend(statuses)) });
+export const courtGrid = z.object({
+  ...gridFields,
+  courts: z.array(court.extend(statuses)),
+  /** Bookings made under other hours that lie between the last slot and closing, if there are any. */
+  after_slots: z.array(place).optional(),
+});
 export type CourtGrid = z.output<typeof courtGrid>;
 
 export const kioskGrid = z.object({ ...gridFields, kiosks: z.array(kiosk.extend(statuses)) });

@@ -15,6 +15,7 @@ import {
 import { houseRules } from './house-rules';
 import { defineRoutes } from './route';
 import { sport } from './sports';
+import { phoneNumber } from './users';
 
 export * from './complex-catalog';
 
@@ -46,7 +47,10 @@ export type ComplexDetails = z.output<typeof complexDetails>;
 
 export const complexProfile = complexDetails.extend({
   address: optionalLine('The address', 200),
-  phone: optionalLine('The phone number', 40),
+  phone: optionalLine('The phone number', 30).refine(
+    (typed) => typed === null || phoneNumber.safeParse(typed).success,
+    'Give a phone number such as +1 555 010 0199',
+  ),
 });
 export type ComplexProfile = z.output<typeof complexProfile>;
 
@@ -84,6 +88,15 @@ export const courtFields = z.object({
 });
 export const court = courtFields.extend({ id });
 export type Court = z.output<typeof court>;
+
+const courtChanges = courtFields.extend({
+  /** Settings of this court that every other court of its sport takes too. */
+  apply_to_sport: z
+    .array(z.enum(['lengths_minutes', 'avoid_gaps', 'covered']))
+    .max(3)
+    .optional(),
+});
+export type CourtChanges = Partial<z.output<typeof courtChanges>>;
 
 export const kioskFields = z.object({
   name: line('The name', 40),
@@ -159,7 +172,6 @@ export const complexRoutes = defineRoutes({
     path: '/admin/rules',
     summary: 'Change any of the house rules',
     access: 'staff',
-    query: strandingQuery,
     body: houseRules.partial(),
     reply: houseRules,
   },
@@ -187,7 +199,7 @@ export const complexRoutes = defineRoutes({
     path: '/admin/courts',
     summary: 'Add a court',
     access: 'staff',
-    body: courtFields
+    body: courtChanges
       .partial({ lengths_minutes: true, avoid_gaps: true, covered: true })
       .extend(activeByDefault),
     reply: court,
@@ -199,7 +211,7 @@ export const complexRoutes = defineRoutes({
     access: 'staff',
     params: byId,
     query: strandingQuery,
-    body: courtFields.partial(),
+    body: courtChanges.partial(),
     reply: court,
   },
   removeCourt: {

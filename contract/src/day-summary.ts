@@ -1,18 +1,20 @@
-import type { CourtGrid, KioskGrid } from './availability';
-import { isTooLateToBook } from './booking-rules';
-import type { Sport } from './sports';
+import type { Catalog } from './complex';
+import type { Grid } from './grid-changes';
+import { type OfferFilter, offersOn, resourcesFor } from './offers';
+import type { Occupied } from './order';
 
-export type DaySummary = { date: string; state: 'open' | 'full' | 'over' | 'closed'; free_slots: number };
+export type DayState = 'open' | 'full' | 'over' | 'closed';
 
-/** Whether a player can still book anything on a grid's day. `sport` narrows a grid of courts. */
-export function summariseDay(grid: CourtGrid | KioskGrid, now: number, sport?: Sport | null): DaySummary {
-  const { date, slots } = grid;
-  const first = slots.findIndex((slot) => !isTooLateToBook(slot, now, false));
-  if (first < 0) return { date, state: slots.length === 0 ? 'closed' : 'over', free_slots: 0 };
-  const columns =
-    'courts' in grid ? grid.courts.filter((court) => !sport || court.sport === sport) : grid.kiosks;
-  const free_slots = columns
-    .flatMap(({ statuses }) => statuses.slice(first))
-    .filter((status) => status === 'free').length;
-  return { date, state: free_slots === 0 ? 'full' : 'open', free_slots };
+/** Whether a member can still book anything on a grid's day, and if not why. A holiday is closed, not full. */
+export function dayStateOf(catalog: Catalog, grid: Grid, now: number, filter: OfferFilter = {}): DayState {
+  const type = 'courts' in grid ? 'court' : 'kiosk';
+  const ids = resourcesFor(catalog, { ...filter, type }).map(({ id }) => id);
+  const search = { ...filter, type, minutes: filter.minutes ?? 'first_fit', date: grid.date, now } as const;
+  // Court by court, since the first nearly always settles it.
+  const hasOffer = (occupied: Occupied): boolean =>
+    ids.some((id) => offersOn(catalog, occupied, { ...search, resource_ids: [id] }).length > 0);
+  if (hasOffer(grid)) return 'open';
+  if (grid.slots.length === 0 || ids.length === 0) return 'closed';
+  if (!hasOffer([])) return 'over';
+  return hasOffer(grid.blocks) ? 'full' : 'closed';
 }

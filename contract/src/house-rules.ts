@@ -8,11 +8,28 @@ function wholeNumber(unit: string, min: number, max: number): z.ZodInt {
   return z.int(message).min(min, message).max(max, message);
 }
 
+/** A range that ends at or before its start runs on past midnight, and so 00:00–00:00 is the whole day. */
+export function coversTime({ from, to }: { from: string; to: string }, time: string): boolean {
+  return from < to ? from <= time && time < to : from <= time || time < to;
+}
+
 /** Ending at or before its start means ending on the next day. */
 export const kioskPeriod = z.object({ name: line("The period's name", 30), from: localTime, to: localTime });
 export type KioskPeriod = z.output<typeof kioskPeriod>;
 
 export const MAX_KIOSK_PERIODS = 8;
+
+function checkPeriodsApart(periods: KioskPeriod[], context: z.RefinementCtx): void {
+  periods.forEach((period, index) => {
+    const rival = periods
+      .slice(0, index)
+      .find((other) => coversTime(other, period.from) || coversTime(period, other.from));
+    if (rival) {
+      const message = `This overlaps ${rival.name}, ${rival.from}–${rival.to}`;
+      context.addIssue({ code: 'custom', path: [index, 'from'], message });
+    }
+  });
+}
 
 export const houseRules = z.object({
   /** Members can book through the whole of this day after today. */
@@ -24,7 +41,8 @@ export const houseRules = z.object({
   kiosk_periods: z
     .array(kioskPeriod)
     .min(1, 'Give at least one kiosk period')
-    .max(MAX_KIOSK_PERIODS, `A day has ${MAX_KIOSK_PERIODS} kiosk periods at most`),
+    .max(MAX_KIOSK_PERIODS, `A day has ${MAX_KIOSK_PERIODS} kiosk periods at most`)
+    .superRefine(checkPeriodsApart),
 });
 export type HouseRules = z.output<typeof houseRules>;
 

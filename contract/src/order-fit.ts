@@ -29,9 +29,10 @@ export function takenOn(occupied: Occupied, resourceId: string, moving?: Moving)
   const statuses = columns.find(({ id }) => id === resourceId)?.statuses;
   if (!statuses) return null;
   const own = moving?.resource_id === resourceId ? moving : null;
+  const afterSlots = ('courts' in occupied && occupied.after_slots) || [];
   return [
     ...occupied.slots.filter((slot, index) => statuses[index] !== 'free' && !(own && overlaps(own, slot))),
-    ...occupied.blocks.filter(({ resource_id }) => resource_id === resourceId),
+    ...[...occupied.blocks, ...afterSlots].filter(({ resource_id }) => resource_id === resourceId),
   ];
 }
 

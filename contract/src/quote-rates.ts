@@ -1,5 +1,7 @@
 import { MINUTE, type Span, minutesOfDay, weekdayOf } from './calendar';
 import type { Catalog, Court, PriceRow } from './complex';
+import { coversTime } from './house-rules';
+import { smallestUnitCents } from './money';
 
 const MINUTES_IN_DAY = 24 * 60;
 /** Clocks change only on a quarter hour, so within one the wall clock runs evenly. */
@@ -11,15 +13,10 @@ export type Rate = { price_per_hour_cents: number; label: string | null };
 type Interval = { from: number; to: number };
 export type RatedInterval = Interval & Rate;
 
-/** A row that ends at or before its start runs on past midnight, and so 00:00–00:00 is the whole day. */
-function rowCovers({ from, to }: PriceRow, time: string): boolean {
-  return from < to ? from <= time && time < to : from <= time || time < to;
-}
-
 /** The hourly price of a court at a time of the day that opens on `weekday`. Later rows win. */
 export function rateAt(prices: readonly PriceRow[], court: Court, weekday: number, time: string): Rate {
   const row = prices.findLast(
-    (row) => rowCovers(row, time) && row.weekdays.includes(weekday) && row.court_ids.includes(court.id),
+    (row) => coversTime(row, time) && row.weekdays.includes(weekday) && row.court_ids.includes(court.id),
   );
   return { price_per_hour_cents: (row ?? court).price_per_hour_cents, label: row?.label ?? null };
 }
@@ -58,16 +55,6 @@ export function ratesOver(catalog: Catalog, date: string, span: Span): (court: C
   };
 }
 
-const smallestUnits = new Map<string, number>();
-
-function smallestUnitOf(currency: string): number {
-  if (!smallestUnits.has(currency)) {
-    const format = new Intl.NumberFormat('en', { style: 'currency', currency });
-    smallestUnits.set(currency, format.resolvedOptions().maximumFractionDigits === 0 ? 100 : 1);
-  }
-  return smallestUnits.get(currency) ?? 1;
-}
-
 /** Minute by minute, and rounded once. */
 export function costOf(rates: RatedInterval[], { from, to }: Interval, currency: string): number {
   let centMinutes = 0;
@@ -75,6 +62,6 @@ export function costOf(rates: RatedInterval[], { from, to }: Interval, currency:
     const minutes = (Math.min(to, rate.to) - Math.max(from, rate.from)) / MINUTE;
     if (minutes > 0) centMinutes += minutes * rate.price_per_hour_cents;
   }
-  const unit = smallestUnitOf(currency);
+  const unit = smallestUnitCents(currency);
   return Math.round(centMinutes / (60 * unit)) * unit;
 }

@@ -1,10 +1,16 @@
 import { z } from 'zod';
 import { spanFields } from './availability';
+import { gameMinutes } from './complex';
 import { byId, done, id, pageOf } from './fields';
 import { defineRoutes } from './route';
 import { sport } from './sports';
 
-export const newWatch = z.object({ sport, ...spanFields });
+export const newWatch = z.object({
+  sport,
+  ...spanFields,
+  /** The length of game to wait for. By default, the first of a court's lengths that fits in the time. */
+  minutes: gameMinutes.nullish(),
+});
 export type NewWatch = z.output<typeof newWatch>;
 
 export const watch = newWatch.extend({ id });
@@ -14,7 +20,7 @@ export const watchRoutes = defineRoutes({
   create: {
     method: 'POST',
     path: '/watches',
-    summary: 'Be told once when a slot of this sport frees inside this time',
+    summary: 'Be told once when room for a game of this sport frees inside this time',
     body: newWatch,
     reply: watch,
   },

@@ -1,6 +1,6 @@
 import {
   type CourtGrid,
-  type DaySummary,
+  type DayState,
   type KioskGrid,
   type Offer,
   type Place,
@@ -10,7 +10,7 @@ import {
   bookableDates,
   isTooLateToBook,
   slotsOn,
-  summariseDay,
+  dayStateOf,
 } from '@sports-complex/contract';
 import { type UseQueryResult, useQueries, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
@@ -61,7 +61,7 @@ export function useShownDate(type: ResourceType, linked?: string): [string, (dat
   return [date, setPicked];
 }
 
-type DayStates = Record<string, DaySummary['state']>;
+type DayStates = Record<string, DayState>;
 
 /**
  * Loads every day's grid once the shown one is in, its neighbours first, and keeps them live.
@@ -69,6 +69,7 @@ type DayStates = Record<string, DaySummary['state']>;
  */
 export function useDayStates(type: ResourceType, shown: string, sport?: Sport | null): DayStates {
   const now = useNow();
+  const catalog = useCatalog();
   const [firstShown] = useState(shown);
   const distance = (date: string): number => Math.abs(Date.parse(date) - Date.parse(firstShown));
   const nearestFirst = [...useBookableDates()].sort((a, b) => distance(a) - distance(b));
@@ -77,7 +78,7 @@ export function useDayStates(type: ResourceType, shown: string, sport?: Sport | 
     queries: nearestFirst.map((date) => ({ ...gridQuery(type, date), enabled: isSuccess })),
     combine: (grids): DayStates =>
       Object.fromEntries(
-        grids.flatMap(({ data }) => (data ? [[data.date, summariseDay(data, now, sport).state]] : [])),
+        grids.flatMap(({ data }) => (data ? [[data.date, dayStateOf(catalog, data, now, { sport })]] : [])),
       ),
   });
 }

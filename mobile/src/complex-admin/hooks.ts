@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { invalidate } from '@/api';
 import { toast } from '@/components/ui';
-import { type Change, useStrandingPrompt } from './useStrandingPrompt';
+import { type Change, useStrandingPrompt } from '@/stranding';
 
 type ComplexChange = {
   apply(change: Change<unknown>, success: string): Promise<void>;

@@ -2,4 +2,3 @@ export { ComplexDetailsScreen } from './components/ComplexDetailsScreen';
 export { CourtsAdminScreen } from './components/CourtsAdminScreen';
 export { HoursScreen } from './components/HoursScreen';
 export { KiosksAdminScreen } from './components/KiosksAdminScreen';
-export { useStrandingPrompt } from './useStrandingPrompt';

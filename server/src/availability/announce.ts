@@ -1,14 +1,20 @@
 import {
   type Place,
   type SlotStatus,
+  type Span,
   bookableDates,
+  contains,
+  daySpan,
+  lastBookableDate,
+  openSpan,
   openingDateOf,
   overlaps,
+  shiftDate,
   slotsOn,
 } from '@sports-complex/contract';
 import { type Catalog, catalogIn } from '../complex';
 import type { Write } from '../core/write';
-import { loadOccupancy } from './occupancy';
+import { type Occupancy, type Occupant, loadOccupancy } from './occupancy';
 
 /** One slot of one court or kiosk. */
 type Cell = Place & { status: SlotStatus };
@@ -25,12 +31,24 @@ export function announceCells(tx: Write, cells: Cell[]): void {
   for (const run of runs) tx.changeSlot(run);
 }
 
-function slotsOf(catalog: Catalog, resourceId: string, dates: Iterable<string>): Place[] {
-  const resource = catalog.resources.get(resourceId);
+/** The slots that a place overlaps. */
+function slotsOf(catalog: Catalog, place: Place): Place[] {
+  const resource = catalog.resources.get(place.resource_id);
   if (!resource?.active) return [];
-  return [...dates]
-    .flatMap((date) => slotsOn(catalog, resource.type, date))
-    .map(({ starts_at, ends_at }) => ({ resource_id: resourceId, starts_at, ends_at }));
+  const slots = [];
+  const last = catalog.calendar.dateOf(place.ends_at);
+  // The day before may run past midnight.
+  for (
+    let date = shiftDate(catalog.calendar.dateOf(place.starts_at), -1);
+    date <= last;
+    date = shiftDate(date, 1)
+  )
+    slots.push(...slotsOn(catalog, resource.type, date).filter((slot) => overlaps(slot, place)));
+  return slots.map(({ starts_at, ends_at }) => ({ resource_id: resource.id, starts_at, ends_at }));
+}
+
+function cellsIn(occupancy: Occupancy, slots: Place[]): Cell[] {
+  return slots.map((slot) => ({ ...slot, status: occupancy.statusOf(slot.resource_id, slot) }));
 }
 
 /**
@@ -39,53 +57,86 @@ function slotsOf(catalog: Catalog, resourceId: string, dates: Iterable<string>):
  */
 export async function announceVacated(tx: Write, places: Place[]): Promise<Place[]> {
   const catalog = await catalogIn(tx);
-  const slots = places.flatMap((place) => {
-    const dates = new Set([place.starts_at, place.ends_at].map((instant) => openingDateOf(catalog, instant)));
-    // A kiosk's periods go by the calendar, even while yesterday's hours still run.
-    dates.add(catalog.calendar.dateOf(place.starts_at));
-    return slotsOf(catalog, place.resource_id, dates).filter((slot) => overlaps(slot, place));
-  });
-  const occupancy = await loadOccupancy(tx.db, slots, tx.now);
-  const cells = slots.map((slot) => ({ ...slot, status: occupancy.statusOf(slot.resource_id, slot) }));
+  const rows = places.map((place) => slotsOf(catalog, place));
+  // No `slot.changed` can take away a booking that is on no slot.
+  if (rows.some((slots) => slots.length === 0)) tx.outdate('everyone', 'availability');
+  const spans = rows.flatMap(([first, ...rest]) =>
+    first ? { ...first, ends_at: (rest.at(-1) ?? first).ends_at } : [],
+  );
+  const cells = cellsIn(await loadOccupancy(tx.db, spans, tx.now), rows.flat());
   announceCells(tx, cells);
   return cells.filter(({ status }) => status === 'free');
 }
 
-async function bookableCells(tx: Write, resourceIds?: string[]): Promise<Map<string, Cell>> {
+/** The bookable days and what stands on them. */
+type Outlook = { catalog: Catalog; span: Span; occupancy: Occupancy };
+
+async function loadOutlook(tx: Write, resourceIds?: string[]): Promise<Outlook> {
   const catalog = await catalogIn(tx);
-  const dates = bookableDates(catalog, tx.now);
-  const rows = (resourceIds ?? [...catalog.resources.keys()]).map((id) => slotsOf(catalog, id, dates));
-  const spans = rows.flatMap(([first, ...rest]) =>
-    first ? { ...first, ends_at: (rest.at(-1) ?? first).ends_at } : [],
-  );
-  const occupancy = await loadOccupancy(tx.db, spans, tx.now);
-  // A court that is given to another sport has new cells, for those who watch that sport.
-  const keyOf = ({ resource_id, starts_at, ends_at }: Place): string =>
-    resource_id + catalog.resources.get(resource_id)?.sport + starts_at + ends_at;
-  return new Map(
-    rows.flat().map((slot) => [keyOf(slot), { ...slot, status: occupancy.statusOf(slot.resource_id, slot) }]),
+  const span = daySpan(catalog, openingDateOf(catalog, tx.now), lastBookableDate(catalog, tx.now));
+  const places = (resourceIds ?? [...catalog.resources.keys()]).map((resource_id) => ({
+    resource_id,
+    ...span,
+  }));
+  return { catalog, span, occupancy: await loadOccupancy(tx.db, places, tx.now) };
+}
+
+function changedCells(before: Outlook, { catalog, span, occupancy }: Outlook): Cell[] {
+  const keyOf = ({ id, resource_id, starts_at, ends_at }: Occupant): string =>
+    id + resource_id + starts_at + ends_at;
+  const onlyIn = (one: Occupancy, other: Occupancy): Occupant[] => {
+    const shared = new Set(other.occupants.map(keyOf));
+    return one.occupants.filter((occupant) => !shared.has(keyOf(occupant)));
+  };
+  const slots = [...onlyIn(before.occupancy, occupancy), ...onlyIn(occupancy, before.occupancy)]
+    .map(({ resource_id, starts_at, ends_at }) => ({
+      resource_id,
+      starts_at: starts_at < span.starts_at ? span.starts_at : starts_at,
+      ends_at: ends_at > span.ends_at ? span.ends_at : ends_at,
+    }))
+    .flatMap((place) => slotsOf(catalog, place));
+  const distinct = new Map(slots.map((slot) => [slot.resource_id + slot.starts_at, slot]));
+  const inOrder = [...distinct.keys()].sort().flatMap((key) => distinct.get(key) ?? []);
+  return cellsIn(occupancy, inOrder).filter(
+    (cell) => cell.status !== before.occupancy.statusOf(cell.resource_id, cell),
   );
 }
 
+/** The time that has come on sale: longer hours, and all that of a court that is new to its sport. */
+function addedTime(before: Catalog, after: Catalog, now: number): Place[] {
+  if (before === after) return [];
+  const courts = after.courts.filter(({ active }) => active);
+  return bookableDates(after, now).flatMap((date) => {
+    const [wasOpen, open] = [openSpan(before, date), openSpan(after, date)];
+    if (!open) return [];
+    const longer = wasOpen
+      ? slotsOn(after, 'court', date).filter((slot) => !contains(wasOpen, slot))
+      : [open];
+    return courts.flatMap(({ id, sport }) => {
+      const was = before.resources.get(id);
+      return (was?.active && was.sport === sport ? longer : [open]).map((span) => ({
+        ...span,
+        resource_id: id,
+      }));
+    });
+  });
+}
+
 /**
- * Runs a change to blocks, hours or courts, announces its effect on the bookable days, and returns the freed cells.
- * `resourceIds` are those that it can touch, when that is not all of them.
+ * Runs a change to blocks, hours or courts, announces its effect on the bookable days, and returns the time that
+ * it may have freed. `resourceIds` are those that it can touch, when that is not all of them.
  */
 export async function announceEffectOf<T>(
   tx: Write,
   change: () => Promise<T>,
   resourceIds?: string[],
 ): Promise<{ result: T; freed: Place[] }> {
-  const before = await bookableCells(tx, resourceIds);
+  const before = await loadOutlook(tx, resourceIds);
   const result = await change();
-  const after = [...(await bookableCells(tx, resourceIds))].filter(
-    ([key, cell]) => before.get(key)?.status !== cell.status,
-  );
-  // Cells that are new have no place in anyone's grid yet; the refetch brings them.
-  announceCells(
-    tx,
-    after.filter(([key]) => before.has(key)).map(([, cell]) => cell),
-  );
+  const after = await loadOutlook(tx, resourceIds);
+  const cells = changedCells(before, after);
+  announceCells(tx, cells);
   tx.outdate('everyone', 'availability');
-  return { result, freed: after.map(([, cell]) => cell).filter(({ status }) => status === 'free') };
+  const vacated = cells.filter(({ status }) => status === 'free');
+  return { result, freed: [...vacated, ...addedTime(before.catalog, after.catalog, tx.now)] };
 }

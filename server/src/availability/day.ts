@@ -4,6 +4,8 @@ import {
   type Place,
   type Slot,
   type SlotStatus,
+  type Span,
+  openSpan,
   slotsOn,
 } from '@sports-complex/contract';
 import type { Catalog, Resource } from '../complex';
@@ -17,8 +19,8 @@ export type Day = {
   validUntil: number;
 };
 
-function wholeDayOf(resources: Resource[], slots: Slot[]): Place[] {
-  const [first, last] = [slots[0], slots.at(-1)];
+function wholeDayOf(resources: Resource[], spans: readonly Span[]): Place[] {
+  const [first, last] = [spans[0], spans.at(-1)];
   if (!first || !last) return [];
   return resources.map(({ id }) => ({ resource_id: id, starts_at: first.starts_at, ends_at: last.ends_at }));
 }
@@ -27,10 +29,11 @@ export async function loadDay(db: Db, catalog: Catalog, date: string, now: numbe
   const courts = catalog.courts.filter(({ active }) => active);
   const kiosks = catalog.kiosks.filter(({ active }) => active);
   const slots = slotsOn(catalog, 'court', date);
+  const open = openSpan(catalog, date);
   const periods = slotsOn(catalog, 'kiosk', date);
   const occupancy = await loadOccupancy(
     db,
-    [...wholeDayOf(courts, slots), ...wholeDayOf(kiosks, periods)],
+    [...wholeDayOf(courts, open ? [open] : []), ...wholeDayOf(kiosks, periods)],
     now,
   );
 
@@ -42,6 +45,10 @@ export async function loadDay(db: Db, catalog: Catalog, date: string, now: numbe
         ? [{ id, resource_id, starts_at, ends_at, series_id, reason }]
         : [],
     );
+  const afterSlots = courts
+    .flatMap(({ id }) => occupancy.on(id))
+    .filter(({ status, starts_at }) => status !== 'blocked' && starts_at >= (slots.at(-1)?.ends_at ?? ''))
+    .map(({ resource_id, starts_at, ends_at }) => ({ resource_id, starts_at, ends_at }));
   const { revision } = occupancy;
   return {
     courts: {
@@ -50,6 +57,7 @@ export async function loadDay(db: Db, catalog: Catalog, date: string, now: numbe
       slots,
       blocks: blocksOn(courts),
       courts: courts.map(({ type, ...court }) => ({ ...court, statuses: statusesOf(court.id, slots) })),
+      after_slots: afterSlots.length > 0 ? afterSlots : undefined,
     },
     kiosks: {
       date,

@@ -1,7 +1,9 @@
 import {
   type CourtGrid,
   type KioskGrid,
+  type SlotChanged,
   type Sport,
+  applySlotChange,
   openingDateOf,
   shiftDate,
 } from '@sports-complex/contract';
@@ -12,21 +14,27 @@ import { outdates } from '../core/signals';
 import { PreparedJson } from '../http/router';
 import { type Day, loadDay } from './day';
 
-type CachedDay = Day & { replies: Map<Sport | undefined, PreparedJson<CourtGrid>> };
+type CachedDay = Day & { replies: Map<string, PreparedJson<CourtGrid>> };
 
+function withChange(day: CachedDay, change: SlotChanged): CachedDay {
+  const courts = applySlotChange(day.courts, change);
+  const replies = courts === day.courts ? day.replies : new Map();
+  return { ...day, courts, replies, kiosks: applySlotChange(day.kiosks, change) };
+}
+
+/** Cached days follow `slot.changed` just as the apps' grids do, so a booking costs its readers no query. */
 const dayCache = perServer(({ signals }) => {
-  const cache = new LiveCache<CachedDay>(signals, 200);
+  const cache = new LiveCache<CachedDay>(signals, 400);
   signals.subscribe((signal) => {
     if (outdates(signal, 'availability')) return cache.clear();
     if (signal.kind !== 'message' || signal.message.type !== 'slot.changed') return;
+    const change = signal.message;
     // A slot's own day is near its UTC date, in any zone and with any hours.
-    const last = shiftDate(signal.message.ends_at.slice(0, 10), 1);
-    for (
-      let date = shiftDate(signal.message.starts_at.slice(0, 10), -2);
-      date <= last;
-      date = shiftDate(date, 1)
-    ) {
-      cache.delete(date);
+    const last = shiftDate(change.ends_at.slice(0, 10), 1);
+    for (let date = shiftDate(change.starts_at.slice(0, 10), -2); date <= last; date = shiftDate(date, 1)) {
+      // Only the database knows when a hold lapses.
+      if (change.status === 'held') cache.delete(date);
+      else cache.update(date, (day) => withChange(day, change));
     }
   });
   return cache;
@@ -56,22 +64,23 @@ export async function readKioskGrid(services: Services, date: string | undefined
   return (await readDay(services, date)).kiosks;
 }
 
+type GridQuery = { date?: string; sport?: Sport; forVisitors?: boolean };
+
 /** The busiest reply of all, so it is serialised once for each change rather than for each call. */
 export async function courtGridReply(
   services: Services,
-  date?: string,
-  sport?: Sport,
+  { date, sport, forVisitors }: GridQuery,
 ): Promise<PreparedJson<CourtGrid>> {
   const { courts: grid, replies } = await readDay(services, date);
+  const key = `${sport} ${forVisitors}`;
   const reply =
-    replies.get(sport) ??
-    new PreparedJson({ ...grid, courts: grid.courts.filter((court) => !sport || court.sport === sport) });
-  replies.set(sport, reply);
+    replies.get(key) ??
+    new PreparedJson({
+      ...grid,
+      courts: grid.courts.filter((court) => !sport || court.sport === sport),
+      // A block's reason can name people.
+      blocks: forVisitors ? grid.blocks.map((block) => ({ ...block, reason: '' })) : grid.blocks,
+    });
+  replies.set(key, reply);
   return reply;
-}
-
-/** A block's reason can name people, so visitors aren't given it. */
-export async function visitorsGrid(services: Services, date?: string, sport?: Sport): Promise<CourtGrid> {
-  const { value: grid } = await courtGridReply(services, date, sport);
-  return { ...grid, blocks: grid.blocks.map((block) => ({ ...block, reason: '' })) };
 }

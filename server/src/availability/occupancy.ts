@@ -1,6 +1,5 @@
 import { DAY, type Place, type SlotStatus, type Span, overlaps, toInstant } from '@sports-complex/contract';
 import { type RawBuilder, sql } from 'kysely';
-import { PLAN_ONCE } from '../db/queries';
 import type { Db } from '../db/schema';
 
 /** A booking or a block. */
@@ -65,7 +64,7 @@ function asRows(places: Place[]): RawBuilder<unknown> {
 async function loadWithin(db: Db, wanted: RawBuilder<unknown>, now: number): Promise<Occupancy> {
   // OFFSET 0 keeps each look-up on its index even when the planner has no statistics.
   const { rows } = await sql<{ revision: number } & (Occupant | { id: null })>`
-    ${PLAN_ONCE} select revision.value as revision, found.*
+    select revision.value as revision, found.*
     from revision left join (
       select occupant.*
       from ${wanted},

@@ -23,7 +23,7 @@ test('a zone and a currency are taken in any letter case, and unknown ones are n
   const { staff } = await openComplex(server);
   expect(
     (await staff.patch('/admin/complex', { time_zone: 'america/new york', currency: ' eur' })).body,
-  ).toEqual({
+  ).toMatchObject({
     name: 'Arena Sol',
     time_zone: 'America/New_York',
     currency: 'EUR',

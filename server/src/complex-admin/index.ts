@@ -3,9 +3,10 @@ import { write } from '../core/write';
 import { onePage } from '../db/paging';
 import { consentOf } from '../desk';
 import type { Feature } from '../http/feature';
+import { changeDetails } from './details';
 import { setPrices } from './prices';
 import { addResource, changeResource } from './resources';
-import { changeDetails, setHours, setRules } from './timetable';
+import { setHours, setRules } from './timetable';
 
 export const complexAdminFeature: Feature = {
   name: 'complex-admin',
@@ -13,9 +14,7 @@ export const complexAdminFeature: Feature = {
     route(complexRoutes.update, (call) =>
       write(services, (tx) => changeDetails(tx, consentOf(call), call.body)),
     );
-    route(complexRoutes.setRules, (call) =>
-      write(services, (tx) => setRules(tx, consentOf(call), call.body)),
-    );
+    route(complexRoutes.setRules, ({ body }) => write(services, (tx) => setRules(tx, body)));
     route(complexRoutes.setPrices, async ({ body }) =>
       onePage(await write(services, (tx) => setPrices(tx, body.items))),
     );

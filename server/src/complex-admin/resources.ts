@@ -1,11 +1,17 @@
-import { type Court, type Kiosk, MAX_RESOURCES, type ResourceType } from '@sports-complex/contract';
+import {
+  type Court,
+  type CourtChanges,
+  type Kiosk,
+  MAX_RESOURCES,
+  type ResourceType,
+} from '@sports-complex/contract';
 import { type Catalog, type Resource, catalogChanged, catalogIn } from '../complex';
 import { missing, refused } from '../core/errors';
 import type { Write } from '../core/write';
 import { searchKey } from '../db/search-key';
 import { type Consent, reshape } from '../desk';
 
-type Fields = Partial<Omit<Court, 'id'> & Omit<Kiosk, 'id'>>;
+type Fields = CourtChanges & Partial<Omit<Kiosk, 'id'>>;
 type Of<T extends ResourceType> = Resource & { type: T };
 
 function find<T extends ResourceType>(catalog: Catalog, type: T, id: string): Of<T> {
@@ -23,11 +29,26 @@ function checkNameIsFree(catalog: Catalog, name: string, ownId?: string): void {
     throw refused('name_taken', `There is already a ${namesake.type} called ${namesake.name}.`, 'name');
 }
 
+async function applyToSport(tx: Write, id: string, settings: Fields['apply_to_sport'] = []): Promise<void> {
+  if (settings.length === 0) return;
+  const { sport, ...values } = await tx.db
+    .selectFrom('resources')
+    .select(['sport', ...new Set(settings)])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  await tx.db
+    .updateTable('resources')
+    .set(values)
+    .where('sport', '=', sport)
+    .where('retired', '=', false)
+    .execute();
+}
+
 export async function addResource<T extends ResourceType>(
   tx: Write,
   consent: Consent,
   type: T,
-  { price_per_hour_cents, price_cents, ...fields }: Fields & Pick<Court, 'name' | 'active'>,
+  { price_per_hour_cents, price_cents, apply_to_sport, ...fields }: Fields & Pick<Court, 'name' | 'active'>,
 ): Promise<Of<T>> {
   const catalog = await catalogIn(tx);
   checkNameIsFree(catalog, fields.name);
@@ -42,6 +63,7 @@ export async function addResource<T extends ResourceType>(
         .insertInto('resources')
         .values({ ...fields, id, type, rate_cents: price_per_hour_cents ?? price_cents ?? 0 })
         .execute();
+      await applyToSport(tx, id, apply_to_sport);
       catalogChanged(tx);
       return find(await catalogIn(tx), type, id);
     },
@@ -57,7 +79,7 @@ export async function changeResource<T extends ResourceType>(
 ): Promise<Of<T>> {
   const catalog = await catalogIn(tx);
   const before = find(catalog, type, id);
-  const { price_per_hour_cents, price_cents, ...fields } = changes;
+  const { price_per_hour_cents, price_cents, apply_to_sport, ...fields } = changes;
   if (fields.name) checkNameIsFree(catalog, fields.name, id);
   const strands =
     fields.retired || fields.active === false || (fields.sport && fields.sport !== before.sport);
@@ -70,6 +92,7 @@ export async function changeResource<T extends ResourceType>(
         .set({ ...fields, type, rate_cents })
         .where('id', '=', id)
         .execute();
+      await applyToSport(tx, id, apply_to_sport);
       catalogChanged(tx);
       tx.outdate('everyone', 'bookings');
     },

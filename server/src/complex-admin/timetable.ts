@@ -1,5 +1,4 @@
 import {
-  type ComplexProfile,
   type HouseRules,
   type OpeningHours,
   type Place,
@@ -8,9 +7,10 @@ import {
   minutesOfDay,
   openSpan,
   openingDateOf,
-  slotsOn,
+  overlaps,
 } from '@sports-complex/contract';
-import { type Catalog, catalogChanged, catalogIn, checkDetails } from '../complex';
+import { sql } from 'kysely';
+import { type Catalog, catalogChanged, catalogIn } from '../complex';
 import { malformed } from '../core/errors';
 import type { Write } from '../core/write';
 import { type Consent, reshape } from '../desk';
@@ -37,63 +37,38 @@ function checkWeek(week: OpeningHours[]): void {
 }
 
 function fitsHours(catalog: Catalog, booking: Place): boolean {
-  const spans =
-    catalog.resources.get(booking.resource_id)?.type === 'kiosk'
-      ? slotsOn(catalog, 'kiosk', openingDateOf(catalog, booking.starts_at))
-      : [openSpan(catalog, openingDateOf(catalog, booking.starts_at))];
-  return spans.some((span) => span && contains(span, booking));
+  const open = openSpan(catalog, openingDateOf(catalog, booking.starts_at));
+  const fits = catalog.resources.get(booking.resource_id)?.type === 'kiosk' ? overlaps : contains;
+  return open !== null && fits(open, booking);
 }
 
-function changeTimetable(tx: Write, consent: Consent, change: () => Promise<unknown>): Promise<void> {
-  return reshape(tx, consent, {
+export async function setHours(tx: Write, consent: Consent, week: OpeningHours[]): Promise<OpeningHours[]> {
+  checkWeek(week);
+  const before = await catalogIn(tx);
+  await reshape(tx, consent, {
     async apply() {
-      await change();
+      await tx.db.deleteFrom('opening_hours').execute();
+      if (week.length > 0) await tx.db.insertInto('opening_hours').values(week).execute();
       catalogChanged(tx);
     },
     stranded: {
       why: 'the opening hours have changed',
       async among(upcoming) {
-        const catalog = await catalogIn(tx);
-        return upcoming.filter((booking) => !fitsHours(catalog, booking));
+        const after = await catalogIn(tx);
+        return upcoming.filter((booking) => fitsHours(before, booking) && !fitsHours(after, booking));
       },
     },
   });
+  return (await catalogIn(tx)).hours;
 }
 
-export async function setHours(tx: Write, consent: Consent, week: OpeningHours[]): Promise<OpeningHours[]> {
-  checkWeek(week);
-  await changeTimetable(tx, consent, async () => {
-    await tx.db.deleteFrom('opening_hours').execute();
-    if (week.length > 0) await tx.db.insertInto('opening_hours').values(week).execute();
-  });
-  return [...(await catalogIn(tx)).hours];
-}
-
-/** A new time zone moves the opening hours, so it can strand bookings too. */
-export async function changeDetails(
-  tx: Write,
-  consent: Consent,
-  changes: Partial<ComplexProfile>,
-): Promise<ComplexProfile> {
-  const before = await catalogIn(tx);
-  const details = { ...changes, ...checkDetails({ ...before, ...changes }) };
-  const save = (): Promise<unknown> => tx.db.updateTable('complex').set(details).execute();
-  if (details.time_zone === before.time_zone) await save().then(() => catalogChanged(tx));
-  else await changeTimetable(tx, consent, save);
-  return catalogIn(tx);
-}
-
-export async function setRules(
-  tx: Write,
-  consent: Consent,
-  changes: Partial<HouseRules>,
-): Promise<HouseRules> {
-  const rules = { ...(await catalogIn(tx)).rules, ...changes };
-  await changeTimetable(tx, consent, () =>
-    tx.db
-      .updateTable('complex')
-      .set({ rules: JSON.stringify(rules) })
-      .execute(),
-  );
-  return rules;
+/** Bookings already made stand, with their times and deadlines. */
+export async function setRules(tx: Write, changes: Partial<HouseRules>): Promise<HouseRules> {
+  await tx.db
+    .updateTable('complex')
+    .set({ rules: sql`rules || ${JSON.stringify(changes)}::jsonb` })
+    .execute();
+  catalogChanged(tx);
+  tx.outdate('staff', 'desk');
+  return (await catalogIn(tx)).rules;
 }

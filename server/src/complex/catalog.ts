@@ -11,7 +11,6 @@ import { LiveCache } from '../core/live-cache';
 import { type Services, perServer } from '../core/services';
 import { outdates } from '../core/signals';
 import type { Write } from '../core/write';
-import { PLAN_ONCE } from '../db/queries';
 import type { Db, Tables } from '../db/schema';
 import { calendarOf } from './calendar';
 
@@ -37,14 +36,14 @@ const BEFORE_SET_UP: NonNullable<Stored['details']> = {
 const nameOrder = new Intl.Collator('en', { numeric: true });
 
 const SELECT_STORED = sql<{ json: string }>`
-  ${PLAN_ONCE} select json_build_object(
+  select json_build_object(
     'details', (select to_json(complex) from complex),
     'hours', (select coalesce(json_agg(opening_hours order by weekday), '[]') from opening_hours),
     'rows', (select coalesce(json_agg(resources), '[]') from resources where not retired)
   )::text as json`;
 
 function fromStored({ details, hours, rows }: Stored): Catalog {
-  const { name, time_zone, currency, address, phone, rules, prices } = details ?? BEFORE_SET_UP;
+  const { name, time_zone, currency, address, phone, rules, prices: stored } = details ?? BEFORE_SET_UP;
   rows.sort((a, b) => nameOrder.compare(a.name, b.name));
   const courts = rows.flatMap(
     ({ id, name, active, sport, rate_cents, lengths_minutes, avoid_gaps, covered }) =>
@@ -55,6 +54,13 @@ function fromStored({ details, hours, rows }: Stored): Catalog {
   const kiosks = rows.flatMap(({ id, name, active, capacity, rate_cents }) =>
     capacity ? { id, name, active, capacity, price_cents: rate_cents } : [],
   );
+  // A row forgets the courts that have been retired, and goes with the last of them.
+  const prices = stored
+    .map((row) => ({
+      ...row,
+      court_ids: courts.map(({ id }) => id).filter((id) => row.court_ids.includes(id)),
+    }))
+    .filter(({ court_ids }) => court_ids.length > 0);
   const profile = { name, time_zone, currency, address, phone };
   const complex = { ...profile, rules: { ...DEFAULT_RULES, ...rules }, prices, hours, courts, kiosks };
   return { ...catalogOf(complex, calendarOf(time_zone)), isSetUp: details !== null };
@@ -90,7 +96,7 @@ export function catalogIn(tx: Write): Promise<Catalog> {
   return catalog;
 }
 
-/** Call after changing the complex's details, hours, courts or kiosks. */
+/** Call after changing the complex's details, rules, hours, prices, courts or kiosks. */
 export function catalogChanged(tx: Write): void {
   catalogOfWrite.delete(tx);
   tx.outdate('everyone', 'complex', 'availability');

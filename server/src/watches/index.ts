@@ -1,2 +1,3 @@
+export { fireWatches } from './fire';
 export { watchesFeature } from './routes';
-export { fireWatches, removeWatchesOf } from './watches';
+export { listWatches, removeWatchesOf } from './watches';

@@ -1,5 +1,5 @@
 import {
-  type DaySummary,
+  type DayState,
   type ResourceType,
   type Sport,
   formatDate,
@@ -15,7 +15,7 @@ const DAY_WIDTH = 56;
 const GAP = 6;
 const MARGIN = 20;
 
-const MARKS: Record<DaySummary['state'], string | null> = {
+const MARKS: Record<DayState, string | null> = {
   open: null,
   full: 'Full',
   over: 'Over',

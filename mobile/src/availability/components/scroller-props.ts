@@ -11,7 +11,7 @@ export type GridScrollerProps = {
   heading: ReactNode;
   /** Stays at the left. */
   times: ReactNode;
-  footer: ReactNode;
+  footer?: ReactNode;
   /** Where it is scrolled to at first. */
   openingY: number;
   ref: Ref<GridScrollerHandle>;

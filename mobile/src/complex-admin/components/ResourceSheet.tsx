@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import { useWrite } from '@/api';
 import { Button, FormSheet, FormText, FormToggle, confirm, useZodForm } from '@/components/ui';
 import { useComplexChange } from '../hooks';
-import type { Change } from '../useStrandingPrompt';
+import type { Change } from '@/stranding';
 
 export type ResourceFields = { name: string; active: boolean };
 

@@ -11,4 +11,7 @@ alter table resources
   add column lengths_minutes int[],
   add column avoid_gaps boolean not null default false,
   add column covered boolean not null default false;
+
+alter table watches add column minutes int, drop constraint watches_user_id_sport_starts_at_ends_at_key;
+create index watches_by_user on watches (user_id);
 `;

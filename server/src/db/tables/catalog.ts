@@ -33,5 +33,5 @@ export type CatalogTables = {
   complex: ComplexTable;
   opening_hours: OpeningHours;
   resources: ResourcesTable;
-  watches: Span & { id: Generated<string>; user_id: string; sport: Sport };
+  watches: Span & { id: Generated<string>; user_id: string; sport: Sport; minutes: number | null };
 };
