@@ -18,17 +18,17 @@ export function slot(resource, date, from, to, extra = {}) {
   };
 }
 
-/** Open every day in 60-minute slots, with two padel courts at $40, a tennis court at $30 and two kiosks. */
+/** Open every day, with two padel courts at $40, a tennis court at $30 and two kiosks. */
 export async function openComplex(
   server,
-  { zone = 'America/Sao_Paulo', opens = '06:00', closes = '23:00' } = {},
+  { zone = 'America/Sao_Paulo', opens = '06:00', closes = '23:00', slot_minutes = 60 } = {},
 ) {
   const [padel1, padel2, tennis1, kiosk1, kiosk2] = await write(server.services, async (tx) => {
     await tx.db
       .insertInto('complex')
       .values({ name: 'Arena Sol', time_zone: zone, currency: 'USD' })
       .execute();
-    const week = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({ weekday, opens, closes, slot_minutes: 60 }));
+    const week = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({ weekday, opens, closes, slot_minutes }));
     await tx.db.insertInto('opening_hours').values(week).execute();
     catalogChanged(tx);
     return tx.db

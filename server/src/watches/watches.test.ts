@@ -68,3 +68,37 @@ test('a player has at most 10 watches, and they end with their time', async () =
   await server.setClock(at(DAY, '23:00'));
   expect(await server.services.db.selectFrom('watches').selectAll().execute()).toEqual([]);
 });
+
+test("an evening's watch waits until a whole game fits", async () => {
+  await staff.patch(`/admin/courts/${tennis1.id}`, { lengths_minutes: [120, 60] });
+  const hours = [];
+  for (const hour of [18, 19, 20, 21])
+    hours.push((await staff.post('/bookings', slot(tennis1, DAY, `${hour}:00`, `${hour + 1}:00`))).body.id);
+  const watch = { sport: 'tennis', starts_at: at(DAY, '18:00'), ends_at: at(DAY, '22:00') };
+  const bo = await server.addUser('Bo');
+  await ana.post('/watches', watch);
+  await bo.post('/watches', { ...watch, minutes: 60 });
+
+  await staff.post(`/bookings/${hours[1]}/cancel`);
+  expect(await notices()).toEqual([]);
+  expect((await bo.get('/notifications')).body.items).toHaveLength(1);
+  await staff.post(`/bookings/${hours[2]}/cancel`);
+  expect(await notices()).toMatchObject([
+    { link: { starts_at: at(DAY, '19:00'), ends_at: at(DAY, '21:00') } },
+  ]);
+});
+
+test("a member's own cancellation leaves their watch waiting", async () => {
+  const { body } = await ana.post('/bookings', slot(tennis1, DAY, '18:00', '19:00'));
+  await ana.post('/watches', { sport: 'tennis', ...evening });
+  await ana.post(`/bookings/${body.id}/cancel`);
+  expect(await notices()).toEqual([]);
+  expect((await ana.get('/watches')).body.items).toHaveLength(1);
+});
+
+test('longer hours fire only the watches on the time that they add', async () => {
+  await ana.post('/watches', { sport: 'tennis', ...evening });
+  await ana.post('/watches', { sport: 'tennis', starts_at: at(DAY, '05:00'), ends_at: at(DAY, '08:00') });
+  await staff.put('/admin/hours', { items: [{ weekday: 5, opens: '05:00', closes: '23:00' }] });
+  expect(await notices()).toMatchObject([{ link: { starts_at: at(DAY, '05:00') } }]);
+});
