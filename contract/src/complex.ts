@@ -15,7 +15,6 @@ import {
 import { houseRules } from './house-rules';
 import { defineRoutes } from './route';
 import { sport } from './sports';
-import { phoneNumber } from './users';
 
 export * from './complex-catalog';
 
@@ -47,8 +46,9 @@ export type ComplexDetails = z.output<typeof complexDetails>;
 
 export const complexProfile = complexDetails.extend({
   address: optionalLine('The address', 200),
-  phone: optionalLine('The phone number', 30).refine(
-    (typed) => typed === null || phoneNumber.safeParse(typed).success,
+  /** Freer than a member's: it may add an extension, or say "WhatsApp". */
+  phone: optionalLine('The phone number', 40).refine(
+    (typed) => typed === null || /\d/.test(typed),
     'Give a phone number such as +1 555 010 0199',
   ),
 });

@@ -1,5 +1,6 @@
 import {
   CHALLENGE_EXPIRY_HOURS,
+  type Calendar,
   DAY,
   HOUR,
   MINUTE,
@@ -16,6 +17,13 @@ import { type Consent, reshape } from '../desk';
 
 /** Gives the instant at which the new zone's clocks show what the old one's did. */
 type Shift = (instant: string) => string;
+
+function shiftBetween(from: Calendar, to: Calendar): Shift {
+  return (instant) =>
+    toInstant(
+      Date.parse(to.instantOf(from.dateOf(instant), from.timeOf(instant))) + (Date.parse(instant) % MINUTE),
+    );
+}
 
 function shiftSpan<S extends Span>(span: S, shift: Shift): S {
   return { ...span, starts_at: shift(span.starts_at), ends_at: shift(span.ends_at) };
@@ -43,7 +51,20 @@ async function saveRows(tx: Write, table: keyof Tables, rows: { id: string }[]):
     where ${sql.id(table)}.id = shifted.id`.execute(tx.db);
 }
 
-async function shiftUpcoming(tx: Write, shift: Shift): Promise<void> {
+/** Moves all that is upcoming, so that it reads on one calendar as it did on the other. */
+export async function keepWallClockTimes(tx: Write, from: Calendar, to: Calendar): Promise<void> {
+  const shift = shiftBetween(from, to);
+  tx.outdate(
+    'everyone',
+    'availability',
+    'bookings',
+    'open_games',
+    'events',
+    'challenges',
+    'watches',
+    'money',
+  );
+  tx.outdate('staff', 'desk');
   const SPAN = ['id', 'starts_at', 'ends_at'] as const;
   const withReminder = <R extends Span & { remind_at: string | null }>(row: R): R => ({
     ...shiftWhole(row, shift),
@@ -127,17 +148,13 @@ async function findUnshiftable<B extends Place>(tx: Write, upcoming: B[], shift:
 /** Everything upcoming keeps its wall-clock time, as the opening hours do. */
 export async function changeZone(tx: Write, consent: Consent, time_zone: string): Promise<void> {
   const [from, to] = [(await catalogIn(tx)).calendar, calendarOf(time_zone)];
-  const shift: Shift = (instant) =>
-    toInstant(
-      Date.parse(to.instantOf(from.dateOf(instant), from.timeOf(instant))) + (Date.parse(instant) % MINUTE),
-    );
+  const shift = shiftBetween(from, to);
   // First, so that their notices give the times that members knew.
   await reshape(tx, consent, {
     async apply() {},
     stranded: { why: 'the time zone has changed', among: (upcoming) => findUnshiftable(tx, upcoming, shift) },
   });
-  await shiftUpcoming(tx, shift);
+  await keepWallClockTimes(tx, from, to);
   await tx.db.updateTable('complex').set({ time_zone }).execute();
   catalogChanged(tx);
-  tx.outdate('everyone', 'bookings', 'open_games', 'events', 'challenges', 'watches', 'money');
 }
