@@ -60,9 +60,9 @@ export async function removeWatch(tx: Write, userId: string, id: string): Promis
   tx.outdate({ user_id: userId }, 'watches');
 }
 
-export async function removeWatchesOf(tx: Write, userId: string): Promise<void> {
-  await tx.db.deleteFrom('watches').where('user_id', '=', userId).execute();
-  tx.outdate({ user_id: userId }, 'watches');
+export async function removeWatchesOf(tx: Write, ...userIds: string[]): Promise<void> {
+  if (userIds.length > 0) await tx.db.deleteFrom('watches').where('user_id', 'in', userIds).execute();
+  for (const user_id of userIds) tx.outdate({ user_id }, 'watches');
 }
 
 export const watchesEnd: Deadline = {
