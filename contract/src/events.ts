@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { toMillis } from './calendar';
+import { type Calendar, type Span, toMillis } from './calendar';
+import { strandingQuery } from './complex';
 import { byId, cents, done, id, instant, line, pageOf, pageQuery, text } from './fields';
 import { balanceFields } from './payments';
 import { defineRoutes } from './route';
 import { sport } from './sports';
 import { player } from './users';
-import { countOf } from './wording';
+import { countOf, formatInstant, formatSpan } from './wording';
 
 export const INVITE_HOLD_HOURS = 48;
 const MAX_CAPACITY = 1000;
@@ -47,7 +48,12 @@ export function faultInEventTimes(times: EventTimes): { field: keyof EventTimes;
   return null;
 }
 
-/** While it is, players can register, and cancelling refunds the fee. */
+/** Names both days of an event that runs over several. */
+export function formatEventTimes(calendar: Calendar, span: Span): string {
+  if (calendar.dateOf(span.starts_at) === calendar.dateOf(span.ends_at)) return formatSpan(calendar, span);
+  return `${formatInstant(calendar, span.starts_at)} – ${formatInstant(calendar, span.ends_at)}`;
+}
+
 export function isRegistrationOpen(event: EventTimes, now: number): boolean {
   return now <= toMillis(event.registration_closes) && now < toMillis(event.starts_at);
 }
@@ -76,6 +82,9 @@ export const registration = z.object({
   ...balanceFields,
   /** A fee that was raised afterwards doesn't bind it. */
   fee_cents: cents,
+  payers: z.array(z.object({ payer_id: id.nullable(), paid_cents: z.int() })),
+  /** The close of registration, or the start once staff have changed the event's time. */
+  refund_until: instant,
   /** When an `invited` registration loses its place. */
   hold_expires_at: instant.nullable(),
   /** 1 is next in line. */
@@ -83,6 +92,11 @@ export const registration = z.object({
   created_at: instant,
 });
 export type Registration = z.output<typeof registration>;
+
+/** Whether cancelling now returns what was paid. */
+export function isRefundable(event: Span, { refund_until }: Registration, now: number): boolean {
+  return isRegistrationOpen({ ...event, registration_closes: refund_until }, now);
+}
 
 export const listedEvent = eventFields.extend({
   id,
@@ -131,6 +145,7 @@ export const eventRoutes = defineRoutes({
     path: '/events/:id/photos',
     summary: 'Add a photo that you uploaded to an event that you are in',
     params: byId,
+    social: true,
     body: z.object({ url: line('The photo', 200) }),
     reply: eventPhoto,
   },
@@ -156,16 +171,17 @@ export const eventRoutes = defineRoutes({
   update: {
     method: 'PATCH',
     path: '/admin/events/:id',
-    summary: 'Change an event and tell those in it',
+    summary: 'Change an event, move its blocks with it and tell those in it',
     access: 'staff',
     params: byId,
+    query: strandingQuery,
     body: eventFields.partial(),
     reply: eventDetail,
   },
   remove: {
     method: 'DELETE',
     path: '/admin/events/:id',
-    summary: 'Remove an event; unless it is over, those in it are refunded and told',
+    summary: 'Remove an event and lift its blocks; unless it is over, those in it are refunded and told',
     access: 'staff',
     params: byId,
     reply: done,
@@ -179,6 +195,7 @@ export const registrationRoutes = defineRoutes({
     method: 'POST',
     path: '/events/:id/registrations',
     summary: 'Register, or join the waitlist of a full event',
+    social: true,
     body: z.object({ partner_id: id.nullish() }),
     ...onRegistration,
   },
@@ -187,6 +204,7 @@ export const registrationRoutes = defineRoutes({
     method: 'PATCH',
     path: '/registrations/:id',
     summary: 'Invite a partner, in place of one who has not accepted',
+    social: true,
     body: z.object({ partner_id: id }),
     ...onRegistration,
   },
@@ -194,6 +212,7 @@ export const registrationRoutes = defineRoutes({
     method: 'POST',
     path: '/registrations/:id/accept',
     summary: 'Accept an invite; in a single event, the reply is a registration of your own',
+    social: true,
     ...onRegistration,
   },
   decline: {
@@ -205,7 +224,8 @@ export const registrationRoutes = defineRoutes({
   cancel: {
     method: 'POST',
     path: '/registrations/:id/cancel',
-    summary: 'Cancel a registration',
+    summary: 'Cancel a registration; with expects_refund, only if what was paid is still refunded',
+    body: z.object({ expects_refund: z.boolean().nullish() }),
     ...onRegistration,
   },
   listAll: {
@@ -220,7 +240,8 @@ export const registrationRoutes = defineRoutes({
   add: {
     method: 'POST',
     path: '/admin/events/:id/registrations',
-    summary: 'Register a member or a pair, even after registration has closed',
+    summary:
+      'Register a member or a pair until the event ends, or give one who is in it a partner or a vacant place',
     access: 'staff',
     body: z.object({ user_id: id, partner_id: id.nullish() }),
     ...onRegistration,
@@ -229,13 +250,6 @@ export const registrationRoutes = defineRoutes({
     method: 'DELETE',
     path: '/admin/registrations/:id',
     summary: 'Cancel a registration, with a refund and a notice',
-    access: 'staff',
-    ...onRegistration,
-  },
-  markPaid: {
-    method: 'POST',
-    path: '/admin/registrations/:id/paid',
-    summary: 'Record a fee paid at the desk',
     access: 'staff',
     ...onRegistration,
   },

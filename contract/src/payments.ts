@@ -46,7 +46,7 @@ export type PaymentOutcome = z.output<typeof paymentOutcome>;
 const billType = z.enum(['booking', 'registration']);
 export type BillType = z.output<typeof billType>;
 
-const billRef = z
+export const billRef = z
   .object({ booking_id: id.nullish(), registration_id: id.nullish() })
   .refine((ref) => !ref.booking_id !== !ref.registration_id, 'Give booking_id or registration_id');
 export type BillRef = z.output<typeof billRef>;
@@ -95,17 +95,13 @@ export const payment = z.object({
 });
 export type Payment = z.output<typeof payment>;
 
-export const billDetail = z.object({
-  ...balanceFields,
+export const ownBill = z.object({
   description: z.string(),
-  price_cents: z.int(),
-  /** Null for a walk-in. */
-  owner_id: id.nullable(),
+  due_cents: z.int(),
+  /** What is left of the reader's share of a game. */
+  share_due_cents: z.int(),
 });
-export type BillDetail = z.output<typeof billDetail>;
-
-export const deskBill = billDetail.extend({ payments: z.array(payment) });
-export type DeskBill = z.output<typeof deskBill>;
+export type OwnBill = z.output<typeof ownBill>;
 
 export const debt = z.object({
   type: billType,
@@ -157,6 +153,20 @@ export const paymentRoutes = defineRoutes({
       expected_cents: z.int().nullish(),
     }),
     reply: paymentOutcome,
+  },
+  bill: {
+    method: 'GET',
+    path: '/me/bill',
+    summary: 'What you can pay for a booking or registration that you are in',
+    query: billRef,
+    reply: ownBill,
+  },
+  debts: {
+    method: 'GET',
+    path: '/me/debts',
+    summary: 'All that you owe, oldest first',
+    query: pageQuery,
+    reply: debts,
   },
   ledger: {
     method: 'GET',

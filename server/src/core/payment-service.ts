@@ -15,17 +15,7 @@ export type Bill = {
 
 export type Charge = { bill: Bill; payer_id: string; amount_cents: number; is_share: boolean };
 
-export type Payment = {
-  user_id: string;
-  amount_cents: number;
-  subject_id: string;
-  description: string;
-  made_by: string | null;
-};
-
 /** How a member pays in the app. */
 export type PaymentService = {
   pay(tx: Write, charge: Charge): Promise<PaymentOutcome>;
-  charge(tx: Write, payment: Payment): Promise<PaymentOutcome>;
-  refund(tx: Write, payments: Payment[]): Promise<void>;
 };

@@ -2,8 +2,8 @@ import { type PaymentOutcome, holdsPlace } from '@sports-complex/contract';
 import { forbidden, refused } from '../core/errors';
 import type { Actor } from '../core/services';
 import type { Write } from '../core/write';
-import { type Bill, payInApp, refundAll, takePayments } from '../payments';
-import { type Entry, requireEntry, requireOwnEntry } from './records';
+import { type Bill, payInApp } from '../payments';
+import { type Entry, membersOf, requireOwnEntry } from './records';
 
 export function feeBillOf({ id, user_id, fee_cents, paid_cents, title }: Entry): Bill {
   return {
@@ -16,7 +16,7 @@ export function feeBillOf({ id, user_id, fee_cents, paid_cents, title }: Entry):
   };
 }
 
-function requireFeeDue(tx: Write, entry: Entry): void {
+export function checkFeePayable(tx: Write, entry: Entry): void {
   const lapsed = entry.hold_expires_at !== null && entry.hold_expires_at <= tx.instant;
   if (entry.status === 'cancelled' || lapsed)
     throw refused('registration_cancelled', 'This registration was cancelled, so there is nothing to pay.');
@@ -24,26 +24,22 @@ function requireFeeDue(tx: Write, entry: Entry): void {
   if (entry.fee_cents === 0) throw refused('nothing_to_pay', 'This event is free.');
 }
 
-export async function payForRegistration(tx: Write, actor: Actor, id: string): Promise<PaymentOutcome> {
+/** Tells the screens that show what these registrations owe to read it again. */
+export function feesChanged(tx: Write, entries: Entry[]): void {
+  for (const user_id of entries.flatMap(membersOf)) tx.outdate({ user_id }, 'events', 'money');
+  tx.outdate('staff', 'events', 'money');
+}
+
+export async function payForRegistration(
+  tx: Write,
+  actor: Actor,
+  id: string,
+  expected_cents?: number | null,
+): Promise<PaymentOutcome> {
   const entry = await requireOwnEntry(tx.db, actor.id, id);
   if (entry.user_id !== actor.id) throw forbidden('The fee is paid by the player who registered.');
   if (entry.payment_status === 'paid') return { status: 'paid' };
-  requireFeeDue(tx, entry);
-  tx.outdate('everyone', 'events');
-  return payInApp(tx, feeBillOf(entry), { payer_id: actor.id });
-}
-
-export async function markFeePaid(tx: Write, id: string): Promise<Entry> {
-  const entry = await requireEntry(tx.db, id);
-  if (entry.payment_status === 'paid') return entry;
-  requireFeeDue(tx, entry);
-  await takePayments(tx, [
-    { bill: feeBillOf(entry), amount_cents: entry.due_cents, method: 'other', made_by: null },
-  ]);
-  tx.outdate('everyone', 'events');
-  return requireEntry(tx.db, id);
-}
-
-export async function refundFees(tx: Write, entries: Entry[], madeBy: string | null): Promise<void> {
-  await refundAll(tx, entries.map(feeBillOf), madeBy);
+  checkFeePayable(tx, entry);
+  feesChanged(tx, [entry]);
+  return payInApp(tx, feeBillOf(entry), { payer_id: actor.id, expected_cents });
 }

@@ -1,18 +1,38 @@
 import { areInvitesOpen, formatInstant } from '@sports-complex/contract';
+import { sql } from 'kysely';
 import { catalogIn } from '../complex';
+import type { Deadline } from '../core/deadlines';
 import { forbidden, refused } from '../core/errors';
 import type { Actor } from '../core/services';
 import type { Write } from '../core/write';
-import { notify } from '../notifications';
-import { enter, registrationClosed, requireEligible, requireTwoPlayers } from './entering';
-import { answerNotice, noticeTo } from './notices';
+import type { Db } from '../db/schema';
+import { type Notice, notify } from '../notifications';
+import { completePair, enter, registrationClosed, requireEligible, requirePartner } from './entering';
+import { noticeTo, noticeToInviter, noticesToInvitee } from './notices';
 import { lapseInvites } from './places';
-import { type Entry, findEntryOf, requireEntry, requireEvent, requireOwnEntry } from './records';
+import {
+  type Entry,
+  findEntries,
+  findEntryOf,
+  requireEntry,
+  requireEvent,
+  requireOwnEntry,
+  updateEntries,
+} from './records';
 
 function requireInviteOpen(tx: Write, entry: Entry): void {
   if (entry.status === 'cancelled')
     throw refused('registration_cancelled', 'That registration was cancelled.');
   if (!areInvitesOpen(entry, tx.now)) throw registrationClosed();
+}
+
+/** For whoever was invited before another partner took their place. */
+export function noticesToReplaced(entry: Entry): Notice[] {
+  return noticesToInvitee(entry, {
+    kind: 'event_invite',
+    text: `${entry.user.name} picked another partner for ${entry.title}, so your invite has ended.`,
+    named_user_ids: [entry.user_id],
+  });
 }
 
 export async function invitePartner(tx: Write, actor: Actor, id: string, partnerId: string): Promise<Entry> {
@@ -22,11 +42,11 @@ export async function invitePartner(tx: Write, actor: Actor, id: string, partner
   requireInviteOpen(tx, entry);
   if (entry.partner_id === partnerId) return entry;
   if (entry.partner_accepted) throw refused('partner_accepted', 'Your partner has already accepted.');
-  requireTwoPlayers(actor.id, partnerId);
-  await requireEligible(tx, entry.event_id, partnerId, actor.id);
-  await tx.db.updateTable('registrations').set({ partner_id: partnerId }).where('id', '=', id).execute();
+  await requirePartner(tx, entry.event_id, actor.id, partnerId);
+  await updateEntries(tx, [entry], { partner_id: partnerId });
   const { calendar } = await catalogIn(tx);
   await notify(tx, [
+    ...noticesToReplaced(entry),
     noticeTo(partnerId, entry.event_id, {
       kind: 'event_invite',
       text: `${entry.user.name} invited you to ${entry.title}, ${formatInstant(calendar, entry.starts_at)}.`,
@@ -34,7 +54,6 @@ export async function invitePartner(tx: Write, actor: Actor, id: string, partner
       urgent: true,
     }),
   ]);
-  tx.outdate('everyone', 'events');
   return requireEntry(tx.db, id);
 }
 
@@ -51,16 +70,12 @@ export async function acceptInvite(tx: Write, actor: Actor, id: string): Promise
   const joined = entry.partner_accepted && (await findEntryOf(tx.db, entry.event_id, actor.id));
   if (joined) return joined;
   requireInviteOpen(tx, entry);
-  await requireEligible(tx, entry.event_id, actor.id, actor.id);
-  await tx.db
-    .updateTable('registrations')
-    .set({ partner_accepted: true, status: entry.status === 'invited' ? 'confirmed' : entry.status })
-    .where('id', '=', id)
-    .execute();
-  await notify(tx, [answerNotice(entry, 'accepted')]);
-  tx.outdate('everyone', 'events');
-  if (entry.format === 'pair') return requireEntry(tx.db, id);
-  return enter(tx, await requireEvent(tx.db, entry.event_id), actor.id);
+  await requireEligible(tx, entry.event_id, actor.id);
+  const event = await requireEvent(tx.db, entry.event_id);
+  if (event.format === 'single') return enter(tx, event, actor.id);
+  await completePair(tx, event, entry, actor.id);
+  await notify(tx, [noticeToInviter(entry, `accepted your invite to ${entry.title}`)]);
+  return requireEntry(tx.db, id);
 }
 
 export async function declineInvite(tx: Write, actor: Actor, id: string): Promise<Entry> {
@@ -68,8 +83,44 @@ export async function declineInvite(tx: Write, actor: Actor, id: string): Promis
   if (entry.status === 'cancelled') return entry;
   if (entry.partner_accepted)
     throw refused('partner_accepted', 'You have accepted. Cancel the registration instead.');
-  await tx.db.updateTable('registrations').set({ partner_id: null }).where('id', '=', id).execute();
-  await notify(tx, [answerNotice(entry, 'declined')]);
-  tx.outdate('everyone', 'events');
+  await updateEntries(tx, [entry], { partner_id: null });
+  await notify(tx, [
+    noticeToInviter(entry, `declined your invite to ${entry.title}`, { needsAnother: true }),
+  ]);
   return requireEntry(tx.db, id);
 }
+
+/** Those that hold a pair's place end with it, in `lapseInvites`. */
+function closedInvites(db: Db, now: string) {
+  return db
+    .selectFrom('registrations')
+    .innerJoin('events', 'events.id', 'registrations.event_id')
+    .select('registrations.id')
+    .where(
+      sql<boolean>`partner_id is not null and not partner_accepted and status in ('confirmed', 'waitlisted')`,
+    )
+    .where('ends_at', '>', now)
+    .where((eb) =>
+      eb.or([eb('starts_at', '<=', now), eb('format', '=', 'single').and('registration_closes', '<', now)]),
+    );
+}
+
+export const invitesClose: Deadline = {
+  due: (db, now) => closedInvites(db, now),
+  async apply(tx) {
+    const closed = await findEntries(tx.db, (eb) =>
+      eb('registrations.id', 'in', closedInvites(tx.db, tx.instant)),
+    );
+    await updateEntries(tx, closed, { partner_id: null });
+    await notify(
+      tx,
+      closed.flatMap((entry) => [
+        noticeToInviter(entry, `didn't answer your invite to ${entry.title} in time`),
+        ...noticesToInvitee(entry, {
+          kind: 'event_invite',
+          text: `Your invite to ${entry.title} has ended, because registration has closed.`,
+        }),
+      ]),
+    );
+  },
+};

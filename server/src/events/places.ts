@@ -1,12 +1,14 @@
 import { toInstant } from '@sports-complex/contract';
 import { type RawBuilder, type SqlBool, sql } from 'kysely';
+import { catalogIn } from '../complex';
 import type { Deadline } from '../core/deadlines';
 import type { Write } from '../core/write';
 import type { Db } from '../db/schema';
 import { notify } from '../notifications';
-import { refundFees } from './fees';
-import { noticesToMembers } from './notices';
-import { type Entry, INVITE_HOLD, findEntries } from './records';
+import { refundAll } from '../payments';
+import { feeBillOf, feesChanged } from './fees';
+import { type Message, holdNote, noticesToInvitee, noticesToMembers, noticesWithMoney } from './notices';
+import { type Entry, INVITE_HOLD, findEntries, membersOf, updateEntries } from './records';
 
 export async function countPlacesHeld(db: Db, eventId: string): Promise<number> {
   const { count } = await db
@@ -40,41 +42,72 @@ async function fillPlaces(tx: Write, among: RawBuilder<SqlBool>): Promise<string
   return rows.map(({ id }) => id);
 }
 
-/** Gives a new registration a place, if one is free. */
-export async function seatIfFree(tx: Write, registrationId: string): Promise<void> {
-  await fillPlaces(tx, sql`registrations.id = ${registrationId}`);
+/** Gives a waiting registration a place, if one is free. */
+export async function seatIfFree(tx: Write, registrationId: string): Promise<boolean> {
+  return (await fillPlaces(tx, sql`registrations.id = ${registrationId}`)).length > 0;
 }
 
-export async function promoteWaitlists(tx: Write, eventIds: string[]): Promise<void> {
-  const ids = await fillPlaces(tx, sql`event_id = any(${eventIds}::uuid[]) and starts_at > ${tx.instant}`);
-  if (ids.length === 0) return;
-  const promoted = await findEntries(tx.db, (eb) => eb('registrations.id', 'in', ids));
+export async function tellPromoted(tx: Write, promoted: Entry[]): Promise<void> {
+  const { calendar } = await catalogIn(tx);
   const notices = promoted.flatMap((entry) => {
-    const standing = entry.status === 'confirmed' ? 'You are in.' : 'It is yours once your partner accepts.';
-    const text = `A place opened up in ${entry.title}. ${standing}`;
+    const text = `A place opened up in ${entry.title}.${holdNote(calendar, entry) || ' You are in.'}`;
     return noticesToMembers(entry, { kind: 'waitlist_promoted', text, urgent: true });
   });
   await notify(tx, notices);
+  tx.outdate('everyone', 'events');
+  feesChanged(tx, promoted);
 }
 
-/** Cancels the registrations and passes their places on. */
+/** Once an event has started, only staff know who is there to take a place. */
+export async function promoteWaitlists(tx: Write, eventIds: string[]): Promise<void> {
+  const ids = await fillPlaces(tx, sql`event_id = any(${eventIds}::uuid[]) and starts_at > ${tx.instant}`);
+  if (ids.length > 0)
+    await tellPromoted(tx, await findEntries(tx.db, (eb) => eb('registrations.id', 'in', ids)));
+}
+
+type Ending = Pick<Message, 'named_user_ids' | 'link'> & {
+  /** Null when a deadline ends them. */
+  by: string | null;
+  keepsFee?: boolean;
+  toMembers(title: string, userId: string): string;
+  toInvitee?(title: string): string;
+};
+
+function inviteEnded(title: string): string {
+  return `Your invite to ${title} has ended, because that registration was cancelled.`;
+}
+
+/** The one way that registrations end: it refunds them, tells everyone in them and passes their places on. */
 export async function releasePlaces(
   tx: Write,
   entries: Entry[],
-  refund: { by: string | null } | null,
+  { by, keepsFee, toMembers, toInvitee = inviteEnded, link, named_user_ids = [] }: Ending,
 ): Promise<void> {
   if (entries.length === 0) return;
-  await tx.db
-    .updateTable('registrations')
-    .set({ status: 'cancelled' })
-    .where('id', '=', sql<string>`any(${entries.map(({ id }) => id)}::uuid[])`)
-    .execute();
-  if (refund) await refundFees(tx, entries, refund.by);
+  await updateEntries(tx, entries, { status: 'cancelled' });
+  const refunds = keepsFee ? [] : await refundAll(tx, entries.map(feeBillOf), by);
+  const { currency } = await catalogIn(tx);
+  const notices = entries.flatMap((entry) => {
+    const messageTo = (userId: string): Message => ({
+      kind: 'event_cancelled',
+      text: membersOf(entry).includes(userId)
+        ? toMembers(entry.title, userId)
+        : `A registration for ${entry.title} that you paid for was cancelled.`,
+      urgent: true,
+      link,
+      named_user_ids,
+    });
+    return [
+      ...noticesWithMoney(entry, messageTo, { currency, refunds, keepsFee }, by),
+      ...noticesToInvitee(entry, { kind: 'event_cancelled', text: toInvitee(entry.title), link }),
+    ];
+  });
+  await notify(tx, notices);
+  feesChanged(tx, entries);
   await promoteWaitlists(
     tx,
     entries.map(({ event_id }) => event_id),
   );
-  tx.outdate('everyone', 'events');
 }
 
 function lapsedInvites(db: Db, now: string) {
@@ -93,16 +126,11 @@ export async function lapseInvites(tx: Write): Promise<void> {
   const lapsed = await findEntries(tx.db, (eb) =>
     eb('registrations.id', 'in', lapsedInvites(tx.db, tx.instant)),
   );
-  await releasePlaces(tx, lapsed, { by: null });
-  await notify(
-    tx,
-    lapsed.flatMap((entry) =>
-      noticesToMembers(entry, {
-        kind: 'event_cancelled',
-        text: `Your place in ${entry.title} was released, because no partner accepted in time.`,
-      }),
-    ),
-  );
+  await releasePlaces(tx, lapsed, {
+    by: null,
+    toMembers: (title) => `Your place in ${title} was released, because no partner accepted in time.`,
+    toInvitee: (title) => `Your invite to ${title} has ended, because it wasn't accepted in time.`,
+  });
 }
 
 export const invitesLapse: Deadline = { due: (db, now) => lapsedInvites(db, now), apply: lapseInvites };

@@ -6,12 +6,20 @@ import {
   type Registration,
   toInstant,
 } from '@sports-complex/contract';
-import type { Expression, ExpressionBuilder, Selectable, SqlBool } from 'kysely';
+import {
+  type Expression,
+  type ExpressionBuilder,
+  type Selectable,
+  type SqlBool,
+  type Updateable,
+  sql,
+} from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { missing } from '../core/errors';
+import type { Write } from '../core/write';
 import { positionKey, readCursor, toPage } from '../db/paging';
 import type { Db, Tables } from '../db/schema';
-import { feeBalance } from '../payments';
+import { feeBalance, payersOf } from '../payments';
 
 export const INVITE_HOLD = INVITE_HOLD_HOURS * HOUR;
 
@@ -39,6 +47,7 @@ export async function findEntries(db: Db, filter: Filter, limit?: number): Promi
     .innerJoin('events', 'events.id', 'registrations.event_id')
     .selectAll('registrations')
     .select(['title', 'format', 'starts_at', 'ends_at', 'registration_closes'])
+    .select(payersOf('registrations.id').as('payers'))
     .select((eb) => {
       const players = eb.selectFrom('users').select(['users.id', 'name', 'photo_url']);
       const inLine = eb
@@ -63,6 +72,7 @@ export async function findEntries(db: Db, filter: Filter, limit?: number): Promi
     ...row,
     ...feeBalance(row),
     fee_cents: row.price_cents,
+    refund_until: row.time_changed ? row.starts_at : row.registration_closes,
     hold_expires_at:
       row.status === 'invited' && row.held_since
         ? toInstant(Math.min(Date.parse(row.held_since) + INVITE_HOLD, Date.parse(row.starts_at)))
@@ -85,14 +95,45 @@ export async function requireOwnEntry(db: Db, userId: string, id: string): Promi
 
 export const isLive: Filter = (eb) => eb('status', '!=', 'cancelled');
 
-export function naming(userId: string): Filter {
-  return (eb) => eb.or([eb('user_id', '=', userId), eb('partner_id', '=', userId)]);
+export function naming(...userIds: string[]): Filter {
+  const anyOfThem = sql<string>`any(${userIds}::uuid[])`;
+  return (eb) => eb.or([eb('user_id', '=', anyOfThem), eb('partner_id', '=', anyOfThem)]);
 }
 
 /** Who is in the event through it. A partner is only once they accept, and never in a single event. */
 export function membersOf(entry: Entry): string[] {
   const isPair = entry.format === 'pair' && entry.partner_accepted;
   return isPair && entry.partner_id ? [entry.user_id, entry.partner_id] : [entry.user_id];
+}
+
+/** The partner who has yet to answer. */
+export function inviteeOf({ partner_id, partner_accepted }: Entry): string | null {
+  return partner_accepted ? null : partner_id;
+}
+
+export function findInvitesTo(db: Db, eventId: string, userIds: string[]): Promise<Entry[]> {
+  return findEntries(db, (eb) =>
+    eb.and([
+      eb('event_id', '=', eventId),
+      isLive(eb),
+      eb('partner_id', 'in', userIds),
+      eb('partner_accepted', '=', false),
+    ]),
+  );
+}
+
+export async function updateEntries(
+  tx: Write,
+  entries: Entry[],
+  changes: Updateable<Tables['registrations']>,
+): Promise<void> {
+  if (entries.length === 0) return;
+  await tx.db
+    .updateTable('registrations')
+    .set(changes)
+    .where('id', '=', sql<string>`any(${entries.map(({ id }) => id)}::uuid[])`)
+    .execute();
+  tx.outdate('everyone', 'events');
 }
 
 export function liveEntriesOf(db: Db, eventId: string): Promise<Entry[]> {

@@ -1,13 +1,19 @@
-import { isRegistrationOpen } from '@sports-complex/contract';
-import { forbidden, refused } from '../core/errors';
+import { isRefundable, isRegistrationOpen } from '@sports-complex/contract';
+import { conflict, forbidden, refused } from '../core/errors';
 import type { Actor } from '../core/services';
 import type { Write } from '../core/write';
-import { notify } from '../notifications';
-import { enter, registrationClosed, requireEligible } from './entering';
-import { noticesToMembers } from './notices';
-import { invitePartner } from './partners';
+import { alreadyRegistered, enter, registrationClosed } from './entering';
+import { acceptInvite, invitePartner } from './partners';
 import { lapseInvites, releasePlaces } from './places';
-import { type Entry, findEntryOf, membersOf, requireEntry, requireEvent, requireOwnEntry } from './records';
+import {
+  type Entry,
+  findEntryOf,
+  findInvitesTo,
+  membersOf,
+  requireEntry,
+  requireEvent,
+  requireOwnEntry,
+} from './records';
 
 type Request = { actor: Actor; eventId: string; partnerId?: string | null };
 
@@ -15,26 +21,43 @@ export async function register(tx: Write, { actor, eventId, partnerId }: Request
   await lapseInvites(tx);
   const event = await requireEvent(tx.db, eventId);
   const earlier = await findEntryOf(tx.db, eventId, actor.id);
-  // For half a pair, registering again with a partner means picking that partner.
-  if (partnerId && event.format === 'pair' && earlier?.partner_id === null)
-    return invitePartner(tx, actor, earlier.id, partnerId);
+  if (event.format === 'pair') {
+    // For half a pair, registering again with a partner means picking that partner.
+    if (partnerId && earlier?.partner_id === null) return invitePartner(tx, actor, earlier.id, partnerId);
+    const invites = earlier ? [] : await findInvitesTo(tx.db, eventId, [actor.id]);
+    const mutual = invites.find(({ user_id }) => user_id === partnerId);
+    if (mutual) return acceptInvite(tx, actor, mutual.id);
+    if (invites[0] && !partnerId)
+      throw refused(
+        'invite_waiting',
+        `${invites[0].user.name} has invited you. Accept or decline that first.`,
+      );
+  }
   if (!isRegistrationOpen(event, tx.now)) throw registrationClosed();
-  await requireEligible(tx, eventId, actor.id, actor.id);
+  if (earlier) throw alreadyRegistered('You are');
   const entry = await enter(tx, event, actor.id);
   return partnerId ? invitePartner(tx, actor, entry.id, partnerId) : entry;
 }
 
-export async function cancelRegistration(tx: Write, actor: Actor, id: string): Promise<Entry> {
+export async function cancelRegistration(
+  tx: Write,
+  actor: Actor,
+  id: string,
+  expectsRefund?: boolean | null,
+): Promise<Entry> {
   const entry = await requireOwnEntry(tx.db, actor.id, id);
   if (!membersOf(entry).includes(actor.id)) throw forbidden("You aren't part of that registration.");
   if (entry.status === 'cancelled') return entry;
   if (tx.instant >= entry.ends_at) throw refused('event_over', 'This event is over.');
-  await releasePlaces(tx, [entry], isRegistrationOpen(entry, tx.now) ? { by: actor.id } : null);
+  const keepsFee = !isRefundable(entry, entry, tx.now);
+  if (keepsFee && expectsRefund)
+    throw conflict('refund_ended', "It is now too late for a refund, so the registration wasn't cancelled.");
   const canceller = entry.user_id === actor.id ? entry.user : entry.partner;
-  const text = `${canceller?.name} cancelled your pair's registration for ${entry.title}.`;
-  await notify(
-    tx,
-    noticesToMembers(entry, { kind: 'event_cancelled', text, named_user_ids: [actor.id] }, actor.id),
-  );
+  await releasePlaces(tx, [entry], {
+    by: actor.id,
+    keepsFee,
+    named_user_ids: [actor.id],
+    toMembers: (title) => `${canceller?.name} cancelled your pair's registration for ${title}.`,
+  });
   return requireEntry(tx.db, id);
 }

@@ -2,13 +2,13 @@ import { DONE, eventRoutes, registrationRoutes } from '@sports-complex/contract'
 import type { Services } from '../core/services';
 import { defineThrottle } from '../core/throttle';
 import { write } from '../core/write';
+import { consentOf } from '../desk';
 import type { Feature } from '../http/feature';
 import type { Router } from '../http/router';
 import { addToAlbum, listAlbum, removeFromAlbum } from './album';
-import { markFeePaid } from './fees';
 import { listEvents, readEvent } from './listing';
 import { createEvent, removeEvent, updateEvent } from './organising';
-import { acceptInvite, declineInvite, invitePartner } from './partners';
+import { acceptInvite, declineInvite, invitePartner, invitesClose } from './partners';
 import { invitesLapse } from './places';
 import { listEntries, requireEntry, requireOwnEntry } from './records';
 import { cancelRegistration, register } from './registering';
@@ -30,8 +30,8 @@ function serveEvents(route: Router, services: Services): void {
     const id = await write(services, (tx) => createEvent(tx, body));
     return readEvent(services, actor.id, id);
   });
-  route(eventRoutes.update, async ({ actor, params, body }) => {
-    await write(services, (tx) => updateEvent(tx, params.id, body));
+  route(eventRoutes.update, async ({ actor, params, query, body }) => {
+    await write(services, (tx) => updateEvent(tx, consentOf({ actor, query }), params.id, body));
     return readEvent(services, actor.id, params.id);
   });
   route(eventRoutes.remove, async ({ actor, params }) => {
@@ -68,8 +68,8 @@ function serveRegistrations(route: Router, services: Services): void {
   route(registrationRoutes.decline, ({ actor, params }) =>
     write(services, (tx) => declineInvite(tx, actor, params.id)),
   );
-  route(registrationRoutes.cancel, ({ actor, params }) =>
-    write(services, (tx) => cancelRegistration(tx, actor, params.id)),
+  route(registrationRoutes.cancel, ({ actor, params, body }) =>
+    write(services, (tx) => cancelRegistration(tx, actor, params.id, body.expects_refund)),
   );
   route(registrationRoutes.listAll, ({ params, query }) => listEntries(services.db, params.id, query));
   route(registrationRoutes.add, ({ actor, params, body }) =>
@@ -78,7 +78,6 @@ function serveRegistrations(route: Router, services: Services): void {
   route(registrationRoutes.remove, ({ actor, params }) =>
     write(services, (tx) => removeRegistrant(tx, actor, params.id)),
   );
-  route(registrationRoutes.markPaid, ({ params }) => write(services, (tx) => markFeePaid(tx, params.id)));
 }
 
 export const eventsFeature: Feature = {
@@ -87,5 +86,5 @@ export const eventsFeature: Feature = {
     serveEvents(route, services);
     serveRegistrations(route, services);
   },
-  deadlines: [invitesLapse, eventReminders],
+  deadlines: [invitesLapse, invitesClose, eventReminders],
 };

@@ -30,28 +30,4 @@ export const creditPayments: PaymentService = {
     ]);
     return { status: 'paid' };
   },
-  charge(tx, { user_id, subject_id, amount_cents, description }) {
-    const bill = {
-      type: 'booking',
-      id: subject_id,
-      owner_id: user_id,
-      price_cents: 0,
-      paid_cents: 0,
-      description,
-    } as const;
-    return this.pay(tx, { bill, payer_id: user_id, amount_cents, is_share: false });
-  },
-  refund: (tx, payments) =>
-    record(
-      tx,
-      payments.map((p) => ({
-        ...p,
-        kind: 'refund',
-        method: 'credit',
-        amount_cents: -p.amount_cents,
-        payer_id: p.user_id,
-        bill_type: 'booking',
-        bill_id: p.subject_id,
-      })),
-    ),
 };

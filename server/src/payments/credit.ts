@@ -1,4 +1,4 @@
-import { type LedgerEntry, type Page, type PageQuery, toInstant } from '@sports-complex/contract';
+import { type LedgerEntry, type Page, type PageQuery, type TopUp, toInstant } from '@sports-complex/contract';
 import { type RawBuilder, sql } from 'kysely';
 import type { Write } from '../core/write';
 import { pageByPosition } from '../db/paging';
@@ -34,6 +34,16 @@ export function grantCredit(tx: Write, grants: CreditChange[], madeBy: string | 
     tx,
     grants.map((grant) => creditMovement(grant, madeBy)),
   );
+}
+
+export function recordTopUp(
+  tx: Write,
+  user_id: string,
+  { amount_cents, method }: TopUp,
+  staffId: string,
+): Promise<void> {
+  const description = amount_cents > 0 ? 'Credit added at the desk' : 'Credit taken off at the desk';
+  return record(tx, [{ ...creditMovement({ user_id, amount_cents, description }, staffId), method }]);
 }
 
 export function writeOff(user_id: string, cents: number, madeBy: string | null): Movement {

@@ -1,6 +1,6 @@
 export type { Bill } from '../core/payment-service';
-export { NOTHING_PAID, bookingBalance, feeBalance } from './balance';
-export { grantCredit, listLedger, mergeMoney, prepaidBy, writeOffCredit } from './credit';
+export { NOTHING_PAID, bookingBalance, dueOn, feeBalance } from './balance';
+export { grantCredit, listLedger, mergeMoney, prepaidBy, recordTopUp, writeOffCredit } from './credit';
 export { creditPayments } from './credit-payments';
 export { listDebts, listDebtsOf, sumDebts } from './debts';
 export { type Payer, listPayments, payersOf, splitPaid } from './history';
@@ -17,4 +17,4 @@ export {
   reversePayments,
 } from './refund';
 export { type Taking, notEnoughCredit, takePayments } from './take';
-export { readTaken, readTill, sumByMethod } from './till';
+export { type ListedMovement, type TillLine, listMovements, readTaken, readTill, sumByMethod } from './till';

@@ -1,5 +1,4 @@
 const TABLES = `
-alter table resources alter rate_cents type bigint;
 alter table events alter fee_cents type bigint;
 
 -- Payments made before two accounts were merged are refunded to the one that stayed.
@@ -92,15 +91,15 @@ drop table ledger;
 `;
 
 const RUNNING_TOTALS = `
-alter table bookings alter price_cents type bigint, alter payment_status set default 'none', alter payment_status drop not null,
-  add column paid_cents bigint default 0,
-  add column refunded_cents bigint default 0,
-  add column to_pay_back_cents bigint default 0;
-drop index if exists bookings_to_pay_back;
+alter table bookings alter payment_status drop not null,
+  add column paid_cents bigint not null default 0,
+  add column refunded_cents bigint not null default 0,
+  add column to_pay_back_cents bigint not null default 0;
+drop index bookings_to_pay_back;
 
 alter table registrations rename paid_cents to price_cents;
 update registrations set price_cents = fee_cents from events where events.id = event_id and price_cents is null;
-alter table registrations alter price_cents type bigint, alter price_cents set not null,
+alter table registrations alter price_cents type bigint, alter price_cents set not null, drop column refunded,
   add column paid_cents bigint not null default 0,
   add column refunded_cents bigint not null default 0,
   add column to_pay_back_cents bigint not null default 0,
@@ -108,7 +107,7 @@ alter table registrations alter price_cents type bigint, alter price_cents set n
 ${['bookings', 'registrations']
   .map(
     (table) => `
-update ${table} set paid_cents = paid, refunded_cents = total.refunded, to_pay_back_cents = to_pay_back
+update ${table} set paid_cents = paid, refunded_cents = refunded, to_pay_back_cents = to_pay_back
 from (
   select bill_id, sum(paid_cents) as paid, sum(refunded_cents) as refunded, sum(to_pay_back_cents) as to_pay_back
   from movements group by bill_id
@@ -129,6 +128,8 @@ create index bookings_owing on bookings (starts_at) where status <> 'cancelled' 
 create index bookings_to_pay_back on bookings (starts_at) where to_pay_back_cents > 0;
 create index registrations_owing on registrations (user_id)
   where status in ('invited', 'confirmed') and paid_cents < price_cents;
+create index registrations_with_open_invite on registrations (event_id)
+  where partner_id is not null and not partner_accepted and status in ('confirmed', 'waitlisted');
 `;
 
 export const money = TABLES + ROWS_FROM_FLAGS + RUNNING_TOTALS + INDEXES;
