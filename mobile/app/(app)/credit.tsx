@@ -1,1 +1,1 @@
-export { CreditScreen as default } from '@/settings';
+export { CreditScreen as default } from '@/money';

@@ -1,14 +1,17 @@
 import {
   type Calendar,
   type EventFields,
+  daysBetween,
   eventFields,
   faultInEventTimes,
+  isRegistrationOpen,
   localDate,
   localTime,
   shiftDate,
   sport,
 } from '@sports-complex/contract';
 import { z } from 'zod';
+import { now } from '@/api';
 
 export const NO_SPORT = 'none';
 
@@ -37,12 +40,46 @@ export function fieldsOf(
   };
 }
 
-export function eventDraftSchema(calendar: Calendar): typeof draft {
+/** `opened` is what an existing event's form began with: times that were left alone may have passed. */
+export function eventDraftSchema(calendar: Calendar, opened?: EventDraft): typeof draft {
   return draft.superRefine((values, context) => {
     if (context.issues.length > 0) return;
-    const fault = faultInEventTimes(fieldsOf(values, calendar));
-    if (fault) context.addIssue({ code: 'custom', path: [fault.field], message: fault.message });
+    const fields = fieldsOf(values, calendar);
+    const refuse = (name: keyof EventDraft, message: string): void =>
+      context.addIssue({ code: 'custom', path: [name], message });
+    const fault = faultInEventTimes(fields);
+    if (values.starts_on !== opened?.starts_on && values.starts_on < calendar.dateOf(now()))
+      refuse('starts_on', 'That date has passed');
+    else if (fault) refuse(fault.field, fault.message);
+    else if (!opened && Date.parse(fields.starts_at) <= now()) refuse('starts_at', 'That time has passed');
+    else if (!opened && !isRegistrationOpen(fields, now()))
+      refuse('registration_closes', 'That time has passed, so nobody could register');
   });
+}
+
+type Start = Partial<Pick<EventDraft, 'starts_on' | 'starts_at'>>;
+
+/**
+ * What follows a new start. The end and the closing keep their distance in days,
+ * but registration closes at the start where it did so before, or would already be over.
+ */
+export function movedTo(before: EventDraft, start: Start, calendar: Calendar): Partial<EventDraft> {
+  const { starts_on, starts_at } = { ...before, ...start };
+  const days = daysBetween(before.starts_on, starts_on);
+  const dates = [starts_on, before.starts_on, before.ends_on, before.closes_on];
+  if (dates.some((date) => Number.isNaN(Date.parse(date)))) return start;
+  const ends_on = shiftDate(before.ends_on, days);
+  const closes_on = shiftDate(before.closes_on, days);
+  const closedAtStart =
+    before.closes_on === before.starts_on && before.registration_closes === before.starts_at;
+  const today = calendar.dateOf(now());
+  const closesTooSoon =
+    days !== 0 &&
+    starts_on >= today &&
+    closes_on + before.registration_closes <= today + calendar.timeOf(now());
+  return closedAtStart || closesTooSoon
+    ? { ...start, ends_on, closes_on: starts_on, registration_closes: starts_at }
+    : { ...start, ends_on, closes_on };
 }
 
 export function draftOf(event: EventFields, calendar: Calendar): EventDraft {

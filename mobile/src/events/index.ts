@@ -4,4 +4,4 @@ export { EventsScreen } from './components/EventsScreen';
 export { LatestEvents } from './components/LatestEvents';
 export { ManageEventScreen } from './components/ManageEventScreen';
 export { ManageEventsScreen } from './components/ManageEventsScreen';
-export { useEvents } from './hooks';
+export { useEvent, useEvents } from './hooks';

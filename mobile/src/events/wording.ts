@@ -1,12 +1,10 @@
 import {
-  type Calendar,
   EVENT_TYPE_NAMES,
   type ListedEvent,
   type RegistrationStatus,
   SPORT_NAMES,
   type Span,
-  formatInstant,
-  formatSpan,
+  type User,
   formatSpotsLeft,
   isRegistrationOpen,
 } from '@sports-complex/contract';
@@ -30,10 +28,9 @@ export function formatKind({ type, sport }: ListedEvent): string {
   return sport ? `${EVENT_TYPE_NAMES[type]} · ${SPORT_NAMES[sport]}` : EVENT_TYPE_NAMES[type];
 }
 
-/** Names both days of an event that runs over several. */
-export function formatWhen(calendar: Calendar, span: Span): string {
-  if (calendar.dateOf(span.starts_at) === calendar.dateOf(span.ends_at)) return formatSpan(calendar, span);
-  return `${formatInstant(calendar, span.starts_at)} – ${formatInstant(calendar, span.ends_at)}`;
+export function whyCannotTakePart({ suspended, deletion_requested }: User): string | null {
+  if (suspended) return "Your account is suspended, so you can't register. Ask at the desk.";
+  return deletion_requested ? "You can't register while your data is being deleted." : null;
 }
 
 export function isOver(event: Span, now: number): boolean {

@@ -3,6 +3,6 @@ import type { ReactElement } from 'react';
 import { EventScreen } from '@/events';
 
 export default function EventRoute(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <EventScreen id={id} />;
+  const { id, partner_id, pay } = useLocalSearchParams<{ id: string; partner_id?: string; pay?: string }>();
+  return <EventScreen id={id} partnerId={partner_id} asksToPay={Boolean(pay)} />;
 }

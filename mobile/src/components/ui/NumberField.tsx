@@ -1,5 +1,6 @@
-import { parseMoney } from '@sports-complex/contract';
+import { formatMoney, parseMoney } from '@sports-complex/contract';
 import { type ReactNode, useState } from 'react';
+import { useComplex } from '@/complex';
 import { TextField, type TextFieldProps } from './TextField';
 
 /** The value is null while the text is empty or not a number. */
@@ -40,14 +41,20 @@ function parseWhole(typed: string): number | null {
   return /^\s*\d{1,9}\s*$/.test(typed) ? Number(typed) : null;
 }
 
-export function MoneyField({ signed, ...field }: NumberFieldProps & { signed?: boolean }): ReactNode {
-  // The decimal keypad has no minus sign.
-  const keyboardType = signed ? 'numbers-and-punctuation' : 'decimal-pad';
+/** From here on, a separator or a zero too many is easy to miss. */
+const LARGE_CENTS = 100_000;
+
+/** Reads an amount as it is written in the complex's currency, and shows how it read a large one. */
+export function MoneyField(field: NumberFieldProps): ReactNode {
+  const { currency } = useComplex();
+  const cents = field.value ?? 0;
+  const reading = cents >= LARGE_CENTS && `That is ${formatMoney(cents, currency)}.`;
   return (
     <ParsedField
-      keyboardType={keyboardType}
+      keyboardType="decimal-pad"
       {...field}
-      parse={(typed) => parseMoney(typed, 'USD')}
+      hint={[reading, field.hint].filter(Boolean).join(' ')}
+      parse={(typed) => parseMoney(typed, currency)}
       format={formatAmount}
     />
   );

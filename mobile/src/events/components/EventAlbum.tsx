@@ -1,15 +1,14 @@
 import type { EventPhoto, ListedEvent } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useWrite } from '@/api';
 import { IconButton, LoadMore, Photo, QueryState, Section, Skeleton, Text, confirm } from '@/components/ui';
 import { PhotoField } from '@/photos';
 import { useIsStaff, useMe } from '@/session';
-import { eventsApi } from '../api';
-import { useEventPhotos } from '../hooks';
+import { useAddPhoto, useEventPhotos, useRemovePhoto } from '../hooks';
+import { whyCannotTakePart } from '../wording';
 
 function AlbumPhoto({ photo, removable }: { photo: EventPhoto; removable: boolean }): ReactElement {
-  const remove = useWrite(eventsApi.removePhoto, { outdates: ['events'], success: 'Photo removed' });
+  const remove = useRemovePhoto();
 
   async function askToRemove(): Promise<void> {
     if (await confirm({ title: 'Remove this photo?', confirmLabel: 'Remove', destructive: true }))
@@ -33,11 +32,8 @@ export function EventAlbum({ event }: { event: ListedEvent }): ReactElement {
   const me = useMe();
   const isStaff = useIsStaff();
   const photos = useEventPhotos(event.id);
-  const add = useWrite((url: string) => eventsApi.addPhoto(event.id, url), {
-    outdates: ['events'],
-    success: 'Photo added',
-  });
-  const canAdd = isStaff || event.my_registration?.status === 'confirmed';
+  const add = useAddPhoto(event.id);
+  const canAdd = (isStaff || event.my_registration?.status === 'confirmed') && !whyCannotTakePart(me);
   return (
     <Section title="Photos">
       <QueryState query={photos} skeleton={<Skeleton className="h-12" />}>

@@ -1,16 +1,12 @@
 import {
-  daysBetween,
   EVENT_TYPES,
   EVENT_TYPE_NAMES,
   type EventFields,
   SPORTS,
   SPORT_NAMES,
-  shiftDate,
 } from '@sports-complex/contract';
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { Controller, useFormState } from 'react-hook-form';
-import { useWrite } from '@/api';
 import { useCalendar, useToday } from '@/complex';
 import {
   Button,
@@ -25,14 +21,23 @@ import {
   FormTime,
   QueryState,
   Screen,
-  goBack,
+  TimeField,
+  changesIn,
   submitForm,
   useDiscardPrompt,
   useZodForm,
 } from '@/components/ui';
-import { eventsApi } from '../api';
-import { type EventDraft, NO_SPORT, blankDraft, draftOf, eventDraftSchema, fieldsOf } from '../event-form';
-import { useEvent } from '../hooks';
+import { useStrandingPrompt } from '@/stranding';
+import {
+  type EventDraft,
+  NO_SPORT,
+  blankDraft,
+  draftOf,
+  eventDraftSchema,
+  fieldsOf,
+  movedTo,
+} from '../event-form';
+import { useCreateEvent, useEvent, useUpdateEvent } from '../hooks';
 
 const TYPE_OPTIONS = EVENT_TYPES.map((value) => ({ value, label: EVENT_TYPE_NAMES[value] }));
 const SPORT_OPTIONS = [
@@ -44,21 +49,41 @@ const FORMAT_OPTIONS = [
   { value: 'pair', label: 'Pairs' },
 ];
 
-type FormProps = { title: string; draft: EventDraft; onSave(fields: EventFields): Promise<unknown> };
+type FormProps = {
+  title: string;
+  /** Left out for a new event. */
+  event?: EventFields;
+  onSave(fields: EventFields, changes: Partial<EventFields>): Promise<unknown>;
+  children?: ReactNode;
+};
 
-function EventForm({ title, draft, onSave }: FormProps): ReactElement {
+function EventForm({ title, event, onSave, children }: FormProps): ReactElement {
   const calendar = useCalendar();
-  const form = useZodForm(eventDraftSchema(calendar), draft);
+  const today = useToday();
+  const [opened] = useState(event && draftOf(event, calendar));
+  const form = useZodForm(
+    eventDraftSchema(calendar, opened).transform((draft) => fieldsOf(draft, calendar)),
+    opened ?? blankDraft(today),
+  );
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   useDiscardPrompt(isDirty && !isSubmitting);
-  const submit = submitForm(form, async (values) => void (await onSave(fieldsOf(values, calendar))));
+  const submit = submitForm(form, (fields) => onSave(fields, changesIn(form, fields)));
 
-  /** The end and the closing of registration keep their distance from the start. */
-  function moveToDay(day: string): void {
-    const days = daysBetween(form.getValues('starts_on'), day);
-    if (Number.isNaN(days)) return;
-    for (const name of ['starts_on', 'ends_on', 'closes_on'] as const)
-      form.setValue(name, shiftDate(form.getValues(name), days), { shouldDirty: true });
+  function startField(name: 'starts_on' | 'starts_at', label: string, Input: typeof DateField): ReactElement {
+    function move(value: string): void {
+      for (const [field, moved] of Object.entries(movedTo(form.getValues(), { [name]: value }, calendar)))
+        form.setValue(field as keyof EventDraft, moved, { shouldDirty: true });
+      if (form.formState.isSubmitted) void form.trigger();
+    }
+    return (
+      <Controller
+        control={form.control}
+        name={name}
+        render={({ field, fieldState }) => (
+          <Input label={label} value={field.value} error={fieldState.error?.message} onChange={move} />
+        )}
+      />
+    );
   }
 
   return (
@@ -76,19 +101,8 @@ function EventForm({ title, draft, onSave }: FormProps): ReactElement {
       <FormChoice form={form} name="type" label="Type" options={TYPE_OPTIONS} />
       <FormChoice form={form} name="sport" label="Sport" options={SPORT_OPTIONS} />
       <FieldRow>
-        <Controller
-          control={form.control}
-          name="starts_on"
-          render={({ field, fieldState }) => (
-            <DateField
-              label="Start date"
-              value={field.value}
-              error={fieldState.error?.message}
-              onChange={moveToDay}
-            />
-          )}
-        />
-        <FormTime form={form} name="starts_at" label="Start time" />
+        {startField('starts_on', 'Start date', DateField)}
+        {startField('starts_at', 'Start time', TimeField)}
       </FieldRow>
       <FieldRow>
         <FormDate form={form} name="ends_on" label="End date" />
@@ -105,32 +119,30 @@ function EventForm({ title, draft, onSave }: FormProps): ReactElement {
       </FieldRow>
       <FormText form={form} name="description" label="Description" multiline />
       <FormText form={form} name="rules" label="Rules" multiline />
+      {children}
     </Screen>
   );
 }
 
 export function NewEventScreen(): ReactElement {
-  const today = useToday();
-  const create = useWrite(eventsApi.create, {
-    outdates: ['events'],
-    silent: true,
-    success: 'Event added',
-    onSuccess: ({ id }) => router.replace(`/admin/events/${id}`),
-  });
-  return <EventForm title="New event" draft={blankDraft(today)} onSave={create.mutateAsync} />;
+  const create = useCreateEvent();
+  return <EventForm title="New event" onSave={(fields) => create.mutateAsync(fields)} />;
 }
 
 export function EditEventScreen({ id }: { id: string }): ReactElement {
-  const calendar = useCalendar();
   const query = useEvent(id);
-  const update = useWrite((fields: EventFields) => eventsApi.update(id, fields), {
-    outdates: ['events'],
-    silent: true,
-    success: 'Event saved',
-    onSuccess: () => goBack(`/admin/events/${id}`),
-  });
+  const update = useUpdateEvent(id);
+  const { guard, prompt } = useStrandingPrompt();
   if (query.data)
-    return <EventForm title="Edit event" draft={draftOf(query.data, calendar)} onSave={update.mutateAsync} />;
+    return (
+      <EventForm
+        title="Edit event"
+        event={query.data}
+        onSave={(_, body) => guard((consent) => update.mutateAsync({ query: consent, body }))}
+      >
+        {prompt}
+      </EventForm>
+    );
   return (
     <Screen title="Edit event" backTo="/admin/events">
       <QueryState query={query}>{() => null}</QueryState>

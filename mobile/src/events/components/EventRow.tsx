@@ -1,10 +1,10 @@
-import type { EventType, ListedEvent } from '@sports-complex/contract';
+import { type EventType, type ListedEvent, formatEventTimes } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNow } from '@/api';
 import { useCalendar } from '@/complex';
 import { Badge, type IconName, ListRow } from '@/components/ui';
-import { STATUS_BADGES, formatAvailability, formatKind, formatWhen } from '../wording';
+import { STATUS_BADGES, formatAvailability, formatKind } from '../wording';
 
 const ICONS: Record<EventType, IconName> = {
   event: 'people-outline',
@@ -21,7 +21,7 @@ export function EventRow({ event, onOpen }: Props): ReactElement {
     <ListRow
       icon={ICONS[event.type]}
       title={event.title}
-      subtitle={`${formatWhen(calendar, event)}\n${formatKind(event)}`}
+      subtitle={`${formatEventTimes(calendar, event)}\n${formatKind(event)}`}
       onPress={() => onOpen(event.id)}
     >
       <View className="flex-row flex-wrap gap-2">

@@ -1,10 +1,11 @@
 import { isRegistrationOpen } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { invalidate, isApiError, useNow } from '@/api';
-import { Card, IconButton, QueryState, Screen, Section, Text } from '@/components/ui';
-import { useIsStaff } from '@/session';
+import { Card, IconButton, Notice, QueryState, Screen, Section, Text } from '@/components/ui';
+import { useIsStaff, useMe } from '@/session';
 import { useEvent } from '../hooks';
 import { manageEvent } from '../navigation';
+import { whyCannotTakePart } from '../wording';
 import { EventAlbum } from './EventAlbum';
 import { EventSummary } from './EventSummary';
 import { InviteCard } from './InviteCard';
@@ -23,10 +24,13 @@ function Passage({ title, text }: { title: string; text: string }): ReactElement
   );
 }
 
-export function EventScreen({ id }: { id: string }): ReactElement {
+type Props = { id: string; partnerId?: string; asksToPay?: boolean };
+
+export function EventScreen({ id, partnerId, asksToPay }: Props): ReactElement {
   const query = useEvent(id);
   const isStaff = useIsStaff();
   const now = useNow();
+  const obstacle = whyCannotTakePart(useMe());
   const shown = isApiError(query.error, 'not_found') ? undefined : query.data;
   const canRegister = shown && !shown.my_registration && isRegistrationOpen(shown, now);
   return (
@@ -39,16 +43,20 @@ export function EventScreen({ id }: { id: string }): ReactElement {
         isStaff &&
         shown && <IconButton icon="create-outline" label="Manage event" onPress={() => manageEvent(id)} />
       }
-      footer={canRegister ? <RegisterBar event={shown} /> : undefined}
+      footer={
+        canRegister &&
+        (obstacle ? <Notice message={obstacle} /> : <RegisterBar event={shown} partnerId={partnerId} />)
+      }
     >
       <QueryState query={query}>
         {(event) => (
           <>
             <EventSummary event={event} />
-            {event.invites.map((invite) => (
-              <InviteCard key={invite.id} event={event} invite={invite} />
-            ))}
-            {event.my_registration && <RegistrationCard event={event} registration={event.my_registration} />}
+            {!obstacle &&
+              event.invites.map((invite) => <InviteCard key={invite.id} event={event} invite={invite} />)}
+            {event.my_registration && (
+              <RegistrationCard event={event} registration={event.my_registration} asksToPay={asksToPay} />
+            )}
             <Passage title="About" text={event.description} />
             <Passage title="Rules" text={event.rules} />
             <RegisteredList people={event.registered} />

@@ -1,10 +1,15 @@
-import { type ListedEvent, formatInstant, isRegistrationOpen } from '@sports-complex/contract';
+import {
+  type ListedEvent,
+  formatEventTimes,
+  formatInstant,
+  isRegistrationOpen,
+} from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNow } from '@/api';
 import { useCalendar, useMoney } from '@/complex';
 import { Card, Icon, type IconName, Text } from '@/components/ui';
-import { formatAvailability, formatKind, formatWhen } from '../wording';
+import { formatAvailability, formatKind } from '../wording';
 
 function Fact({ icon, children }: { icon: IconName; children: string }): ReactElement {
   return (
@@ -19,7 +24,7 @@ function Fact({ icon, children }: { icon: IconName; children: string }): ReactEl
 
 function Figure({ value, label }: { value: string; label: string }): ReactElement {
   return (
-    <Card className="flex-1">
+    <Card className="min-w-[45%] max-w-full grow">
       <View className="items-center gap-1">
         <Text variant="title" tone="primary" tabular>
           {value}
@@ -48,14 +53,14 @@ export function EventSummary({ event }: { event: ListedEvent }): ReactElement {
         <Text variant="display" role="heading">
           {event.title}
         </Text>
-        <Fact icon="calendar-outline">{formatWhen(calendar, event)}</Fact>
+        <Fact icon="calendar-outline">{formatEventTimes(calendar, event)}</Fact>
         <Fact icon="hourglass-outline">
           {isOpen
             ? `Register by ${formatInstant(calendar, event.registration_closes)}`
             : formatAvailability(event, now)}
         </Fact>
       </View>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Figure
           value={event.fee_cents === 0 ? 'Free' : money(event.fee_cents)}
           label={isPair ? 'Fee per pair' : 'Fee per player'}

@@ -1,39 +1,38 @@
-import type { Registration } from '@sports-complex/contract';
-import type { ReactElement } from 'react';
-import { useWrite } from '@/api';
+import type { ListedEvent, Registration } from '@sports-complex/contract';
+import { type ReactElement, useState } from 'react';
 import { useMoney } from '@/complex';
-import { Button, Notice, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
+import { PayButton, PayPrompt } from '@/money';
 import { useMe } from '@/session';
-import { registrationsApi } from '../api';
 
-export function FeeStatus({ registration }: { registration: Registration }): ReactElement | null {
+type Props = { event: ListedEvent; registration: Registration; asksToPay?: boolean };
+
+export function FeeStatus({ event, registration, asksToPay = false }: Props): ReactElement | null {
+  const { id, user, fee_cents, paid_cents, due_cents } = registration;
   const me = useMe();
   const money = useMoney();
-  const pay = useWrite(registrationsApi.pay, { outdates: ['events', 'me'] });
-  const fee = money(registration.fee_cents);
+  const [isAsking, setIsAsking] = useState(asksToPay);
+  const fee = `the ${money(fee_cents)} fee`;
+  const owed = paid_cents > 0 ? `the last ${money(due_cents)} of ${fee}` : fee;
+  const payable = { bill: { registration_id: id }, amountCents: due_cents };
 
-  if (registration.payment_status === 'paid') return <Text tone="success">The {fee} fee is paid.</Text>;
-  if (registration.payment_status !== 'pending') return null;
-  if (registration.user_id !== me.id)
+  if (due_cents === 0)
+    return paid_cents > 0 ? <Text tone="success">The {money(fee_cents)} fee is paid.</Text> : null;
+  if (user.id !== me.id)
     return (
       <Text tone="muted">
-        {registration.user.name} pays the {fee} fee.
+        {user.name} pays {owed}.
       </Text>
     );
   return (
     <>
       <Text tone="muted">
-        Pay the {fee} fee at the desk, or here from your {money(me.credit_cents)} of credit.
+        {me.credit_cents >= due_cents
+          ? `Pay ${owed} at the desk, or here from your ${money(me.credit_cents)} of credit.`
+          : `Pay ${owed} at the desk: your ${money(me.credit_cents)} of credit doesn't cover it.`}
       </Text>
-      {pay.data?.status === 'pending' && <Notice tone="warning" message={pay.data.message} />}
-      <Button
-        label={`Pay ${fee} in the app`}
-        variant="gold"
-        size="small"
-        writes
-        loading={pay.isPending}
-        onPress={() => pay.mutate(registration.id)}
-      />
+      {me.credit_cents >= due_cents && <PayButton {...payable} variant="gold" size="small" />}
+      <PayPrompt {...payable} description={event.title} open={isAsking} onClose={() => setIsAsking(false)} />
     </>
   );
 }

@@ -1,15 +1,14 @@
 import type { ListedEvent, Registration } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useWrite } from '@/api';
-import { Avatar, Button, Card, Text, toast } from '@/components/ui';
-import { registrationsApi } from '../api';
-import { STATUS_HEADLINES } from '../wording';
+import { useMoney } from '@/complex';
+import { Avatar, Button, Card, Text } from '@/components/ui';
+import { useAcceptInvite, useDeclineInvite } from '../hooks';
 
-function whatAcceptingMeans(event: ListedEvent, invite: Registration): string {
+function whatAcceptingMeans(event: ListedEvent, invite: Registration, fee: string): string {
   if (event.format === 'single')
     return event.spots_left > 0
-      ? 'Accepting registers you too.'
+      ? `Accepting registers you too${event.fee_cents > 0 ? `, for ${fee}` : ''}.`
       : 'The event is full, so accepting puts you on the waitlist.';
   return invite.status === 'waitlisted'
     ? 'You would be a pair on the waitlist.'
@@ -17,11 +16,9 @@ function whatAcceptingMeans(event: ListedEvent, invite: Registration): string {
 }
 
 export function InviteCard({ event, invite }: { event: ListedEvent; invite: Registration }): ReactElement {
-  const accept = useWrite(registrationsApi.accept, {
-    outdates: ['events'],
-    onSuccess: ({ status }) => toast.success(STATUS_HEADLINES[status]),
-  });
-  const decline = useWrite(registrationsApi.decline, { outdates: ['events'], success: 'Invite declined' });
+  const accept = useAcceptInvite();
+  const decline = useDeclineInvite();
+  const money = useMoney();
   return (
     <Card variant="highlight">
       <View className="flex-row items-center gap-3">
@@ -29,7 +26,7 @@ export function InviteCard({ event, invite }: { event: ListedEvent; invite: Regi
         <View className="flex-1">
           <Text variant="heading">{invite.user.name} invited you</Text>
           <Text variant="small" tone="muted">
-            {whatAcceptingMeans(event, invite)}
+            {whatAcceptingMeans(event, invite, money(event.fee_cents))}
           </Text>
         </View>
       </View>
@@ -40,6 +37,7 @@ export function InviteCard({ event, invite }: { event: ListedEvent; invite: Regi
           size="small"
           className="flex-1"
           writes
+          disabled={accept.isPending}
           loading={decline.isPending}
           onPress={() => decline.mutate(invite.id)}
         />
@@ -49,6 +47,7 @@ export function InviteCard({ event, invite }: { event: ListedEvent; invite: Regi
           size="small"
           className="flex-1"
           writes
+          disabled={decline.isPending}
           loading={accept.isPending}
           onPress={() => accept.mutate(invite.id)}
         />

@@ -1,10 +1,10 @@
 import type { EventDetail } from '@sports-complex/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { invalidate, useNow, useWrite } from '@/api';
+import { View } from 'react-native';
+import { invalidate, useNow } from '@/api';
 import { Button, LoadMore, QueryState, Screen, Section, Text, confirm } from '@/components/ui';
-import { eventsApi } from '../api';
-import { useEvent, useRegistrants } from '../hooks';
+import { useEvent, useRegistrants, useRemoveEvent } from '../hooks';
 import { isOver } from '../wording';
 import { AddRegistrant } from './AddRegistrant';
 import { EventSummary } from './EventSummary';
@@ -12,7 +12,8 @@ import { RegistrantCard } from './RegistrantCard';
 
 const CANCELLING = {
   label: 'Cancel event',
-  message: 'Everyone in it gets a notice, and paid fees go back as credit.',
+  message:
+    'Everyone in it gets a notice, paid fees go back as credit, and any courts blocked for it are freed.',
 };
 const REMOVING = {
   label: 'Remove event',
@@ -22,11 +23,7 @@ const REMOVING = {
 function EventTools({ event }: { event: EventDetail }): ReactElement {
   const over = isOver(event, useNow());
   const registrants = useRegistrants(event.id);
-  const remove = useWrite(eventsApi.remove, {
-    outdates: ['events'],
-    success: 'Event removed',
-    onSuccess: () => router.dismissTo('/admin/events'),
-  });
+  const remove = useRemoveEvent();
   const { label, message } = over ? REMOVING : CANCELLING;
 
   async function askToRemove(): Promise<void> {
@@ -45,13 +42,28 @@ function EventTools({ event }: { event: EventDetail }): ReactElement {
   return (
     <>
       <EventSummary event={event} />
-      <Button
-        label="Edit event"
-        icon="create-outline"
-        variant="secondary"
-        writes
-        onPress={() => router.push(`/admin/events/${event.id}/edit`)}
-      />
+      <View className="flex-row flex-wrap gap-3">
+        <Button
+          label="Edit event"
+          icon="create-outline"
+          variant="secondary"
+          size="small"
+          className="grow"
+          writes
+          onPress={() => router.push(`/admin/events/${event.id}/edit`)}
+        />
+        {!over && (
+          <Button
+            label="Block its courts"
+            icon="ban-outline"
+            variant="secondary"
+            size="small"
+            className="grow"
+            writes
+            onPress={() => router.push(`/admin/blocks?event_id=${event.id}`)}
+          />
+        )}
+      </View>
       <Section title="Registrants">
         {!over && <AddRegistrant event={event} />}
         <QueryState query={registrants}>

@@ -2,7 +2,7 @@ import type { Player } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar, IconButton, Text } from '@/components/ui';
-import { PlayerPicker } from '@/ranking';
+import { PlayerPicker } from '@/players';
 
 type Props = {
   label: string;

@@ -1,11 +1,13 @@
-import type { ListedEvent, Registration } from '@sports-complex/contract';
-import type { ReactElement } from 'react';
+import { type ListedEvent, type Registration, formatInstant } from '@sports-complex/contract';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { useWrite } from '@/api';
-import { useMoney } from '@/complex';
-import { Avatar, Badge, Button, Card, IconButton, Text, confirm } from '@/components/ui';
-import { registrationsApi } from '../api';
-import { STATUS_BADGES } from '../wording';
+import { useNow } from '@/api';
+import { useCalendar, useMoney } from '@/complex';
+import { Avatar, Badge, Card, Chip, ChipRow, IconButton, Text, confirm } from '@/components/ui';
+import { TakeSheet } from '@/money';
+import { PlayerPicker } from '@/players';
+import { useAddRegistrant, useRemoveRegistrant } from '../hooks';
+import { STATUS_BADGES, isOver } from '../wording';
 
 type Props = { event: ListedEvent; registration: Registration };
 
@@ -15,22 +17,75 @@ function namesOf({ event, registration: { user, partner, partner_accepted } }: P
   return `${user.name} and ${partner.name}${partner_accepted ? '' : ' (not accepted yet)'}`;
 }
 
-export function RegistrantCard(props: Props): ReactElement {
-  const { id, user, status, payment_status, fee_cents } = props.registration;
-  const fee = useMoney()(fee_cents);
-  const markPaid = useWrite(registrationsApi.markPaid, { outdates: ['events'], success: 'Marked as paid' });
-  const remove = useWrite(registrationsApi.remove, { outdates: ['events'], success: 'Registration removed' });
+function RegistrantActions({ event, registration }: Props): ReactElement | null {
+  const { id, user, status, partner_accepted, paid_cents, due_cents } = registration;
+  const add = useAddRegistrant(event.id);
+  const [isTaking, setIsTaking] = useState(false);
+  const isOn = !isOver(event, useNow());
+  const hasMoney = paid_cents + due_cents > 0;
+  const canBeSeated = isOn && status === 'waitlisted' && event.spots_left > 0;
+  const lacksPartner = isOn && event.format === 'pair' && !partner_accepted;
+  const moneyLabel = due_cents > 0 ? 'Take payment' : 'Payments';
+  if (!hasMoney && !canBeSeated && !lacksPartner) return null;
+  return (
+    <ChipRow wrap>
+      {hasMoney && (
+        <Chip
+          label={moneyLabel}
+          accessibilityLabel={`${moneyLabel}: ${user.name}`}
+          variant="tint"
+          onPress={() => setIsTaking(true)}
+        />
+      )}
+      {canBeSeated && !lacksPartner && (
+        <Chip
+          label="Give a place"
+          accessibilityLabel={`Give a place: ${user.name}`}
+          variant="tint"
+          writes
+          disabled={add.isPending}
+          onPress={() => add.mutate({ user_id: user.id })}
+        />
+      )}
+      {lacksPartner && (
+        <PlayerPicker
+          label={`${user.name}'s partner`}
+          excludeIds={[user.id]}
+          onPick={(partner) => add.mutate({ user_id: user.id, partner_id: partner.id })}
+          opener={(open) => (
+            <Chip
+              label="Set the partner"
+              accessibilityLabel={`Set the partner: ${user.name}`}
+              variant="tint"
+              writes
+              onPress={open}
+            />
+          )}
+        />
+      )}
+      {isTaking && (
+        <TakeSheet
+          bill={{ registration_id: id }}
+          name={user.name}
+          description={event.title}
+          onClose={() => setIsTaking(false)}
+        />
+      )}
+    </ChipRow>
+  );
+}
 
-  async function askToMarkPaid(): Promise<void> {
-    if (await confirm({ title: `Has ${user.name} paid ${fee}?`, confirmLabel: 'Yes, paid' }))
-      markPaid.mutate(id);
-  }
+export function RegistrantCard(props: Props): ReactElement {
+  const { id, user, status, paid_cents, due_cents, hold_expires_at } = props.registration;
+  const calendar = useCalendar();
+  const money = useMoney();
+  const remove = useRemoveRegistrant();
 
   async function askToRemove(): Promise<void> {
+    const refund = paid_cents > 0 ? ` ${money(paid_cents)} goes back as credit to whoever paid it.` : '';
     const sure = await confirm({
       title: `Remove ${user.name}?`,
-      message:
-        payment_status === 'paid' ? `They get a notice, and ${fee} back as credit.` : 'They get a notice.',
+      message: `They get a notice.${refund}`,
       confirmLabel: 'Remove',
       destructive: true,
     });
@@ -45,23 +100,24 @@ export function RegistrantCard(props: Props): ReactElement {
           <Text weight="semibold">{namesOf(props)}</Text>
           <View className="flex-row flex-wrap gap-2">
             <Badge {...STATUS_BADGES[status]} />
-            {payment_status === 'paid' && <Badge label={`Paid ${fee}`} tone="primary" />}
-            {payment_status === 'pending' && <Badge label={`Owes ${fee}`} tone="gold" />}
+            {paid_cents > 0 && <Badge label={`Paid ${money(paid_cents)}`} tone="primary" />}
+            {due_cents > 0 && <Badge label={`Owes ${money(due_cents)}`} tone="gold" />}
           </View>
+          {hold_expires_at ? (
+            <Text variant="caption" tone="muted">
+              Without a partner, the place goes on {formatInstant(calendar, hold_expires_at)}.
+            </Text>
+          ) : null}
         </View>
-        <IconButton icon="trash-outline" label={`Remove ${user.name}`} writes onPress={askToRemove} />
-      </View>
-      {payment_status === 'pending' && (
-        <Button
-          label="Mark as paid"
-          accessibilityLabel={`Mark as paid: ${user.name}`}
-          variant="secondary"
-          size="small"
+        <IconButton
+          icon="trash-outline"
+          label={`Remove ${user.name}`}
           writes
-          loading={markPaid.isPending}
-          onPress={askToMarkPaid}
+          disabled={remove.isPending}
+          onPress={askToRemove}
         />
-      )}
+      </View>
+      <RegistrantActions {...props} />
     </Card>
   );
 }

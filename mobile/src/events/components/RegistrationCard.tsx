@@ -4,17 +4,17 @@ import {
   type Registration,
   areInvitesOpen,
   formatInstant,
-  isRegistrationOpen,
+  isRefundable,
 } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useNow, useWrite } from '@/api';
-import { useCalendar } from '@/complex';
+import { now as exactNow, useNow } from '@/api';
+import { useCalendar, useMoney } from '@/complex';
 import { Badge, Button, Card, Text, confirm } from '@/components/ui';
-import { PlayerPicker } from '@/ranking';
+import { PlayerPicker } from '@/players';
 import { useMe } from '@/session';
-import { registrationsApi } from '../api';
-import { STATUS_BADGES, STATUS_HEADLINES, isOver } from '../wording';
+import { useCancelRegistration, useInvitePartner } from '../hooks';
+import { STATUS_BADGES, STATUS_HEADLINES, isOver, whyCannotTakePart } from '../wording';
 import { FeeStatus } from './FeeStatus';
 
 type Props = { event: ListedEvent; registration: Registration };
@@ -37,44 +37,45 @@ function describePlace(
     : null;
 }
 
-function describeCancelling({ event, registration }: Props, now: number): string {
+/** What cancelling does, with what becomes of the reader's own money. */
+function describeCancelling(
+  { event, registration }: Props,
+  { myId, refunds, money }: { myId: string; refunds: boolean; money(cents: number): string },
+): string {
   const who =
     event.format === 'pair' && registration.partner_accepted ? 'You and your partner give' : 'You give';
   const place = `${who} up your place${registration.status === 'waitlisted' ? ' in line' : ''}.`;
-  if (registration.payment_status !== 'paid') return place;
-  const fee = isRegistrationOpen(event, now)
-    ? 'The fee is refunded as credit.'
-    : "Registration has closed, so the fee isn't refunded.";
-  return `${place} ${fee}`;
+  if (registration.paid_cents === 0) return place;
+  if (!refunds) return `${place} It is too late for a refund of the ${money(registration.paid_cents)} paid.`;
+  const mine = registration.payers.find(({ payer_id }) => payer_id === myId);
+  return mine
+    ? `${place} The ${money(mine.paid_cents)} that you paid returns to your credit.`
+    : `${place} You paid nothing, so your credit stays as it is.`;
 }
 
-export function RegistrationCard(props: Props): ReactElement {
+export function RegistrationCard(props: Props & { asksToPay?: boolean }): ReactElement {
   const { event, registration } = props;
   const me = useMe();
   const calendar = useCalendar();
+  const money = useMoney();
   const now = useNow();
-  const invite = useWrite((partnerId: string) => registrationsApi.invite(registration.id, partnerId), {
-    outdates: ['events'],
-    success: 'Invite sent',
-  });
-  const cancel = useWrite(registrationsApi.cancel, {
-    outdates: ['events', 'me'],
-    success: STATUS_HEADLINES.cancelled,
-  });
+  const invite = useInvitePartner(registration.id);
+  const cancel = useCancelRegistration(registration.id);
   const details = [
     describePartner(props, me.id),
     !isOver(event, now) && describePlace(registration, calendar),
   ].filter(Boolean);
 
   async function askToCancel(): Promise<void> {
+    const refunds = registration.paid_cents > 0 && isRefundable(event, registration, exactNow());
     const sure = await confirm({
       title: 'Cancel your registration?',
-      message: describeCancelling(props, now),
+      message: describeCancelling(props, { myId: me.id, refunds, money }),
       confirmLabel: 'Yes, cancel it',
       cancelLabel: 'Keep it',
       destructive: true,
     });
-    if (sure) cancel.mutate(registration.id);
+    if (sure) cancel.mutate({ expects_refund: refunds });
   }
 
   return (
@@ -86,8 +87,8 @@ export function RegistrationCard(props: Props): ReactElement {
         <Badge {...STATUS_BADGES[registration.status]} />
       </View>
       {details.length > 0 && <Text>{details.join(' ')}</Text>}
-      <FeeStatus registration={registration} />
-      {areInvitesOpen(event, now) && !registration.partner_accepted && (
+      <FeeStatus {...props} />
+      {areInvitesOpen(event, now) && !registration.partner_accepted && !whyCannotTakePart(me) && (
         <PlayerPicker
           label={registration.partner ? 'Invite someone else' : 'Invite a partner'}
           excludeIds={[me.id]}
