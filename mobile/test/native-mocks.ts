@@ -61,6 +61,7 @@ jest.mock('expo-router', () => {
     router,
     useRouter: () => router,
     useLocalSearchParams: jest.fn(() => ({})),
+    usePathname: jest.fn(() => '/'),
     useIsFocused: () => true,
     useFocusEffect: (effect: () => void) => require('react').useEffect(effect, [effect]),
   };

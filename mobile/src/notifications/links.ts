@@ -15,7 +15,8 @@ function hrefOf(link: NotificationLink): Href {
     const { resource_id, starts_at, ends_at } = link;
     return { pathname: '/book', params: { resource_id, starts_at, ends_at } };
   }
-  if (link.type === 'deletions' || link.type === 'members') return `/admin/${link.type}`;
+  if (link.type === 'deletions') return '/admin/deletions';
+  if (link.type === 'members') return '/admin/members?filter=newest';
   return 'id' in link ? `/${DETAIL_PAGES[link.type]}/${link.id}` : `/${link.type}`;
 }
 
