@@ -1,2 +1,1 @@
-export { CreditScreen } from './components/CreditScreen';
 export { SettingsScreen } from './components/SettingsScreen';
