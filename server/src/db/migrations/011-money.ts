@@ -1,9 +1,6 @@
 const TABLES = `
 alter table events alter fee_cents type bigint;
 
--- Payments made before two accounts were merged are refunded to the one that stayed.
-alter table users add column merged_into uuid references users;
-
 create table movements (
   id uuid primary key default gen_random_uuid(),
   position bigserial not null,
