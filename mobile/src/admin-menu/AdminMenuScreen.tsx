@@ -1,48 +1,33 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { countOf } from '@sports-complex/contract';
+import { Redirect, router } from 'expo-router';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { PagedQuery } from '@/api';
-import { useComplex } from '@/complex';
-import { Badge, Button, ListRow, Notice, Screen, Section } from '@/components/ui';
-import { useDeletionQueue } from '@/deletion';
-import { useDisputes } from '@/matches';
-import { MENU } from './menu';
+import { Badge, ListRow, Screen, Section, useIsWide } from '@/components/ui';
+import { useStepsLeft } from '@/first-day';
+import { FIRST_DAY, PHONE_SECTIONS } from './menu';
+import { useWaiting } from './useWaiting';
 
-function waitingIn({ data, hasNextPage }: PagedQuery<unknown>): ReactNode {
-  return data?.length ? (
-    <Badge tone="gold" label={`${data.length}${hasNextPage ? '+' : ''} waiting`} />
-  ) : null;
-}
-
-function FirstSteps(): ReactNode {
-  const { courts, hours } = useComplex();
-  const hasCourt = courts.some(({ active }) => active);
-  if (hasCourt && hours.length > 0) return null;
-  return (
-    <Notice tone="warning" title="No court can be booked yet">
-      {!hasCourt && <Button label="Add a court" size="small" onPress={() => router.push('/admin/courts')} />}
-      {hours.length === 0 && (
-        <Button label="Set opening hours" size="small" onPress={() => router.push('/admin/hours')} />
-      )}
-    </Notice>
-  );
-}
-
-export function AdminMenuScreen(): ReactNode {
-  const waiting: Record<string, ReactNode> = {
-    '/admin/disputes': waitingIn(useDisputes()),
-    '/admin/deletions': waitingIn(useDeletionQueue()),
-  };
+function PhoneMenu(): ReactElement {
+  const waiting = useWaiting();
+  const stepsLeft = useStepsLeft();
   return (
     <Screen tab title="Admin">
-      <FirstSteps />
-      {Object.entries(MENU).map(([title, entries]) => (
+      {stepsLeft > 0 && (
+        <ListRow
+          variant="highlight"
+          icon={FIRST_DAY.icon}
+          title="Finish setting up"
+          subtitle={`${countOf(stepsLeft, 'step')} left`}
+          onPress={() => router.push(FIRST_DAY.href)}
+        />
+      )}
+      {PHONE_SECTIONS.map(({ title, pages }) => (
         <Section key={title} title={title}>
           <View className="-m-1 flex-row flex-wrap">
-            {entries.map(({ href, ...row }) => (
+            {pages.map(({ href, ...row }) => (
               <View key={href} className="w-full p-1 sm:w-1/2">
                 <ListRow {...row} dense className="grow justify-center" onPress={() => router.push(href)}>
-                  {waiting[href]}
+                  {waiting[href] ? <Badge tone="gold" label={`${waiting[href]} waiting`} /> : null}
                 </ListRow>
               </View>
             ))}
@@ -51,4 +36,9 @@ export function AdminMenuScreen(): ReactNode {
       ))}
     </Screen>
   );
+}
+
+/** A wide screen has the side menu instead, and opens on the desk. */
+export function AdminMenuScreen(): ReactElement {
+  return useIsWide() ? <Redirect href="/admin/desk" /> : <PhoneMenu />;
 }

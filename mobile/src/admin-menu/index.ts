@@ -1,1 +1,3 @@
 export { AdminMenuScreen } from './AdminMenuScreen';
+export { SIDE_MENU_WIDTH, isInMenu } from './menu';
+export { SideMenu } from './SideMenu';

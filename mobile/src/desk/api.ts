@@ -1,52 +1,51 @@
 import {
-  type BlockSeries,
-  type DeskBooking,
+  type Booking,
+  type BookingChanges,
+  type BookingToTell,
   type DeskDay,
-  blockRoutes,
+  MAX_PAGE_SIZE,
+  type Page,
+  type RouteInput,
+  type StaffBooking,
+  bookingRoutes,
   deskRoutes,
-  shiftDate,
 } from '@sports-complex/contract';
-import {
-  type UseMutationResult,
-  type UseQueryOptions,
-  type UseQueryResult,
-  useQuery,
-} from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { type PagedQuery, call, queryClient, usePagedQuery, useWrite } from '@/api';
+import { call } from '@/api';
 
-/** What every change made at the desk outdates. */
-export const DESK_TOPICS = ['desk', 'bookings'] as const;
+export type DeskOrder = RouteInput<typeof bookingRoutes.create>['body'];
 
-function dayQuery(date: string): Pick<UseQueryOptions<DeskDay>, 'queryKey' | 'queryFn'> {
-  return { queryKey: ['desk', 'day', date], queryFn: () => call(deskRoutes.day, { query: { date } }) };
+export function fetchDay(date: string): Promise<DeskDay> {
+  return call(deskRoutes.day, { query: { date } });
 }
 
-/** Also loads the days on either side, so that stepping to them is instant. */
-export function useDeskDay(date: string): UseQueryResult<DeskDay> {
-  useEffect(() => {
-    for (const step of [1, -1]) void queryClient.prefetchQuery(dayQuery(shiftDate(date, step)));
-  }, [date]);
-  return useQuery(dayQuery(date));
+export function fetchBooking(id: string): Promise<StaffBooking> {
+  return call(deskRoutes.booking, { params: { id } });
 }
 
-/** Shows a changed booking at once. The totals follow with the next read. */
-export function rememberBooking(changed: DeskBooking): void {
-  queryClient.setQueriesData<DeskDay>(
-    { queryKey: ['desk', 'day'], type: 'active' },
-    (day) => day && { ...day, bookings: day.bookings.map((old) => (old.id === changed.id ? changed : old)) },
-  );
+export async function searchBookings(q: string): Promise<StaffBooking[]> {
+  return (await call(deskRoutes.search, { query: { q } })).items;
 }
 
-export function useBlocks(): PagedQuery<BlockSeries> {
-  return usePagedQuery(['desk', 'block-series'], (cursor) => call(blockRoutes.list, { query: { cursor } }));
+export function fetchToTell(cursor?: string): Promise<Page<BookingToTell>> {
+  return call(deskRoutes.toTell, { query: { cursor, limit: MAX_PAGE_SIZE } });
 }
 
-/** Takes the id of one block or of a series. */
-export function useLiftBlock(onSuccess: () => void): UseMutationResult<unknown, Error, string> {
-  return useWrite((id: string) => call(blockRoutes.lift, { params: { id } }), {
-    outdates: [...DESK_TOPICS],
-    success: 'Block lifted',
-    onSuccess,
-  });
+export function markTold(booking_ids: string[]): Promise<unknown> {
+  return call(deskRoutes.markTold, { body: { booking_ids } });
+}
+
+export function book(body: DeskOrder): Promise<Booking> {
+  return call(bookingRoutes.create, { body });
+}
+
+export function changeBooking({ id, ...body }: BookingChanges & { id: string }): Promise<Booking> {
+  return call(bookingRoutes.update, { params: { id }, body });
+}
+
+export function cancelBooking(id: string): Promise<Booking> {
+  return call(bookingRoutes.cancel, { params: { id } });
+}
+
+export function markNoShow({ id, no_show }: { id: string; no_show: boolean }): Promise<StaffBooking> {
+  return call(deskRoutes.markNoShow, { params: { id }, body: { no_show } });
 }

@@ -1,2 +1,1 @@
-export { BlocksScreen } from './components/BlocksScreen';
 export { DeskScreen } from './components/DeskScreen';

@@ -1,16 +1,36 @@
-import { type DeskBooking, countOf, formatSpan } from '@sports-complex/contract';
+import { type StaffBooking, countOf, formatSpan } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
-import { useCalendar } from '@/complex';
+import { useCalendar, useMoney } from '@/complex';
 import { Badge, Button, ListRow, Notice, Sheet, ShortList } from '@/components/ui';
 
-/** Few enough to leave the buttons in view. */
-const FIRST_LISTED = 4;
+const FIRST_LISTED = 12;
 
-type Props = { bookings: DeskBooking[]; isAgain: boolean; onAnswer(goAhead: boolean): void };
+function StrandedRow({ booking }: { booking: StaffBooking }): ReactElement {
+  const [calendar, money] = [useCalendar(), useMoney()];
+  const { user_id, phone, paid_cents } = booking;
+  const who = [user_id ? 'Member' : 'Walk-in', phone ?? 'no phone'].join(' · ');
+  return (
+    <ListRow
+      dense
+      title={booking.player_name}
+      subtitle={`${booking.resource_name} · ${formatSpan(calendar, booking)}\n${who}`}
+      trailing={
+        paid_cents > 0 ? (
+          <Badge tone="primary" label={`Paid ${money(paid_cents)}`} />
+        ) : (
+          <Badge label="Nothing paid" />
+        )
+      }
+    />
+  );
+}
+
+type Props = { bookings: StaffBooking[]; isAgain: boolean; onAnswer(goAhead: boolean): void };
 
 export function StrandingSheet({ bookings, isAgain, onAnswer }: Props): ReactElement {
-  const calendar = useCalendar();
-  const walkIns = bookings.some(({ user_id }) => !user_id) ? ' Tell the walk-ins yourself.' : '';
+  const walkIns = bookings.some(({ user_id }) => !user_id)
+    ? ' Walk-ins stay listed at the desk, for you to tell.'
+    : '';
   const count = countOf(bookings.length, 'booking');
   return (
     <Sheet
@@ -35,15 +55,7 @@ export function StrandingSheet({ bookings, isAgain, onAnswer }: Props): ReactEle
         message={`Going ahead cancels them, refunds what was paid and tells each member.${walkIns}`}
       />
       <ShortList items={bookings} first={FIRST_LISTED}>
-        {(booking) => (
-          <ListRow
-            dense
-            key={booking.id}
-            title={booking.player_name}
-            subtitle={`${booking.resource_name} · ${formatSpan(calendar, booking)}`}
-            trailing={!booking.user_id && <Badge label="Walk-in" tone="gold" />}
-          />
-        )}
+        {(booking) => <StrandedRow key={booking.id} booking={booking} />}
       </ShortList>
     </Sheet>
   );

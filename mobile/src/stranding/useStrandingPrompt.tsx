@@ -1,4 +1,4 @@
-import { type DeskBooking, bookingsAffectedDetails } from '@sports-complex/contract';
+import { type StaffBooking, bookingsAffectedDetails } from '@sports-complex/contract';
 import { type ReactElement, useState } from 'react';
 import { isApiError } from '@/api';
 import { StrandingSheet } from './StrandingSheet';
@@ -14,7 +14,7 @@ export type StrandingPrompt = {
   prompt: ReactElement;
 };
 
-type Question = { bookings: DeskBooking[]; shown: string; isAgain: boolean; answer(goAhead: boolean): void };
+type Question = { bookings: StaffBooking[]; shown: string; isAgain: boolean; answer(goAhead: boolean): void };
 
 export function useStrandingPrompt(): StrandingPrompt {
   const [question, setQuestion] = useState<Question>();

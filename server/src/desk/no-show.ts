@@ -1,4 +1,4 @@
-import type { DeskBooking } from '@sports-complex/contract';
+import type { StaffBooking } from '@sports-complex/contract';
 import { checkNotCancelled, readBooking, updateBooking } from '../bookings';
 import { refused } from '../core/errors';
 import type { Actor } from '../core/services';
@@ -9,7 +9,7 @@ export async function markNoShow(
   actor: Actor,
   id: string,
   no_show: boolean,
-): Promise<DeskBooking> {
+): Promise<StaffBooking> {
   const booking = await readBooking(tx.db, actor, id, tx.now);
   checkNotCancelled(booking);
   if (no_show && booking.starts_at > tx.instant)

@@ -1,8 +1,7 @@
 import { createHash } from 'node:crypto';
-import { type DeskBooking, type Place, countOf, deskBooking } from '@sports-complex/contract';
-import { sql } from 'kysely';
+import { type Place, type StaffBooking, countOf, staffBooking } from '@sports-complex/contract';
 import { announceEffectOf } from '../availability';
-import { cancelBookings, isUpcomingAt, selectBookings } from '../bookings';
+import { cancelBookings, findBookings, hasIdAmong, isUpcomingAt } from '../bookings';
 import { conflict } from '../core/errors';
 import type { Write } from '../core/write';
 import { fireWatches } from '../watches';
@@ -12,7 +11,7 @@ import { listToTellOf } from './to-tell';
 /** `shown` limits the consent to the bookings that staff were shown. */
 export type Consent = { staffId: string; cancelAffected: boolean; shown?: string };
 
-type Upcoming = Place & Pick<DeskBooking, 'id'>;
+type Upcoming = Place & Pick<StaffBooking, 'id'>;
 export type Stranding = { why: string; among?(upcoming: Upcoming[]): Promise<Upcoming[]> | Upcoming[] };
 
 export type Reshaping<T> = {
@@ -33,7 +32,11 @@ export function consentOf({
   return { staffId: actor.id, cancelAffected: query?.cancel_affected === 'true', shown: query?.shown };
 }
 
-async function findStranded(tx: Write, { among }: Stranding, resourceIds?: string[]): Promise<DeskBooking[]> {
+async function findStranded(
+  tx: Write,
+  { among }: Stranding,
+  resourceIds?: string[],
+): Promise<StaffBooking[]> {
   const upcoming = await tx.db
     .selectFrom('bookings')
     .select(['id', 'resource_id', 'starts_at', 'ends_at'])
@@ -42,19 +45,16 @@ async function findStranded(tx: Write, { among }: Stranding, resourceIds?: strin
     .execute();
   const ids = (among ? await among(upcoming) : upcoming).map(({ id }) => id);
   if (ids.length === 0) return [];
-  return selectBookings(tx.db)
-    .where('bookings.id', '=', sql<string>`any(${ids}::uuid[])`)
-    .orderBy('starts_at')
-    .execute();
+  return findBookings(tx.db, tx.now, (all) => all.where(hasIdAmong(ids)).orderBy('starts_at'));
 }
 
-function checkConsent({ cancelAffected, shown: agreed }: Consent, bookings: DeskBooking[]): void {
+function checkConsent({ cancelAffected, shown: agreed }: Consent, bookings: StaffBooking[]): void {
   // A digest, since a year of standing weeks would not fit in an address.
   const ids = bookings.map(({ id }) => id).sort();
   const shown = createHash('sha256').update(ids.join()).digest('base64url');
   if (cancelAffected && (agreed ?? shown) === shown) return;
   const message = `This would cancel ${countOf(bookings.length, 'upcoming booking')}.`;
-  throw conflict('bookings_affected', message, { bookings: deskBooking.array().parse(bookings), shown });
+  throw conflict('bookings_affected', message, { bookings: staffBooking.array().parse(bookings), shown });
 }
 
 /** Runs a change, and tells grids, watchers and the desk what it freed or took. */

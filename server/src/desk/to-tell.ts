@@ -8,7 +8,7 @@ import {
 } from '@sports-complex/contract';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { selectBookings } from '../bookings';
+import { findBookings, hasIdAmong } from '../bookings';
 import type { Services } from '../core/services';
 import type { Write } from '../core/write';
 import { readCursor, toPage } from '../db/paging';
@@ -29,17 +29,27 @@ export async function readToTell(
   { cursor, limit }: PageQuery,
 ): Promise<Page<BookingToTell>> {
   const after = readCursor(cursor, z.tuple([instant, id]));
-  const rows = await selectBookings(db)
-    .innerJoin('bookings_to_tell', 'bookings_to_tell.booking_id', 'bookings.id')
-    .select('why')
-    .where('ends_at', '>', toInstant(clock.now()))
+  const now = clock.now();
+  const listed = await db
+    .selectFrom('bookings_to_tell')
+    .innerJoin('bookings', 'bookings.id', 'booking_id')
+    .select(['id', 'why'])
+    .where('ends_at', '>', toInstant(now))
     .$if(after !== undefined, (query) =>
-      query.where(sql`(starts_at, bookings.id)`, '>', sql`(${after?.[0]}, ${after?.[1]})`),
+      query.where(sql`(starts_at, id)`, '>', sql`(${after?.[0]}, ${after?.[1]})`),
     )
     .orderBy('starts_at')
-    .orderBy('bookings.id')
+    .orderBy('id')
     .limit(limit + 1)
     .execute();
+  const reasons = new Map(listed.map((row) => [row.id, row.why]));
+  const bookings = await findBookings(db, now, (all) =>
+    all
+      .where(hasIdAmong([...reasons.keys()]))
+      .orderBy('starts_at')
+      .orderBy('id'),
+  );
+  const rows = bookings.map((booking) => ({ ...booking, why: reasons.get(booking.id) ?? '' }));
   return toPage(rows, limit, (row) => [row.starts_at, row.id]);
 }
 

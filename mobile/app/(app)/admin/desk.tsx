@@ -3,6 +3,6 @@ import type { ReactElement } from 'react';
 import { DeskScreen } from '@/desk';
 
 export default function DeskRoute(): ReactElement {
-  const { date } = useLocalSearchParams<{ date?: string }>();
-  return <DeskScreen date={date} />;
+  const { date, booking } = useLocalSearchParams<{ date?: string; booking?: string }>();
+  return <DeskScreen date={date} booking={booking} />;
 }

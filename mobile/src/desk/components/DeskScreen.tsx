@@ -1,123 +1,173 @@
-import {
-  type Block,
-  type DeskBooking,
-  type Place,
-  localDate,
-  openingDateOf,
-  shiftDate,
-} from '@sports-complex/contract';
-import { router } from 'expo-router';
+import type { Block, Place, StaffBooking } from '@sports-complex/contract';
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
+import { SIDE_MENU_WIDTH } from '@/admin-menu';
 import { useNow } from '@/api';
-import { useGrid, useTimetable } from '@/availability';
-import { IconButton, LiveDot, QueryState, Screen, Sheet, useIsWide } from '@/components/ui';
+import { BlockSheet, LiftBlockSheet } from '@/blocks';
+import { useCatalog } from '@/complex';
+import { Button, IconButton, LiveDot, QueryState, Screen, Sheet, useIsWide } from '@/components/ui';
 import { useIsLive } from '@/realtime';
-import { useDeskDay } from '../api';
-import type { DeskCell } from '../desk-cell';
-import type { DeskFilter } from '../desk-filter';
-import { BlockSheet } from './BlockSheet';
-import { BookingSheet } from './BookingSheet';
-import { DayAccounts } from './DayAccounts';
-import { DeskGrid } from './DeskGrid';
-import { DeskToolbar } from './DeskToolbar';
-import { FindBookingSheet } from './FindBookingSheet';
-import { LiftBlockSheet } from './LiftBlockSheet';
+import { useChosenBooking, useDeskDay } from '../hooks';
+import { BookingPanel } from '../panel/BookingPanel';
+import { DayLists } from '../panel/DayLists';
+import { PANEL_WIDTH, SidePanel } from '../panel/SidePanel';
+import { DayBoard } from '../timeline/DayBoard';
+import type { ColumnFilter } from '../timeline/layout';
+import type { Subject } from '../timeline/tiles';
+import { type DeskLink, useDeskView } from '../useDeskView';
+import { type Lifted, useMover } from '../useMover';
+import { SearchField, SearchResults, SearchSheet } from './BookingSearch';
+import { DayBar } from './DayBar';
+import { DayFigures } from './DayFigures';
+import { DayPicker } from './DayPicker';
+import { MoveBar } from './MoveBar';
 import { NewBookingSheet } from './NewBookingSheet';
-import { TakingsBar } from './Takings';
 
 type Task =
-  | { kind: 'book' | 'block'; place: Place }
-  | { kind: 'booking'; id: string }
+  | { kind: 'book'; place: Place }
+  | { kind: 'block'; place?: Place }
   | { kind: 'lift'; block: Block }
-  | { kind: 'find' | 'accounts' };
+  | { kind: 'search' | 'lists' };
 
-/** With no `date` it follows the day that is running, across midnight too. */
-export function DeskScreen({ date: linked }: { date?: string }): ReactElement {
-  const live = useIsLive();
-  const isWide = useIsWide();
-  const today = openingDateOf(useTimetable(), useNow());
-  const [picked, setPicked] = useState(localDate.safeParse(linked).data);
-  const [filter, setFilter] = useState<DeskFilter>('court');
+export function DeskScreen(link: DeskLink): ReactElement {
+  const [catalog, now, isLive, isWide] = [useCatalog(), useNow(), useIsLive(), useIsWide()];
+  const isFocused = useIsFocused();
+  const width = useWindowDimensions().width - (isWide ? SIDE_MENU_WIDTH + PANEL_WIDTH : 0);
+  const { date, today, chosenId, showDay, choose, reveal } = useDeskView(link);
+  const dayQuery = useDeskDay(date);
+  const day = dayQuery.data;
+  const scene = day && { catalog, day, now };
+  const chosen = useChosenBooking(chosenId, day);
+  const mover = useMover();
+  const [filter, setFilter] = useState<ColumnFilter>('all');
+  const [typed, setTyped] = useState('');
   const [task, setTask] = useState<Task>();
-  const date = picked ?? today;
-  const type = filter === 'kiosk' ? 'kiosk' : 'court';
-  const grid = useGrid(type, date);
-  const day = useDeskDay(date);
-  // Loaded ahead, so that a step or a switch needs no wait.
-  useGrid(type, shiftDate(date, 1));
-  useGrid(type, shiftDate(date, -1));
-  useGrid('kiosk', date);
-
-  const bookings = day.data?.bookings ?? [];
-  const opened = task?.kind === 'booking' ? bookings.find(({ id }) => id === task.id) : undefined;
   const close = (): void => setTask(undefined);
-  const openBooking = ({ id }: DeskBooking): void => setTask({ kind: 'booking', id });
-  const block = (place: Place): void => setTask({ kind: 'block', place });
+  const block = (place?: Place): void => setTask({ kind: 'block', place });
+  const resource = task?.kind === 'book' ? catalog.resources.get(task.place.resource_id) : undefined;
 
-  function show(chosen: string): void {
-    const date = chosen === today ? undefined : chosen;
-    setPicked(date);
-    router.setParams({ date });
+  function open(booking: StaffBooking): void {
+    (day?.bookings.some(({ id }) => id === booking.id) ? choose : reveal)(booking);
+    setTyped('');
+    close();
   }
 
-  function open(cell: DeskCell, place: Place): void {
-    if (cell.kind === 'free') setTask({ kind: 'book', place });
-    if (cell.kind === 'booking') openBooking(cell.booking);
-    if (cell.kind === 'block') setTask({ kind: 'lift', block: cell.block });
+  function press(subject: Subject): void {
+    if (subject.kind === 'free') setTask({ kind: 'book', place: subject.place });
+    if (subject.kind === 'block') setTask({ kind: 'lift', block: subject.block });
+    if (subject.kind === 'booking') open(subject.booking);
+    if (subject.kind === 'destination') mover.move(subject.booking, subject.place);
   }
+
+  function lift(lifted: Lifted | null): void {
+    mover.lift(lifted);
+    // On a phone the booking's sheet would cover the timeline.
+    if (lifted) choose(isWide ? lifted.booking : null);
+  }
+
+  const picker = <DayPicker date={date} today={today} showDay={showDay} />;
+  const lists = day && <DayLists day={day} onOpen={open} />;
+  const panel = chosen && (
+    <BookingPanel
+      key={chosen.id}
+      booking={chosen}
+      scene={scene}
+      isMoving={mover.isBusy}
+      onLift={() => lift({ booking: chosen })}
+      onResize={(place) => {
+        mover.move(chosen, place);
+        if (!isWide) choose(null);
+      }}
+    />
+  );
 
   return (
     <Screen
       title="Desk"
       wide
+      ownToolbar
       scroll={false}
       backTo="/admin"
-      titleAccessory={<LiveDot live={live} />}
-      actions={<IconButton icon="ban-outline" label="Blocks" onPress={() => router.push('/admin/blocks')} />}
-      header={
-        <DeskToolbar
-          date={date}
-          today={today}
-          filter={filter}
-          onDate={show}
-          onFilter={setFilter}
-          onFind={() => setTask({ kind: 'find' })}
-        />
+      titleAccessory={<LiveDot live={isLive} />}
+      header={picker}
+      actions={
+        <>
+          <IconButton icon="search" label="Find a booking" onPress={() => setTask({ kind: 'search' })} />
+          <IconButton icon="ban-outline" label="Block courts" onPress={() => block()} />
+        </>
       }
     >
-      <View className={grid.data && day.data ? 'flex-1 pt-2' : 'w-full max-w-form flex-1 self-center p-5'}>
-        <QueryState query={grid}>
-          {(shown) => (
-            <QueryState query={day}>
-              {(accounts) => (
-                <DeskGrid
-                  grid={shown}
-                  filter={filter}
-                  bookings={bookings}
-                  onPress={open}
-                  footer={<DayAccounts day={accounts} onOpen={openBooking} />}
-                />
-              )}
-            </QueryState>
+      <View className="flex-1 flex-row">
+        <View className="flex-1">
+          {isWide && (
+            <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 px-4 py-2">
+              {picker}
+              <View className="min-w-[200px] flex-1">
+                <SearchField typed={typed} onType={setTyped} onOpen={open} />
+              </View>
+              {!isLive && <LiveDot live={false} />}
+              {day && <DayFigures day={day} />}
+              <Button label="Block courts" size="small" variant="secondary" onPress={() => block()} />
+            </View>
           )}
-        </QueryState>
+          {scene ? (
+            <DayBoard
+              scene={scene}
+              width={width}
+              filter={filter}
+              onFilter={setFilter}
+              chosenId={mover.lifted?.booking.id ?? chosenId}
+              lifted={mover.lifted}
+              landing={mover.landing}
+              onPress={press}
+              onLift={lift}
+            />
+          ) : (
+            <View className="w-full max-w-form flex-1 self-center p-5">
+              <QueryState query={dayQuery}>{() => null}</QueryState>
+            </View>
+          )}
+          <MoveBar mover={mover} />
+          {!isWide && day && <DayBar day={day} onPress={() => setTask({ kind: 'lists' })} />}
+        </View>
+        {isWide &&
+          (typed.trim() ? (
+            <SidePanel title="Search" onClose={() => setTyped('')}>
+              <SearchResults typed={typed} onOpen={open} />
+            </SidePanel>
+          ) : (
+            <SidePanel
+              key={chosenId}
+              title={chosen?.player_name ?? 'The day'}
+              onClose={chosen && (() => choose(null))}
+            >
+              {panel ?? lists}
+            </SidePanel>
+          ))}
       </View>
-      {isWide && day.data && <TakingsBar day={day.data} onList={() => setTask({ kind: 'accounts' })} />}
-      {task?.kind === 'accounts' && day.data && (
-        <Sheet open title="Who owes" onClose={close}>
-          <DayAccounts day={day.data} onOpen={openBooking} />
+      {!isWide && isFocused && chosen && (
+        <Sheet open tall title={chosen.player_name} onClose={() => choose(null)}>
+          {panel}
         </Sheet>
       )}
-      {task?.kind === 'book' && grid.data && (
-        <NewBookingSheet grid={grid.data} type={type} start={task.place} onBlock={block} onClose={close} />
+      {task?.kind === 'lists' && (
+        <Sheet open title="The day" onClose={close}>
+          {lists}
+        </Sheet>
       )}
-      {task?.kind === 'block' && <BlockSheet place={task.place} onClose={close} />}
-      {task?.kind === 'lift' && <LiftBlockSheet block={task.block} onClose={close} />}
-      {task?.kind === 'find' && (
-        <FindBookingSheet date={date} day={day} onOpen={openBooking} onClose={close} />
+      {task?.kind === 'search' && <SearchSheet onOpen={open} onClose={close} />}
+      {task?.kind === 'book' && scene && resource && (
+        <NewBookingSheet
+          scene={scene}
+          resource={resource}
+          start={task.place}
+          onBlock={block}
+          onClose={close}
+        />
       )}
-      {opened && <BookingSheet booking={opened} onBlock={block} onClose={close} />}
+      {task?.kind === 'block' && <BlockSheet date={date} place={task.place} onClose={close} />}
+      {task?.kind === 'lift' && <LiftBlockSheet block={task.block} date={date} onClose={close} />}
     </Screen>
   );
 }

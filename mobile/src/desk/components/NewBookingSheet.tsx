@@ -1,84 +1,125 @@
 import {
-  type Grid,
   type Place,
-  type ResourceType,
-  bookingRoutes,
-  deskRoutes,
-  formatLength,
+  type Resource,
+  SLOT_TAKEN_MESSAGE,
   formatSpan,
+  lengthsOf,
   minutesIn,
-  priceOf,
+  paymentMethod,
 } from '@sports-complex/contract';
 import { type ReactElement, useState } from 'react';
-import { call, errorMessage, newId, useNow, useWrite } from '@/api';
-import { type PlaceState, freeLengths, stateOfPlace } from '@/availability';
-import { useCalendar, useComplex, useMoney } from '@/complex';
-import { Button, ChoiceField, Notice, Sheet, Text, Toggle, toast } from '@/components/ui';
-import { DESK_TOPICS } from '../api';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { useMoney } from '@/complex';
+import {
+  Button,
+  FormChoice,
+  FormError,
+  FormText,
+  FormToggle,
+  Notice,
+  Sheet,
+  Text,
+  submitForm,
+  toast,
+  useIsSubmitting,
+  useZodForm,
+} from '@/components/ui';
+import { UntilField, useStartStanding, usualUntil } from '@/standing';
+import { useBook } from '../hooks';
+import { type PricedPlace, type Scene, lengthsFrom, placeOf } from '../moves';
+import { optionalPhone } from '../phone-field';
+import { LengthChoice } from './LengthChoice';
 import { PlayerChoice, type PlayerDraft } from './PlayerChoice';
 
-const OBSTACLES: Record<PlaceState, string | null> = {
-  free: null,
-  taken: 'Slot just taken',
-  started: 'This slot has ended',
-  not_offered: 'This slot is no longer offered',
-};
+const terms = z.object({
+  walk_in_phone: optionalPhone,
+  paid_by: paymentMethod.nullable(),
+  weekly: z.boolean(),
+  until: z.string(),
+});
 
-type Props = { grid: Grid; type: ResourceType; start: Place; onBlock(place: Place): void; onClose(): void };
+const PAYMENTS = [
+  { value: null, label: 'Later' },
+  { value: 'cash', label: 'Cash' },
+  { value: 'card', label: 'Card' },
+  { value: 'transfer', label: 'Transfer' },
+];
 
-export function NewBookingSheet({ grid, type, start, onBlock, onClose }: Props): ReactElement | null {
-  const { courts, kiosks } = useComplex();
-  const calendar = useCalendar();
+/** The court's usual length, or else the longest that fits short of it. */
+function usualGame(
+  { catalog, day }: Scene,
+  resource: Resource,
+  games: PricedPlace[],
+): PricedPlace | undefined {
+  const [usual = 0] = resource.type === 'court' ? lengthsOf(catalog, resource, day.date) : [];
+  return games.filter((game) => minutesIn(game) <= usual).at(-1) ?? games[0];
+}
+
+type Props = { scene: Scene; resource: Resource; start: Place; onBlock(place: Place): void; onClose(): void };
+
+export function NewBookingSheet({ scene, resource, start, onBlock, onClose }: Props): ReactElement {
   const money = useMoney();
-  const asker = { now: useNow(), asStaff: true };
-  const [end, setEnd] = useState(start.ends_at);
-  const [player, setPlayer] = useState<PlayerDraft>({ typed: '' });
-  const [paysNow, setPaysNow] = useState(false);
-  const [attempt] = useState(newId);
-  const place = { ...start, ends_at: end };
-  const book = useWrite(
-    async ({ id, name }: { id?: string; name: string }) => {
-      const booking = await call(bookingRoutes.create, {
-        headers: { 'idempotency-key': attempt },
-        body: {
-          ...place,
-          resource_type: type,
-          pay_method: 'desk',
-          ...(id ? { user_id: id } : { walk_in_name: name }),
-        },
-      });
-      if (paysNow) await call(deskRoutes.markPaid, { params: { id: booking.id }, body: { paid: true } });
-      toast.success(`${booking.resource_name} booked for ${name}`);
-    },
-    { outdates: [...DESK_TOPICS], silent: true, onSuccess: onClose },
-  );
-  const resource = [...courts, ...kiosks].find(({ id }) => id === start.resource_id);
-  if (!resource) return null;
+  const book = useBook();
+  const startStanding = useStartStanding();
+  const games = lengthsFrom(scene, start);
+  const [chosen, setChosen] = useState(usualGame(scene, resource, games) ?? { ...start, price_cents: 0 });
+  const [{ typed, picked }, setPlayer] = useState<PlayerDraft>({ typed: '' });
+  const form = useZodForm(terms, {
+    walk_in_phone: '',
+    paid_by: null,
+    weekly: false,
+    until: usualUntil(scene.day.date),
+  });
+  const weekly = useWatch({ control: form.control, name: 'weekly' });
+  const isSending = useIsSubmitting(form);
 
-  const lengths = freeLengths(grid, start, asker);
+  const stillFree = games.find(({ ends_at }) => ends_at === chosen.ends_at);
+  const game = stillFree ?? chosen;
   // Once it has been sent, the booking in the way may be this very one.
-  const slotFault = book.isIdle ? OBSTACLES[stateOfPlace(grid, place, asker)] : null;
-  const obstacle = player.picked?.suspended ? 'This member is suspended' : slotFault;
-  const price = money(priceOf(resource, place));
+  const isLost = !stillFree && book.isIdle && startStanding.isIdle;
+  const hasEnded = Date.parse(start.ends_at) <= scene.now;
+
+  const submit = submitForm(form, async ({ walk_in_phone, paid_by, weekly, until }) => {
+    if (!picked) return;
+    const order = {
+      ...placeOf(game),
+      ...(picked.id ? { user_id: picked.id } : { walk_in_name: picked.name, walk_in_phone }),
+    };
+    const made = await (weekly
+      ? startStanding.mutateAsync({ ...order, until })
+      : book.mutateAsync({
+          ...order,
+          resource_type: resource.type,
+          pay_method: 'desk',
+          expected_price_cents: game.price_cents,
+          paid_by: paid_by ?? undefined,
+        }));
+    if (!made) return;
+    onClose();
+    toast.success(`${resource.name} booked for ${picked.name}${weekly ? ', every week' : ''}`);
+  });
+
   return (
     <Sheet
       open
       tall
       title={resource.name}
-      unsaved={player.typed.trim() !== '' && !slotFault}
+      unsaved={typed.trim() !== '' && !isLost}
       onClose={onClose}
       footer={
         <>
-          {obstacle && <Notice tone="warning" title={obstacle} />}
-          {book.error && <Notice tone="danger" message={errorMessage(book.error)} />}
-          {player.picked ? (
+          {isLost && <Notice tone="warning" title={hasEnded ? 'This slot has ended' : SLOT_TAKEN_MESSAGE} />}
+          <FormError form={form} />
+          {picked ? (
             <Button
+              key="book"
               autoFocus
-              label={`Book · ${price}`}
+              label={`Book · ${money(game.price_cents)}${weekly ? ' a week' : ''}`}
               writes
-              disabled={obstacle !== null}
-              loading={book.isPending}
-              onPress={() => player.picked && book.mutate(player.picked)}
+              disabled={isLost}
+              loading={isSending}
+              onPress={submit}
             />
           ) : (
             <Button
@@ -86,35 +127,42 @@ export function NewBookingSheet({ grid, type, start, onBlock, onClose }: Props):
               icon="ban-outline"
               variant="ghost"
               size="small"
-              writes
-              onPress={() => onBlock(place)}
+              onPress={() => onBlock(placeOf(game))}
             />
           )}
         </>
       }
     >
-      <Text tone="muted">
-        {formatSpan(calendar, place)} · {price}
-      </Text>
+      <Text tone="muted">{`${formatSpan(scene.catalog.calendar, game)} · ${money(game.price_cents)}`}</Text>
       <PlayerChoice
-        value={player}
+        value={{ typed, picked }}
         onChange={(draft) => {
           setPlayer(draft);
-          if (book.isError) book.reset();
+          // A phone or a payment that was meant for someone else goes with them.
+          if (picked) form.reset({ ...form.getValues(), walk_in_phone: '', paid_by: null });
         }}
       />
-      {lengths.some(({ ends_at }) => ends_at !== end) && (
-        <ChoiceField
-          label="Length"
-          options={lengths.map((length) => ({
-            value: length.ends_at,
-            label: formatLength(minutesIn(length)),
-          }))}
-          value={end}
-          onChange={setEnd}
+      {picked && !picked.id && (
+        <FormText
+          form={form}
+          name="walk_in_phone"
+          label="Phone"
+          placeholder="Optional"
+          inputMode="tel"
+          onSubmitEditing={submit}
         />
       )}
-      <Toggle label="Paid now" value={paysNow} onChange={setPaysNow} />
+      <LengthChoice games={games} chosen={game} onChange={setChosen} />
+      {picked && !weekly && game.price_cents > 0 && (
+        <FormChoice
+          form={form}
+          name="paid_by"
+          label="Pays"
+          options={picked.id ? [...PAYMENTS, { value: 'credit', label: 'Credit' }] : PAYMENTS}
+        />
+      )}
+      {picked && <FormToggle form={form} name="weekly" label="Every week" />}
+      {picked && weekly && <UntilField form={form} name="until" from={scene.day.date} />}
     </Sheet>
   );
 }

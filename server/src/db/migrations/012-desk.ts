@@ -16,4 +16,18 @@ create table past_hours (
   last_date text primary key,
   hours jsonb not null
 );
+
+-- Only the weekly time. Who plays is on each week's booking, so there is nothing personal here.
+create table standing_bookings (
+  id uuid primary key,
+  resource_id uuid not null references resources,
+  first_date text not null,
+  time text not null,
+  minutes int not null,
+  until text not null,
+  price_cents bigint,
+  ended boolean not null
+);
+create index bookings_by_standing on bookings (standing_id, starts_at) where standing_id is not null;
+create index bookings_with_typed_names on bookings (starts_at) where user_id is null or guests <> '{}';
 `;

@@ -1,0 +1,1 @@
+export { FirstDayScreen as default } from '@/first-day';

@@ -1,0 +1,3 @@
+export { BlockSheet } from './components/BlockSheet';
+export { BlocksScreen } from './components/BlocksScreen';
+export { LiftBlockSheet } from './components/LiftBlockSheet';

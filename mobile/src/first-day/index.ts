@@ -1,0 +1,3 @@
+export { FirstDayScreen } from './components/FirstDayScreen';
+export { PosterScreen } from './components/PosterScreen';
+export { useStepsLeft } from './hooks';
