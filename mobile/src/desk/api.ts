@@ -35,7 +35,7 @@ export function markTold(booking_ids: string[]): Promise<unknown> {
 }
 
 export function book(body: DeskOrder): Promise<Booking> {
-  return call(bookingRoutes.create, { body });
+  return call(bookingRoutes.create, { headers: {}, body });
 }
 
 export function changeBooking({ id, ...body }: BookingChanges & { id: string }): Promise<Booking> {

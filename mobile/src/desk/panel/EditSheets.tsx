@@ -1,4 +1,4 @@
-import { type StaffBooking, cents, deskNote, staffBookingFields } from '@sports-complex/contract';
+import { type StaffBooking, cents, deskNote, newBooking } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -12,7 +12,7 @@ type Props = { booking: StaffBooking; onClose(): void };
 const noteForm = z.object({ note: deskNote });
 const priceForm = z.object({ price_cents: cents });
 const walkInForm = z.object({
-  walk_in_name: staffBookingFields.shape.walk_in_name.unwrap(),
+  walk_in_name: newBooking.shape.walk_in_name.unwrap(),
   walk_in_phone: optionalPhone,
 });
 

@@ -1,1 +1,0 @@
-export { type Change, type StrandingPrompt, useStrandingPrompt } from '@/stranding';

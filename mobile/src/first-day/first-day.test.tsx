@@ -1,0 +1,31 @@
+import { firstDayRoutes } from '@sports-complex/contract';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { fakeServer, renderScreen } from '../../test';
+import { drawPoster } from './poster';
+import { FirstDayScreen, PosterScreen } from '.';
+
+const STAFF = { me: { role: 'staff' } } as const;
+
+test('ticks what is done, counts a phone that got here as reaching it, and leads to the rest', async () => {
+  fakeServer().on(firstDayRoutes.read, { done: ['courts'], is_new: true, public_url: null });
+  await renderScreen(<FirstDayScreen />, STAFF);
+  await screen.findByText('2 of 7 done');
+  expect(screen.getByRole('button', { name: /^How phones reach it, done/ })).toBeTruthy();
+  fireEvent.press(screen.getByRole('button', { name: /^Members, to do/ }));
+  expect(router.push).toHaveBeenCalledWith('/admin/members/import');
+});
+
+test('the poster carries the public address', async () => {
+  fakeServer().on(firstDayRoutes.read, {
+    done: ['phones'],
+    is_new: true,
+    public_url: 'https://arena.example',
+  });
+  await renderScreen(<PosterScreen />, STAFF);
+  expect(await screen.findByLabelText('A poster with a QR code of https://arena.example')).toBeTruthy();
+});
+
+test("the complex's name stays text on the poster", () => {
+  expect(drawPoster('<b>Sun & Sand', 'https://arena.example')).toContain('>&#60;b&#62;Sun &#38; Sand</text>');
+});
