@@ -4,6 +4,7 @@ import { staffBooking } from './bookings';
 import { MAX_PAGE_SIZE, byId, done, id, line, localDate, pageOf, pageQuery } from './fields';
 import { defineRoutes } from './route';
 
+export const deskBooking = staffBooking;
 export type DeskBooking = z.output<typeof staffBooking>;
 
 export const MAX_SEARCH_LENGTH = 60;
