@@ -1,1 +1,2 @@
+export { sendMessage } from './messages';
 export { deskMessagesFeature } from './routes';
