@@ -86,9 +86,14 @@ export function priceKeptInStaffMove(moving: StaffBooking, to: Span): number | u
   return moving.price_set_by_staff && minutesIn(to) === minutesIn(moving) ? moving.price_cents : undefined;
 }
 
-export const guestName = line("A guest's name", 60);
+/** What a member's own move takes from their credit: the rise in price of a booking that is fully paid. */
+export function extraToSettle({ paid_cents, due_cents }: Booking, newPrice: number): number {
+  return paid_cents > 0 && due_cents === 0 ? Math.max(0, newPrice - paid_cents) : 0;
+}
+
+const guestName = line("A guest's name", 60);
 export const guestNames = z.array(guestName).max(MAX_GUESTS, `You can bring up to ${MAX_GUESTS} guests`);
-export const openNote = text('The note', 80).overwrite(asOneLine);
+const openNote = text('The note', 80).overwrite(asOneLine);
 export const deskNote = text('The note', 300);
 
 const TOO_MANY = `No game has room for more than ${MAX_GAME_SIZE} people`;
@@ -165,6 +170,7 @@ export type Suggestions = z.output<typeof suggestions>;
 
 export const bookingsQuery = pageQuery.extend({
   when: z.enum(['upcoming', 'past']).optional(),
+  standing_id: id.optional(),
   /** Lists only so many of each standing booking's upcoming weeks. */
   standing_weeks: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).optional(),
 });

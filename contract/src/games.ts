@@ -2,18 +2,16 @@ import { z } from 'zod';
 import { place } from './availability';
 import { booking } from './bookings';
 import { byId, cents, id, localDate, pageOf, pageQuery } from './fields';
+import { MAX_GAME_SIZE } from './players';
 import { defineRoutes } from './route';
 import { sport } from './sports';
 import { player } from './users';
 
-export * from './players';
-
-/** All that a link shows to someone who isn't signed in. */
-export const gamePreview = place.extend({ id, resource_name: z.string(), sport });
-export type GamePreview = z.output<typeof gamePreview>;
-
 /** A game as a member outside it sees it. `id` is the booking's. */
-export const openGame = gamePreview.extend({
+export const openGame = place.extend({
+  id,
+  resource_name: z.string(),
+  sport,
   players: z.array(player),
   /** People in it who have no account. */
   guest_count: z.int(),
@@ -33,6 +31,12 @@ export type GameToJoin = z.output<typeof gameToJoin>;
 const openGamesQuery = pageQuery.extend({ date: localDate.optional(), sport: sport.optional() });
 export type OpenGamesQuery = z.output<typeof openGamesQuery>;
 
+/** "a,b", as an address carries it. */
+export const idList = z
+  .string()
+  .transform((ids) => ids.split(','))
+  .pipe(z.array(id).max(MAX_GAME_SIZE));
+
 const inviteCode = z.string().trim().max(100);
 
 export const gameRoutes = defineRoutes({
@@ -50,15 +54,6 @@ export const gameRoutes = defineRoutes({
     params: byId,
     query: z.object({ code: inviteCode.optional() }),
     reply: gameToJoin,
-  },
-  preview: {
-    method: 'GET',
-    path: '/public/games/:id',
-    summary: "The court and time behind a game's link, with no names",
-    access: 'public',
-    params: byId,
-    query: z.object({ code: inviteCode }),
-    reply: gamePreview,
   },
   join: {
     method: 'POST',
@@ -87,6 +82,8 @@ export const gameRoutes = defineRoutes({
     method: 'GET',
     path: '/partners',
     summary: 'The members you have lately played with, then your friends',
+    /** Members to list first, if they can be added to a game. */
+    query: z.object({ also: idList.optional() }),
     reply: pageOf(player),
   },
 });

@@ -1,48 +1,54 @@
 import {
   type Booking,
+  type GamePlayer,
   MINUTE,
   type Place,
-  whyNoResult,
   type Timetable,
-  bookableDates,
-  isInTimeToCancel,
-  isTooLateToBook,
+  bookingAsOf,
+  daysBetween,
   minutesIn,
-  openingDateOf,
-  weekdayOf,
-  slotsOn,
+  peopleIn,
+  shiftDate,
   toInstant,
-  type User,
+  whyNoResult,
 } from '@sports-complex/contract';
 
-type Viewer = Pick<User, 'id' | 'role'>;
-
-export function isUpcoming({ status, ends_at, hold_expires_at }: Booking, now: number): boolean {
-  return (status === 'held' || status === 'confirmed') && Date.parse(hold_expires_at ?? ends_at) > now;
-}
-
-export function canMove(booking: Booking, viewer: Viewer, now: number): boolean {
-  if (booking.status !== 'confirmed' || !isUpcoming(booking, now)) return false;
-  return (
-    viewer.role === 'staff' || (booking.user_id === viewer.id && isInTimeToCancel(booking.starts_at, now))
-  );
+export function isUpcoming(booking: Booking, now: number): boolean {
+  const { status } = bookingAsOf(booking, now);
+  return status === 'held' || status === 'confirmed';
 }
 
 export function canRecordResult(booking: Booking, now: number): boolean {
   return !booking.match_id && whyNoResult(booking, now) === null;
 }
 
-/** The same court, weekday, time and length, on the first such day that can still be booked. */
-export function nextOccurrence(timetable: Timetable, booking: Booking, now: number): Place | null {
-  const time = timetable.calendar.timeOf(booking.starts_at);
-  const weekday = weekdayOf(openingDateOf(timetable, booking.starts_at));
-  for (const date of bookableDates(timetable, now).filter((date) => weekdayOf(date) === weekday)) {
-    const slots = slotsOn(timetable, booking.resource_type, date);
-    const first = slots.find((slot) => slot.time === time);
-    if (!first || isTooLateToBook(first, now, false)) continue;
-    const wantedEnd = toInstant(Date.parse(first.starts_at) + minutesIn(booking) * MINUTE);
-    const last = slots.find(({ ends_at }) => ends_at === wantedEnd) ?? first;
-    return { resource_id: booking.resource_id, starts_at: first.starts_at, ends_at: last.ends_at };
-  }
-  return null;
+/** Whether its price is split. A kiosk is its owner's, whatever the guests. */
+export function isShared(booking: Booking): boolean {
+  return booking.sport !== null && peopleIn(booking) + booking.open_spots > 1;
+}
+
+/** Once a game is over and paid for, what its players owe each other is their own affair. */
+export function shareDueOf({ status, due_cents }: Booking, player: GamePlayer | undefined): number {
+  const isOpen = status === 'confirmed' || (status === 'completed' && due_cents > 0);
+  return player && isOpen ? Math.max(0, player.share_cents - player.paid_cents) : 0;
+}
+
+/**
+ * The same court, time and length: on its own day if the booking was lost and that is still ahead,
+ * or else in the first later week that is.
+ */
+export function nextOccurrence(
+  { calendar }: Timetable,
+  booking: Booking,
+  now: number,
+): Place & { weeksOn: number } {
+  const date = calendar.dateOf(booking.starts_at);
+  const startIn = (weeks: number): number =>
+    Date.parse(calendar.instantOf(shiftDate(date, 7 * weeks), calendar.timeOf(booking.starts_at)));
+  const weeksToToday = Math.ceil(daysBetween(date, calendar.dateOf(now)) / 7);
+  const soonest = Math.max(booking.status === 'cancelled' ? 0 : 1, weeksToToday);
+  const weeksOn = startIn(soonest) > now ? soonest : soonest + 1;
+  const start = startIn(weeksOn);
+  const ends_at = toInstant(start + minutesIn(booking) * MINUTE);
+  return { resource_id: booking.resource_id, starts_at: toInstant(start), ends_at, weeksOn };
 }

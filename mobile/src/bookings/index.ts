@@ -1,7 +1,10 @@
+export { fetchUpcoming } from './api';
 export { canRecordResult } from './booking-options';
-export { countdownText, paymentText, startsInText, whenText } from './booking-text';
+export { companyText, countdownText, paymentText, rivalOf, startsInText } from './booking-text';
 export { BookingScreen } from './components/BookingScreen';
-export { BookingsScreen, NO_BOOKINGS } from './components/BookingsScreen';
+export { BookingsScreen } from './components/BookingsScreen';
 export { ConfirmScreen } from './components/ConfirmScreen';
-export { fetchUpcoming, openConfirm, useBooking, useBookings, useUpcomingBookings } from './hooks';
+export { NoBookings } from './components/NoBookings';
 export { PlaceHeading, Price } from './components/PlaceHeading';
+export { useBooking, useBookings, useSuggestions, useUpcomingBookings, useUsualCourtIds } from './hooks';
+export { openConfirm, openConfirmAgain } from './links';

@@ -47,6 +47,12 @@ function recentGamesOf({ db, clock }: Services, userId: string): Promise<StoredB
   });
 }
 
+function addableBy(userId: string, members: (Player & { hidden: boolean; suspended: boolean })[]): Player[] {
+  return members
+    .filter(({ id, hidden, suspended }) => id !== userId && !hidden && !suspended)
+    .map(({ id, name, photo_url }) => ({ id, name, photo_url }));
+}
+
 /** The largest group first, and of equal ones that which came first. */
 function groupsBySize<T>(items: T[], keyOf: (item: T) => string): [T, ...T[]][] {
   const groups = new Map<string, [T, ...T[]]>();
@@ -72,9 +78,7 @@ export async function usualHabit(services: Services, userId: string): Promise<Ha
       weekday: weekdayOf(openingDateOf(catalog, starts_at)),
       time: catalog.calendar.timeOf(starts_at),
       minutes: minutesIn(game),
-      players: seated
-        .filter(({ id, hidden, suspended }) => id !== userId && !hidden && !suspended)
-        .map(({ id, name, photo_url }) => ({ id, name, photo_url })),
+      players: addableBy(userId, seated),
     };
   });
   const bySport = groupsBySize(allPlays, ({ sport }) => sport);
@@ -90,23 +94,29 @@ export async function usualHabit(services: Services, userId: string): Promise<Ha
   };
 }
 
-/** Those who can be added to a game: first whom the member has lately played with most, then their friends. */
-export async function recentPartners(services: Services, userId: string): Promise<Player[]> {
-  const [games, friends] = await Promise.all([
+/** Whom a member might add to a game: those of `alsoIds`, whom they have lately played with most, then their friends. */
+export async function recentPartners(
+  services: Services,
+  userId: string,
+  alsoIds: string[] = [],
+): Promise<Player[]> {
+  const members = services.db
+    .selectFrom('users')
+    .select(['id', 'name', 'photo_url', 'hidden', 'suspended'])
+    .where('deleted', '=', false);
+  const [asked, games, friends] = await Promise.all([
+    alsoIds.length > 0 ? members.where('id', 'in', alsoIds).orderBy('name').execute() : [],
     recentGamesOf(services, userId),
-    services.db
-      .selectFrom('friendships')
-      .innerJoin('users', 'users.id', 'friend_id')
-      .select(['id', 'name', 'photo_url', 'hidden', 'suspended'])
+    members
+      .innerJoin('friendships', 'friend_id', 'id')
       .where('user_id', '=', userId)
       .orderBy('friendships.created_at', 'desc')
       .limit(HISTORY_LENGTH)
       .execute(),
   ]);
-  const candidates = [...games.flatMap(({ seated }) => seated), ...friends].filter(
-    ({ id, hidden, suspended }) => id !== userId && !hidden && !suspended,
+  const known = [...games.flatMap(({ seated }) => seated), ...friends].filter(
+    ({ id }) => !alsoIds.includes(id),
   );
-  return groupsBySize(candidates, ({ id }) => id)
-    .slice(0, PARTNER_COUNT)
-    .map(([{ id, name, photo_url }]) => ({ id, name, photo_url }));
+  const closest = groupsBySize(addableBy(userId, known), ({ id }) => id).map(([member]) => member);
+  return [...addableBy(userId, asked), ...closest.slice(0, PARTNER_COUNT)];
 }

@@ -4,6 +4,7 @@ import {
   type PlaceOrder,
   type Resource,
   contains,
+  extraToSettle,
   formatMoney,
   isLengthening,
   priceKeptInStaffMove,
@@ -32,11 +33,6 @@ export function staysPut(booking: Place, place: Place): boolean {
 /** A booking keeps its sport for as long as it keeps its court. */
 function sportOn(resource: Resource, booking: StoredBooking): StoredBooking['sport'] {
   return resource.id === booking.resource_id ? booking.sport : resource.sport;
-}
-
-/** What a member's own move takes from their credit: the rise in price of a booking that is fully paid. */
-function extraToSettle({ paid_cents, due_cents }: StoredBooking, newPrice: number): number {
-  return paid_cents > 0 && due_cents === 0 ? Math.max(0, newPrice - paid_cents) : 0;
 }
 
 function priceSetBy(actor: Actor, booking: StoredBooking, move: Move): number | undefined {

@@ -4,7 +4,7 @@ import { type Occupancy, acceptOrder, loadSurroundings } from '../availability';
 import type { Catalog } from '../complex';
 import { forbidden, malformed, refused } from '../core/errors';
 import type { Actor } from '../core/services';
-import { checkMayTakePart } from '../bookings/legacy-check';
+import { checkMayTakePart } from '../core/sessions';
 import type { Db } from '../db/schema';
 import { NOTHING_PAID, notEnoughCredit } from '../payments';
 import { reminderFor } from './changes';

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { type Catalog, catalogIn } from '../complex';
 import { refused } from '../core/errors';
 import type { Actor } from '../core/services';
-import { checkMayTakePart } from '../bookings/legacy-check';
+import { checkMayTakePart } from '../core/sessions';
 import type { Write } from '../core/write';
 import { type Notice, notify } from '../notifications';
 import { type Refund, refundNote, refundPayers } from '../payments';

@@ -1,5 +1,4 @@
 import {
-  type Booking,
   type BookingsQuery,
   DAY,
   type Page,
@@ -126,19 +125,20 @@ function isAmongNextWeeks(weeks: number, now: number): Expression<SqlBool> {
 export async function listBookings(
   { db, clock }: Services,
   userId: string,
-  { when, standing_weeks, cursor, limit }: BookingsQuery,
-): Promise<Page<Booking>> {
+  { when, standing_id, standing_weeks, cursor, limit }: BookingsQuery,
+): Promise<Page<StoredBooking>> {
   const now = clock.now();
   const after = readCursor(cursor, z.tuple([instant, id]));
   const order = when === 'upcoming' ? 'asc' : 'desc';
   const where = when === 'upcoming' ? upcomingOnly(now) : [];
   if (when === 'past') where.push(sql`not ${isUpcomingAt(now)}`);
+  if (standing_id) where.push(sql`standing_id = ${standing_id}`);
   if (standing_weeks) where.push(isAmongNextWeeks(standing_weeks, now));
   if (after)
     where.push(sql`(starts_at, id) ${sql.raw(order === 'asc' ? '>' : '<')} (${after[0]}, ${after[1]})`);
   const bookings = await findBookingsOf(db, now, [userId], { where, order, limit: limit + 1 });
   return toPage(
-    bookings.map((booking) => shownTo({ id: userId }, booking)),
+    bookings.map((booking) => shownTo({ id: userId, role: 'player' }, booking)),
     limit,
     (booking) => [booking.starts_at, booking.id],
   );

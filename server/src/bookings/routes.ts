@@ -49,7 +49,7 @@ export const bookingsFeature: Feature = {
     );
     route(bookingRoutes.calendarFile, async ({ actor, params }) => {
       const now = clock.now();
-      const booking = await readBooking(db, actor, params.id, now);
+      const booking = shownTo(actor, await readBooking(db, actor, params.id, now));
       return calendarFileOf(await readCatalog(services), booking, { readerId: actor.id, now });
     });
   },

@@ -1,6 +1,6 @@
 import {
-  type Booking,
   type BookingReader,
+  DELETED_PLAYER_NAME,
   HOUR,
   type HouseRules,
   type Player,
@@ -82,7 +82,19 @@ export function bookingOf(row: BookingRow, now: number): StoredBooking {
   };
 }
 
-export function shownTo({ id }: Pick<BookingReader, 'id'>, booking: StoredBooking): Booking {
-  const player = booking.players.find((candidate) => candidate.id === id);
-  return player ? { ...booking, share_cents: player.share_cents } : { ...booking, invite_code: null };
+/** With the reader's own share. Members aren't shown a player who has asked to be deleted. */
+export function shownTo(reader: BookingReader, booking: StoredBooking): StoredBooking {
+  const own = booking.players.find(({ id }) => id === reader.id);
+  const isUnseen = (id: string): boolean =>
+    reader.role !== 'staff' &&
+    id !== reader.id &&
+    booking.seated.some((member) => member.id === id && member.hidden);
+  return {
+    ...booking,
+    players: booking.players.map((player) =>
+      isUnseen(player.id) ? { ...player, name: DELETED_PLAYER_NAME, photo_url: null } : player,
+    ),
+    share_cents: own?.share_cents ?? booking.share_cents,
+    invite_code: own ? booking.invite_code : null,
+  };
 }

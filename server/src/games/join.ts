@@ -1,4 +1,4 @@
-import { type GamePreview, type GameToJoin, partIn, roomIn, toInstant } from '@sports-complex/contract';
+import { type GameToJoin, partIn, roomIn, toInstant } from '@sports-complex/contract';
 import {
   type Scene,
   type StoredBooking,
@@ -14,7 +14,7 @@ import {
 } from '../bookings';
 import { conflict, missing, refused } from '../core/errors';
 import type { Actor, Services } from '../core/services';
-import { checkMayTakePart } from '../bookings/legacy-check';
+import { checkMayTakePart } from '../core/sessions';
 import type { Write } from '../core/write';
 import { notify } from '../notifications';
 import { type Game, asOpenGame, isGame } from './open-games';
@@ -63,12 +63,6 @@ export async function readGameToJoin(
     ...asOpenGame(game),
     refusal: await tryOut(services, (scene) => checkJoinable(scene, actor, game)),
   };
-}
-
-export async function previewGame({ db, clock }: Services, { id, code }: Approach): Promise<GamePreview> {
-  const game = await loadBooking(db, id, clock.now());
-  if (!isGame(game) || code !== game.invite_code || game.status === 'cancelled') throw missing('booking');
-  return game;
 }
 
 /** First come, first served: the write lock decides between two who want the last spot. */

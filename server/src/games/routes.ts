@@ -3,7 +3,7 @@ import { changePlayers, readBooking, recentPartners, shownTo } from '../bookings
 import type { Actor } from '../core/services';
 import { write } from '../core/write';
 import type { Feature } from '../http/feature';
-import { joinGame, previewGame, readGameToJoin } from './join';
+import { joinGame, readGameToJoin } from './join';
 import { listOpenGames } from './open-games';
 
 export const gamesFeature: Feature = {
@@ -19,7 +19,6 @@ export const gamesFeature: Feature = {
     route(gameRoutes.read, ({ actor, params, query }) =>
       readGameToJoin(services, actor, { ...params, ...query }),
     );
-    route(gameRoutes.preview, ({ params, query }) => previewGame(services, { ...params, ...query }));
     route(gameRoutes.join, ({ actor, params, body }) =>
       write(services, async (tx) =>
         shownTo(actor, await joinGame(tx, actor, { ...params, code: body.invite_code })),
@@ -31,8 +30,8 @@ export const gamesFeature: Feature = {
     route(gameRoutes.removePlayer, ({ actor, params }) =>
       change(actor, params.id, { remove_ids: [params.user_id] }),
     );
-    route(gameRoutes.partners, async ({ actor }) => ({
-      items: await recentPartners(services, actor.id),
+    route(gameRoutes.partners, async ({ actor, query }) => ({
+      items: await recentPartners(services, actor.id, query.also),
       next_cursor: null,
     }));
   },

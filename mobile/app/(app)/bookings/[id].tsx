@@ -3,6 +3,6 @@ import type { ReactElement } from 'react';
 import { BookingScreen } from '@/bookings';
 
 export default function BookingRoute(): ReactElement {
-  const params = useLocalSearchParams<{ id: string; cancel?: string }>();
-  return <BookingScreen id={params.id} cancel={params.cancel === '1'} />;
+  const { id, ...params } = useLocalSearchParams<{ id: string }>();
+  return <BookingScreen id={id} params={params} />;
 }

@@ -1,100 +1,73 @@
-import { type Booking, bookingRoutes, openingDateOf } from '@sports-complex/contract';
+import { type Booking, bookingAsOf } from '@sports-complex/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { call, useNow, useWrite } from '@/api';
-import { useTimetable } from '@/availability';
-import { Badge, Card, Chip, ChipRow, Text } from '@/components/ui';
-import { useComplex, useMoney } from '@/complex';
+import { View } from 'react-native';
+import { useNow } from '@/api';
+import { useCatalog } from '@/complex';
+import { Badge, Card, Chip, ChipRow, Icon, Pressable, Text } from '@/components/ui';
+import { whenText } from '@/games';
 import { useMe } from '@/session';
-import { canMove, canRecordResult, isUpcoming, nextOccurrence } from '../booking-options';
-import { cancelTermsText, paymentText, shareText, statusText, whenText } from '../booking-text';
-import { openConfirm } from '../hooks';
-import { saveCalendarFile } from '../save-calendar-file';
-import { shareAsText } from '../share-as-text';
-import { useCancelPrompt } from '../useCancelPrompt';
+import { isUpcoming } from '../booking-options';
+import { companyText, paymentText, rivalOf, statusText } from '../booking-text';
+import { useBookingActions } from '../useBookingActions';
 import { HoldActions } from './HoldActions';
 import { PlaceHeading } from './PlaceHeading';
 
 const TONES = { held: 'gold', confirmed: 'success', completed: 'neutral', cancelled: 'danger' } as const;
 
-export function BookingCard({ booking }: { booking: Booking }): ReactElement {
-  const { id, resource_type, match_id } = booking;
-  const timetable = useTimetable();
-  const { calendar } = timetable;
-  const complexName = useComplex().name;
-  const money = useMoney();
+/** Opens the booking's page, and has the commonest things to do at hand. */
+export function BookingCard({ booking: saved }: { booking: Booking }): ReactElement {
+  const { calendar, currency } = useCatalog();
   const me = useMe();
   const now = useNow();
-  const askToCancel = useCancelPrompt(booking);
-  const addToCalendar = useWrite(
-    () => call(bookingRoutes.calendarFile, { params: { id } }).then(saveCalendarFile),
-    {},
-  );
+  const booking = bookingAsOf(saved, now);
+  const { result, share, again, move, quit } = useBookingActions(booking);
   const upcoming = isUpcoming(booking, now);
-  const isOn = upcoming && booking.status === 'confirmed';
-  const again = upcoming ? null : nextOccurrence(timetable, booking, now);
-  const payment =
-    booking.user_id === me.id
-      ? `${money(booking.price_cents)} · ${paymentText(booking)}`
-      : 'Your opponent pays';
-
-  function move(): void {
-    const params = { move: id, date: openingDateOf(timetable, booking.starts_at) };
-    router.push({ pathname: resource_type === 'court' ? '/move' : '/kiosks', params });
-  }
+  const actions = (upcoming ? [result || share, move, quit] : [result, again]).filter(
+    (action) => action !== false,
+  );
+  const rival = rivalOf(booking, me.id);
+  const company = rival
+    ? `Challenge against ${rival}`
+    : companyText(upcoming ? booking : { ...booking, open_spots: 0 }, me.id);
 
   return (
     <Card>
-      <PlaceHeading
-        type={resource_type}
-        name={booking.resource_name}
-        muted={!upcoming}
-        aside={<Badge label={statusText(booking)} tone={TONES[booking.status]} />}
+      <Pressable
+        role="button"
+        onPress={() => router.push(`/bookings/${booking.id}`)}
+        className="active:opacity-70"
       >
-        <Text variant="small" weight="semibold" tabular>
-          {whenText(calendar, booking, now)}
-        </Text>
-        <Text variant="small" tone="muted">
-          {payment}
-        </Text>
-      </PlaceHeading>
-      {booking.guests.length > 0 && (
-        <Text variant="small" tone="muted">
-          With {booking.guests.join(', ')}
-        </Text>
-      )}
-      {isOn && me.role !== 'staff' && (
-        <Text variant="small" tone="muted">
-          {cancelTermsText(calendar, booking.starts_at, now)}
-        </Text>
-      )}
-      {booking.hold_expires_at ? (
-        <HoldActions id={id} expiresAt={booking.hold_expires_at} />
-      ) : (
+        <PlaceHeading
+          type={booking.resource_type}
+          name={booking.resource_name}
+          muted={!upcoming}
+          aside={<Badge label={statusText(booking)} tone={TONES[booking.status]} />}
+        >
+          <View className="flex-row items-center gap-2">
+            <View className="flex-1 gap-0.5">
+              <Text variant="small" weight="semibold" tabular>
+                {whenText(calendar, booking, now)}
+              </Text>
+              {company ? (
+                <Text variant="small" tone="muted">
+                  {company}
+                </Text>
+              ) : null}
+              <Text variant="small" tone="muted">
+                {paymentText(booking, me.id, currency)}
+              </Text>
+            </View>
+            <Icon name="chevron-forward" size={18} tone="muted" />
+          </View>
+        </PlaceHeading>
+      </Pressable>
+      <HoldActions booking={booking} />
+      {actions.length > 0 && (
         <ChipRow wrap>
-          {canRecordResult(booking, now) && (
-            <Chip
-              label="Record result"
-              variant="tint"
-              writes
-              onPress={() => router.push(`/matches/new?booking_id=${id}`)}
-            />
-          )}
-          {match_id && <Chip label="See result" onPress={() => router.push(`/matches/${match_id}`)} />}
-          {again && <Chip label="Book again" variant="tint" writes onPress={() => openConfirm(again)} />}
-          {canMove(booking, me, now) && <Chip label="Move" variant="tint" writes onPress={move} />}
-          {isOn && (
-            <>
-              <Chip
-                label="Calendar"
-                accessibilityLabel="Add to calendar"
-                writes
-                onPress={() => addToCalendar.mutate(undefined)}
-              />
-              <Chip label="Share" onPress={() => shareAsText(shareText(calendar, booking, complexName))} />
-              <Chip label="Cancel" accessibilityLabel="Cancel booking" writes onPress={askToCancel} />
-            </>
-          )}
+          {actions.map(({ icon, ...action }) => (
+            <Chip key={action.label} {...action} variant={icon ? 'tint' : 'plain'} />
+          ))}
         </ChipRow>
       )}
     </Card>

@@ -1,135 +1,165 @@
-import { type Place, openingDateOf, place as placeSchema, priceOf } from '@sports-complex/contract';
+import {
+  type Booking,
+  type Resource,
+  contains,
+  isLengthening,
+  whyNotAllowed,
+} from '@sports-complex/contract';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
-import { errorMessage, isApiError, useNow } from '@/api';
-import { freeLengths, stateOfPlace, useGrid, useTimetable } from '@/availability';
-import { Button, Card, EmptyState, Notice, Screen, Text, useDiscardPrompt } from '@/components/ui';
-import { useComplex, useMoney } from '@/complex';
+import type { ReactElement } from 'react';
+import { errorMessage, useNow } from '@/api';
+import { useCatalog } from '@/complex';
+import {
+  Button,
+  EmptyState,
+  Notice,
+  QueryState,
+  Screen,
+  Section,
+  Text,
+  useDiscardPrompt,
+} from '@/components/ui';
+import { GuestFields, LineUpFields, ShareLine, namedGuests, useLineUp } from '@/games';
 import { remember, usePreferences } from '@/lib/preferences';
-import { useIsStaff } from '@/session';
-import { cancelTermsText, fullWhenText } from '../booking-text';
+import { useMe } from '@/session';
+import { offeredTermsText } from '../booking-text';
 import { useBooking } from '../hooks';
-import { useSubmitBooking } from '../useSubmitBooking';
-import { GuestFields } from './GuestFields';
+import { type ConfirmLink, readConfirmLink } from '../links';
+import { type Order, useOrder } from '../useOrder';
+import { CourtField } from './CourtField';
 import { LengthField } from './LengthField';
-import { LimitWarning } from './LimitWarning';
+import { MoveNotice } from './MoveNotice';
+import { OrderSummary } from './OrderSummary';
+import { OrderWarnings } from './OrderWarnings';
 import { PaymentField } from './PaymentField';
 import { PlaceGone } from './PlaceGone';
-import { PlaceHeading, Price } from './PlaceHeading';
+import { SuspendedNotice } from './SuspendedNotice';
 
-function NoSuchPlace(): ReactElement {
+function SendBar({ order }: { order: Order }): ReactElement {
+  const { place, moving, refusal, phase, quote } = order;
+  const catalog = useCatalog();
+  const me = useMe();
+  const now = useNow();
+  const extending = moving !== undefined && isLengthening(moving, place);
+  const denial = moving && whyNotAllowed(extending ? 'lengthen' : 'move', moving, me, now);
+  const isUnchanged =
+    moving?.resource_id === place.resource_id && contains(moving, place) && contains(place, moving);
+  const obstacle =
+    denial?.message ??
+    (refusal && "This time isn't free. See above.") ??
+    (isUnchanged ? 'This is your booking as it is.' : null);
+  const hasTerms = me.role !== 'staff' && !extending;
+  const note =
+    obstacle ??
+    (hasTerms && offeredTermsText(catalog, place.starts_at, now, moving && Date.parse(moving.created_at)));
   return (
-    <Screen title="Confirm booking" backTo="/courts">
+    <>
+      {order.error && <Notice tone="danger" message={errorMessage(order.error)} />}
+      {note && (
+        <Text variant="small" tone="muted" className="text-center">
+          {note}
+        </Text>
+      )}
+      <Button
+        label={phase === 'unanswered' ? 'Try again' : order.labelFor(quote.price_cents)}
+        writes
+        disabled={obstacle !== null}
+        loading={phase === 'sending'}
+        onPress={() => order.send(place, quote.price_cents)}
+      />
+    </>
+  );
+}
+
+type Props = { link: ConfirmLink; linkedResource: Resource; moving?: Booking };
+
+function Confirm({ link, linkedResource, moving }: Props): ReactElement {
+  const { resource_id, starts_at, ends_at } = link;
+  const me = useMe();
+  const pay_method = usePreferences((preferences) => preferences.payMethod);
+  // Someone who has asked to be deleted appears in nobody else's game.
+  const takesPlayers = linkedResource.type === 'court' && !me.deletion_requested;
+  const lineUp = useLineUp(linkedResource.sport, {
+    player_ids: takesPlayers ? link.player_ids.filter((id) => id !== me.id) : [],
+    guests: link.guests,
+    open_spots: 0,
+    open_note: '',
+  });
+  const guests = namedGuests(lineUp.value);
+  const order = useOrder({ resource_id, starts_at, ends_at }, linkedResource, moving, {
+    ...lineUp.value,
+    guests,
+    pay_method,
+    paid_by: pay_method === 'app' ? 'credit' : undefined,
+  });
+  const { place, resource, quote, refusal } = order;
+  const hasTypedText = guests.some((name) => !link.guests.includes(name)) || lineUp.value.open_note !== '';
+  useDiscardPrompt(hasTypedText && order.phase === 'choosing');
+
+  return (
+    <Screen
+      title={order.title}
+      backTo={resource.sport ? '/courts' : '/kiosks'}
+      footer={<SendBar order={order} />}
+    >
+      <OrderSummary resource={resource} place={place} quote={quote} />
+      {refusal && <PlaceGone order={order} refusal={refusal} wasOffered={!link.again} />}
+      {order.moving && <MoveNotice moving={order.moving} place={place} priceCents={quote.price_cents} />}
+      {resource.type === 'court' && (
+        <>
+          {!refusal && !order.error && order.phase === 'choosing' && <OrderWarnings order={order} />}
+          {!refusal && <CourtField order={order} sport={resource.sport} />}
+          <LengthField order={order} court={resource} />
+        </>
+      )}
+      {!moving && (
+        <>
+          {takesPlayers ? (
+            <Section title="Players">
+              <LineUpFields editor={lineUp} ownerId={me.id} />
+              <ShareLine lineUp={lineUp.value} priceCents={quote.price_cents} />
+            </Section>
+          ) : (
+            <GuestFields
+              guests={lineUp.value.guests}
+              onChange={(names) => lineUp.change({ guests: names })}
+            />
+          )}
+          <PaymentField
+            value={pay_method}
+            priceCents={quote.price_cents}
+            onChange={(payMethod) => remember({ payMethod })}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export function ConfirmScreen({ params }: { params: object }): ReactElement {
+  const link = readConfirmLink(params);
+  const linkedResource = useCatalog().resources.get(link?.resource_id ?? '');
+  const moved = useBooking(link?.move);
+  const { suspended } = useMe();
+  if (link && linkedResource && !suspended && (!link.move || moved.data))
+    return (
+      <Confirm key={JSON.stringify(link)} link={link} linkedResource={linkedResource} moving={moved.data} />
+    );
+
+  function whyNot(): ReactElement {
+    if (suspended) return <SuspendedNotice />;
+    if (linkedResource) return <QueryState query={moved}>{() => null}</QueryState>;
+    return (
       <EmptyState
         icon="grid-outline"
         title="That slot is no longer offered"
         action={{ label: 'Find a court', onPress: () => router.dismissTo('/courts') }}
       />
-    </Screen>
-  );
-}
-
-function Confirm({ linked, movedId }: { linked: Place; movedId?: string }): ReactElement {
-  const { courts, kiosks } = useComplex();
-  const timetable = useTimetable();
-  const money = useMoney();
-  const payMethod = usePreferences((preferences) => preferences.payMethod);
-  const [place, setPlace] = useState(linked);
-  const [guests, setGuests] = useState<string[]>([]);
-  const moving = useBooking(movedId).data;
-  const asker = { now: useNow(), asStaff: useIsStaff(), moving };
-  const court = courts.find(({ id }) => id === place.resource_id);
-  const resource = court ?? kiosks.find(({ id }) => id === place.resource_id);
-  const resource_type = court ? 'court' : 'kiosk';
-  const { data: grid, dataUpdatedAt } = useGrid(resource_type, openingDateOf(timetable, place.starts_at));
-  const submit = useSubmitBooking(movedId);
-
-  // Until the reply is known, what took the slot may be this very booking.
-  const replyLost = isApiError(submit.error) && submit.error.status === 0;
-  const awaitingReply = submit.isPending || submit.isSuccess || replyLost;
-  const named = guests.map((name) => name.trim()).filter(Boolean);
-  useDiscardPrompt(named.length > 0 && !awaitingReply);
-  if (!resource) return <NoSuchPlace />;
-
-  const lostRace = isApiError(submit.error, 'slot_taken');
-  const stateInGrid = grid && !awaitingReply ? stateOfPlace(grid, place, asker) : 'free';
-  const state = lostRace && dataUpdatedAt <= submit.submittedAt ? 'taken' : stateInGrid;
-  const lengths =
-    grid && court && freeLengths(grid, place, awaitingReply ? { ...asker, moving: place } : asker);
-  const price = money(priceOf(resource, place));
-  const verb = movedId ? 'Move' : court ? 'Book' : 'Reserve';
-
-  function choose(chosen: Place): void {
-    if (submit.isPending || submit.isSuccess) return;
-    submit.reset();
-    setPlace(chosen);
+    );
   }
-  function send(chosen: Place): void {
-    setPlace(chosen);
-    submit.mutate({ ...chosen, resource_type, pay_method: payMethod, guests: named });
-  }
-
   return (
-    <Screen
-      title={movedId ? 'Move booking' : 'Confirm booking'}
-      backTo={court ? '/courts' : '/kiosks'}
-      footer={
-        <>
-          {submit.error && !lostRace && <Notice tone="danger" message={errorMessage(submit.error)} />}
-          {(state !== 'free' || !asker.asStaff) && (
-            <Text variant="small" tone="muted" className="text-center">
-              {state === 'free'
-                ? cancelTermsText(timetable.calendar, place.starts_at, asker.now)
-                : "This slot isn't free. See above."}
-            </Text>
-          )}
-          <Button
-            label={replyLost ? 'Try again' : `${verb} · ${price}`}
-            writes
-            disabled={state !== 'free'}
-            loading={submit.isPending || submit.isSuccess}
-            onPress={() => send(place)}
-          />
-        </>
-      }
-    >
-      <Card>
-        <PlaceHeading type={resource_type} name={resource.name} aside={<Price>{price}</Price>}>
-          <Text variant="small" tone="muted" tabular>
-            {fullWhenText(timetable.calendar, place, asker.now)}
-          </Text>
-        </PlaceHeading>
-      </Card>
-      {state !== 'free' && (
-        <PlaceGone place={place} state={state} movedId={movedId} verb={verb} onTake={send} />
-      )}
-      {court && !movedId && state === 'free' && submit.isIdle && <LimitWarning />}
-      {lengths && <LengthField place={place} free={lengths} onChange={choose} />}
-      {moving && (
-        <Notice
-          title={`Instead of ${moving.resource_name}`}
-          message={`${fullWhenText(timetable.calendar, moving, asker.now)}. You keep it if the move fails.${moving.payment_status === 'paid' ? ' Any difference in price is settled with your credit.' : ''}`}
-        />
-      )}
-      {!movedId && (
-        <>
-          <GuestFields guests={guests} onChange={setGuests} />
-          <PaymentField
-            value={payMethod}
-            priceCents={priceOf(resource, place)}
-            onChange={(chosen) => remember({ payMethod: chosen })}
-          />
-        </>
-      )}
+    <Screen title={link?.move ? 'Move booking' : 'Confirm booking'} backTo="/courts">
+      {whyNot()}
     </Screen>
-  );
-}
-
-export function ConfirmScreen({ params }: { params: { move?: string } }): ReactElement {
-  const linked = placeSchema.safeParse(params).data;
-  return linked ? (
-    <Confirm key={JSON.stringify(linked)} linked={linked} movedId={params.move} />
-  ) : (
-    <NoSuchPlace />
   );
 }

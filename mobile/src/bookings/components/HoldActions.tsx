@@ -1,59 +1,54 @@
-import { type PaymentOutcome, bookingRoutes, paymentRoutes } from '@sports-complex/contract';
+import { type Booking, isAllowed } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
-import { call, useNow, useWrite } from '@/api';
-import { Button, ChipRow, Notice, toast } from '@/components/ui';
+import { useNow } from '@/api';
+import { useMoney } from '@/complex';
+import { Button, ChipRow, Notice } from '@/components/ui';
+import { PayButton } from '@/money';
+import { useMe } from '@/session';
 import { countdownText } from '../booking-text';
+import { useCancelBooking, useSwitchToDesk } from '../hooks';
 
-const CHOICES = [
-  {
-    label: 'Pay now',
-    variant: 'primary',
-    done: 'Paid from your credit',
-    send: (id: string) => call(paymentRoutes.pay, { body: { booking_id: id } }),
-  },
-  {
-    label: 'Pay at the desk',
-    variant: 'secondary',
-    done: 'Confirmed, to pay at the desk',
-    send: (id: string) => call(bookingRoutes.update, { params: { id }, body: { pay_method: 'desk' } }),
-  },
-  {
-    label: 'Drop',
-    variant: 'danger',
-    done: 'Hold dropped',
-    send: (id: string) => call(bookingRoutes.cancel, { params: { id } }),
-  },
-] as const;
-
-export function HoldActions({ id, expiresAt }: { id: string; expiresAt: string }): ReactElement {
+function Hold({ booking, expiresAt }: { booking: Booking; expiresAt: string }): ReactElement {
   const now = useNow(1000);
-  const choose = useWrite(
-    async ({ send }: (typeof CHOICES)[number]): Promise<PaymentOutcome['message']> => {
-      const reply = await send(id);
-      return reply.status === 'pending' ? reply.message : undefined;
-    },
-    { outdates: ['bookings', 'me'], onSuccess: (whyUnpaid, { done }) => whyUnpaid ?? toast.success(done) },
-  );
+  const me = useMe();
+  const money = useMoney();
+  const switchToDesk = useSwitchToDesk(booking.id);
+  const drop = useCancelBooking(booking);
+  const title = `Held for ${countdownText(expiresAt, now)}`;
+  if (!isAllowed('confirm', booking, me, now))
+    return <Notice title={title} message="It is not booked until it is paid." />;
+
+  const message =
+    me.credit_cents < booking.due_cents
+      ? `You have ${money(me.credit_cents)} of credit and this costs ${money(booking.due_cents)}. Ask the desk to add credit, or pay at the desk.`
+      : 'Pay before then, or the slot is freed.';
+  const choice = { writes: true, size: 'small', disabled: switchToDesk.isPending || drop.isPending } as const;
   return (
     <>
-      <Notice
-        title={`Held for ${countdownText(expiresAt, now)}`}
-        message={choose.data ?? 'Pay before then, or the slot is freed.'}
-      />
+      <Notice title={title} message={message} />
       <ChipRow wrap>
-        {CHOICES.map((choice) => (
-          <Button
-            key={choice.label}
-            writes
-            size="small"
-            label={choice.label}
-            variant={choice.variant}
-            disabled={choose.isPending}
-            loading={choose.isPending && choose.variables === choice}
-            onPress={() => choose.mutate(choice)}
-          />
-        ))}
+        {isAllowed('pay', booking, me, now) && (
+          <PayButton size="small" bill={{ booking_id: booking.id }} amountCents={booking.due_cents} />
+        )}
+        <Button
+          {...choice}
+          label="Pay at the desk"
+          variant="secondary"
+          loading={switchToDesk.isPending}
+          onPress={() => switchToDesk.mutate()}
+        />
+        <Button
+          {...choice}
+          label="Drop"
+          variant="danger"
+          loading={drop.isPending}
+          onPress={() => drop.mutate()}
+        />
       </ChipRow>
     </>
   );
+}
+
+export function HoldActions({ booking }: { booking: Booking }): ReactElement | null {
+  return booking.hold_expires_at ? <Hold booking={booking} expiresAt={booking.hold_expires_at} /> : null;
 }

@@ -1,31 +1,45 @@
-import { type Place, formatLength, minutesIn } from '@sports-complex/contract';
+import {
+  type Court,
+  MINUTE,
+  formatLength,
+  lengthsOf,
+  minutesIn,
+  openingDateOf,
+  toInstant,
+} from '@sports-complex/contract';
 import type { ReactElement } from 'react';
-import { ChoiceField, Section, Segmented } from '@/components/ui';
+import { View } from 'react-native';
+import { useCatalog } from '@/complex';
+import { Chip, Section } from '@/components/ui';
+import type { Order } from '../useOrder';
 
-/** More than this many don't fit side by side on a small phone. */
-const MAX_SEGMENTS = 3;
-
-type Props = { place: Place; free: Place[]; onChange: (place: Place) => void };
-
-/** Shown only where there is a choice. A chosen length that has just been taken stays, greyed out. */
-export function LengthField({ place, free, onChange }: Props): ReactElement | null {
-  const freeEnds = free.map(({ ends_at }) => ends_at);
-  const options = [...new Set([...freeEnds, place.ends_at])].sort().map((ends_at) => ({
-    value: ends_at,
-    label: formatLength(minutesIn({ ...place, ends_at })),
-    disabled: !freeEnds.includes(ends_at),
-  }));
-  if (options.length < 2) return null;
-  const choice = {
-    label: 'Length',
-    options,
-    value: place.ends_at,
-    onChange: (ends_at: string) => onChange({ ...place, ends_at }),
-  };
-  if (options.length > MAX_SEGMENTS) return <ChoiceField {...choice} />;
+/** Shown only where there is a choice. A length that doesn't fit is greyed out. */
+export function LengthField({ order, court }: { order: Order; court: Court }): ReactElement | null {
+  const catalog = useCatalog();
+  const { place } = order;
+  const chosen = minutesIn(place);
+  const lengths = new Set([...lengthsOf(catalog, court, openingDateOf(catalog, place.starts_at)), chosen]);
+  const options = [...lengths]
+    .sort((a, b) => a - b)
+    .map((minutes) => {
+      const resized = { ...place, ends_at: toInstant(Date.parse(place.starts_at) + minutes * MINUTE) };
+      return { minutes, resized, fits: order.priceIfFree(resized) !== null };
+    });
+  if (!options.some(({ minutes, fits }) => fits && minutes !== chosen)) return null;
   return (
     <Section title="Length">
-      <Segmented {...choice} />
+      <View role="radiogroup" aria-label="Length" className="flex-row flex-wrap gap-2">
+        {options.map(({ minutes, resized, fits }) => (
+          <Chip
+            key={minutes}
+            role="radio"
+            label={formatLength(minutes)}
+            selected={minutes === chosen}
+            disabled={!fits}
+            onPress={() => order.choose(resized)}
+          />
+        ))}
+      </View>
     </Section>
   );
 }

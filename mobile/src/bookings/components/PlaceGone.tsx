@@ -1,24 +1,18 @@
-import { contains } from '@sports-complex/contract';
-import { useQuery } from '@tanstack/react-query';
+import { overlaps } from '@sports-complex/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { sharesSlot } from '@/availability';
 import { Button, Notice, Skeleton } from '@/components/ui';
-import { fetchUpcoming, useUpcomingBookings } from '../hooks';
+import { useLatestUpcoming, useUpcomingBookings } from '../hooks';
 import { Alternatives, type AlternativesProps } from './Alternatives';
 
-export function PlaceGone({ movedId, ...props }: AlternativesProps & { movedId?: string }): ReactElement {
-  const { place } = props;
+export function PlaceGone(props: AlternativesProps): ReactElement {
+  const { place, moving } = props.order;
   // The grid doesn't say who took a slot, and hears of it before the player's saved list does.
-  const latest = useQuery({
-    queryKey: ['bookings', 'at', place],
-    queryFn: fetchUpcoming,
-    staleTime: 0,
-    gcTime: 0,
-  });
+  const latest = useLatestUpcoming(place);
   const saved = useUpcomingBookings();
   const own = (latest.data ?? saved)?.find(
-    (booking) => sharesSlot(booking, place) && (booking.id !== movedId || contains(booking, place)),
+    (booking) =>
+      booking.resource_id === place.resource_id && overlaps(booking, place) && booking.id !== moving?.id,
   );
 
   if (own) {

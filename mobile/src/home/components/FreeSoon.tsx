@@ -1,24 +1,52 @@
-import { SPORT_NAMES, bookingRoutes } from '@sports-complex/contract';
-import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { call } from '@/api';
+import { SPORT_NAMES, type Suggestions, overlaps } from '@sports-complex/contract';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { useNow } from '@/api';
 import { OfferRow, useFreshOffers } from '@/availability';
-import { openConfirm } from '@/bookings';
-import { QueryState, Section, Skeleton } from '@/components/ui';
+import { companyText, openConfirm, openConfirmAgain, useSuggestions } from '@/bookings';
+import { useCalendar, useMoney } from '@/complex';
+import { ListRow, QueryState, Section, Skeleton } from '@/components/ui';
+import { whenText } from '@/games';
+import { useMe } from '@/session';
 
-export function FreeSoon(): ReactNode {
-  const query = useQuery({
-    queryKey: ['bookings', 'suggestions'],
-    queryFn: () => call(bookingRoutes.suggestions),
-  });
-  const { data, refetch } = query;
-  const offers = useFreshOffers(data?.items, refetch);
-  if (data && offers.length === 0) return null;
+function UsualGame({ game }: { game: NonNullable<Suggestions['usual']> }): ReactElement {
+  const company = companyText({ players: game.players, guests: [], open_spots: 0 }, useMe().id);
+  const price = useMoney()(game.price_cents);
   return (
-    <Section title={data?.sport ? `Free soon · ${SPORT_NAMES[data.sport]}` : 'Free soon'}>
-      <QueryState query={query} skeleton={<Skeleton className="h-14" />}>
-        {() => <OfferRow offers={offers} onPick={(offer) => openConfirm(offer)} />}
-      </QueryState>
+    <Section title="Play again">
+      <ListRow
+        variant="outline"
+        icon="repeat-outline"
+        title={whenText(useCalendar(), game, useNow())}
+        subtitle={[game.resource_name, price, company].filter(Boolean).join(' · ')}
+        onPress={() =>
+          openConfirmAgain(
+            game,
+            game.players.map(({ id }) => id),
+          )
+        }
+      />
     </Section>
+  );
+}
+
+/** The member's usual game, and a few more free times. None clashes with a game of theirs. */
+export function FreeSoon(): ReactNode {
+  const query = useSuggestions();
+  const { data, refetch } = query;
+  const all = useMemo(() => data && [...(data.usual ? [data.usual] : []), ...data.items], [data]);
+  const fresh = useFreshOffers(all, refetch);
+  const usual = data?.usual && fresh.includes(data.usual) ? data.usual : null;
+  const offers = fresh.filter((offer) => !usual || !overlaps(usual, offer));
+  return (
+    <>
+      {usual && <UsualGame game={usual} />}
+      {(!data || offers.length > 0) && (
+        <Section title={data?.sport ? `Free soon · ${SPORT_NAMES[data.sport]}` : 'Free soon'}>
+          <QueryState query={query} skeleton={<Skeleton className="h-14" />}>
+            {() => <OfferRow offers={offers} onPick={(offer) => openConfirm(offer)} />}
+          </QueryState>
+        </Section>
+      )}
+    </>
   );
 }

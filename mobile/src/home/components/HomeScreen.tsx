@@ -1,22 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { invalidateAll } from '@/api';
-import { NO_BOOKINGS, useBookings, useUpcomingBookings } from '@/bookings';
+import { NoBookings, useBookings, useUpcomingBookings } from '@/bookings';
 import { OpenChallenges } from '@/challenges';
-import {
-  Button,
-  EmptyState,
-  Icon,
-  IconButton,
-  QueryState,
-  Screen,
-  SkeletonList,
-  Text,
-} from '@/components/ui';
+import { Button, Icon, IconButton, Pressable, QueryState, Screen, SkeletonList, Text } from '@/components/ui';
 import { useComplex } from '@/complex';
 import { LatestEvents } from '@/events';
+import { OpenGames } from '@/games';
 import { ResultsToConfirm } from '@/matches';
+import { OwedCard } from '@/money';
 import { InboxButton } from '@/notifications';
 import { FreeSoon } from './FreeSoon';
 import { NextBooking } from './NextBooking';
@@ -76,10 +69,12 @@ export function HomeScreen(): ReactElement {
         />
       </View>
       <QueryState query={bookings} skeleton={<SkeletonList rows={1} />}>
-        {() => upcoming?.length === 0 && <EmptyState {...NO_BOOKINGS} />}
+        {() => upcoming?.length === 0 && <NoBookings />}
       </QueryState>
+      <OwedCard />
       <ResultsToConfirm />
       <OpenChallenges />
+      <OpenGames busy={upcoming?.filter(({ sport }) => sport !== null)} />
       <LatestEvents />
     </Screen>
   );

@@ -1,0 +1,11 @@
+export { GameBanner } from './components/GameBanner';
+export { GuestFields } from './components/GuestFields';
+export { JoinScreen } from './components/JoinScreen';
+export { LineUpFields } from './components/LineUpFields';
+export { OpenGames } from './components/OpenGames';
+export { PlayersSheet } from './components/PlayersSheet';
+export { OpenSeat, Seat } from './components/Seat';
+export { ShareLine } from './components/ShareLine';
+export { namedGuests } from './line-up-changes';
+export { useLineUp } from './useLineUp';
+export { dayText, shortNameOf, whenText } from './wording';
