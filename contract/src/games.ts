@@ -59,6 +59,7 @@ export const gameRoutes = defineRoutes({
     method: 'POST',
     path: '/bookings/:id/join',
     summary: "Take an open spot, or join with the game's link",
+    social: true,
     params: byId,
     body: z.object({ invite_code: inviteCode.nullish() }),
     reply: booking,

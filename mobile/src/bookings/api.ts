@@ -40,9 +40,10 @@ export function fetchCalendarFile(id: string): Promise<{ filename: string; ics: 
 }
 
 export async function createBooking(body: NewBooking): Promise<Booking> {
-  const booking = await call(bookingRoutes.create, { body });
+  const send = (): Promise<Booking> => call(bookingRoutes.create, { body, headers: {} });
+  const booking = await send();
   // A retry can find that its first try went through, and has since lapsed or been cancelled.
-  return booking.status === 'cancelled' ? call(bookingRoutes.create, { body }) : booking;
+  return booking.status === 'cancelled' ? send() : booking;
 }
 
 export function changeBooking(id: string, body: BookingChanges): Promise<Booking> {

@@ -65,7 +65,8 @@ export async function cancelBookings(
     }),
   );
   if (!quiet) await notify(tx, notices);
-  await vacate(tx, bookings, by);
+  if (reason !== 'hold_lapsed') await vacate(tx, bookings, by);
+  else for (const hold of bookings) await vacate(tx, [hold], hold.user_id);
   return refunds;
 }
 

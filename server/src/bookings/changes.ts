@@ -88,7 +88,7 @@ export function authorOf(
   return { author: player?.name ?? 'The desk', named_user_ids: player ? [player.id] : [] };
 }
 
-/** Tells grids and watchers that bookings have left these places. */
+/** Tells grids and watchers that bookings have left these places. Whoever gave them up isn't told that they are free. */
 export async function vacate(tx: Write, places: Place[], by: string | null): Promise<void> {
   await fireWatches(tx, await announceVacated(tx, places), by);
 }

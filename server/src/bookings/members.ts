@@ -23,7 +23,7 @@ export async function takeOutOfGames(tx: Write, userIds: string[], by: string | 
   });
   const calledOff = upcoming.filter(({ user_id, opponent_id }) => isOut(user_id) || isOut(opponent_id));
   const goingOn = upcoming.filter((booking) => !calledOff.includes(booking));
-  for (const userId of userIds) await removeWatchesOf(tx, userId);
+  await removeWatchesOf(tx, ...userIds);
   await cancelBookings(tx, calledOff, { by, reason: 'staff' });
 
   const departures = goingOn.flatMap((booking) =>
@@ -53,11 +53,15 @@ export async function takeOutOfGames(tx: Write, userIds: string[], by: string | 
 
 /** For a member with nothing upcoming. The games that they played stay, with no name or link to the account. */
 export async function forgetBookingsOf(tx: Write, userId: string): Promise<void> {
-  await takeOutOfGames(tx, [userId], null);
   // As a guest they still count, so that the others' shares stay as they were.
   await sql`
     with gone as (delete from booking_players where user_id = ${userId} returning booking_id)
     update bookings set guests = guests || ${DELETED_PLAYER_NAME}::text from gone where id = booking_id`.execute(
+    tx.db,
+  );
+  await sql`
+    delete from bookings
+    where user_id = ${userId} and status = 'cancelled' and not exists (select from booking_players where booking_id = id)`.execute(
     tx.db,
   );
   await tx.db
