@@ -31,7 +31,7 @@ export function useJoin(address: GameAddress): UseMutationResult<Booking, Error,
 }
 
 /** Recent partners and friends, after those of `alsoIds` who can be added to a game. */
-export function usePartners(alsoIds: string[]): Player[] | undefined {
+export function usePartners(alsoIds: string[] = []): Player[] | undefined {
   return useQuery({ queryKey: ['friends', 'partners', alsoIds], queryFn: () => fetchPartners(alsoIds) }).data;
 }
 

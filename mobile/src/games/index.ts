@@ -6,6 +6,7 @@ export { OpenGames } from './components/OpenGames';
 export { PlayersSheet } from './components/PlayersSheet';
 export { OpenSeat, Seat } from './components/Seat';
 export { ShareLine } from './components/ShareLine';
+export { useOpenGames, usePartners } from './hooks';
 export { namedGuests } from './line-up-changes';
 export { useLineUp } from './useLineUp';
 export { dayText, shortNameOf, whenText } from './wording';

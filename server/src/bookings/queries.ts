@@ -24,8 +24,7 @@ const SEATED = sql<Seated[]>`(
   ) as seat,
   lateral (select id, name, photo_url, phone, hidden, suspended, entry from users where id = seat.user_id offset 0) as member)`;
 
-// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Inferred.
-export function selectBookings(db: Db) {
+function selectBookings(db: Db) {
   return db
     .selectFrom('bookings')
     .selectAll('bookings')

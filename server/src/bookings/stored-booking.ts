@@ -16,7 +16,7 @@ import type { Tables } from '../db/schema';
 import type { Entry } from '../db/tables/bookings';
 import { bookingBalance } from '../payments';
 
-export type BookingColumns = Omit<Selectable<Tables['bookings']>, 'payment_status'>;
+export type BookingColumns = Selectable<Tables['bookings']>;
 
 /** A member in a booking. */
 export type Seated = Player & {

@@ -20,7 +20,6 @@ type BookingsTable = Place &
     /** A later deadline than the notice gives: the minutes to undo, or the deadline before a staff move. */
     grace_until: string | null;
     pay_method: PayMethod;
-    payment_status?: string;
     price_cents: number;
     price_set_by_staff: Generated<boolean>;
     hold_expires_at: string | null;
