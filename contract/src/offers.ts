@@ -33,7 +33,12 @@ export type OfferFilter = {
   moving?: Moving;
 };
 
-type OfferSearch = OfferFilter & { date: string; now: number };
+type OfferSearch = OfferFilter & {
+  date: string;
+  now: number;
+  /** Also lists the starts that are refused only for the gap that they leave, to explain them. */
+  despiteGaps?: boolean;
+};
 
 /** A grid of 40 courts has a thousand offers, so what they share is worked out once. */
 const tariffOn = perDay((catalog: Catalog, date) => {
@@ -84,7 +89,7 @@ function offersOf(catalog: Catalog, occupied: Occupied, resource: Resource, sear
     if (start <= now) continue;
     for (const minutes of lengths) {
       const fit = fitOf(start, minutes);
-      if (fit.obstacle) continue;
+      if (fit.obstacle && !(fit.obstacle === 'gap' && search.despiteGaps)) continue;
       const end = start + minutes * MINUTE;
       const price_cents = costOf(rates.get(resource.id) ?? [], { from: start, to: end }, catalog.currency);
       if (price_cents > MAX_AMOUNT_CENTS) continue;

@@ -43,13 +43,11 @@ const rulerOn = perDay((timetable: Timetable, date) => {
   return { opens, closes, step: (hoursOn(timetable, date)?.slot_minutes ?? 60) * MINUTE };
 });
 
-export type Fit =
-  | { obstacle: 'closing' | 'taken' | 'gap' }
-  | {
-      obstacle: null;
-      /** The time beside the game that is then too short for another. */
-      wasted_minutes: number;
-    };
+type Fit = {
+  obstacle: 'closing' | 'taken' | 'gap' | null;
+  /** The time beside the game that is then too short for another. */
+  wasted_minutes?: number;
+};
 
 /** How a game that starts on a slot, at a time in milliseconds, would lie in a court's day. */
 export function fitterOf(

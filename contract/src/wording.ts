@@ -51,3 +51,25 @@ export function formatLength(minutes: number): string {
 export function formatChoices(choices: readonly string[]): string {
   return [choices.slice(0, -1).join(', '), choices.at(-1)].filter(Boolean).join(' or ');
 }
+
+/** "30 min", "1 h", "1 h 30": for a chip or a cell. */
+export function formatShortLength(minutes: number): string {
+  if (minutes < 60) return `${minutes} min`;
+  return `${Math.floor(minutes / 60)} h ${minutes % 60 || ''}`.trim();
+}
+
+export const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+
+/** "Every day", "Mon–Fri", "Mon, Wed, Fri–Sun" */
+export function formatWeekdays(weekdays: readonly number[]): string {
+  const names = WEEK_FROM_MONDAY.map((day) =>
+    weekdays.includes(day) ? WEEKDAY_NAMES[day]?.slice(0, 3) : null,
+  );
+  if (!names.includes(null)) return 'Every day';
+  const runs: string[][] = [[]];
+  for (const name of names) {
+    if (name) runs.at(-1)?.push(name);
+    else runs.push([]);
+  }
+  return runs.flatMap((run) => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run)).join(', ');
+}

@@ -12,7 +12,6 @@ export const LOOKS = {
   free: { box: 'border border-primary-outline bg-white', ink: 'text-primary', type: PRICE, tone: 'primary' },
   held: { box: 'bg-gold-soft', ink: 'text-gold-ink', type: STATE, tone: 'warning' },
   booked: { box: 'bg-taken', ink: 'text-muted', type: STATE, tone: 'muted' },
-  tinted: { box: 'bg-primary-tint', ink: 'text-primary', type: STATE, tone: 'primary' },
   filled: { box: 'bg-primary', ink: 'text-white', type: STATE, tone: 'inverse' },
   blocked: {
     box: 'border border-dashed border-muted bg-field',
@@ -20,10 +19,10 @@ export const LOOKS = {
     type: 'font-body-semibold text-[12px] leading-[16px]',
     tone: 'muted',
   },
-  past: {
+  idle: {
     box: 'border border-line bg-white',
     ink: 'text-muted',
-    type: 'font-body text-[13px] leading-[19px]',
+    type: 'font-body text-[12px] leading-[16px]',
     tone: 'muted',
   },
 } satisfies Record<string, { box: string; ink: string; type: string; tone: Tone }>;
@@ -33,34 +32,37 @@ export const DETAIL_TYPE = 'font-body text-[12px] leading-[16px]';
 
 /** Only plain values, so that a cell is redrawn only when what it shows changes. */
 export type CellView = {
+  /** The index of its first slot. */
+  row: number;
+  /** How many slots it covers. */
+  rows: number;
   look: keyof typeof LOOKS;
   text: string;
   /** A second, smaller line. */
   detail?: string;
   icon?: IconName;
-  /** For screen readers, after the column's name and the time. */
+  /** For screen readers. */
   label: string;
   disabled?: boolean;
 };
 
 export type CellFaceProps = CellView & {
-  column: number;
-  row: number;
   width: number;
   /** Each new number above zero highlights the cell for a moment. */
   highlight: number;
-  onPress: (column: number, row: number) => void;
+  onPress: (row: number) => void;
 };
 
-export function frameOf({
-  column,
-  row,
-  width,
-}: CellFaceProps): Record<'left' | 'top' | 'width' | 'height', number> {
-  return { left: column * width, top: row * ROW_HEIGHT, width: width - GAP, height: ROW_HEIGHT - GAP };
+export function frameOf({ row, rows, width }: CellFaceProps): Record<'top' | 'width' | 'height', number> {
+  return { top: row * ROW_HEIGHT, width: width - GAP, height: rows * ROW_HEIGHT - GAP };
 }
 
-/** A block's reason may take the line that a detail would. */
-export function linesOf({ look, detail }: CellView): number {
-  return look === 'blocked' && !detail ? 2 : 1;
+/** A block's reason may take the line that a detail would, and more in a tall cell. */
+export function linesOf({ look, detail, rows }: CellView): number {
+  return (look === 'blocked' || look === 'idle') && (rows > 1 || !detail) ? 2 : 1;
+}
+
+/** A cell this tall may be partly out of view, so its words go at its top. */
+export function isTall({ rows }: CellView): boolean {
+  return rows > 3;
 }

@@ -1,8 +1,10 @@
 import {
   type CourtGrid,
   type DayState,
+  type Grid,
   type KioskGrid,
   type Offer,
+  type OfferFilter,
   type Place,
   type ResourceType,
   type Sport,
@@ -12,12 +14,12 @@ import {
   slotsOn,
   dayStateOf,
 } from '@sports-complex/contract';
-import { type UseQueryResult, useQueries, useQuery } from '@tanstack/react-query';
+import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useNow } from '@/api';
 import { useCatalog } from '@/complex';
 import { onServerMessage } from '@/realtime';
-import { type GridOf, fetchNearby, gridQuery } from './api';
+import { type GridKind, type GridOf, fetchNearby, gridQuery } from './api';
 import { keepGridsLive } from './live-grids';
 import { sharesSlot } from './slot-state';
 
@@ -27,7 +29,7 @@ export function useTimetable(): Timetable {
   return useCatalog();
 }
 
-export function useGrid<T extends ResourceType>(type: T, date: string): UseQueryResult<GridOf<T>> {
+export function useGrid<T extends GridKind>(type: T, date: string): UseQueryResult<GridOf<T>> {
   return useQuery(gridQuery(type, date));
 }
 
@@ -61,26 +63,12 @@ export function useShownDate(type: ResourceType, linked?: string): [string, (dat
   return [date, setPicked];
 }
 
-type DayStates = Record<string, DayState>;
-
-/**
- * Loads every day's grid once the shown one is in, its neighbours first, and keeps them live.
- * That makes a change of day instant, and tells which days are full.
- */
-export function useDayStates(type: ResourceType, shown: string, sport?: Sport | null): DayStates {
-  const now = useNow();
+/** Loads a day's grid and keeps it live. That makes a change to it instant, and tells whether it is full. */
+export function useDayState(kind: GridKind, date: string, filter: OfferFilter, enabled: boolean): DayState {
   const catalog = useCatalog();
-  const [firstShown] = useState(shown);
-  const distance = (date: string): number => Math.abs(Date.parse(date) - Date.parse(firstShown));
-  const nearestFirst = [...useBookableDates()].sort((a, b) => distance(a) - distance(b));
-  const { isSuccess } = useGrid(type, shown);
-  return useQueries({
-    queries: nearestFirst.map((date) => ({ ...gridQuery(type, date), enabled: isSuccess })),
-    combine: (grids): DayStates =>
-      Object.fromEntries(
-        grids.flatMap(({ data }) => (data ? [[data.date, dayStateOf(catalog, data, now, { sport })]] : [])),
-      ),
-  });
+  const now = useNow();
+  const select = (grid: Grid): DayState => dayStateOf(catalog, grid, now, filter);
+  return useQuery({ ...gridQuery(kind, date), enabled, select }).data ?? 'open';
 }
 
 /** Looks offers up again when one of them is taken or starts, or when staff change courts or hours. */

@@ -1,8 +1,13 @@
+export { gridQuery } from './api';
+export { type CellView, MAX_GRID_FONT_SCALE } from './cell-view';
 export { DateStrip } from './components/DateStrip';
+export type { ColumnView } from './components/GridColumn';
+export { GridScroller } from './components/GridScroller';
 export { GridSkeleton } from './components/GridSkeleton';
 export { OfferRow } from './components/OfferRow';
-export type { CellView } from './cell-view';
+export type { GridScrollerHandle } from './components/scroller-props';
 export { SlotGrid } from './components/SlotGrid';
+export { END_PADDING, TIME_COLUMN_WIDTH } from './grid-window';
 export {
   useCourtGrid,
   useFreshOffers,
@@ -13,7 +18,13 @@ export {
   useTimetable,
 } from './hooks';
 export { type PlaceState, blockReasonAt, freeLengths, placeAt, sharesSlot, stateOfPlace } from './slot-state';
-export { MAX_GRID_FONT_SCALE } from './cell-view';
-export { GridScroller } from './components/GridScroller';
-export type { GridScrollerHandle } from './components/scroller-props';
-export { END_PADDING, TIME_COLUMN_WIDTH } from './grid-window';
+export {
+  type DayPart,
+  type TimeRange,
+  formatHour,
+  formatRange,
+  partsOfDay,
+  partsOn,
+  slotsInRange,
+  widestRange,
+} from './time-range';

@@ -33,7 +33,7 @@ export function ComplexProvider({ complex, children }: { complex: Complex; child
 
 function useLoaded(): Loaded {
   const loaded = use(ComplexContext);
-  if (!loaded) throw new Error('The complex is known only to signed-in screens');
+  if (!loaded) throw new Error('The complex is known only under a ComplexProvider');
   return loaded;
 }
 

@@ -7,3 +7,4 @@ export {
   useMoney,
   useToday,
 } from './context';
+export { type PriceGroup, describeRowTime, nameCourts, priceGroupsOf } from './price-groups';

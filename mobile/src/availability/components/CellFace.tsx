@@ -1,6 +1,6 @@
 import { type ReactElement, memo, useEffect, useState } from 'react';
-import { Animated, Pressable, StyleSheet, Text, View } from 'react-native';
-import { Icon } from '@/components/ui';
+import { Animated, StyleSheet, Text, View } from 'react-native';
+import { Icon, Pressable } from '@/components/ui';
 import { colors } from '@/theme';
 import {
   CELL_BOX,
@@ -9,6 +9,7 @@ import {
   LOOKS,
   MAX_GRID_FONT_SCALE,
   frameOf,
+  isTall,
   linesOf,
 } from '../cell-view';
 
@@ -36,9 +37,9 @@ export const CellFace = memo(function CellFace(cell: CellFaceProps) {
       role="button"
       aria-label={cell.label}
       disabled={cell.disabled}
-      onPress={() => cell.onPress(cell.column, cell.row)}
+      onPress={() => cell.onPress(cell.row)}
       style={frameOf(cell)}
-      className={`items-center justify-center overflow-hidden ${CELL_BOX} ${box}`}
+      className={`items-center overflow-hidden ${isTall(cell) ? 'pt-3' : 'justify-center'} ${CELL_BOX} ${box}`}
     >
       {cell.highlight > 0 && <Highlight key={cell.highlight} />}
       <View className="max-w-full flex-row items-center gap-1">

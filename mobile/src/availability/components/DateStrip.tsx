@@ -1,16 +1,13 @@
-import {
-  type DayState,
-  type ResourceType,
-  type Sport,
-  formatDate,
-  formatWeekday,
-} from '@sports-complex/contract';
+import { type DayState, type Sport, formatDate, formatWeekday } from '@sports-complex/contract';
 import { type ReactElement, memo, useEffect, useRef, useState } from 'react';
-import { Pressable, ScrollView } from 'react-native';
-import { Text } from '@/components/ui';
+import { type NativeScrollEvent, ScrollView } from 'react-native';
+import { Pressable, Text } from '@/components/ui';
 import { useToday } from '@/complex';
-import { useBookableDates, useDayStates } from '../hooks';
+import type { GridKind } from '../api';
+import { useBookableDates, useDayState, useGrid } from '../hooks';
 
+/** A complex may sell a year ahead, so days are drawn and loaded this many at a time. */
+const BATCH = 15;
 const DAY_WIDTH = 56;
 const GAP = 6;
 const MARGIN = 20;
@@ -22,15 +19,30 @@ const MARKS: Record<DayState, string | null> = {
   closed: 'Closed',
 };
 
-type DayProps = {
+/** A day is full when no game of this kind fits. */
+type Wanted = { sport?: Sport | null; minutes?: number | null; covered?: boolean };
+
+type DayProps = Wanted & {
+  type: GridKind;
   date: string;
   isToday: boolean;
-  mark: string | null;
+  loads: boolean;
   selected: boolean;
   onPick: (date: string) => void;
 };
 
-const Day = memo(function Day({ date, isToday, mark, selected, onPick }: DayProps) {
+const Day = memo(function Day({
+  type,
+  date,
+  isToday,
+  loads,
+  selected,
+  onPick,
+  sport,
+  minutes,
+  covered,
+}: DayProps) {
+  const mark = MARKS[useDayState(type, date, { sport, minutes, covered }, loads)];
   const name = isToday ? 'Today' : formatWeekday(date);
   const day = Number(date.slice(8));
   return (
@@ -57,22 +69,29 @@ const Day = memo(function Day({ date, isToday, mark, selected, onPick }: DayProp
   );
 });
 
-type Props = {
+type Props = Wanted & {
   date: string;
   onChange: (date: string) => void;
   /** Whose grids say that a day is full. */
-  type?: ResourceType;
-  sport?: Sport | null;
+  type?: GridKind;
 };
 
 /** The bookable days, for a screen's dark header. */
-export function DateStrip({ date, onChange, type = 'court', sport }: Props): ReactElement {
+export function DateStrip({ date, onChange, type = 'court', ...wanted }: Props): ReactElement {
   const dates = useBookableDates();
   const today = useToday();
-  const states = useDayStates(type, date, sport);
+  // The other days wait for the one that is shown first.
+  const [hasFirst, setHasFirst] = useState(false);
+  if (useGrid(type, date).isSuccess && !hasFirst) setHasFirst(true);
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const index = dates.indexOf(date);
+
+  const [reach, setReach] = useState(BATCH);
+  const count = Math.max(reach, index + BATCH, Math.ceil(width / DAY_WIDTH) + 1);
+  function reachFurther({ contentOffset, contentSize }: NativeScrollEvent): void {
+    if (count < dates.length && contentOffset.x + 2 * width > contentSize.width) setReach(count + BATCH);
+  }
 
   useEffect(() => {
     const centre = MARGIN + index * (DAY_WIDTH + GAP) + DAY_WIDTH / 2;
@@ -87,15 +106,19 @@ export function DateStrip({ date, onChange, type = 'court', sport }: Props): Rea
       aria-label="Day"
       showsHorizontalScrollIndicator={false}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      scrollEventThrottle={200}
+      onScroll={({ nativeEvent }) => reachFurther(nativeEvent)}
       style={{ marginHorizontal: -MARGIN, flexGrow: 0 }}
       contentContainerStyle={{ gap: GAP, paddingHorizontal: MARGIN }}
     >
-      {dates.map((day) => (
+      {dates.slice(0, count).map((day) => (
         <Day
           key={day}
           date={day}
           isToday={day === today}
-          mark={MARKS[states[day] ?? 'open']}
+          type={type}
+          {...wanted}
+          loads={hasFirst}
           selected={day === date}
           onPick={onChange}
         />

@@ -1,7 +1,7 @@
-import { type Offer, formatWeekday } from '@sports-complex/contract';
+import { type Offer, daysBetween, formatDate, formatWeekday } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Pressable, Text } from '@/components/ui';
 import { useCalendar, useMoney, useToday } from '@/complex';
 
 type Props = {
@@ -18,7 +18,8 @@ export function OfferRow({ offers, onPick }: Props): ReactElement {
     <View className="flex-row gap-2">
       {offers.map((offer) => {
         const date = calendar.dateOf(offer.starts_at);
-        const day = date === today ? 'Today' : formatWeekday(date);
+        const format = daysBetween(today, date) < 7 ? formatWeekday : formatDate;
+        const day = date === today ? 'Today' : format(date);
         const when = `${day} ${calendar.timeOf(offer.starts_at)}`;
         return (
           <Pressable

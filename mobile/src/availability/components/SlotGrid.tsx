@@ -4,6 +4,7 @@ import {
   type ReactNode,
   memo,
   useCallback,
+  useDeferredValue,
   useLayoutEffect,
   useRef,
   useState,
@@ -11,21 +12,11 @@ import {
 import { View, useWindowDimensions } from 'react-native';
 import { useNow } from '@/api';
 import { Text } from '@/components/ui';
-import { type CellView, MAX_GRID_FONT_SCALE } from '../cell-view';
-import {
-  END_PADDING,
-  type Offset,
-  ROW_HEIGHT,
-  type Size,
-  anchorAt,
-  cellsInWindow,
-  columnWidthFor,
-} from '../grid-window';
+import { MAX_GRID_FONT_SCALE } from '../cell-view';
+import { END_PADDING, type Offset, ROW_HEIGHT, columnWidthFor, placeInWindow } from '../grid-window';
 import { useOpeningScroll } from '../useOpeningScroll';
+import { type ColumnView, GridColumn } from './GridColumn';
 import { GridScroller } from './GridScroller';
-import { SlotCell } from './SlotCell';
-
-type Column = { id: string; name: string };
 
 const ColumnHeading = memo(function ColumnHeading({
   name,
@@ -37,7 +28,7 @@ const ColumnHeading = memo(function ColumnHeading({
   width: number;
 }) {
   return (
-    <View style={{ width }} className="items-center justify-end pb-2 pr-1.5 pt-1">
+    <View style={{ width }} className="items-center pb-2 pr-1.5 pt-1">
       <Text
         variant="small"
         weight="bold"
@@ -52,8 +43,9 @@ const ColumnHeading = memo(function ColumnHeading({
           variant="caption"
           tone="muted"
           tabular
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+          className="text-center"
         >
           {caption}
         </Text>
@@ -72,67 +64,61 @@ const RowHeading = memo(function RowHeading({ time }: { time: string }) {
   );
 });
 
-type Props<C extends Column> = {
+type Props = {
   label: string;
-  columns: C[];
+  columns: { id: string; name: string; caption?: string }[];
   slots: Slot[];
-  captionOf?: (column: C) => string;
-  /** Called only for cells in or near view. `row` is the index in `slots`. */
-  cellAt: (column: C, slot: Slot, row: number) => CellView;
-  onPress: (column: C, slot: Slot, row: number) => void;
+  /** The characters that a cell must have room for. */
+  longestText: number;
+  /** Called only for columns in or near view. */
+  viewOf: (id: string) => ColumnView;
+  onPress: (id: string, row: number) => void;
   /** Scrolls with the rows, under the last one. */
   footer?: ReactNode;
 };
 
 /** Columns by slots, filling its parent. It scrolls both ways under pinned names and times, and opens at the current slot. */
-export function SlotGrid<C extends Column>({
+export function SlotGrid({
   label,
   columns,
   slots,
-  captionOf,
-  cellAt,
+  longestText,
+  viewOf,
   onPress,
   footer,
-}: Props<C>): ReactElement {
+}: Props): ReactElement {
   const now = useNow();
   const screen = useWindowDimensions();
-  const [measured, setMeasured] = useState<Size>();
-  const viewport = measured ?? screen;
-  const columnWidth = columnWidthFor(viewport.width, columns.length);
-  const openingY =
-    ROW_HEIGHT *
-    Math.max(
-      0,
-      slots.findIndex(({ ends_at }) => Date.parse(ends_at) > now),
-    );
+  const [measured, setMeasured] = useState<number>();
+  const viewportWidth = measured ?? screen.width;
+  const columnWidth = columnWidthFor(viewportWidth, columns.length, longestText);
+  const currentRow = slots.findIndex(({ ends_at }) => Date.parse(ends_at) > now);
+  const openingY = ROW_HEIGHT * Math.max(0, currentRow);
 
   const offset = useRef<Offset>({ x: 0, y: openingY });
-  const [anchor, setAnchor] = useState(() => anchorAt({ x: 0, y: openingY }, columnWidth));
+  const [first, setFirst] = useState(0);
   function follow(moved: Partial<Offset>): void {
     offset.current = { ...offset.current, ...moved };
-    const next = anchorAt(offset.current, columnWidth);
-    if (next.row !== anchor.row || next.column !== anchor.column) setAnchor(next);
+    setFirst(Math.floor(offset.current.x / columnWidth));
   }
-
   const scroller = useOpeningScroll(slots, openingY, offset);
 
   // Cells get one lasting handler, or each would be redrawn with every change to any of them.
-  const latest = useRef({ columns, slots, onPress });
+  const latest = useRef(onPress);
   useLayoutEffect(() => {
-    latest.current = { columns, slots, onPress };
+    latest.current = onPress;
   });
-  const press = useCallback((columnIndex: number, row: number) => {
-    const column = latest.current.columns[columnIndex];
-    const slot = latest.current.slots[row];
-    if (column && slot) latest.current.onPress(column, slot, row);
-  }, []);
+  const press = useCallback((id: string, row: number) => latest.current(id, row), []);
 
-  const cells = cellsInWindow(anchor, viewport, { columns: columns.length, rows: slots.length, columnWidth });
+  // Columns out of view catch up once those in view are drawn.
+  const laterViewOf = useDeferredValue<Props['viewOf'] | null>(viewOf, null);
+  const sources = { in_view: viewOf, near: laterViewOf, away: null };
+
   return (
     // A hidden tab measures zero, which says nothing about the room that it will have.
     <View
       className="flex-1"
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(layout)}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(layout.width)}
     >
       <GridScroller
         label={label}
@@ -140,35 +126,28 @@ export function SlotGrid<C extends Column>({
         ref={scroller}
         openingY={openingY}
         onScroll={follow}
-        heading={columns.map((column) => (
-          <ColumnHeading
-            key={column.id}
-            name={column.name}
-            caption={captionOf?.(column)}
-            width={columnWidth}
-          />
+        heading={columns.map(({ id, name, caption }) => (
+          <ColumnHeading key={id} name={name} caption={caption} width={columnWidth} />
         ))}
         times={slots.map(({ time }, row) => (
           <RowHeading key={row} time={time} />
         ))}
-        footer={footer && <View style={{ width: viewport.width - END_PADDING }}>{footer}</View>}
+        footer={footer && <View style={{ width: viewportWidth - END_PADDING }}>{footer}</View>}
       >
-        {cells.map(({ column: columnIndex, row }) => {
-          const column = columns[columnIndex];
-          const slot = slots[row];
-          if (!column || !slot) return null;
-          const view = cellAt(column, slot, row);
+        {columns.map(({ id }, index) => {
+          const source =
+            sources[placeInWindow(index, { first, viewportWidth, columnWidth, columns: columns.length })];
           return (
-            <SlotCell
-              key={`${column.id} ${row}`}
-              startsAt={slot.starts_at}
-              {...view}
-              label={`${column.name}, ${slot.time}, ${view.label}`}
-              column={columnIndex}
-              row={row}
-              width={columnWidth}
-              onPress={press}
-            />
+            source && (
+              <GridColumn
+                key={id}
+                id={id}
+                left={index * columnWidth}
+                width={columnWidth}
+                viewOf={source}
+                onPress={press}
+              />
+            )
           );
         })}
       </GridScroller>

@@ -1,75 +1,50 @@
-import { SPORT_NAMES, type Sport } from '@sports-complex/contract';
-import { type ReactElement, useState } from 'react';
-import { Button, Chip, ChipRow, ChoiceField, Sheet } from '@/components/ui';
-import { useComplex } from '@/complex';
-import { remember } from '@/lib/preferences';
-import { type TimeRange, formatHour, formatRange, partsOfDay, widestRange } from '../time-range';
+import { SPORT_NAMES, formatShortLength } from '@sports-complex/contract';
+import { type ReactElement, memo, useState } from 'react';
+import { View } from 'react-native';
+import { formatRange } from '@/availability';
+import { Chip, ChipRow } from '@/components/ui';
+import type { FilterOptions, Filters } from '../filters';
+import { FilterSheet } from './FilterSheet';
 
-function hoursFrom(first: number, last: number): { value: string; label: string }[] {
-  return Array.from({ length: last - first + 1 }, (_, index) => ({
-    value: String(first + index),
-    label: formatHour(first + index),
-  }));
-}
+type Props = { filters: Filters; options: FilterOptions; onChange(changes: Partial<Filters>): void };
 
-type Props = { sports: Sport[]; sport: Sport | null; range: TimeRange | null };
-
-export function CourtFilters({ sports, sport, range }: Props): ReactElement {
-  const widest = widestRange(useComplex().hours);
+function FilterBar({ filters, options, onChange }: Props): ReactElement {
   const [open, setOpen] = useState(false);
-  const { from, to } = range ?? widest;
-  const close = (): void => setOpen(false);
-
-  function pick(chosen: TimeRange | null): void {
-    remember({ range: chosen });
-    close();
-  }
+  const { sport, range, minutes, covered } = filters;
+  const inForce = [minutes && formatShortLength(minutes), range && formatRange(range), covered && 'Covered'];
+  const [first = formatRange(null), ...others] = inForce.filter((words) => typeof words === 'string');
 
   return (
-    <>
-      <ChipRow className="px-5 py-3">
-        <Chip
-          label={formatRange(range)}
-          accessibilityLabel={`Time range: ${formatRange(range)}`}
-          icon="options-outline"
-          variant="tint"
-          onPress={() => setOpen(true)}
-        />
-        <Chip label="All" selected={sport === null} onPress={() => remember({ sport: null })} />
-        {sports.map((option) => (
-          <Chip
-            key={option}
-            label={SPORT_NAMES[option]}
-            selected={sport === option}
-            onPress={() => remember({ sport: option })}
-          />
-        ))}
-      </ChipRow>
-      <Sheet
-        open={open}
-        title="Time range"
-        onClose={close}
-        footer={<Button label="Show these times" onPress={close} />}
-      >
-        <ChipRow wrap>
-          <Chip label="Any time" variant="tint" onPress={() => pick(null)} />
-          {partsOfDay(widest).map((part) => (
-            <Chip key={part.name} label={part.name} variant="tint" onPress={() => pick(part.range)} />
+    <View className="flex-row items-center gap-2 pr-5">
+      <View className="flex-1">
+        <ChipRow className="py-3 pl-5">
+          {options.sports.map((option) => (
+            <Chip
+              key={option ?? 'all'}
+              label={option ? SPORT_NAMES[option] : 'All'}
+              selected={sport === option}
+              // Each sport starts from its own usual length.
+              onPress={() => option !== sport && onChange({ sport: option, minutes: null })}
+            />
           ))}
         </ChipRow>
-        <ChoiceField
-          label="From"
-          options={hoursFrom(widest.from, widest.to - 1)}
-          value={String(from)}
-          onChange={(hour) => remember({ range: { from: Number(hour), to: Math.max(to, Number(hour) + 1) } })}
-        />
-        <ChoiceField
-          label="Until"
-          options={hoursFrom(from + 1, widest.to)}
-          value={String(to)}
-          onChange={(hour) => remember({ range: { from, to: Number(hour) } })}
-        />
-      </Sheet>
-    </>
+      </View>
+      <Chip
+        label={others.length > 0 ? `${first} +${others.length}` : first}
+        accessibilityLabel={`Filters: ${[first, ...others].join(', ')}`}
+        icon="options-outline"
+        variant="tint"
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <FilterSheet filters={filters} options={options} onChange={onChange} onClose={() => setOpen(false)} />
+      )}
+    </View>
   );
 }
+
+/** The filters are worked out anew for each day, and nearly always come out the same. */
+export const CourtFilters = memo(
+  FilterBar,
+  (before, after) => before.onChange === after.onChange && JSON.stringify(before) === JSON.stringify(after),
+);

@@ -1,83 +1,98 @@
 import {
+  type Booking,
+  type Catalog,
+  type Court,
   type CourtGrid,
   type NewWatch,
   type Slot,
-  contains,
-  minutesIn,
-  priceOf,
+  formatShortLength,
+  lengthsOf,
+  resourcesFor,
 } from '@sports-complex/contract';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useNow } from '@/api';
-import { SlotGrid, freeLengths, placeAt, sharesSlot } from '@/availability';
+import { type ColumnView, SlotGrid } from '@/availability';
 import { openConfirm, useUpcomingBookings } from '@/bookings';
-import { Sheet, Text } from '@/components/ui';
-import { useMoney } from '@/complex';
-import { useIsStaff } from '@/session';
-import { WatchChoice, useWatches } from '@/watches';
-import { playerCell } from '../player-cell';
+import { Text } from '@/components/ui';
+import { useCatalog, useMoney } from '@/complex';
+import { useMe } from '@/session';
+import { useWatches } from '@/watches';
+import { type GridScene, courtCells } from '../court-cells';
+import type { Filters } from '../filters';
 
-type Column = CourtGrid['courts'][number];
+/** The dearest hour, doubled: as long a price as a cell is likely to hold. */
+function highPrice({ courts, prices }: Catalog): number {
+  return 2 * Math.max(0, ...[...courts, ...prices].map(({ price_per_hour_cents }) => price_per_hour_cents));
+}
 
-type Props = { grid: CourtGrid; columns: Column[]; slots: Slot[]; movedId?: string };
+function columnView(scene: GridScene, id: string): ColumnView {
+  const { grid, slots } = scene;
+  const court = grid.courts.find((other) => other.id === id);
+  const first = grid.slots.findIndex((slot) => slot === slots[0]);
+  return {
+    cells: court ? courtCells(scene, court).map(({ offer, booking, span, ...view }) => view) : [],
+    statuses: court?.statuses.slice(first, first + slots.length) ?? [],
+    startsAt: slots[0]?.starts_at ?? '',
+  };
+}
 
-export function PlayerGrid({ grid, columns, slots, movedId }: Props): ReactElement {
-  const now = useNow();
-  const asStaff = useIsStaff();
+type Props = {
+  grid: CourtGrid;
+  slots: Slot[];
+  filters: Filters;
+  moving?: Booking;
+  onWatch(wanted: NewWatch): void;
+};
+
+export function PlayerGrid({ grid, slots, filters, moving, onWatch }: Props): ReactElement {
+  const catalog = useCatalog();
   const money = useMoney();
+  const now = useNow();
   const upcoming = useUpcomingBookings();
   const watches = useWatches();
-  const [wanted, setWanted] = useState<NewWatch>();
-  const close = (): void => setWanted(undefined);
+  const mayBook = !useMe().suspended;
+  const { minutes } = filters;
+  const bookings = [...(moving ? [moving] : []), ...(upcoming ?? [])];
+  const scene = { catalog, grid, slots, now, minutes, bookings, watches, moving, mayBook };
 
-  function factsAt(court: Column, slot: Slot): Parameters<typeof playerCell>[2] {
-    return {
-      status: court.statuses[grid.slots.indexOf(slot)],
-      price: money(priceOf(court, slot)),
-      own: upcoming?.find((booking) => sharesSlot(booking, placeAt(court.id, slot))),
-      watching: watches.some((watch) => watch.sport === court.sport && contains(watch, slot)),
-      now,
-      asStaff,
-    };
+  /** What the prices under it are for. */
+  function captionOf(court: Court): string {
+    const length = minutes ?? court.lengths_minutes?.[0];
+    const hasOneRate = !catalog.prices.some(({ court_ids }) => court_ids.includes(court.id));
+    const rate = hasOneRate && `${money(court.price_per_hour_cents)} / h`;
+    return [length ? formatShortLength(length) : rate, court.covered && 'Covered'].filter(Boolean).join('\n');
   }
+  const columns = resourcesFor(catalog, filters)
+    .filter((court) => court.type === 'court')
+    .filter((court) => !minutes || lengthsOf(catalog, court, grid.date).includes(minutes))
+    .map((court) => ({ id: court.id, name: court.name, caption: captionOf(court) }));
 
-  /** A moved booking keeps its length where that is free. */
-  function book(court: Column, slot: Slot): void {
-    const place = placeAt(court.id, slot);
-    const moving = upcoming?.find(({ id }) => id === movedId);
-    const sameLength =
-      moving &&
-      freeLengths(grid, place, { now, asStaff, moving }).find(
-        (free) => minutesIn(free) === minutesIn(moving),
-      );
-    openConfirm(sameLength ?? place, movedId);
-  }
-
-  function open(court: Column, slot: Slot): void {
-    const { status, own } = factsAt(court, slot);
-    if (status === 'free' || (own && own.id === movedId)) book(court, slot);
-    else if (own) router.push(`/bookings/${own.id}`);
-    else setWanted({ sport: court.sport, starts_at: slot.starts_at, ends_at: slot.ends_at });
+  function open(id: string, row: number): void {
+    const court = grid.courts.find((other) => other.id === id);
+    const cell = court && courtCells(scene, court).find((other) => other.row === row);
+    if (!cell) return;
+    if (cell.offer) openConfirm(cell.offer, moving?.id);
+    else if (cell.booking) router.push(`/bookings/${cell.booking.id}`);
+    else onWatch({ sport: court.sport, ...cell.span, minutes });
   }
 
   return (
-    <>
-      <SlotGrid
-        label="Courts by time"
-        columns={columns}
-        slots={slots}
-        captionOf={(court) => `${money(court.price_per_hour_cents)} / h`}
-        cellAt={(court, slot) => playerCell(grid, placeAt(court.id, slot), factsAt(court, slot))}
-        onPress={open}
-        footer={
+    <SlotGrid
+      label="Courts by time"
+      columns={columns}
+      slots={slots}
+      longestText={moving ? 'Same price '.length : money(highPrice(catalog)).length}
+      viewOf={(id) => columnView(scene, id)}
+      onPress={open}
+      footer={
+        mayBook &&
+        !moving && (
           <Text variant="small" tone="muted" className="px-5 py-3">
             Tap a booked slot to hear if it frees up
           </Text>
-        }
-      />
-      <Sheet open={wanted !== undefined} title="Watch this time" onClose={close}>
-        {wanted && <WatchChoice wanted={wanted} onDone={close} />}
-      </Sheet>
-    </>
+        )
+      }
+    />
   );
 }

@@ -1,67 +1,21 @@
-import { KIOSK_PERIODS, type KioskGrid, countOf, formatTimes } from '@sports-complex/contract';
+import { openSpan } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { useNow } from '@/api';
-import { DateStrip, placeAt, sharesSlot, useKioskGrid, useShownDate } from '@/availability';
-import { PlaceHeading, Price, openConfirm, useUpcomingBookings } from '@/bookings';
-import { Badge, Button, Card, EmptyState, LiveDot, QueryState, Screen, Text } from '@/components/ui';
-import { useCalendar, useMoney } from '@/complex';
-import { playerCell } from '@/courts';
+import { DateStrip, useKioskGrid, useShownDate } from '@/availability';
+import { useBooking } from '@/bookings';
+import { EmptyState, LiveDot, QueryState, Screen } from '@/components/ui';
+import { useCatalog } from '@/complex';
+import { SuspendedNotice } from '@/courts';
 import { useIsLive } from '@/realtime';
-import { useIsStaff } from '@/session';
-
-type CardProps = { grid: KioskGrid; kiosk: KioskGrid['kiosks'][number]; move?: string };
-
-function KioskCard({ grid, kiosk, move }: CardProps): ReactElement {
-  const calendar = useCalendar();
-  const price = useMoney()(kiosk.price_cents);
-  const viewer = { now: useNow(), asStaff: useIsStaff() };
-  const upcoming = useUpcomingBookings();
-  return (
-    <Card>
-      <PlaceHeading type="kiosk" name={kiosk.name} aside={<Price>{price}</Price>}>
-        <Text variant="small" tone="muted">
-          Up to {countOf(kiosk.capacity, 'person', 'people')}
-        </Text>
-      </PlaceHeading>
-      {grid.slots.map((slot, index) => {
-        const place = placeAt(kiosk.id, slot);
-        const own = upcoming?.find((booking) => sharesSlot(booking, place));
-        const { look, text } = playerCell(grid, place, {
-          ...viewer,
-          status: kiosk.statuses[index],
-          price,
-          own,
-        });
-        const period = KIOSK_PERIODS[index]?.name;
-        return (
-          <View key={slot.starts_at} className="min-h-11 flex-row items-center justify-between gap-3">
-            <Text tabular className="flex-1 capitalize">
-              {period} · {formatTimes(calendar, slot)}
-            </Text>
-            {look === 'free' ? (
-              <Button
-                label="Reserve"
-                accessibilityLabel={`Reserve ${kiosk.name}, ${period}`}
-                size="small"
-                variant="secondary"
-                writes
-                onPress={() => openConfirm(place, move)}
-              />
-            ) : (
-              <Badge label={text} tone={look === 'filled' ? 'primary' : 'neutral'} />
-            )}
-          </View>
-        );
-      })}
-    </Card>
-  );
-}
+import { useMe } from '@/session';
+import { KioskCard } from './KioskCard';
 
 export function KiosksScreen({ date: linkedDate, move }: { date?: string; move?: string }): ReactElement {
   const [date, setDate] = useShownDate('kiosk', linkedDate);
   const query = useKioskGrid(date);
-  const live = useIsLive();
+  const live = useIsLive() && !query.isError;
+  const moving = useBooking(move).data;
+  const { suspended } = useMe();
+  const whyNone = openSpan(useCatalog(), date) ? 'No kiosk period on this day' : 'Closed on this day';
   return (
     <Screen
       title={move ? 'Pick a new period' : 'Kiosks'}
@@ -69,6 +23,7 @@ export function KiosksScreen({ date: linkedDate, move }: { date?: string; move?:
       header={<DateStrip type="kiosk" date={date} onChange={setDate} />}
       onRefresh={query.refetch}
     >
+      {suspended && <SuspendedNotice />}
       <QueryState query={query}>
         {(grid) => {
           if (grid.kiosks.length === 0)
@@ -80,11 +35,11 @@ export function KiosksScreen({ date: linkedDate, move }: { date?: string; move?:
               />
             );
           if (grid.slots.length === 0)
-            return (
-              <EmptyState icon="flame-outline" title="Closed on this day" message="Pick another day above." />
-            );
+            return <EmptyState icon="flame-outline" title={whyNone} message="Pick another day above." />;
+          // Until the booking is known, a tap would make a second one.
+          if (move && !moving) return null;
           return grid.kiosks.map((kiosk) => (
-            <KioskCard key={kiosk.id} grid={grid} kiosk={kiosk} move={move} />
+            <KioskCard key={kiosk.id} grid={grid} kiosk={kiosk} moving={moving} />
           ));
         }}
       </QueryState>

@@ -1,48 +1,68 @@
 import {
+  type Catalog,
   type NewWatch,
-  SPORT_NAMES,
-  type Watch,
+  type Span,
   contains,
   formatSpan,
-  watchRoutes,
+  formatTimes,
+  openSpan,
+  openingDateOf,
+  overlaps,
 } from '@sports-complex/contract';
-import type { ReactElement } from 'react';
-import { call, useWrite } from '@/api';
-import { Button, ListRow, Text, toast } from '@/components/ui';
-import { useCalendar } from '@/complex';
-import { useWatches } from '../hooks';
+import { type ReactElement, useState } from 'react';
+import { type DayPart, partsOn } from '@/availability';
+import { Button, ChoiceField, ListRow, Text } from '@/components/ui';
+import { useCatalog } from '@/complex';
+import { useStartWatching, useStopWatching, useWatches } from '../hooks';
+import { watchTitle } from '../watch-text';
 
-/** Starts watching a time, or stops if it is watched already. */
-export function WatchChoice({ wanted, onDone }: { wanted: NewWatch; onDone(): void }): ReactElement {
-  const calendar = useCalendar();
-  const watch = useWatches().find((other) => other.sport === wanted.sport && contains(other, wanted));
-  const toggle = useWrite<unknown, Watch | undefined>(
-    (existing) =>
-      existing
-        ? call(watchRoutes.remove, { params: { id: existing.id } })
-        : call(watchRoutes.create, { body: wanted }),
-    {
-      outdates: ['watches'],
-      onSuccess(_, existing) {
-        toast.success(existing ? 'No longer watching' : "You'll hear if it frees up");
-        onDone();
-      },
-    },
+/** The wanted time, then the parts of its day that it lies in, then the whole day. */
+function reachesFrom(catalog: Catalog, { starts_at, ends_at }: Span): DayPart[] {
+  const wanted = { starts_at, ends_at };
+  const date = openingDateOf(catalog, starts_at);
+  const open = openSpan(catalog, date);
+  const parts = partsOn(catalog, date).filter((part) => overlaps(part, wanted));
+  const all = [
+    { ...wanted, name: formatTimes(catalog.calendar, wanted) },
+    ...parts.map((part) => ({ ...part, name: `All ${part.name.toLowerCase()}` })),
+    ...(open ? [{ ...open, name: 'All day' }] : []),
+  ];
+  return all.filter(
+    (reach, index) => all.findIndex((other) => contains(other, reach) && contains(reach, other)) === index,
   );
+}
+
+/** Starts watching a time or its whole evening, or stops if it is watched already. */
+export function WatchChoice({ wanted, onDone }: { wanted: NewWatch; onDone(): void }): ReactElement {
+  const catalog = useCatalog();
+  const reaches = reachesFrom(catalog, wanted);
+  const [picked, setPicked] = useState(0);
+  const { starts_at, ends_at } = reaches[picked] ?? wanted;
+  const chosen = { sport: wanted.sport, minutes: wanted.minutes, starts_at, ends_at };
+  const watch = useWatches().find((other) => other.sport === chosen.sport && contains(other, chosen));
+  const [start, stop] = [useStartWatching(onDone), useStopWatching(onDone)];
   return (
     <>
       <ListRow
         icon="notifications-outline"
-        title={SPORT_NAMES[wanted.sport]}
-        subtitle={formatSpan(calendar, watch ?? wanted)}
+        title={watchTitle(watch ?? chosen)}
+        subtitle={formatSpan(catalog.calendar, watch ?? chosen)}
       />
-      <Text tone="muted">You hear once, the moment that a court frees up in this time.</Text>
+      {reaches.length > 1 && (
+        <ChoiceField
+          label="When"
+          options={reaches.map(({ name }, value) => ({ value, label: name }))}
+          value={picked}
+          onChange={setPicked}
+        />
+      )}
+      <Text tone="muted">You hear once, the moment that there is room for a game in this time.</Text>
       <Button
         label={watch ? 'Stop watching' : 'Tell me if it frees up'}
         variant={watch ? 'secondary' : 'primary'}
         writes
-        loading={toggle.isPending}
-        onPress={() => toggle.mutate(watch)}
+        loading={start.isPending || stop.isPending}
+        onPress={() => (watch ? stop.mutate(watch.id) : start.mutate(chosen))}
       />
     </>
   );

@@ -1,16 +1,14 @@
-import { SPORT_NAMES, formatSpan, watchRoutes } from '@sports-complex/contract';
+import { formatSpan } from '@sports-complex/contract';
 import type { ReactNode } from 'react';
-import { call, useWrite } from '@/api';
 import { IconButton, ListRow, Section } from '@/components/ui';
 import { useCalendar } from '@/complex';
-import { useWatches } from '../hooks';
+import { useStopWatching, useWatches } from '../hooks';
+import { watchTitle } from '../watch-text';
 
 export function WatchList(): ReactNode {
   const calendar = useCalendar();
   const watches = useWatches();
-  const remove = useWrite((id: string) => call(watchRoutes.remove, { params: { id } }), {
-    outdates: ['watches'],
-  });
+  const remove = useStopWatching();
   if (watches.length === 0) return null;
   return (
     <Section title="Watching">
@@ -18,7 +16,7 @@ export function WatchList(): ReactNode {
         <ListRow
           key={watch.id}
           icon="notifications-outline"
-          title={SPORT_NAMES[watch.sport]}
+          title={watchTitle(watch)}
           subtitle={formatSpan(calendar, watch)}
           trailing={
             <IconButton

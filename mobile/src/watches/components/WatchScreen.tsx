@@ -5,7 +5,7 @@ import { EmptyState, Screen } from '@/components/ui';
 import { WatchChoice } from './WatchChoice';
 
 export function WatchScreen({ params }: { params: unknown }): ReactElement {
-  const wanted = newWatch.safeParse(params).data;
+  const wanted = newWatch.omit({ minutes: true }).safeParse(params).data;
   return (
     <Screen title="Watch a time" backTo="/courts">
       {wanted ? (

@@ -1,4 +1,12 @@
-import { type OpeningHours, type Slot, minutesOfDay } from '@sports-complex/contract';
+import {
+  type OpeningHours,
+  type Slot,
+  type Span,
+  type Timetable,
+  minutesOfDay,
+  openSpan,
+  slotsOn,
+} from '@sports-complex/contract';
 
 /** Whole hours of the opening day. They pass 24 where the complex closes after midnight. */
 export type TimeRange = { from: number; to: number };
@@ -36,4 +44,17 @@ export function slotsInRange(slots: Slot[], range: TimeRange | null): Slot[] {
     const hour = minutesOfDay(time) / 60 + (time < opens ? 24 : 0);
     return !range || (range.from <= hour && hour < range.to);
   });
+}
+
+export type DayPart = Span & { name: string };
+
+/** A day's morning, afternoon and evening, as far as it is open in them. */
+export function partsOn(timetable: Timetable, date: string): DayPart[] {
+  const slots = slotsOn(timetable, 'court', date);
+  const closing = openSpan(timetable, date)?.ends_at ?? '';
+  const starts = partsOfDay({ from: 0, to: 48 }).flatMap(({ name, range }) => {
+    const [first] = slotsInRange(slots, range);
+    return first ? { name, starts_at: first.starts_at } : [];
+  });
+  return starts.map((part, index) => ({ ...part, ends_at: starts[index + 1]?.starts_at ?? closing }));
 }

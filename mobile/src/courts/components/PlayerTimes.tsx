@@ -1,0 +1,28 @@
+import type { Booking, CourtGrid, NewWatch } from '@sports-complex/contract';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { openConfirm } from '@/bookings';
+import { useMe } from '@/session';
+import { useWatches } from '@/watches';
+import type { Filters } from '../filters';
+import { TimeList } from './TimeList';
+
+type Props = { grid: CourtGrid; filters: Filters; moving?: Booking; onWatch(wanted: NewWatch): void };
+
+export function PlayerTimes({ grid, filters, moving, onWatch }: Props): ReactElement {
+  const mayBook = !useMe().suspended;
+  return (
+    <ScrollView>
+      <View className="gap-5 px-5 pb-5 pt-1">
+        <TimeList
+          grid={grid}
+          filters={filters}
+          moving={moving}
+          watches={useWatches()}
+          onPick={mayBook ? (offer) => openConfirm(offer, moving?.id) : undefined}
+          onWatch={mayBook && !moving ? onWatch : undefined}
+        />
+      </View>
+    </ScrollView>
+  );
+}

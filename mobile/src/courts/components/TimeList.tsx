@@ -1,0 +1,113 @@
+import {
+  type Booking,
+  type CourtGrid,
+  type NewWatch,
+  SPORT_NAMES,
+  type Watch,
+  contains,
+} from '@sports-complex/contract';
+import type { ReactNode } from 'react';
+import { View, useWindowDimensions } from 'react-native';
+import { useNow } from '@/api';
+import { EmptyState, Section, Text } from '@/components/ui';
+import { useCatalog } from '@/complex';
+import { type Time, dayTimes } from '../day-times';
+import type { Filters } from '../filters';
+import { priceText } from '../price-text';
+import { type TILE_WIDTHS, TimeTile } from './TimeTile';
+
+const LIST_WIDTH = 600;
+const PAGE_MARGINS = 32;
+const MIN_TILE_WIDTH = 72;
+const CHARACTER_WIDTH = 8.5;
+
+function tilesPerRow(room: number, longestPrice: number): keyof typeof TILE_WIDTHS {
+  const fitting = room / Math.max(MIN_TILE_WIDTH, longestPrice * CHARACTER_WIDTH);
+  return ([6, 4, 3] as const).find((count) => count <= fitting) ?? 2;
+}
+
+type Props = {
+  grid: CourtGrid;
+  filters: Filters;
+  usualCourtIds?: string[];
+  moving?: Booking;
+  /** Left out for someone who can't book. */
+  onPick?: (offer: Time['offer']) => void;
+  watches?: Watch[];
+  /** Left out where nothing can be watched. */
+  onWatch?: (wanted: NewWatch) => void;
+};
+
+/** The day's times at which a game fits, whichever the court. */
+export function TimeList({
+  grid,
+  filters,
+  usualCourtIds,
+  moving,
+  onPick,
+  watches,
+  onWatch,
+}: Props): ReactNode {
+  const catalog = useCatalog();
+  const now = useNow();
+  const { width, fontScale } = useWindowDimensions();
+  const { sport, minutes } = filters;
+  const sections = dayTimes(catalog, grid, filters, { now, usualCourtIds, moving });
+  if (!sport || sections.length === 0)
+    return (
+      <EmptyState icon="time-outline" title="No times left on this day" message="Pick another day above." />
+    );
+
+  const priceOf = ({ offer }: Time): string => priceText(offer.price_cents, catalog.currency, moving);
+  const longestPrice = Math.max(
+    0,
+    ...sections.flatMap(({ times }) => times.map((time) => priceOf(time).length)),
+  );
+  const perRow = tilesPerRow(Math.min(width - PAGE_MARGINS, LIST_WIDTH) / fontScale, longestPrice);
+
+  return sections.map(({ part: { name, ...span }, title, times, hasTaken, whyNone }) => {
+    const isWatched = watches?.some((watch) => watch.sport === sport && contains(watch, span));
+    return (
+      <Section key={name} title={title}>
+        <View className="-m-1 flex-row flex-wrap items-stretch">
+          {times.map((time, index) => {
+            const detail = time.isLast ? `${priceOf(time)} · last` : priceOf(time);
+            const words = [
+              SPORT_NAMES[sport],
+              time.offer.time,
+              priceOf(time),
+              time.label,
+              time.isLast && 'last court',
+            ];
+            return (
+              <TimeTile
+                key={index}
+                look={time.isDearer ? 'dearer' : 'plain'}
+                time={time.offer.time}
+                detail={detail}
+                label={words.filter(Boolean).join(', ')}
+                perRow={perRow}
+                onPress={onPick && (() => onPick(time.offer))}
+              />
+            );
+          })}
+          {onWatch && hasTaken && (
+            <TimeTile
+              look={isWatched ? 'watching' : 'watch'}
+              icon={isWatched ? 'notifications' : 'notifications-outline'}
+              detail={isWatched ? 'Watching' : 'Watch'}
+              label={`${isWatched ? 'Watching' : 'Watch'} the ${name.toLowerCase()}`}
+              perRow={perRow}
+              onPress={() => onWatch({ sport, ...span, minutes })}
+            />
+          )}
+          {times.length === 0 && (
+            <Text tone="muted" className="flex-1 self-center px-1">
+              {whyNone}
+            </Text>
+          )}
+        </View>
+      </Section>
+    );
+  });
+}
