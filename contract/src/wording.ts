@@ -14,6 +14,11 @@ export function formatDate(date: string): string {
   return `${formatWeekday(date)} ${day.getUTCDate()} ${MONTH_NAMES[day.getUTCMonth()]}`;
 }
 
+/** "1 Jan 2027" */
+export function formatDateWithYear(date: string): string {
+  return `${formatDate(date).slice(4)} ${date.slice(0, 4)}`;
+}
+
 /** "Today", "Tomorrow" or "Thu 7 Jan" */
 export function formatDay(date: string, today: string): string {
   if (date === today) return 'Today';

@@ -1,7 +1,8 @@
 import type { Booking, CourtGrid, NewWatch } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { openConfirm } from '@/bookings';
+import { openConfirm, useUsualCourtIds } from '@/bookings';
+import { OpenGames } from '@/games';
 import { useMe } from '@/session';
 import { useWatches } from '@/watches';
 import type { Filters } from '../filters';
@@ -18,10 +19,12 @@ export function PlayerTimes({ grid, filters, moving, onWatch }: Props): ReactEle
           grid={grid}
           filters={filters}
           moving={moving}
+          usualCourtIds={useUsualCourtIds()}
           watches={useWatches()}
           onPick={mayBook ? (offer) => openConfirm(offer, moving?.id) : undefined}
           onWatch={mayBook && !moving ? onWatch : undefined}
         />
+        {mayBook && !moving && <OpenGames date={grid.date} sport={filters.sport} />}
       </View>
     </ScrollView>
   );
