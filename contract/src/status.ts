@@ -36,7 +36,7 @@ export const statusRoutes = defineRoutes({
   health: {
     method: 'GET',
     path: '/health',
-    summary: 'Answers once the server is ready',
+    summary: 'Answers 200 while the server can save changes, and 503 while it cannot',
     access: 'public',
     reply: z.object({ status: z.literal('ok') }),
   },

@@ -2,8 +2,10 @@ import multipart from '@fastify/multipart';
 import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { pino } from 'pino';
+import { startChore } from './core/chore';
 import { type SettableClock, systemClock } from './core/clock';
-import { applyDueDeadlines, startSweeping } from './core/deadlines';
+import { watchForLeaps } from './core/clock-leaps';
+import { applyDueDeadlines } from './core/deadlines';
 import { missing } from './core/errors';
 import { createMailer } from './core/mailer';
 import { retryKeysExpire } from './core/retries';
@@ -24,6 +26,8 @@ import { serveSockets } from './realtime/gateway';
 import { clockFeature } from './stand-in/clock-route';
 
 const MAX_BODY_BYTES = 100 * 1024;
+/** A call ends when nothing has moved for this long, or when it has taken this long to arrive. */
+const STALL_LIMITS = { connectionTimeout: 45_000, requestTimeout: 120_000 };
 
 export type AppOptions = {
   settings: Settings;
@@ -41,7 +45,7 @@ export async function buildApp(options: AppOptions): Promise<{ app: FastifyInsta
   const { settings, database, settableClock } = options;
   const services: Services = {
     db: database.db,
-    transaction: database.transaction,
+    snapshot: database.snapshot,
     clock: settableClock ?? systemClock,
     signals: new SignalBus(),
     payments: creditPayments,
@@ -66,6 +70,7 @@ export async function buildApp(options: AppOptions): Promise<{ app: FastifyInsta
     loggerInstance: services.log as FastifyBaseLogger,
     childLoggerFactory: (logger) => logger,
     bodyLimit: MAX_BODY_BYTES,
+    ...STALL_LIMITS,
     trustProxy: settings.TRUST_PROXY ?? false,
     frameworkErrors: handleError,
   });
@@ -89,8 +94,12 @@ export async function buildApp(options: AppOptions): Promise<{ app: FastifyInsta
   if (options.webRoot) await serveWebApp(app, options.webRoot);
 
   for (const feature of features) await feature.start?.(services);
-  await applyDeadlines();
-  const stopSweeping = startSweeping(services, deadlines);
+  const isClockBelieved = watchForLeaps(services);
+  async function sweep(): Promise<void> {
+    if (settableClock || (await isClockBelieved())) await applyDeadlines();
+  }
+  await sweep();
+  const stopSweeping = startChore(services, { name: 'The sweep of deadlines', every: 1000, run: sweep });
   app.addHook('onClose', async () => {
     await stopSweeping();
     services.mailer?.close();

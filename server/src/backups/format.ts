@@ -5,7 +5,7 @@ import type { Services } from '../core/services';
 // A backup is a gzipped tar of `manifest.json`, `photos/` and one `tables/<name>.jsonl` for each table.
 // A line is one row: a JSON array of its columns in PostgreSQL's text form, which loses nothing.
 
-export type BackupSource = Pick<Services, 'db' | 'settings' | 'clock'>;
+export type BackupSource = Pick<Services, 'db' | 'snapshot' | 'settings' | 'clock'>;
 
 export const MANIFEST_FILE = 'manifest.json';
 export const TABLES_FOLDER = 'tables';

@@ -2,6 +2,7 @@ import { mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { StartupError } from '../core/startup-error';
+import { allowPauses } from '../db/connection';
 import { excludeServers } from '../db/postgres';
 import type { Db } from '../db/schema';
 import { syncToDisk } from '../db/sync-to-disk';
@@ -39,6 +40,7 @@ function atomically(db: Db, change: (connection: Db) => Promise<void>): Promise<
   return db.connection().execute(async (connection) => {
     await sql`begin`.execute(connection);
     try {
+      await allowPauses(connection);
       await change(connection);
       await sql`commit`.execute(connection);
     } catch (error) {
@@ -72,7 +74,7 @@ export async function restoreBackup(
     await atomically(target.db, async (db) => {
       await requireNoServer(db);
       await loadTables(db, manifest, unpacked);
-      (await copyPhotos(unpacked, DATA_DIR)).forEach(syncToDisk);
+      for (const path of await copyPhotos(unpacked, DATA_DIR)) await syncToDisk(path);
     });
     if (replacedDataIn) await removePhotosNotIn(unpacked, DATA_DIR);
     return { takenAt: manifest.taken_at, replacedDataIn };

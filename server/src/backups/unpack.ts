@@ -22,7 +22,9 @@ function verifyChecksum(file: string): Promise<void> {
 
 async function extractManifest(file: string, folder: string): Promise<Manifest> {
   await verifyChecksum(file);
-  await extract({
+  // Otherwise tar would still be writing files after it had reported a fault.
+  extract({
+    sync: true,
     file,
     cwd: folder,
     strict: true,

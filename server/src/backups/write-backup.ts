@@ -23,24 +23,20 @@ import { exportRows } from './table-rows';
 
 type Snapshot = Pick<Manifest, 'migration' | 'tables' | 'sequences'>;
 
-/** The embedded database serves nobody else meanwhile, so photos and compression wait until after. */
-function exportSnapshot(db: Db, draft: string): Promise<Snapshot> {
-  const consistent = db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
-  return consistent.execute(async (transaction) => {
-    await sql`set local datestyle = 'ISO'; set local timezone = 'UTC'`.execute(transaction);
-    const migration = await lastMigration(transaction);
-    if (!migration) throw new StartupError('This database is empty, so there is nothing to back up.');
-    const tables: Snapshot['tables'] = [];
-    for (const table of await listTables(transaction)) {
-      const rows = await exportRows(transaction, table, tableFile(draft, table.name));
-      tables.push({ name: table.name, columns: table.columns.map(({ name }) => name), rows });
-    }
-    return { migration, tables, sequences: await listSequences(transaction) };
-  });
+async function exportTables(snapshot: Db, draft: string): Promise<Snapshot> {
+  await sql`set local datestyle = 'ISO'; set local timezone = 'UTC'`.execute(snapshot);
+  const migration = await lastMigration(snapshot);
+  if (!migration) throw new StartupError('This database is empty, so there is nothing to back up.');
+  const tables: Snapshot['tables'] = [];
+  for (const table of await listTables(snapshot)) {
+    const rows = await exportRows(snapshot, table, tableFile(draft, table.name));
+    tables.push({ name: table.name, columns: table.columns.map(({ name }) => name), rows });
+  }
+  return { migration, tables, sequences: await listSequences(snapshot) };
 }
 
 /** The file appears whole or not at all, and only its owner can read it. */
-export async function writeBackup({ db, settings, clock }: BackupSource, file: string): Promise<void> {
+export async function writeBackup({ snapshot, settings, clock }: BackupSource, file: string): Promise<void> {
   if (existsSync(file)) throw new StartupError(`${file} already exists. Name a new file.`);
   await mkdir(dirname(file), { recursive: true, mode: 0o700 });
   const draft = await mkdtemp(file + DRAFT_MARK);
@@ -49,7 +45,7 @@ export async function writeBackup({ db, settings, clock }: BackupSource, file: s
     const manifest: Manifest = {
       format: FORMAT,
       taken_at: toInstant(clock.now()),
-      ...(await exportSnapshot(db, draft)),
+      ...(await snapshot((db) => exportTables(db, draft))),
       photos: (await copyPhotos(settings.DATA_DIR, draft)).length,
     };
     await writeFile(join(draft, MANIFEST_FILE), JSON.stringify(manifest));
@@ -59,9 +55,9 @@ export async function writeBackup({ db, settings, clock }: BackupSource, file: s
       TABLES_FOLDER,
       PHOTOS_FOLDER,
     ]);
-    syncToDisk(archive);
+    await syncToDisk(archive);
     await rename(archive, file);
-    syncToDisk(dirname(file));
+    await syncToDisk(dirname(file));
   } finally {
     await rm(draft, { recursive: true, force: true });
   }

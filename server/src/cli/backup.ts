@@ -8,7 +8,7 @@ import { TASKS } from './tasks';
 /** Never migrates, so the new version can back up the old one's data before an upgrade. */
 export function backup(settings: Settings, given: string | undefined): Promise<void> {
   const file = given ? resolve(given) : backupPath(settings, 'manual', systemClock.now());
-  return runTask(settings, { name: 'backup', argument: file }, ({ db, close }) =>
-    TASKS.backup({ db, settings, clock: systemClock }, file).finally(close),
+  return runTask(settings, { name: 'backup', argument: file }, (database) =>
+    TASKS.backup({ ...database, settings, clock: systemClock }, file).finally(database.close),
   );
 }

@@ -10,7 +10,7 @@ import { hashToken } from '../core/sessions';
 import type { Settings } from '../core/settings';
 import { StartupError } from '../core/startup-error';
 import type { Database } from '../db/connection';
-import { FolderInUse, hasEmbeddedData } from '../db/embedded';
+import { FolderInUse, hasEmbeddedData } from '../db/data-folder';
 import { explain } from './explain';
 import { openDatabase } from './open-database';
 import { TASKS, type TaskName } from './tasks';

@@ -1,5 +1,6 @@
 import { ApiError } from '../core/errors';
 import { StartupError } from '../core/startup-error';
+import { DatabaseAway } from '../db/connection';
 
 type SystemError = NodeJS.ErrnoException & { address?: string; port?: number; hostname?: string };
 
@@ -23,6 +24,7 @@ function explainListening({ code, address, hostname, port }: SystemError): strin
 /** One line for a fault that the operator can put right, or null for a fault in the program. */
 export function explain(error: unknown): string | null {
   if (error instanceof StartupError || error instanceof ApiError) return error.message;
+  if (error instanceof DatabaseAway) return `The database can't be used: ${error.message}.`;
   if (!(error instanceof Error)) return null;
   const { syscall, code = '', path }: SystemError = error;
   if (syscall === 'listen' || syscall === 'getaddrinfo') return explainListening(error);

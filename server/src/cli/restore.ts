@@ -12,8 +12,10 @@ export async function restore(
 ): Promise<void> {
   const file = resolve(given);
   accessSync(file);
-  const { db, close } = await openDatabase(settings);
-  const restored = await restoreBackup({ db, settings, clock: systemClock }, file, options).finally(close);
+  const { close, ...database } = await openDatabase(settings);
+  const restored = await restoreBackup({ ...database, settings, clock: systemClock }, file, options).finally(
+    close,
+  );
   if (restored.replacedDataIn) console.log(`The data that was here is saved in ${restored.replacedDataIn}`);
   console.log(`Restored the data and photos as they were at ${restored.takenAt}.`);
 }

@@ -5,7 +5,7 @@ import { dailyBackups } from '../backups';
 import { startChore } from '../core/chore';
 import type { Settings } from '../core/settings';
 import type { Database } from '../db/connection';
-import { FolderInUse, hasEmbeddedData } from '../db/embedded';
+import { FolderInUse, hasEmbeddedData } from '../db/data-folder';
 import { orphanSweep } from '../photos';
 import { acceptTasks } from './control';
 import { openDatabase } from './open-database';

@@ -12,9 +12,17 @@ export type Chore = {
 export function startChore(services: Services, { name, every, run }: Chore): () => Promise<void> {
   const stopping = new AbortController();
   let running: Promise<void> | undefined;
+  let isFailing = false;
   function check(): void {
     running ??= run(services, stopping.signal)
-      .catch((err: unknown) => services.log.error({ err }, `${name} failed`))
+      .then(
+        () => void (isFailing = false),
+        (err: unknown) => {
+          // Once is enough, and the log may be on the disk that is full.
+          if (!isFailing) services.log.error({ err }, `${name} failed`);
+          isFailing = true;
+        },
+      )
       .finally(() => (running = undefined));
   }
   // A rare chore leaves the first minute to the phones that reconnect after a restart.

@@ -12,7 +12,6 @@ export type Deadline = {
   apply(tx: Write): Promise<void>;
 };
 
-const SWEEP_INTERVAL = 1000;
 /** One deadline can make another due, as when an invite that expires promotes a pair. */
 const MAX_PASSES = 20;
 
@@ -34,18 +33,4 @@ export async function applyDueDeadlines(services: Services, deadlines: Deadline[
     }
     if (!applied) return;
   }
-}
-
-/** Returns a function that stops the sweep and waits for a run in progress. */
-export function startSweeping(services: Services, deadlines: Deadline[]): () => Promise<void> {
-  let running: Promise<void> | undefined;
-  const timer = setInterval(() => {
-    running ??= applyDueDeadlines(services, deadlines)
-      .catch((err: unknown) => services.log.warn({ err }, 'Deadlines could not be checked'))
-      .finally(() => (running = undefined));
-  }, SWEEP_INTERVAL);
-  return async () => {
-    clearInterval(timer);
-    await running;
-  };
 }

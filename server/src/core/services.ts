@@ -1,6 +1,6 @@
 import type { Role, ServerStatus } from '@sports-complex/contract';
 import type { Logger } from 'pino';
-import type { Queries } from '../db/queries';
+import type { Database } from '../db/connection';
 import type { Clock } from './clock';
 import type { Mailer } from './mailer';
 import type { PaymentService } from './payment-service';
@@ -19,7 +19,7 @@ export type StandIn = NonNullable<ServerStatus['stand_in']> & {
 };
 
 /** `db` is for reads. Changes go through `write`. */
-export type Services = Queries & {
+export type Services = Pick<Database, 'db' | 'snapshot'> & {
   clock: Clock;
   signals: SignalBus;
   payments: PaymentService;

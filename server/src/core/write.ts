@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { type ServerMessage, type SlotChanged, type Topic, toInstant } from '@sports-complex/contract';
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
-import { SIGNAL_CHANNEL } from '../db/connection';
-import { PLAN_ONCE, type Queries } from '../db/queries';
+import { DatabaseAway, SIGNAL_CHANNEL } from '../db/connection';
 import type { Db } from '../db/schema';
 import { nextStepOfCall } from './retries';
 import { type Services, perServer } from './services';
@@ -21,7 +20,7 @@ export class Write {
   readonly afterCommit: (() => void)[] = [];
 
   constructor(
-    readonly services: Omit<Services, keyof Queries>,
+    readonly services: Omit<Services, 'db' | 'snapshot'>,
     readonly db: Db,
     readonly now: number,
   ) {
@@ -66,10 +65,17 @@ export class Write {
   }
 }
 
-const TAKE_LOCK = sql<{ value: number }>`${PLAN_ONCE} update revision set value = value + 1 returning value`;
+const TAKE_LOCK = sql<{ value: number }>`update revision set value = value + 1 returning value`;
+/** By then its caller has given up, and it must not happen unseen. */
+const LONGEST_WAIT = 30_000;
+const FAILURE_SHOWS_FOR = 5000;
 
 /** Writers wait here rather than on a pooled connection, which readers need. */
-const writeQueue = perServer(() => pLimit(1));
+const writers = perServer(() => ({ inTurn: pLimit(1), failedAt: -Infinity }));
+
+export function hasWriteJustFailed(services: Services): boolean {
+  return performance.now() - writers(services).failedAt < FAILURE_SHOWS_FOR;
+}
 
 /**
  * Runs `change` as a transaction whose every query holds the complex's one write lock, in whichever process.
@@ -79,19 +85,25 @@ const writeQueue = perServer(() => pLimit(1));
 export async function write<T>(services: Services, change: (tx: Write) => Promise<T>): Promise<T> {
   const receipt = randomUUID();
   const once = nextStepOfCall();
-  const commit = (): Promise<{ tx: Write; result: T }> =>
-    services.transaction({
-      opening: TAKE_LOCK,
-      async work(db) {
-        const tx = new Write(services, db, services.clock.now());
-        return { tx, result: await once(tx, () => change(tx)) };
-      },
-      closing([revision], { tx }) {
-        const payloads = packSignals(tx.signals(Number(revision?.value)), receipt);
-        return sql`${PLAN_ONCE} select pg_notify(${SIGNAL_CHANNEL}, unnest(${payloads}::text[]))`;
-      },
-    });
-  const { tx, result } = await services.signals.hearing(receipt, () => writeQueue(services)(commit));
+  const askedAt = performance.now();
+  async function transact(db: Db): Promise<{ tx: Write; result: T }> {
+    const [revision] = (await TAKE_LOCK.execute(db)).rows;
+    const tx = new Write(services, db, services.clock.now());
+    const result = await once(tx, () => change(tx));
+    const payloads = packSignals(tx.signals(Number(revision?.value)), receipt);
+    await sql`select pg_notify(${SIGNAL_CHANNEL}, unnest(${payloads}::text[]))`.execute(db);
+    return { tx, result };
+  }
+  async function commit(): Promise<{ tx: Write; result: T }> {
+    try {
+      if (performance.now() - askedAt > LONGEST_WAIT) throw new DatabaseAway('A write waited too long');
+      return await services.db.transaction().execute(transact);
+    } catch (error) {
+      if (error instanceof DatabaseAway) writers(services).failedAt = performance.now();
+      throw error;
+    }
+  }
+  const { tx, result } = await services.signals.hearing(receipt, () => writers(services).inTurn(commit));
   for (const effect of tx.afterCommit) effect();
   return result;
 }

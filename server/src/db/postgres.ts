@@ -1,11 +1,23 @@
 import { sql } from 'kysely';
 import pg from 'pg';
-import { type Database, type Listener, POOL_SETTINGS, SIGNAL_CHANNEL } from './connection';
-import { queriesOn } from './queries';
+import {
+  type Database,
+  type Listener,
+  SIGNAL_CHANNEL,
+  builderOn,
+  dropConnection,
+  openPool,
+  readConsistently,
+} from './connection';
 import type { Db } from './schema';
 
+const CONNECT_TIMEOUT = 8000;
 const RELISTEN_DELAY = 500;
 const HEARTBEAT_INTERVAL = 5000;
+/** PostgreSQL then ends a write whose server it no longer hears, which frees the write lock. */
+const STALLED_WRITE_TIMEOUT = 10_000;
+/** Longer, so that a statement outlasts its wait for such a lock. */
+const STATEMENT_TIMEOUT = 15_000;
 /** An advisory lock that every running server shares, and that a restore needs for itself. */
 const SERVING_LOCK = 7_270_001;
 
@@ -18,10 +30,10 @@ export async function excludeServers(transaction: Db): Promise<boolean> {
 }
 
 /** A listener sends nothing, so it would never notice a network that drops packets, and caches would go stale. */
-function endWhenSilent(client: pg.Client): void {
+function whenSilent(client: pg.Client, act: () => void): void {
   let answered = true;
   const timer = setInterval(() => {
-    if (!answered) return void client.connection.stream.destroy();
+    if (!answered) return act();
     answered = false;
     client.query('select', (error) => (answered = !error));
   }, HEARTBEAT_INTERVAL).unref();
@@ -29,14 +41,20 @@ function endWhenSilent(client: pg.Client): void {
 }
 
 export function openPostgres(connectionString: string): Database {
-  const settings: pg.PoolConfig = { ...POOL_SETTINGS, connectionString, keepAlive: true };
-  const pool = new pg.Pool(settings);
-  // A broken connection fails its own query and leaves the pool; unheard, its event would end the process.
-  pool.on('error', () => {});
-  pool.on('connect', (client) => client.on('error', () => {}));
-  const { db, transaction } = queriesOn(pool);
+  const settings = { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT, keepAlive: true };
+  const pool = openPool({
+    ...settings,
+    onConnect: (client) => client.query(`set idle_in_transaction_session_timeout = ${STALLED_WRITE_TIMEOUT}`),
+  });
   let listening: pg.Client | undefined;
   let closed = false;
+  const db = builderOn(pool, () => (listening ? STATEMENT_TIMEOUT : null));
+
+  const pooled = new Set<pg.PoolClient>();
+  pool.on('connect', (client) => {
+    pooled.add(client);
+    client.once('end', () => pooled.delete(client));
+  });
 
   async function listen(listener: Listener): Promise<void> {
     const client = new pg.Client(settings);
@@ -44,8 +62,9 @@ export function openPostgres(connectionString: string): Database {
     client.on('error', () => {});
     client.on('notification', ({ payload }) => listener.onPayload(payload ?? ''));
     await client.connect();
+    // A failover silences every open connection, and finding each one out would take a timeout apiece.
+    whenSilent(client, () => [client, ...pooled].forEach(dropConnection));
     await client.query(`select pg_advisory_lock_shared(${SERVING_LOCK}); listen ${SIGNAL_CHANNEL}`);
-    endWhenSilent(client);
     client.once('end', () => {
       listener.onDown();
       relisten(listener);
@@ -61,7 +80,7 @@ export function openPostgres(connectionString: string): Database {
 
   return {
     db,
-    transaction,
+    snapshot: (read) => readConsistently(db, read),
     listen,
     async close() {
       closed = true;

@@ -1,13 +1,9 @@
-import { closeSync, fsyncSync, openSync, statSync } from 'node:fs';
+import { open, stat } from 'node:fs/promises';
 
 /** Makes a file's bytes, or a folder's list of names, survive a power cut. */
-export function syncToDisk(path: string): void {
-  const isFolder = statSync(path).isDirectory();
+export async function syncToDisk(path: string): Promise<void> {
+  const isFolder = (await stat(path)).isDirectory();
   if (isFolder && process.platform === 'win32') return;
-  const descriptor = openSync(path, isFolder ? 'r' : 'r+');
-  try {
-    fsyncSync(descriptor);
-  } finally {
-    closeSync(descriptor);
-  }
+  const handle = await open(path, isFolder ? 'r' : 'r+');
+  await handle.sync().finally(() => handle.close());
 }

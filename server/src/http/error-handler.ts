@@ -2,9 +2,17 @@ import type { ErrorBody } from '@sports-complex/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { ApiError, malformed } from '../core/errors';
+import { DatabaseAway } from '../db/connection';
 
 /** zod's own messages don't say which input they are about; the contract's do. */
 const GENERIC_MESSAGE = /^(Invalid|Too (big|small)|Unrecognized)/;
+
+const OUR_FAULT = new ApiError(500, 'server_error', 'Something went wrong on our side. Try again.');
+const OUTAGE = new ApiError(
+  503,
+  'not_ready',
+  "The server can't reach its data just now. Try again in a moment.",
+);
 
 function explain(error: FastifyError): ApiError | null {
   if (error instanceof ApiError) return error;
@@ -21,7 +29,7 @@ function explain(error: FastifyError): ApiError | null {
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const known = explain(error);
   if (!known) request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
-  const { status, code, message, details } =
-    known ?? new ApiError(500, 'server_error', 'Something went wrong on our side. Try again.');
+  const isOutage = error instanceof DatabaseAway || error.code === 'ENOSPC';
+  const { status, code, message, details } = known ?? (isOutage ? OUTAGE : OUR_FAULT);
   void reply.code(status).send({ ...details, code, message } satisfies ErrorBody);
 }

@@ -3,6 +3,7 @@ import { readCatalog } from '../complex';
 import { ApiError } from '../core/errors';
 import { perServer } from '../core/services';
 import type { Feature } from '../http/feature';
+import { findFault } from './health';
 import { listRegions } from './regions';
 import { serveUpkeep } from './upkeep';
 
@@ -12,7 +13,8 @@ export const statusFeature: Feature = {
   name: 'status',
   routes(route, services) {
     route(statusRoutes.health, async () => {
-      if (!services.signals.live) throw new ApiError(503, 'not_ready', "The database can't be reached.");
+      const fault = await findFault(services);
+      if (fault) throw new ApiError(503, 'not_ready', fault);
       return { status: 'ok' as const };
     });
     serveUpkeep(route, services);
