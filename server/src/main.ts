@@ -9,7 +9,8 @@ import { type Settings, readSettings } from './core/settings';
 const SETTINGS_HELP = `
 Settings are environment variables:
   PORT          port to listen on (3000)
-  HOST          address to listen on (every address; for demo, this machine only)
+  HOST          address to listen on (127.0.0.1: this machine only)
+  PUBLIC_URL    address at which members reach it, like https://courts.example.com
   DATA_DIR      folder for the database, photos and backups (./data)
   DATABASE_URL  a PostgreSQL database to use in place of the embedded one
   SMTP_URL      mail server, like smtps://user:password@host

@@ -5,7 +5,17 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { version } from '../../../package.json';
-import { OWNER, readyDataDir, run, scratchFolder, setUpComplex, startProcess } from '../../test/process';
+import {
+  OWNER,
+  launch,
+  preload,
+  readyDataDir,
+  run,
+  scratchFolder,
+  setUpComplex,
+  startProcess,
+} from '../../test/process';
+import { readSettings } from '../core/settings';
 import { openEmbedded } from '../db/embedded';
 import { describeAddress } from './announce';
 
@@ -28,11 +38,37 @@ test('has help and a version', async () => {
   expect((await run(['--help'])).stdout).toMatch(/start[^]*demo[^]*backup[^]*restore[^]*restore-access/);
 });
 
-test('prints its address first, then a QR code for phones', () => {
-  const lines = describeAddress({ address: '192.0.2.7', port: 3000, family: 'IPv4' });
-  expect(lines[0]).toBe('Ready at http://192.0.2.7:3000');
-  expect(lines[2].split('\n').length).toBeGreaterThan(10);
+test('offers a QR code only for an address that the owner has set', () => {
+  const linesFor = (address, publicUrl) =>
+    describeAddress({ address, port: 3000, family: 'IPv4' }, publicUrl);
+  expect(linesFor(readSettings({}).HOST)).toEqual([
+    'Ready at http://127.0.0.1:3000',
+    expect.stringContaining('HTTPS proxy'),
+    expect.stringContaining('HOST=0.0.0.0'),
+  ]);
+  const [ready, trial, code] = linesFor('192.0.2.7');
+  expect(ready).toBe('Ready at http://192.0.2.7:3000');
+  expect(trial).toContain('unencrypted');
+  expect(code.split('\n').length).toBeGreaterThan(10);
+  expect(linesFor('127.0.0.1', 'https://courts.example.com')[1]).toContain('https://courts.example.com');
 });
+
+const AS_ON_ALPINE = `
+  import fs from 'node:fs';
+  import { syncBuiltinESMExports } from 'node:module';
+  const { existsSync } = fs;
+  fs.existsSync = (path) => path === '/etc/alpine-release' || existsSync(path);
+  syncBuiltinESMExports();`;
+
+test.runIf(process.platform === 'linux')(
+  'starts, and locks its folder, where it seems to be on Alpine',
+  async () => {
+    const env = { DATA_DIR: readyDataDir(), PATH: process.env.PATH };
+    const server = await startProcess(env, preload(AS_ON_ALPINE));
+    expect((await server.as().get('/status')).status).toBe(200);
+    expectOneLine(await launch(['start'], env, preload(AS_ON_ALPINE)).ended, 'Another process');
+  },
+);
 
 test.each([
   ['PORT', 'eighty'],

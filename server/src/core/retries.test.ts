@@ -1,6 +1,8 @@
-import { expect, test } from 'vitest';
+import { DAY } from '@sports-complex/contract';
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
 import { openComplex } from '../../test/complex';
-import { useServer } from '../../test/server';
+import { START, startServer, useServer } from '../../test/server';
 
 const server = useServer();
 const COURT = { name: 'Centre', sport: 'tennis', price_per_hour_cents: 1000 };
@@ -32,4 +34,27 @@ test('a refused write can be tried again with its key', async () => {
   expect((await staff.post('/admin/courts', COURT, key)).status).toBeGreaterThanOrEqual(400);
   await staff.patch(`/admin/courts/${id}`, { name: 'Old centre' });
   expect((await staff.post('/admin/courts', COURT, key)).status).toBe(200);
+});
+
+test('a kill between the commit and the answer repeats nothing, in another process too', async () => {
+  const { staff } = await openComplex(server);
+  const key = keyed();
+  const first = await staff.post('/admin/courts', COURT, key);
+  const { db, snapshot } = server.services;
+  // The answer was stored after the write, in a commit of its own.
+  await sql`delete from retry_keys where xmin::text::bigint = (select max(xmin::text::bigint) from retry_keys)`.execute(
+    db,
+  );
+  const stored = await db.selectFrom('retry_keys').select('sealed').execute();
+  expect(stored.map(({ sealed }) => Buffer.from(sealed, 'base64').includes('Centre'))).toEqual([false]);
+
+  const other = await startServer({ database: { db, snapshot, listen() {}, close() {} } });
+  onTestFinished(other.close);
+  expect(await other.client(staff.token).post('/admin/courts', COURT, key)).toEqual(first);
+});
+
+test('keys are forgotten after a day', async () => {
+  await (await server.addUser('Ana')).patch('/me', { name: 'Anna' }, keyed());
+  await server.setClock(Date.parse(START) + 2 * DAY);
+  expect(await server.services.db.selectFrom('retry_keys').select('id').execute()).toEqual([]);
 });

@@ -26,16 +26,19 @@ const ONE_CONNECTION = { max: 1, idleTimeoutMillis: 0 };
 const STATEMENT_TIMEOUT = MINUTE;
 const REOPEN_DELAY = 2000;
 
-function poolOn(folder: string): pg.Pool {
+type WorkerPool = { pool: pg.Pool; connect(): Promise<pg.PoolClient>; end(): Promise<void> };
+
+function poolOn(folder: string): WorkerPool {
   let socket: WorkerSocket | undefined;
-  return openPool({
+  const pool = openPool({
     ...ONE_CONNECTION,
     user: 'postgres',
     database: 'postgres',
     ssl: false,
-    stream: () => (socket = new WorkerSocket(folder, socket)),
+    stream: () => (socket = new WorkerSocket(folder, socket?.released)),
     onConnect: (client) => client.query(`listen ${SIGNAL_CHANNEL}`),
   });
+  return { pool, connect: () => pool.connect(), end: () => pool.end().then(() => socket?.released) };
 }
 
 /** A table at a time, so that other queries get their turn. */
@@ -45,7 +48,7 @@ async function vacuum(db: Db): Promise<void> {
 }
 
 /** When the database fails, as on a full disk, queries are refused at once until it has been opened again. */
-function keepOpen(pool: pg.Pool): Pick<Database, 'db' | 'listen'> {
+function keepOpen({ pool, end }: WorkerPool): Pick<Database, 'db' | 'listen'> {
   let listener: Listener | undefined;
   let fault: Error | undefined;
 
@@ -70,9 +73,7 @@ function keepOpen(pool: pg.Pool): Pick<Database, 'db' | 'listen'> {
   // Queries wait here rather than in the pool, where each would start a worker of its own after a fault.
   const inTurn = pLimit(1);
   return {
-    db: builderOn({ connect: () => inTurn(connect), end: () => pool.end() }, () =>
-      listener ? STATEMENT_TIMEOUT : null,
-    ),
+    db: builderOn({ connect: () => inTurn(connect), end }, () => (listener ? STATEMENT_TIMEOUT : null)),
     async listen(given) {
       listener = given;
       listener.onUp();

@@ -51,9 +51,12 @@ export async function migrate(db: Db, { upTo, disableTransactions }: MigrateOpti
     disableTransactions,
     provider: { getMigrations: async () => migrations },
   });
-  const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
+  const { error, results } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
   if (error instanceof Error && error.message.includes('previously executed migration')) {
     throw new StartupError('This data was written by a newer version. Install that version or a later one.');
   }
   if (error) throw error;
+  // Tables that an upgrade has filled have no statistics yet.
+  const isUpgrade = results?.[0] && results[0].migrationName !== MIGRATION_NAMES[0];
+  if (isUpgrade && !disableTransactions) await sql`analyze`.execute(db);
 }

@@ -9,18 +9,18 @@ type Done = (error?: Error | null) => void;
  */
 export class WorkerSocket extends Duplex {
   #worker: Worker | undefined;
+  /** Settles once the worker has let go of the folder. */
+  readonly released = new Promise<void>((resolve) => this.once('close', resolve));
 
-  /** `previous` had the folder before, and must have let go of it. */
   constructor(
     private readonly folder: string,
-    private previous?: WorkerSocket,
+    private readonly folderIsFree = Promise.resolve(),
   ) {
     super();
   }
 
-  connect(): void {
-    if (this.previous?.closed === false) return void this.previous.once('close', () => this.connect());
-    this.previous = undefined;
+  async connect(): Promise<void> {
+    await this.folderIsFree;
     if (this.destroyed) return;
     this.#worker = new Worker(new URL('./database.worker.js', import.meta.url), { workerData: this.folder })
       .on('message', (reply: Uint8Array | string) =>
@@ -28,7 +28,7 @@ export class WorkerSocket extends Duplex {
       )
       .on('error', (error) => this.destroy(error))
       .on('exit', () => this.destroy());
-    process.nextTick(() => this.emit('connect'));
+    this.emit('connect');
   }
 
   setNoDelay(): void {}
@@ -49,7 +49,6 @@ export class WorkerSocket extends Duplex {
   }
 
   override _destroy(error: Error | null, done: Done): void {
-    if (this.previous?.closed === false) return void this.previous.once('close', () => done(error));
-    void Promise.resolve(this.#worker?.terminate()).then(() => done(error));
+    void Promise.all([this.folderIsFree, this.#worker?.terminate()]).then(() => done(error));
   }
 }

@@ -43,3 +43,19 @@ test('a cursor that the list never gave out is a 400', async () => {
     body: { field: 'cursor' },
   });
 });
+
+test('a kind that is switched off is never unread, also when it goes to every player', async () => {
+  const [ana, bo] = [await server.addUser('Ana'), await server.addUser('Bo')];
+  await ana.patch('/me', { muted_kinds: ['event_new'] });
+  const socket = await ana.connect();
+  const notice = { ...noticeFor(ana, 'one'), kind: 'event_new' };
+  await write(server.services, (tx) => notify(tx, [notice]).then(() => notifyPlayers(tx, notice)));
+
+  for (let heard = 0; heard < 2; heard++)
+    expect(await socket.next({ type: 'notification' })).toMatchObject({
+      muted: true,
+      notification: { read: true },
+    });
+  expect((await ana.get('/notifications/unread')).body).toEqual({ count: 0 });
+  expect((await bo.get('/notifications/unread')).body).toEqual({ count: 1 });
+});

@@ -24,6 +24,14 @@ async function pngClaiming(width, height) {
   return png;
 }
 
+async function jpegClaiming(width, height, { progressive = false } = {}) {
+  const jpeg = await picture().jpeg({ progressive }).toBuffer();
+  const frame = jpeg.indexOf(Buffer.from([0xff, progressive ? 0xc2 : 0xc0]));
+  jpeg.writeUInt16BE(height, frame + 5);
+  jpeg.writeUInt16BE(width, frame + 7);
+  return jpeg;
+}
+
 describe('an upload', () => {
   it('of a large, rotated phone photo comes out upright, small and without its location', async () => {
     const original = await sharp(randomBytes(4000 * 3000 * 3), {
@@ -54,7 +62,10 @@ describe('an upload', () => {
     ['a drawing', 422, () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')],
     ['half a JPEG', 422, async () => (await picture(2000, 2000).jpeg().toBuffer()).subarray(0, 9000)],
     ['too many bytes', 413, () => Buffer.alloc(26 * 1024 * 1024)],
-    ['too many pixels', 413, () => pngClaiming(20_000, 20_000)],
+    ['too many pixels', 413, () => jpegClaiming(12_000, 12_000)],
+    ['a large progressive JPEG', 413, () => jpegClaiming(10_000, 10_000, { progressive: true })],
+    ['a large PNG', 413, () => pngClaiming(6000, 6000)],
+    ['a very long strip', 413, () => pngClaiming(1_000_000, 10)],
   ])('of %s is refused with %i, and leaves no file', async (_, status, make) => {
     const before = photoFilesOf(server);
     expect(await upload(ana, await make())).toMatchObject({

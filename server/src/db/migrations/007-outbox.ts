@@ -17,6 +17,8 @@ create table retry_keys (
 );
 create index retry_keys_by_age on retry_keys (created_at);
 
+alter table revision add column clock_seen_at timestamptz;
+
 create table troubles (
   service text primary key,
   fault text not null,
