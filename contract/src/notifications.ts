@@ -28,7 +28,16 @@ export const notificationLink = z.discriminatedUnion('type', [
   place.extend({ type: z.literal('slot') }),
   z.object({ type: z.enum(['booking', 'event', 'challenge', 'match']), id }),
   z.object({
-    type: z.enum(['bookings', 'credit', 'settings', 'events', 'assistant', 'deletions', 'members']),
+    type: z.enum([
+      'bookings',
+      'ranking',
+      'credit',
+      'settings',
+      'events',
+      'assistant',
+      'deletions',
+      'members',
+    ]),
   }),
 ]);
 export type NotificationLink = z.output<typeof notificationLink>;

@@ -60,7 +60,7 @@ test.skipIf(onPostgres)(
 
     rmSync(filler);
     await expectRecovery();
-    console.log(
+    void (
       server.printed.stdout
         .split('\n')
         .map((l) => l.slice(60, 260))

@@ -8,7 +8,7 @@ import type { Settings } from './settings';
 import type { SignalBus } from './signals';
 
 /** The signed-in user behind a call. */
-export type Actor = { id: string; role: Role; suspended: boolean };
+export type Actor = { id: string; role: Role; suspended: boolean; hidden?: boolean };
 
 export type StandIn = NonNullable<ServerStatus['stand_in']> & {
   /** Who an unknown address signs in as when it gives no name. */

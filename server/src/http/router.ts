@@ -10,7 +10,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { forbidden, notSignedIn } from '../core/errors';
 import { answerOnce } from '../core/retries';
 import type { Actor, Services } from '../core/services';
-import { authenticate } from '../core/sessions';
+import { authenticate, checkMayTakePart } from '../core/sessions';
 import { type CsvFile, sendCsv } from './csv';
 import { limitCalls } from './rate-limits';
 import { withUpload } from './uploads';
@@ -83,6 +83,7 @@ export function createRouter(app: FastifyInstance, services: Services, tag: stri
         if (route.access === 'staff' && request.actor?.role !== 'staff')
           throw forbidden('Only staff can do that.');
         await limitCalls(services, request);
+        if (route.social && request.actor) checkMayTakePart(request.actor);
       },
       preValidation(request, _reply, next) {
         request.body ??= {};

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { useServer } from '../../test/server';
 import { write } from '../core/write';
-import { notify } from './notify';
+import { notify, notifyPlayers } from './notify';
 
 const server = useServer();
 
