@@ -26,7 +26,7 @@ export function useClub(server) {
     addEvent: async (fields = {}) => (await club.staff.post('/admin/events', eventBody(fields))).body,
   };
   beforeEach(async () => {
-    club.staff = (await openComplex(server)).staff;
+    Object.assign(club, await openComplex(server));
     for (const name of ['Ana', 'Bo', 'Cy', 'Di'])
       club[name.toLowerCase()] = await server.addUser(name, { credit: 10_000 });
   });

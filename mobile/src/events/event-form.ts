@@ -15,6 +15,11 @@ import { now } from '@/api';
 
 export const NO_SPORT = 'none';
 
+const ALREADY_CLOSED = {
+  field: 'registration_closes',
+  message: 'That time has passed, so nobody could register',
+};
+
 /** Each instant is a day and a time. The time keeps the API's name, so the server's error lands beside it. */
 const draft = eventFields.extend({
   sport: sport.or(z.literal(NO_SPORT)),
@@ -27,10 +32,7 @@ const draft = eventFields.extend({
 });
 export type EventDraft = z.output<typeof draft>;
 
-export function fieldsOf(
-  { starts_on, ends_on, closes_on, ...rest }: EventDraft,
-  calendar: Calendar,
-): EventFields {
+function fieldsOf({ starts_on, ends_on, closes_on, ...rest }: EventDraft, calendar: Calendar): EventFields {
   return {
     ...rest,
     sport: rest.sport === NO_SPORT ? null : rest.sport,
@@ -40,21 +42,18 @@ export function fieldsOf(
   };
 }
 
-/** `opened` is what an existing event's form began with: times that were left alone may have passed. */
-export function eventDraftSchema(calendar: Calendar, opened?: EventDraft): typeof draft {
-  return draft.superRefine((values, context) => {
-    if (context.issues.length > 0) return;
-    const fields = fieldsOf(values, calendar);
-    const refuse = (name: keyof EventDraft, message: string): void =>
-      context.addIssue({ code: 'custom', path: [name], message });
-    const fault = faultInEventTimes(fields);
-    if (values.starts_on !== opened?.starts_on && values.starts_on < calendar.dateOf(now()))
-      refuse('starts_on', 'That date has passed');
-    else if (fault) refuse(fault.field, fault.message);
-    else if (!opened && Date.parse(fields.starts_at) <= now()) refuse('starts_at', 'That time has passed');
-    else if (!opened && !isRegistrationOpen(fields, now()))
-      refuse('registration_closes', 'That time has passed, so nobody could register');
-  });
+/** Staff may close an existing event's registration early, but a new one that is already closed is a slip. */
+export function eventDraftSchema(
+  calendar: Calendar,
+  { isNew }: { isNew: boolean },
+): z.ZodType<EventFields, z.input<typeof draft>> {
+  return draft
+    .transform((values) => fieldsOf(values, calendar))
+    .superRefine((fields, context) => {
+      const opensClosed = isNew && Date.parse(fields.starts_at) > now() && !isRegistrationOpen(fields, now());
+      const fault = faultInEventTimes(fields) ?? (opensClosed && ALREADY_CLOSED);
+      if (fault) context.addIssue({ code: 'custom', path: [fault.field], message: fault.message });
+    });
 }
 
 type Start = Partial<Pick<EventDraft, 'starts_on' | 'starts_at'>>;

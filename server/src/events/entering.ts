@@ -9,6 +9,7 @@ import {
   type EventRow,
   findEntryOf,
   findInvitesTo,
+  inviting,
   requireEntry,
   updateEntries,
 } from './records';
@@ -33,6 +34,10 @@ export async function requireEligible(tx: Write, eventId: string, userId: string
   if (await findEntryOf(tx.db, eventId, userId)) throw alreadyRegistered(`${user.name} is`);
 }
 
+export async function requireNotEntered(tx: Write, eventId: string, actorId: string): Promise<void> {
+  if (await findEntryOf(tx.db, eventId, actorId)) throw alreadyRegistered('You are');
+}
+
 export async function requirePartner(
   tx: Write,
   eventId: string,
@@ -47,7 +52,7 @@ export async function requirePartner(
 async function settleInvitesTo(tx: Write, event: EventRow, userIds: string[]): Promise<void> {
   const invites = await findInvitesTo(tx.db, event.id, userIds);
   const isSingle = event.format === 'single';
-  await updateEntries(tx, invites, isSingle ? { partner_accepted: true } : { partner_id: null });
+  await updateEntries(tx, invites, isSingle ? { partner_accepted: true } : inviting(null));
   const news = isSingle ? `accepted your invite to ${event.title}` : `is in another pair for ${event.title}`;
   await notify(
     tx,
@@ -90,6 +95,6 @@ export async function completePair(
   partnerId: string,
 ): Promise<void> {
   const status = entry.status === 'invited' ? 'confirmed' : entry.status;
-  await updateEntries(tx, [entry], { partner_id: partnerId, partner_accepted: true, status });
+  await updateEntries(tx, [entry], { ...inviting(partnerId), partner_accepted: true, status });
   await settleInvitesTo(tx, event, [partnerId]);
 }

@@ -2,7 +2,7 @@ import type { Write } from '../core/write';
 import { notify } from '../notifications';
 import { noticeTo } from './notices';
 import { releasePlaces } from './places';
-import { findEntries, isLive, membersOf, naming, updateEntries } from './records';
+import { findEntries, inviting, isLive, membersOf, naming, updateEntries } from './records';
 
 /** For a suspension or a deletion. The notices name nobody, so that they outlast a deletion. */
 export async function takeOutOfEvents(tx: Write, userIds: string[], by: string | null): Promise<void> {
@@ -11,7 +11,7 @@ export async function takeOutOfEvents(tx: Write, userIds: string[], by: string |
   );
   const entered = named.filter((entry) => membersOf(entry).some((id) => userIds.includes(id)));
   const invites = named.filter((entry) => !entered.includes(entry) && !entry.partner_accepted);
-  await updateEntries(tx, invites, { partner_id: null });
+  await updateEntries(tx, invites, inviting(null));
   await notify(
     tx,
     invites.map(({ user_id, event_id, title, format }) =>
@@ -43,6 +43,11 @@ export async function forgetEventsOf(tx: Write, userId: string): Promise<void> {
     .deleteFrom('registrations')
     .where('user_id', '=', userId)
     .where('partner_accepted', '=', false)
+    .execute();
+  await tx.db
+    .updateTable('registrations')
+    .set({ former_partner_id: null })
+    .where('former_partner_id', '=', userId)
     .execute();
   await tx.db.deleteFrom('event_photos').where('user_id', '=', userId).execute();
   tx.outdate('everyone', 'events');

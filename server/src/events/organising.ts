@@ -32,14 +32,9 @@ function requireSoundTimes(event: EventFields): void {
   if (fault) throw malformed(fault.message, fault.field);
 }
 
-function requireNotOver(tx: Write, { ends_at }: EventFields): void {
-  if (ends_at <= tx.instant) throw refused('in_the_past', 'That time has passed. Check the date.', 'ends_at');
-}
-
 /** Returns the new event's id. One that nobody can register for isn't announced. */
 export async function createEvent(tx: Write, fields: EventFields): Promise<string> {
   requireSoundTimes(fields);
-  requireNotOver(tx, fields);
   const { id } = await tx.db
     .insertInto('events')
     .values({ ...fields, remind_at: reminderTime(tx, fields.starts_at) })
@@ -108,7 +103,6 @@ export async function updateEvent(
   const before = await requireEvent(tx.db, id);
   const after = { ...before, ...changes };
   requireSoundTimes(after);
-  if (before.starts_at > tx.instant) requireNotOver(tx, after);
   const entries = await liveEntriesOf(tx.db, id);
   if (after.format !== before.format && entries.length > 0)
     throw refused('has_registrations', "The format can't change while anyone is registered.", 'format');

@@ -2,18 +2,19 @@ import { areInvitesOpen, formatInstant } from '@sports-complex/contract';
 import { sql } from 'kysely';
 import { catalogIn } from '../complex';
 import type { Deadline } from '../core/deadlines';
-import { forbidden, refused } from '../core/errors';
+import { forbidden, missing, refused } from '../core/errors';
 import type { Actor } from '../core/services';
 import type { Write } from '../core/write';
 import type { Db } from '../db/schema';
 import { type Notice, notify } from '../notifications';
-import { completePair, enter, registrationClosed, requireEligible, requirePartner } from './entering';
+import { completePair, enter, registrationClosed, requireNotEntered, requirePartner } from './entering';
 import { noticeTo, noticeToInviter, noticesToInvitee } from './notices';
 import { lapseInvites } from './places';
 import {
   type Entry,
   findEntries,
   findEntryOf,
+  inviting,
   requireEntry,
   requireEvent,
   requireOwnEntry,
@@ -43,7 +44,7 @@ export async function invitePartner(tx: Write, actor: Actor, id: string, partner
   if (entry.partner_id === partnerId) return entry;
   if (entry.partner_accepted) throw refused('partner_accepted', 'Your partner has already accepted.');
   await requirePartner(tx, entry.event_id, actor.id, partnerId);
-  await updateEntries(tx, [entry], { partner_id: partnerId });
+  await updateEntries(tx, [entry], inviting(partnerId));
   const { calendar } = await catalogIn(tx);
   await notify(tx, [
     ...noticesToReplaced(entry),
@@ -59,9 +60,13 @@ export async function invitePartner(tx: Write, actor: Actor, id: string, partner
 
 async function requireInviteTo(tx: Write, actor: Actor, id: string): Promise<Entry> {
   await lapseInvites(tx);
-  const entry = await requireOwnEntry(tx.db, actor.id, id);
-  if (entry.partner_id !== actor.id) throw forbidden('Only the invited partner can answer this invite.');
-  return entry;
+  const entry = await requireEntry(tx.db, id);
+  if (entry.partner_id === actor.id) return entry;
+  if (entry.user_id === actor.id) throw forbidden('Only the invited partner can answer this invite.');
+  if (entry.former_partner_id !== actor.id) throw missing('registration');
+  requireInviteOpen(tx, entry);
+  await requireNotEntered(tx, entry.event_id, actor.id);
+  throw refused('invite_ended', 'That invite has ended.');
 }
 
 /** Answers with the registration that the partner is now in: the pair's, or their own in a single event. */
@@ -70,7 +75,7 @@ export async function acceptInvite(tx: Write, actor: Actor, id: string): Promise
   const joined = entry.partner_accepted && (await findEntryOf(tx.db, entry.event_id, actor.id));
   if (joined) return joined;
   requireInviteOpen(tx, entry);
-  await requireEligible(tx, entry.event_id, actor.id);
+  await requireNotEntered(tx, entry.event_id, actor.id);
   const event = await requireEvent(tx.db, entry.event_id);
   if (event.format === 'single') return enter(tx, event, actor.id);
   await completePair(tx, event, entry, actor.id);
@@ -83,7 +88,7 @@ export async function declineInvite(tx: Write, actor: Actor, id: string): Promis
   if (entry.status === 'cancelled') return entry;
   if (entry.partner_accepted)
     throw refused('partner_accepted', 'You have accepted. Cancel the registration instead.');
-  await updateEntries(tx, [entry], { partner_id: null });
+  await updateEntries(tx, [entry], inviting(null));
   await notify(tx, [
     noticeToInviter(entry, `declined your invite to ${entry.title}`, { needsAnother: true }),
   ]);
@@ -111,7 +116,7 @@ export const invitesClose: Deadline = {
     const closed = await findEntries(tx.db, (eb) =>
       eb('registrations.id', 'in', closedInvites(tx.db, tx.instant)),
     );
-    await updateEntries(tx, closed, { partner_id: null });
+    await updateEntries(tx, closed, inviting(null));
     await notify(
       tx,
       closed.flatMap((entry) => [

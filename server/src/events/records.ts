@@ -11,7 +11,7 @@ import {
   type ExpressionBuilder,
   type Selectable,
   type SqlBool,
-  type Updateable,
+  type UpdateObject,
   sql,
 } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
@@ -27,7 +27,10 @@ export type EventRow = Selectable<Tables['events']>;
 
 /** A registration with what the rules need of its event. */
 export type Entry = Registration &
-  Pick<EventRow, 'title' | 'format' | 'starts_at' | 'ends_at' | 'registration_closes'> & { position: number };
+  Pick<EventRow, 'title' | 'format' | 'starts_at' | 'ends_at' | 'registration_closes'> & {
+    position: number;
+    former_partner_id: string | null;
+  };
 
 type Filter = (eb: ExpressionBuilder<Tables, 'registrations' | 'events'>) => Expression<SqlBool>;
 
@@ -125,7 +128,7 @@ export function findInvitesTo(db: Db, eventId: string, userIds: string[]): Promi
 export async function updateEntries(
   tx: Write,
   entries: Entry[],
-  changes: Updateable<Tables['registrations']>,
+  changes: UpdateObject<Tables, 'registrations'>,
 ): Promise<void> {
   if (entries.length === 0) return;
   await tx.db
@@ -134,6 +137,11 @@ export async function updateEntries(
     .where('id', '=', sql<string>`any(${entries.map(({ id }) => id)}::uuid[])`)
     .execute();
   tx.outdate('everyone', 'events');
+}
+
+/** The change that ends a registration's invite, for another or for none. */
+export function inviting(partner_id: string | null): UpdateObject<Tables, 'registrations'> {
+  return { partner_id, former_partner_id: sql`coalesce(partner_id, former_partner_id)` };
 }
 
 export function liveEntriesOf(db: Db, eventId: string): Promise<Entry[]> {

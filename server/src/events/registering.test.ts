@@ -98,11 +98,7 @@ test("someone else's registration is missing", async () => {
 
 test('a suspended player can neither register nor be invited', async () => {
   const event = await club.addEvent();
-  await server.services.db
-    .updateTable('users')
-    .set({ suspended: true })
-    .where('id', '=', club.ana.id)
-    .execute();
+  await club.staff.patch(`/admin/users/${club.ana.id}`, { suspended: true });
   expect(await tryToRegister(club.ana, event)).toMatchObject(refusal('suspended'));
   expect(await tryToRegister(club.bo, event, club.ana)).toMatchObject(refusal('suspended'));
   expect((await view(club.bo, event)).spots_left).toBe(2);

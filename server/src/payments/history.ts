@@ -4,7 +4,7 @@ import type { Db, Tables } from '../db/schema';
 
 export type BillPayment = Payment & { bill_id: string; payer_deleted: boolean };
 
-type Row = Pick<Selectable<Tables['movements']>, 'kind' | 'method' | 'reverses_id'> &
+type Row = Pick<Selectable<Tables['movements']>, 'kind' | 'method' | 'reverses_id' | 'paid_cents'> &
   Omit<BillPayment, 'method' | 'left_cents' | 'refunded_cents' | 'to_pay_back_cents' | 'reversed'>;
 
 /** The payer's account today, which after a merge is not the one that the row names. */
@@ -24,11 +24,16 @@ export function latestFirst<T>(payments: T[], cents: number, roomIn: (payment: T
 /** What has become of each payment of one bill. A refund always comes out of its payer's latest payments. */
 function replay(rows: Row[]): BillPayment[] {
   const payments: BillPayment[] = [];
-  for (const { kind, method, reverses_id, ...row } of rows) {
+  const paidBy = new Map<string | null, number>();
+  for (const { kind, method, reverses_id, paid_cents, ...row } of rows) {
+    const paid = (paidBy.get(row.payer_id) ?? 0) + paid_cents;
+    paidBy.set(row.payer_id, paid);
     const theirs = payments.filter(({ payer_id }) => payer_id === row.payer_id);
     if (kind === 'payment' && method !== 'none') {
-      const untouched = { refunded_cents: 0, to_pay_back_cents: 0, reversed: false };
-      payments.push({ ...row, ...untouched, method, left_cents: row.amount_cents });
+      // Release 1.0 could refund a payment that was later unmarked; the next one makes up for that.
+      const left_cents = Math.max(0, Math.min(row.amount_cents, paid));
+      const refunded_cents = row.amount_cents - left_cents;
+      payments.push({ ...row, method, left_cents, refunded_cents, to_pay_back_cents: 0, reversed: false });
     } else if (kind === 'reversal') {
       for (const payment of theirs.filter(({ id }) => id === reverses_id))
         Object.assign(payment, { reversed: true, left_cents: 0 });
@@ -50,7 +55,7 @@ function replay(rows: Row[]): BillPayment[] {
 export async function loadPayments(db: Db, billIds: string[]): Promise<(billId: string) => BillPayment[]> {
   if (billIds.length === 0) return () => [];
   const { rows } = await sql<Row>`
-    select movements.id, bill_id, kind, method, amount_cents, reverses_id, movements.created_at,
+    select movements.id, bill_id, kind, method, amount_cents, paid_cents, reverses_id, movements.created_at,
       payer.id as payer_id, payer.name as payer_name, payer.deleted is true as payer_deleted,
       (select name from users where users.id = made_by) as made_by_name
     from movements left join lateral (select id, name, deleted from users where id = ${PAYER_ID} offset 0) as payer on true

@@ -1,12 +1,15 @@
 import {
+  type Calendar,
   EVENT_TYPES,
   EVENT_TYPE_NAMES,
   type EventFields,
   SPORTS,
   SPORT_NAMES,
+  formatDateWithYear,
 } from '@sports-complex/contract';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Controller, useFormState } from 'react-hook-form';
+import { now } from '@/api';
 import { useCalendar, useToday } from '@/complex';
 import {
   Button,
@@ -23,20 +26,13 @@ import {
   Screen,
   TimeField,
   changesIn,
+  confirm,
   submitForm,
   useDiscardPrompt,
   useZodForm,
 } from '@/components/ui';
 import { useStrandingPrompt } from '@/stranding';
-import {
-  type EventDraft,
-  NO_SPORT,
-  blankDraft,
-  draftOf,
-  eventDraftSchema,
-  fieldsOf,
-  movedTo,
-} from '../event-form';
+import { type EventDraft, NO_SPORT, blankDraft, draftOf, eventDraftSchema, movedTo } from '../event-form';
 import { useCreateEvent, useEvent, useUpdateEvent } from '../hooks';
 
 const TYPE_OPTIONS = EVENT_TYPES.map((value) => ({ value, label: EVENT_TYPE_NAMES[value] }));
@@ -49,6 +45,16 @@ const FORMAT_OPTIONS = [
   { value: 'pair', label: 'Pairs' },
 ];
 
+function confirmPastStart(calendar: Calendar, start: string): Promise<boolean> {
+  return confirm({
+    title: 'That start has passed',
+    message: `It is set for ${formatDateWithYear(calendar.dateOf(start))} at ${calendar.timeOf(start)}, so nobody can register.`,
+    confirmLabel: 'Save it anyway',
+    cancelLabel: 'Change the date',
+    destructive: true,
+  });
+}
+
 type FormProps = {
   title: string;
   /** Left out for a new event. */
@@ -60,14 +66,17 @@ type FormProps = {
 function EventForm({ title, event, onSave, children }: FormProps): ReactElement {
   const calendar = useCalendar();
   const today = useToday();
-  const [opened] = useState(event && draftOf(event, calendar));
   const form = useZodForm(
-    eventDraftSchema(calendar, opened).transform((draft) => fieldsOf(draft, calendar)),
-    opened ?? blankDraft(today),
+    eventDraftSchema(calendar, { isNew: !event }),
+    event ? draftOf(event, calendar) : blankDraft(today),
   );
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   useDiscardPrompt(isDirty && !isSubmitting);
-  const submit = submitForm(form, (fields) => onSave(fields, changesIn(form, fields)));
+  const submit = submitForm(form, async (fields) => {
+    const changes = changesIn(form, fields);
+    const hasPassed = (!event || changes.starts_at) && Date.parse(fields.starts_at) <= now();
+    if (!hasPassed || (await confirmPastStart(calendar, fields.starts_at))) await onSave(fields, changes);
+  });
 
   function startField(name: 'starts_on' | 'starts_at', label: string, Input: typeof DateField): ReactElement {
     function move(value: string): void {

@@ -100,6 +100,7 @@ alter table registrations alter price_cents type bigint, alter price_cents set n
   add column paid_cents bigint not null default 0,
   add column refunded_cents bigint not null default 0,
   add column to_pay_back_cents bigint not null default 0,
+  add column former_partner_id uuid,
   add column time_changed boolean not null default false;
 ${['bookings', 'registrations']
   .map(

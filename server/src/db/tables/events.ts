@@ -17,6 +17,8 @@ type RegistrationsTable = BillTotalsColumns & {
   user_id: string;
   partner_id: string | null;
   partner_accepted: Generated<boolean>;
+  /** Whose invite ended last, so that a late answer is told why it fails. */
+  former_partner_id: string | null;
   status: RegistrationStatus;
   /** When it got its place. */
   held_since: string | null;
