@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { deskBooking } from './desk';
+import { staffBooking } from './bookings';
 import { registration } from './events';
 import { byId, id, localDate, pageOf, pageQuery } from './fields';
 import { member } from './members';
@@ -100,7 +100,7 @@ export const tillRoutes = defineRoutes({
     access: 'staff',
     params: byId,
     body: byMethod.extend({ paid: z.boolean().default(true) }),
-    reply: deskBooking,
+    reply: staffBooking,
   },
   payBack: {
     method: 'POST',
@@ -109,7 +109,7 @@ export const tillRoutes = defineRoutes({
     access: 'staff',
     params: byId,
     body: z.object({ method: tillMethod.nullish() }),
-    reply: deskBooking,
+    reply: staffBooking,
   },
   markFeePaid: {
     method: 'POST',

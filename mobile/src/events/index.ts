@@ -5,3 +5,4 @@ export { LatestEvents } from './components/LatestEvents';
 export { ManageEventScreen } from './components/ManageEventScreen';
 export { ManageEventsScreen } from './components/ManageEventsScreen';
 export { useEvent, useEvents } from './hooks';
+export { STATUS_HEADLINES, formatAvailability } from './wording';

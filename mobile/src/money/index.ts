@@ -8,4 +8,4 @@ export { PayPrompt } from './components/PayPrompt';
 export { PayScreen } from './components/PayScreen';
 export { TakePayment } from './components/TakePayment';
 export { TakeSheet } from './components/TakeSheet';
-export { useBill, usePay } from './hooks';
+export { useBill, useOwnBill, usePay } from './hooks';

@@ -5,7 +5,7 @@ export { creditPayments } from './credit-payments';
 export { listDebts, listDebtsOf, sumDebts } from './debts';
 export { type Payer, listPayments, payersOf, splitPaid } from './history';
 export { creditChangeFor, postToLedger } from './ledger';
-export { hasMovements } from './movements';
+export { closeEarlierDays, hasMovements } from './movements';
 export { payInApp } from './pay-in-app';
 export {
   type Refund,

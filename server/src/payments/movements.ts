@@ -24,7 +24,8 @@ export async function record(tx: Write, movements: Movement[]): Promise<void> {
     .filter(({ amount_cents }) => amount_cents !== 0)
     .map((movement, position) => ({ id: crypto.randomUUID(), ...movement, position }));
   if (rows.length === 0) return;
-  const day = openingDateOf(await catalogIn(tx), tx.now);
+  const today = openingDateOf(await catalogIn(tx), tx.now);
+  const day = sql`coalesce((select max(day) from begun_days where day > ${today} and since <= ${tx.instant}), ${today})`;
   const given = sql`id, kind, method, amount_cents, payer_id, bill_type, bill_id, reverses_id, description, reason, made_by`;
   await sql`
     with moved as (
@@ -44,6 +45,15 @@ export async function record(tx: Write, movements: Movement[]): Promise<void> {
     from credit where id = payer_id and id = any(array(select payer_id from credit))`.execute(tx.db);
   for (const { payer_id } of rows) if (payer_id) tx.outdate({ user_id: payer_id }, 'me', 'money');
   tx.outdate('staff', 'members', 'money');
+}
+
+/** Call before changing the hours or the zone, which could otherwise reopen a day that has been counted. */
+export async function closeEarlierDays(tx: Write): Promise<void> {
+  await tx.db
+    .insertInto('begun_days')
+    .values({ day: openingDateOf(await catalogIn(tx), tx.now), since: tx.instant })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 /** From then on, the currency is fixed. */

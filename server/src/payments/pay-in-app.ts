@@ -17,6 +17,8 @@ type AppPayment = {
   expected_cents?: number | null;
   /** Given when they pay only their share. */
   shares?: Shares;
+  /** The guests' shares, which the owner pays on top of their own. */
+  guests_cents?: number;
 };
 
 function paidBy(payments: BillPayment[], payerId: string | null): number {
@@ -50,7 +52,7 @@ async function repay(tx: Write, bill: Bill, shares: Shares, payerId: string): Pr
 export async function payInApp(
   tx: Write,
   bill: Bill,
-  { payer_id, expected_cents, shares }: AppPayment,
+  { payer_id, expected_cents, shares, guests_cents = 0 }: AppPayment,
 ): Promise<PaymentOutcome> {
   const amount_cents = shares
     ? (shares.get(payer_id) ?? 0) - paidBy(await listPayments(tx.db, bill.id), payer_id)
@@ -64,7 +66,9 @@ export async function payInApp(
   }
   const is_share = shares !== undefined && amount_cents < bill.price_cents;
   const outcome = await tx.services.payments.pay(tx, { bill, payer_id, amount_cents, is_share });
-  if (shares && outcome.status === 'paid' && amount_cents > dueOn(bill))
-    await repay(tx, { ...bill, paid_cents: bill.paid_cents + amount_cents }, shares, payer_id);
+  if (shares && outcome.status === 'paid' && amount_cents > dueOn(bill)) {
+    const withGuests = new Map(shares).set(bill.owner_id, (shares.get(bill.owner_id) ?? 0) + guests_cents);
+    await repay(tx, { ...bill, paid_cents: bill.paid_cents + amount_cents }, withGuests, payer_id);
+  }
   return outcome;
 }

@@ -29,6 +29,8 @@ create table movements (
     case when kind = 'hand_back' then amount_cents when kind = 'refund' and method = 'none' then -amount_cents else 0 end
   ) stored
 );
+
+create table begun_days (day date primary key, since timestamptz not null);
 `;
 
 /** Release 1.0 had a ledger of credit, and only a flag for what was paid at the desk. */
@@ -88,7 +90,7 @@ drop table ledger;
 `;
 
 const RUNNING_TOTALS = `
-alter table bookings alter payment_status drop not null,
+alter table bookings drop column payment_status,
   add column paid_cents bigint not null default 0,
   add column refunded_cents bigint not null default 0,
   add column to_pay_back_cents bigint not null default 0;

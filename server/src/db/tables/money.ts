@@ -34,4 +34,6 @@ type MovementsTable = Effects & {
 
 export type MoneyTables = {
   movements: MovementsTable;
+  /** Days that the till had reached when the hours or the zone were changed. */
+  begun_days: { day: string; since: string };
 };
