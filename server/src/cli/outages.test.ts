@@ -60,14 +60,6 @@ test.skipIf(onPostgres)(
 
     rmSync(filler);
     await expectRecovery();
-    void (
-      server.printed.stdout
-        .split('\n')
-        .map((l) => l.slice(60, 260))
-        .slice(0, 70)
-        .join('\n'),
-      server.printed.stderr,
-    );
     expect((await server.stop()).code).toBe(0);
   },
 );
