@@ -3,7 +3,7 @@ import { LiveCache } from '../core/live-cache';
 import { type Services, perServer } from '../core/services';
 import { outdates } from '../core/signals';
 
-const COLUMNS = ['id', 'title', 'type', 'starts_at', 'description', 'rules'] as const;
+const COLUMNS = ['id', 'title', 'type', 'starts_at', 'ends_at', 'description', 'rules'] as const;
 
 export type EventOutline = Pick<ListedEvent, (typeof COLUMNS)[number]>;
 

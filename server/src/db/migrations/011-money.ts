@@ -94,7 +94,6 @@ alter table bookings drop column payment_status,
   add column paid_cents bigint not null default 0,
   add column refunded_cents bigint not null default 0,
   add column to_pay_back_cents bigint not null default 0;
-drop index bookings_to_pay_back;
 
 alter table registrations rename paid_cents to price_cents;
 update registrations set price_cents = fee_cents from events where events.id = event_id and price_cents is null;
