@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { byId, id, instant, pageOf, pageQuery, text } from './fields';
+import { byId, cents, id, instant, pageOf, pageQuery, text } from './fields';
 import { defineRoutes } from './route';
 import { sport } from './sports';
 import { player } from './users';
@@ -17,6 +17,7 @@ export const challenge = z.object({
   from: player,
   to: player,
   sport,
+  /** Once it is accepted, the start and court follow its booking. */
   proposed_start: instant,
   /** Null for any free court of the sport. */
   court_id: id.nullable(),
@@ -25,6 +26,8 @@ export const challenge = z.object({
   status: challengeStatus,
   /** It expired because the challenger took it back. */
   withdrawn: z.boolean(),
+  /** It expired because its booking was cancelled, or one of the two was suspended or is leaving. */
+  called_off: z.boolean(),
   expires_at: instant,
   booking_id: id.nullable(),
   created_at: instant,
@@ -36,6 +39,8 @@ export const newChallenge = z.object({
   sport,
   proposed_start: instant,
   court_id: id.nullish(),
+  /** The price that the challenger was shown; by default, today's. The game is never booked for more. */
+  max_price_cents: cents.nullish(),
   message: text('The message', MAX_CHALLENGE_MESSAGE).default(''),
 });
 export type NewChallenge = z.output<typeof newChallenge>;
@@ -47,13 +52,14 @@ export const challengeRoutes = defineRoutes({
     method: 'POST',
     path: '/challenges',
     summary: 'Challenge a player to a ranked match; no slot is held',
+    social: true,
     body: newChallenge,
     reply: challenge,
   },
   open: {
     method: 'GET',
     path: '/challenges',
-    summary: 'Your challenges that wait for an answer, or were played and wait for a result',
+    summary: 'Your challenges that wait for an answer, their game or its result',
     query: pageQuery,
     reply: pageOf(challenge),
   },
@@ -62,6 +68,7 @@ export const challengeRoutes = defineRoutes({
     method: 'POST',
     path: '/challenges/:id/accept',
     summary: 'Accept, which books the slot for the challenger to pay at the desk',
+    social: true,
     ...oneChallenge,
   },
   decline: {

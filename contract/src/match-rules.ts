@@ -37,7 +37,8 @@ export function playersOn(match: Sides, side: Side): string[] {
   return side === 'a' ? match.side_a : match.side_b;
 }
 
-export function sideOf(match: Sides, userId: string): Side | null {
+export function sideOf(match: Sides, userId: string | null): Side | null {
+  if (userId === null) return null;
   if (match.side_a.includes(userId)) return 'a';
   return match.side_b.includes(userId) ? 'b' : null;
 }
@@ -45,6 +46,11 @@ export function sideOf(match: Sides, userId: string): Side | null {
 /** The players who can confirm or dispute a result: the side that did not record it. */
 export function answerersOf(match: Sides & Pick<Match, 'recorded_by'>): string[] {
   return playersOn(match, sideOf(match, match.recorded_by) === 'a' ? 'b' : 'a');
+}
+
+/** Whether a result that is voided or withdrawn could be recorded again now. */
+export function canRecordAgain(match: Pick<Match, 'booking_id' | 'played_at'>, now: number): boolean {
+  return match.booking_id !== null && now - Date.parse(match.played_at) <= RESULT_WINDOW;
 }
 
 /** Why no result can be recorded for this booking now, or null. It does not look at `match_id`. */

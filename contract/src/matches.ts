@@ -25,6 +25,9 @@ export const matchSide = z
 export const matchStatus = z.enum(['pending', 'confirmed', 'disputed', 'voided']);
 export type MatchStatus = z.output<typeof matchStatus>;
 
+export const MAX_DISPUTE_REASON = 280;
+
+/** A member who didn't play gets the day without the hour, and of its players only the one being looked at. */
 export const match = z.object({
   id,
   booking_id: id.nullable(),
@@ -37,12 +40,17 @@ export const match = z.object({
   sets: z.array(setScore),
   winner: side,
   status: matchStatus,
+  /** It was voided because its recorder took it back. */
+  withdrawn: z.boolean(),
+  dispute_reason: z.string(),
+  /** The reader can confirm or void it as staff. */
+  may_rule: z.boolean(),
   photo_url: z.string().nullable(),
-  recorded_by: id,
+  recorded_by: id.nullable(),
   played_at: instant,
   /** When silence confirms it, if it is still pending. */
   confirms_at: instant,
-  /** Set on confirming, and kept if the match is later voided. */
+  /** The season in which it was played. Set on confirming, and kept if the match is later voided. */
   season_id: id.nullable(),
   awards: awards.nullable(),
   created_at: instant,
@@ -60,6 +68,8 @@ export const newMatch = z.object({
 });
 export type NewMatch = z.output<typeof newMatch>;
 
+export const disputeFields = z.object({ reason: text('The reason', MAX_DISPUTE_REASON).nullish() });
+
 const oneMatch = { params: byId, reply: match };
 
 export const matchRoutes = defineRoutes({
@@ -67,6 +77,7 @@ export const matchRoutes = defineRoutes({
     method: 'POST',
     path: '/matches',
     summary: 'Record the result of a booking or an accepted challenge',
+    social: true,
     body: newMatch,
     reply: match,
   },
@@ -82,7 +93,7 @@ export const matchRoutes = defineRoutes({
     path: '/players/:id/matches',
     summary: "A player's confirmed matches, newest first",
     params: byId,
-    query: pageQuery,
+    query: pageQuery.extend({ season_id: id.optional() }),
     reply: pageOf(match),
   },
   read: { method: 'GET', path: '/matches/:id', summary: 'One match', ...oneMatch },
@@ -96,6 +107,13 @@ export const matchRoutes = defineRoutes({
     method: 'POST',
     path: '/matches/:id/dispute',
     summary: "Send the other side's result to staff",
+    body: disputeFields,
+    ...oneMatch,
+  },
+  withdraw: {
+    method: 'POST',
+    path: '/matches/:id/withdraw',
+    summary: 'Take back a pending result that you recorded',
     ...oneMatch,
   },
   removePhoto: {

@@ -16,12 +16,18 @@ export const season = z.object({
 });
 export type Season = z.output<typeof season>;
 
-export const seasonDetails = z
-  .object({ name: line("The season's name", 60), starts_on: localDate, ends_on: localDate })
-  .refine(({ starts_on, ends_on }) => starts_on <= ends_on, {
-    path: ['ends_on'],
-    error: "A season can't end before it starts",
-  });
+export const SEASON_ORDER_MESSAGE = "A season can't end before it starts";
+
+const seasonFields = z.object({
+  name: line("The season's name", 60),
+  starts_on: localDate,
+  ends_on: localDate,
+});
+
+export const seasonDetails = seasonFields.refine(({ starts_on, ends_on }) => starts_on <= ends_on, {
+  path: ['ends_on'],
+  error: SEASON_ORDER_MESSAGE,
+});
 export type SeasonDetails = z.output<typeof seasonDetails>;
 
 const tally = z.object({ position: z.int(), points: z.int(), wins: z.int(), losses: z.int() });
@@ -46,6 +52,8 @@ export const rankingPage = pageOf(rankingRow).extend({
   season: season.nullable(),
   /** Your own row, on whichever page it is. */
   me: rankingRow.nullable(),
+  /** Among friends: those with no result in this sport and season. */
+  unranked: z.array(player),
 });
 export type RankingPage = z.output<typeof rankingPage>;
 
@@ -58,7 +66,10 @@ export type PointsTotal = z.output<typeof pointsTotal>;
 
 export const playerProfile = player.extend({
   is_friend: z.boolean(),
-  /** In the active season, the most played sport first. */
+  /** They can be challenged, or added to a game. */
+  can_play: z.boolean(),
+  season: season.nullable(),
+  /** In that season, the most played sport first. */
   standings: z.array(sportStanding.extend({ history: z.array(pointsTotal) })),
 });
 export type PlayerProfile = z.output<typeof playerProfile>;
@@ -81,8 +92,9 @@ export const rankingRoutes = defineRoutes({
   profile: {
     method: 'GET',
     path: '/players/:id',
-    summary: "A player's standings and points history",
+    summary: "A player's standings and points history, by default in the active season",
     params: byId,
+    query: z.object({ season_id: id.optional() }),
     reply: playerProfile,
   },
   friends: {
@@ -115,7 +127,7 @@ export const rankingRoutes = defineRoutes({
     summary: "Change a season's name or dates",
     access: 'staff',
     params: byId,
-    body: seasonDetails,
+    body: seasonFields.partial(),
     reply: season,
   },
 });

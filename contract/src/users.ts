@@ -66,3 +66,15 @@ export const user = player.extend({
   created_at: instant,
 });
 export type User = z.output<typeof user>;
+
+/** A member who is suspended, or has asked to be deleted, writes nothing that others would see. */
+export function whyNotTakingPart(
+  member: Pick<User, 'suspended' | 'deletion_requested'>,
+): { code: string; message: string } | null {
+  if (member.suspended) return { code: 'suspended', message: 'Your account is suspended. Ask at the desk.' };
+  if (!member.deletion_requested) return null;
+  return {
+    code: 'deletion_requested',
+    message: 'You asked for your data to be deleted, so you are hidden from other players.',
+  };
+}

@@ -1,7 +1,8 @@
 import { accountRoutes, statusRoutes } from '@sports-complex/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { setServerAddress, setToken } from '@/api';
-import { CodeScreen, PasswordPrompt, SetUpScreen, SignInScreen } from '@/auth';
+import { CodeScreen, PasswordPrompt, SetUpScreen, SignInScreen, SignUpScreen } from '@/auth';
 import { Text } from '@/components/ui';
 import { ME, fakeServer, launch, refusal } from '../../test';
 import { parseServerAddress } from './server-address';
@@ -72,6 +73,48 @@ test('a code for a new address asks for a name, and a cleared password is explai
     email: ME.email,
     code: '123456',
     name: 'Ana Lima',
+  });
+});
+
+test('a wrong code empties its boxes, and a new one is promised only if it was sent', async () => {
+  const server = fakeServer();
+  server.on(accountRoutes.requestCode, { sent: true, message: 'Check your e-mail.' });
+  server.on(accountRoutes.verifyCode, refusal(401, 'wrong_code', 'That code is wrong.', { field: 'code' }));
+  launch({ signedOut: <CodeScreen email={ME.email} /> });
+  await press('Send me a code');
+  await type('Code', '123 456');
+  expect(await screen.findByText('That code is wrong.')).toBeVisible();
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
+  expect(screen.getByLabelText('Code')).toHaveStyle({ fontSize: 16 });
+
+  server.on(accountRoutes.requestCode, { sent: false, message: 'The e-mail could not be sent.' });
+  await press('Send a new code');
+  expect(await screen.findByText('The e-mail could not be sent.')).toBeOnTheScreen();
+  expect(screen.queryByText('A new code is on its way')).toBeNull();
+});
+
+describe('signing up with an address that is taken', () => {
+  async function signUp(logIn: object) {
+    const server = fakeServer();
+    server.on(accountRoutes.signUp, refusal(409, 'email_taken', 'Use a code.', { field: 'email' }));
+    server.on(accountRoutes.logIn, logIn);
+    launch({ signedOut: <SignUpScreen />, signedIn: <Text>Home</Text> });
+    await type('Name', ME.name);
+    await type('E-mail', ME.email);
+    await type('Password', 'correct horse');
+    await press('Sign up');
+  }
+
+  test('signs in if the password is its own, as after a lost reply', async () => {
+    await signUp({ token: 'fresh', user: ME });
+    expect(await screen.findByText('Home')).toBeVisible();
+  });
+
+  test('otherwise leads to a code', async () => {
+    await signUp(refusal(401, 'wrong_password', 'Wrong.'));
+    expect(await screen.findByText('Use a code.')).toBeVisible();
+    await press('Sign in with a code');
+    expect(router.push).toHaveBeenCalledWith({ pathname: '/code', params: { email: ME.email } });
   });
 });
 

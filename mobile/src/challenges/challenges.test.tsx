@@ -30,7 +30,7 @@ const slotAt = (date: string, hour: number) => ({
 });
 
 /** Every court is booked at 10:00, and only the first is free at 11:00. */
-async function compose() {
+async function compose(linked = {}) {
   const server = fakeServer();
   server.on(rankingRoutes.profile, { ...BIA, is_friend: false, standings: [] });
   server.on(availabilityRoutes.courts, ({ query }) => ({
@@ -44,14 +44,15 @@ async function compose() {
     })),
   }));
   server.on(challengeRoutes.send, CHALLENGE);
-  await renderScreen(<ChallengeComposeScreen to={BIA.id} />);
-  fireEvent.press(await screen.findByRole('radio', { name: '11:00' }));
+  await renderScreen(<ChallengeComposeScreen to={BIA.id} {...linked} />);
+  await screen.findByRole('radio', { name: '11:00' });
   return server;
 }
 
 describe('Challenge Compose', () => {
   it('offers only free slots and courts, says that nothing is held, and sends', async () => {
     const server = await compose();
+    fireEvent.press(screen.getByRole('radio', { name: '11:00' }));
     expect(screen.queryByRole('radio', { name: '10:00' })).toBeNull();
     expect(screen.queryByRole('radio', { name: 'Padel 2' })).toBeNull();
     expect(screen.getByText('The slot is not held')).toBeOnTheScreen();
@@ -62,12 +63,18 @@ describe('Challenge Compose', () => {
       to_id: BIA.id,
       sport: 'padel',
       proposed_start: CHALLENGE.proposed_start,
+      max_price_cents: 4000,
       message: 'Rematch?',
     });
   });
 
+  it('opens on the day and time of its address', async () => {
+    await compose({ sport: 'padel', startsAt: '2027-03-12T11:00:00.000Z' });
+    expect(await screen.findByText(/^Fri 12 Mar, 11:00–12:00 · you pay \$40/)).toBeOnTheScreen();
+  });
+
   it('drops a slot that someone takes meanwhile', async () => {
-    const server = await compose();
+    const server = await compose({ startsAt: CHALLENGE.proposed_start });
     const place = { ...slotAt('2027-03-10', 11), resource_id: COMPLEX.courts[0]!.id };
     await act(async () => server.push({ type: 'slot.changed', ...place, status: 'booked', revision: 2 }));
     await screen.findByText('No free slots that day');

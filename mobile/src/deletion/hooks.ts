@@ -10,7 +10,7 @@ export function useDeletionQueue(): PagedQuery<DeletionRequest> {
 
 export function useCompleteDeletion(id: string): UseMutationResult<DeletionRequest, Error, void> {
   return useWrite(() => call(deletionRoutes.complete, { params: { id } }), {
-    outdates: ['members'],
+    outdates: ['members', 'money'],
     success: 'Their data is deleted',
   });
 }

@@ -3,7 +3,7 @@ import { call } from '@/api';
 
 const RECENT_MATCHES = 10;
 
-export type MatchAction = 'confirm' | 'dispute' | 'uphold' | 'void' | 'removePhoto';
+export type MatchAction = 'confirm' | 'withdraw' | 'uphold' | 'void' | 'removePhoto';
 
 export function fetchMatch(id: string): Promise<Match> {
   return call(matchRoutes.read, { params: { id } });
@@ -13,8 +13,8 @@ export function fetchUnsettled(cursor?: string): Promise<Page<Match>> {
   return call(matchRoutes.unsettled, { query: { cursor } });
 }
 
-export function fetchMatchesOf(id: string, cursor?: string): Promise<Page<Match>> {
-  return call(matchRoutes.ofPlayer, { params: { id }, query: { cursor, limit: RECENT_MATCHES } });
+export function fetchMatchesOf(id: string, season_id?: string, cursor?: string): Promise<Page<Match>> {
+  return call(matchRoutes.ofPlayer, { params: { id }, query: { season_id, cursor, limit: RECENT_MATCHES } });
 }
 
 export function fetchDisputes(cursor?: string): Promise<Page<Match>> {
@@ -27,4 +27,8 @@ export function recordMatch(body: NewMatch): Promise<Match> {
 
 export function actOnMatch(id: string, action: MatchAction): Promise<Match> {
   return call(matchRoutes[action], { params: { id } });
+}
+
+export function disputeMatch(id: string, reason: string): Promise<Match> {
+  return call(matchRoutes.dispute, { params: { id }, body: { reason } });
 }

@@ -9,6 +9,7 @@ const BOOKING = {
   id: '00000000-0000-4000-8000-0000000000d1',
   user_id: ME.id,
   opponent_id: null,
+  players: [ME],
   resource_name: 'Padel 1',
   sport: 'padel',
   starts_at: '2027-03-09T18:00:00.000Z',
@@ -31,6 +32,8 @@ const MATCH = {
   played_at: BOOKING.starts_at,
   confirms_at: '2027-03-12T09:00:00.000Z',
   awards: null,
+  booking_id: BOOKING.id,
+  dispute_reason: '',
   created_at: NOW,
 };
 
@@ -102,8 +105,7 @@ describe('Record Result', () => {
 
   it("fixes a challenge's rival on the other side, and keeps the score when refused", async () => {
     const server = fakeServer();
-    server.on(bookingRoutes.read, { ...BOOKING, user_id: BIA.id, opponent_id: ME.id });
-    server.on(rankingRoutes.profile, { ...BIA, is_friend: false, standings: [] });
+    server.on(bookingRoutes.read, { ...BOOKING, user_id: BIA.id, opponent_id: ME.id, players: [BIA, ME] });
     server.on(matchRoutes.record, () => refusal(422, 'no_result_possible', 'That booking was cancelled.'));
     await renderScreen(<RecordResultScreen bookingId={BOOKING.id} />);
     await screen.findByText('Bia Souza');
@@ -112,6 +114,27 @@ describe('Record Result', () => {
     await press('Submit result');
     await screen.findByText('That booking was cancelled.');
     expect(screen.getByLabelText('Set 1, your score')).toHaveDisplayValue('6');
+  });
+
+  it('opens filled in from its address, also with a player who was not in the booking', async () => {
+    const server = fakeServer();
+    server.on(bookingRoutes.read, BOOKING);
+    server.on(rankingRoutes.profile, { ...BIA, standings: [] });
+    server.on(matchRoutes.record, MATCH);
+    await renderScreen(
+      <RecordResultScreen bookingId={BOOKING.id} side_a={ME.id} side_b={BIA.id} sets="6-3,4-6,10-8" />,
+    );
+    await press('Submit result');
+    await waitFor(() => expect(router.replace).toHaveBeenCalled());
+    expect(server.calls(matchRoutes.record)[0]?.body).toMatchObject({
+      side_a: [ME.id],
+      side_b: [BIA.id],
+      sets: [
+        { a: 6, b: 3 },
+        { a: 4, b: 6 },
+        { a: 10, b: 8 },
+      ],
+    });
   });
 
   it('offers no form before the booking starts', async () => {
@@ -159,15 +182,29 @@ describe('a pending result', () => {
   });
 });
 
-it('asks staff before voiding a disputed match', async () => {
-  const server = fakeServer();
-  server.on(matchRoutes.disputes, () =>
-    pageOf(server.calls(matchRoutes.void).length > 0 ? [] : [{ ...MATCH, status: 'disputed' }]),
-  );
-  server.on(matchRoutes.void, { ...MATCH, status: 'voided' });
-  await renderScreen(<DisputesScreen />, { me: { role: 'staff' } });
-  await press('Void');
-  expect(server.calls(matchRoutes.void)).toEqual([]);
-  await press('Void match');
-  expect(await screen.findByText('No disputes')).toBeOnTheScreen();
+describe('a disputed match', () => {
+  const DISPUTED = { ...MATCH, status: 'disputed', dispute_reason: 'I won', may_rule: true };
+
+  it.each([
+    ['Void', 'Void match', matchRoutes.void],
+    ['Confirm', 'Confirm result', matchRoutes.uphold],
+  ])('is named in a question before %s', async (ruling, agreement, route) => {
+    const server = fakeServer();
+    server.on(matchRoutes.disputes, () => pageOf(server.calls(route).length > 0 ? [] : [DISPUTED]));
+    server.on(route, MATCH);
+    await renderScreen(<DisputesScreen />, { me: { role: 'staff' } });
+    await screen.findByText('Disputed: “I won”');
+    await press(ruling);
+    await screen.findByText(/^Bia Souza beat Ana Lima 6–4\./);
+    expect(server.calls(route)).toEqual([]);
+    await press(agreement);
+    expect(await screen.findByText('No disputes')).toBeOnTheScreen();
+  });
+
+  it('promises no new record once it is too old for one', async () => {
+    fakeServer().on(matchRoutes.disputes, pageOf([{ ...DISPUTED, played_at: '2027-02-20T18:00:00.000Z' }]));
+    await renderScreen(<DisputesScreen />, { me: { role: 'staff' } });
+    await press('Void');
+    expect(await screen.findByText(/It can't be recorded again\.$/)).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,12 @@
-import { DELETED_PLAYER_NAME, type Match, type Player, type Side, playersOn } from '@sports-complex/contract';
+import {
+  DELETED_PLAYER_NAME,
+  type Match,
+  type Player,
+  type Side,
+  formatSets,
+  otherSide,
+  playersOn,
+} from '@sports-complex/contract';
 
 export function playersOf(match: Match, side: Side): Player[] {
   return playersOn(match, side).flatMap((id) => match.players.filter((player) => player.id === id));
@@ -12,4 +20,10 @@ export function namesOn(match: Match, side: Side): string {
 
 export function recorderOf(match: Match): string {
   return match.players.find(({ id }) => id === match.recorded_by)?.name ?? DELETED_PLAYER_NAME;
+}
+
+/** "Ana beat Bia 6–4, 6–3" */
+export function summaryOf(match: Match): string {
+  const { winner, sets } = match;
+  return `${namesOn(match, winner)} beat ${namesOn(match, otherSide(winner))} ${formatSets(sets, winner)}`;
 }

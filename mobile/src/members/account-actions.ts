@@ -8,9 +8,17 @@ export type AccountAction = {
   changes: MemberChanges;
 };
 
+export const SUSPENSION_EFFECT =
+  "They are taken out of their upcoming games, challenges and events, with refunds, and the others in those are told. They can't book, join or post until you lift it.";
+
+export function canBeSuspended({ role, suspended }: Member): boolean {
+  return role === 'player' && !suspended;
+}
+
 /** What staff can do to this account now. An account is never both staff and suspended. */
-export function accountActionsFor({ name, role, suspended, photo_url }: Member): AccountAction[] {
-  const activePlayer = role === 'player' && !suspended;
+export function accountActionsFor(member: Member): AccountAction[] {
+  const { name, role, suspended, photo_url } = member;
+  const activePlayer = canBeSuspended(member);
   const actions: (AccountAction | false)[] = [
     activePlayer && {
       label: 'Make staff',
@@ -28,14 +36,14 @@ export function accountActionsFor({ name, role, suspended, photo_url }: Member):
     activePlayer && {
       label: 'Suspend',
       question: `Suspend ${name}?`,
-      message: "Their upcoming bookings are cancelled and refunded, and they can't make new ones.",
+      message: SUSPENSION_EFFECT,
       destructive: true,
       changes: { suspended: true },
     },
     suspended && {
       label: 'Lift suspension',
       question: `Let ${name} book again?`,
-      message: 'Bookings that the suspension cancelled stay cancelled.',
+      message: 'Bookings and places that the suspension cancelled stay cancelled.',
       changes: { suspended: false },
     },
     photo_url !== null && {

@@ -1,61 +1,104 @@
 import {
-  type LedgerEntry,
+  type ImportReport,
   type Member,
+  type MemberBooking,
   type MemberChanges,
   type MemberDetail,
   type MemberFilter,
+  type NewMember,
   type SignInCode,
-  memberRoutes,
+  countOf,
 } from '@sports-complex/contract';
 import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
-import { type PagedQuery, call, newId, usePagedQuery, useWrite } from '@/api';
+import { router } from 'expo-router';
+import { type FileToSend, type PagedQuery, usePagedQuery, useWrite } from '@/api';
+import { toast } from '@/components/ui';
+import { useAfterPause } from '@/lib/useAfterPause';
+import {
+  addMember,
+  fetchBookingsOf,
+  fetchMember,
+  fetchMembers,
+  issueCode,
+  mergeMember,
+  saveMemberList,
+  sendList,
+  suspendMembers,
+  updateMember,
+} from './api';
 
-const LEDGER_PAGE_SIZE = 10;
-
-export function useMembers(q: string, filter: MemberFilter): PagedQuery<Member> {
-  return usePagedQuery(
-    ['members', 'list', filter, q],
-    (cursor) => call(memberRoutes.list, { query: { q, filter, cursor } }),
-    {
-      keepPrevious: true,
-    },
-  );
+export function useMembers(typed: string, filter: MemberFilter): PagedQuery<Member> {
+  const q = useAfterPause(typed.trim());
+  return usePagedQuery(['members', 'list', filter, q], (cursor) => fetchMembers(q, filter, cursor), {
+    keepPrevious: true,
+  });
 }
 
 export function useMember(id: string): UseQueryResult<MemberDetail> {
   return useQuery({
     queryKey: ['members', 'one', id],
-    queryFn: () => call(memberRoutes.read, { params: { id } }),
+    queryFn: () => fetchMember(id),
+    refetchOnMount: 'always',
   });
 }
 
-export function useMemberLedger(id: string): PagedQuery<LedgerEntry> {
-  return usePagedQuery(['members', 'ledger', id], (cursor) =>
-    call(memberRoutes.ledger, { params: { id }, query: { cursor, limit: LEDGER_PAGE_SIZE } }),
-  );
+export function useMemberBookings(id: string, when: 'upcoming' | 'past'): PagedQuery<MemberBooking> {
+  return usePagedQuery(['desk', 'member', id, when], (cursor) => fetchBookingsOf(id, when, cursor));
 }
 
-export function useUpdateMember(id: string): UseMutationResult<Member, Error, MemberChanges> {
-  return useWrite((body: MemberChanges) => call(memberRoutes.update, { params: { id }, body }), {
-    outdates: ['members', 'me'],
+export function useAddMember(): UseMutationResult<Member, Error, NewMember> {
+  return useWrite(addMember, {
+    outdates: ['members', 'friends'],
+    silent: true,
+    success: 'Member added',
+  });
+}
+
+export function useUpdateMember(
+  id: string,
+  { silent = false } = {},
+): UseMutationResult<Member, Error, MemberChanges> {
+  return useWrite((changes: MemberChanges) => updateMember(id, changes), {
+    outdates: ['members', 'me', 'desk', 'money'],
     success: 'Saved',
+    silent,
   });
 }
 
-/** Good for one change: sending it again after a lost reply doesn't make it twice. */
-export function useChangeCredit(id: string): UseMutationResult<Member, Error, number> {
-  const [headers] = useState(() => ({ 'idempotency-key': newId() }));
-  return useWrite(
-    (amount_cents: number) =>
-      call(memberRoutes.changeCredit, { params: { id }, headers, body: { amount_cents } }),
-    {
-      outdates: ['members'],
-      silent: true,
+export function useSuspendMembers(onDone: () => void): UseMutationResult<number, Error, string[]> {
+  return useWrite(suspendMembers, {
+    outdates: ['members'],
+    onSuccess(count) {
+      toast.success(`${countOf(count, 'member')} suspended`);
+      onDone();
     },
-  );
+  });
+}
+
+export function useMergeMember(id: string): UseMutationResult<Member, Error, string> {
+  return useWrite((intoId: string) => mergeMember(id, intoId), {
+    outdates: ['desk', 'money'],
+    success: 'Accounts merged',
+    onSuccess: (kept) => router.replace(`/admin/members/${kept.id}`),
+  });
 }
 
 export function useIssueCode(id: string): UseMutationResult<SignInCode, Error, void> {
-  return useWrite(() => call(memberRoutes.issueCode, { params: { id } }), { outdates: ['members'] });
+  return useWrite(() => issueCode(id), { outdates: ['members'] });
+}
+
+export function usePreviewImport(): UseMutationResult<ImportReport, Error, FileToSend> {
+  return useWrite((list: FileToSend) => sendList(list, { preview: true }), { silent: true });
+}
+
+export function useImportMembers(): UseMutationResult<ImportReport, Error, FileToSend> {
+  return useWrite((list: FileToSend) => sendList(list, { preview: false }), {
+    outdates: ['members', 'friends', 'money'],
+    silent: true,
+  });
+}
+
+/** Takes today's date, for the file's name. */
+export function useExportMembers(): UseMutationResult<void, Error, string> {
+  return useWrite(saveMemberList);
 }

@@ -1,3 +1,3 @@
-export { CreditHistory } from './components/CreditHistory';
+export { ImportScreen } from './components/ImportScreen';
 export { MemberScreen } from './components/MemberScreen';
 export { MembersScreen } from './components/MembersScreen';

@@ -1,17 +1,13 @@
-import type { ListedPlayer } from '@sports-complex/contract';
-import { useEffect, useState } from 'react';
+import { type ListedPlayer, whyNotTakingPart } from '@sports-complex/contract';
 import { type PagedQuery, usePagedQuery } from '@/api';
+import { useAfterPause } from '@/lib/useAfterPause';
+import { useMe } from '@/session';
 import { fetchFriends, fetchPlayers } from './api';
 
-const TYPING_PAUSE = 150;
 const SHOWN_AT_FIRST = 12;
 
 export function usePlayerSearch(typed: string, pageSize = SHOWN_AT_FIRST): PagedQuery<ListedPlayer> {
-  const [search, setSearch] = useState(typed.trim());
-  useEffect(() => {
-    const timer = setTimeout(() => setSearch(typed.trim()), TYPING_PAUSE);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const search = useAfterPause(typed.trim());
   return usePagedQuery(
     ['friends', 'search', search, pageSize],
     (cursor) => fetchPlayers(search, pageSize, cursor),
@@ -21,4 +17,13 @@ export function usePlayerSearch(typed: string, pageSize = SHOWN_AT_FIRST): Paged
 
 export function useFriends(): PagedQuery<ListedPlayer> {
   return usePagedQuery(['friends', 'list'], fetchFriends);
+}
+
+/** Why the member can't challenge, record or write anything else that others see, or null. */
+export function useWhyNotTakingPart(): string | null {
+  return whyNotTakingPart(useMe())?.message ?? null;
+}
+
+export function useMayTakePart(): boolean {
+  return useWhyNotTakingPart() === null;
 }

@@ -14,8 +14,8 @@ export function fetchRanking(view: RankingView, cursor?: string): Promise<Rankin
   return call(rankingRoutes.table, { query: { ...view, cursor } });
 }
 
-export function fetchProfile(id: string): Promise<PlayerProfile> {
-  return call(rankingRoutes.profile, { params: { id } });
+export function fetchProfile(id: string, season_id?: string): Promise<PlayerProfile> {
+  return call(rankingRoutes.profile, { params: { id }, query: { season_id } });
 }
 
 export async function setFriend({ id, isFriend }: { id: string; isFriend: boolean }): Promise<void> {
@@ -26,9 +26,10 @@ export async function fetchSeasons(): Promise<Season[]> {
   return (await call(rankingRoutes.seasons)).items;
 }
 
-/** With no `id`, it opens the next season. */
-export function saveSeason({ id, body }: { id?: string; body: SeasonDetails }): Promise<Season> {
-  return id
-    ? call(rankingRoutes.editSeason, { params: { id }, body })
-    : call(rankingRoutes.openSeason, { body });
+export function openSeason(body: SeasonDetails): Promise<Season> {
+  return call(rankingRoutes.openSeason, { body });
+}
+
+export function editSeason({ id, ...body }: Partial<SeasonDetails> & { id: string }): Promise<Season> {
+  return call(rankingRoutes.editSeason, { params: { id }, body });
 }

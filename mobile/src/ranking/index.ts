@@ -4,4 +4,4 @@ export { PlayerProfileScreen } from './components/PlayerProfileScreen';
 export { PlayerSearchScreen } from './components/PlayerSearchScreen';
 export { RankingScreen } from './components/RankingScreen';
 export { SeasonsScreen } from './components/SeasonsScreen';
-export { useProfile } from './hooks';
+export { useProfile, useProfiles } from './hooks';

@@ -2,7 +2,7 @@ import { rankingRoutes } from '@sports-complex/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { ME, NOW, fakeServer, renderScreen } from '../../test';
-import { PlayerPicker, PlayerProfileScreen, RankingScreen, SeasonsScreen } from '.';
+import { PlayerProfileScreen, RankingScreen, SeasonsScreen } from '.';
 
 const BIA = { id: '00000000-0000-4000-8000-0000000000b1', name: 'Bia Souza', photo_url: null };
 const SEASON = {
@@ -30,7 +30,14 @@ const MY_ROW = {
   wins: 0,
   losses: 1,
 };
-const TABLE = { items: [LEADER], next_cursor: null, sport: 'padel', season: SEASON, me: MY_ROW };
+const TABLE = {
+  items: [LEADER],
+  next_cursor: null,
+  sport: 'padel',
+  season: SEASON,
+  me: MY_ROW,
+  unranked: [],
+};
 
 const pageOf = (items: object[]) => ({ items, next_cursor: null });
 const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
@@ -50,13 +57,29 @@ describe('the Ranking tab', () => {
     });
   });
 
+  it('lists friends who have no result, and opens a profile in the season that is shown', async () => {
+    fakeServer().on(rankingRoutes.table, ({ query }) => ({
+      ...TABLE,
+      items: [],
+      season: { ...SEASON, active: false },
+      unranked: query.scope === 'friends' ? [BIA] : [],
+    }));
+    await renderScreen(<RankingScreen />);
+    fireEvent.press(screen.getByRole('radio', { name: 'Friends' }));
+    await press('Bia Souza');
+    expect(router.push).toHaveBeenCalledWith({
+      pathname: '/players/[id]',
+      params: { id: BIA.id, sport: 'padel', season_id: SEASON.id },
+    });
+  });
+
   it('says what to do when nobody, or no friend, is ranked', async () => {
     const server = fakeServer();
     server.on(rankingRoutes.table, { ...TABLE, items: [], me: null });
     await renderScreen(<RankingScreen />);
     await screen.findByText('Play a match to join the ranking');
     fireEvent.press(screen.getByRole('radio', { name: 'Friends' }));
-    await screen.findByText('No friends in this ranking yet');
+    await screen.findByText('No friends yet');
     expect(server.calls(rankingRoutes.table).at(-1)?.query).toMatchObject({
       sport: 'padel',
       scope: 'friends',
@@ -78,19 +101,6 @@ it("shows a player's record and history, and adds them as a friend", async () =>
   expect(screen.getByLabelText(/^Points went from 0 to 22/)).toBeOnTheScreen();
   await press('Add friend');
   expect(await screen.findByRole('button', { name: 'Remove friend' })).toBeOnTheScreen();
-});
-
-it('searches players in the picker, leaving out those already chosen', async () => {
-  const server = fakeServer();
-  server.on(rankingRoutes.players, pageOf([ME, BIA]));
-  const onPick = jest.fn();
-  await renderScreen(<PlayerPicker label="Partner" excludeIds={[ME.id]} onPick={onPick} />);
-  await press('Partner');
-  fireEvent.changeText(screen.getByLabelText('Search by name'), ' bia ');
-  await waitFor(() => expect(server.calls(rankingRoutes.players).at(-1)?.query).toMatchObject({ q: 'bia' }));
-  await press(/Bia Souza/);
-  expect(onPick).toHaveBeenCalledWith(BIA);
-  expect(screen.queryByText(ME.name)).toBeNull();
 });
 
 it('warns staff before it opens the next season', async () => {

@@ -26,8 +26,7 @@ export function selectUsers(db: Db): SelectQueryBuilder<Tables, 'users', Member 
       'created_at',
     ])
     .select(sql<boolean>`password_hash is not null`.as('has_password'))
-    .where('deleted', '=', false)
-    .$narrowType<{ email: string }>();
+    .where('deleted', '=', false);
 }
 
 /** Whoever is signed in has an e-mail address. */

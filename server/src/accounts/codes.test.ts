@@ -1,7 +1,8 @@
 import { HOUR, MINUTE } from '@sports-complex/contract';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { START, useServer } from '../../test/server';
 import { REJECTED, useSmtp } from '../../test/smtp';
+import { restoreOwnerAccess } from '.';
 
 const { mails, SMTP_URL } = await useSmtp();
 
@@ -78,6 +79,18 @@ describe('a code', () => {
     for (let count = 0; count < 10; count++) await verify('000000');
     expect([(await request()).status, (await verify('000000')).status]).toEqual([429, 429]);
     expect((await request('neighbour@example.com')).body.sent).toBe(true);
+  });
+
+  it('stays good when the next mail fails, and one from the desk when a mail is asked for', async () => {
+    await signUp();
+    const mailed = await mailedCode();
+    vi.spyOn(server.services.mailer, 'send').mockRejectedValueOnce(new Error('The mail server is down'));
+    expect((await request()).body.sent).toBe(false);
+    expect((await verify(mailed)).status).toBe(200);
+
+    const fromDesk = await restoreOwnerAccess(server.services, email);
+    await request();
+    expect((await verify(fromDesk)).status).toBe(200);
   });
 
   it('points to the desk when the mail server refuses', async () => {

@@ -1,71 +1,119 @@
-import { type Challenge, MAX_UPCOMING_COURT_BOOKINGS } from '@sports-complex/contract';
-import { placeBookingOnAny } from '../bookings';
+import { type Challenge, countOf } from '@sports-complex/contract';
+import { type Scene, type StoredBooking, placeBookingOnAny, sceneIn } from '../bookings';
 import { catalogIn } from '../complex';
 import { ApiError, forbidden, refused } from '../core/errors';
-import type { Actor } from '../core/services';
-import type { Write } from '../core/write';
+import type { Actor, Services } from '../core/services';
+import { type Write, write } from '../core/write';
 import { notify } from '../notifications';
 import { challengeChanged, describe, noticeOf } from './announce';
-import { courtsFor } from './courts';
-import { readChallenge } from './queries';
-import { checkNotSuspended } from './send';
+import { gamesFor } from './courts';
+import { type StoredChallenge, readChallenge } from './queries';
 
 type Outcome = Pick<Challenge, 'status'> & Partial<Pick<Challenge, 'booking_id' | 'withdrawn'>>;
 
-function checkUnanswered({ status, withdrawn }: Challenge): void {
-  if (status === 'sent') return;
-  const fate = withdrawn ? 'was withdrawn' : status === 'expired' ? 'has expired' : `was already ${status}`;
-  throw refused('challenge_closed', `This challenge ${fate}.`);
+function fateOf({ status, withdrawn, called_off }: Challenge): string {
+  if (withdrawn) return 'was withdrawn';
+  if (called_off) return 'was called off';
+  return status === 'expired' ? 'has expired' : `was already ${status}`;
+}
+
+function checkUnanswered(challenge: Challenge): void {
+  if (challenge.status !== 'sent') throw refused('challenge_closed', `This challenge ${fateOf(challenge)}.`);
 }
 
 async function close(tx: Write, challenge: Challenge, outcome: Outcome): Promise<Challenge> {
   await tx.db.updateTable('challenges').set(outcome).where('id', '=', challenge.id).execute();
   challengeChanged(tx, challenge);
-  return { ...challenge, ...outcome };
+  return readChallenge(tx.db, challenge.from_id, challenge.id, tx.now);
 }
 
-async function readAsChallenged(tx: Write, actor: Actor, id: string): Promise<Challenge> {
+async function readAsChallenged(tx: Write, actor: Actor, id: string): Promise<StoredChallenge> {
   const challenge = await readChallenge(tx.db, actor.id, id, tx.now);
   if (challenge.to_id !== actor.id) throw forbidden('Only the challenged player can answer a challenge.');
   return challenge;
 }
 
-/** A booking's refusals speak to the one who books, but here their opponent reads them. */
-function toldToAccepter(error: unknown, { from, court_name }: Challenge): unknown {
-  if (!(error instanceof ApiError)) return error;
-  const messages: Record<string, string> = {
-    booking_limit: `${from.name} already has ${MAX_UPCOMING_COURT_BOOKINGS} upcoming court bookings, which is the limit. You can accept once they have played or cancelled one.`,
-    suspended: `${from.name} can't book at the moment, so you can't accept this challenge yet.`,
-    slot_taken: `${court_name ?? 'Every court'} is now taken at that time. Try again later, or challenge ${from.name} to another slot.`,
-  };
-  const message = messages[error.code] ?? `${error.message} Challenge ${from.name} to another slot.`;
-  return new ApiError(error.status, error.code, message);
+/** A refusal that only the challenger can mend. `why` is how they are told of it. */
+class ChallengersObstacle extends ApiError {
+  constructor(
+    code: string,
+    message: string,
+    readonly why: string,
+  ) {
+    super(422, code, `${message} They are told, and you can try again later.`);
+  }
 }
 
-async function bookFor(tx: Write, challenge: Challenge): ReturnType<typeof placeBookingOnAny> {
+/** A booking's refusals speak to the one who books, but here their opponent reads them. */
+function toldToAccepter(error: ApiError, { from, court_name }: Challenge, { catalog }: Scene): ApiError {
+  const { status, code, message, details } = error;
+  if (code === 'booking_limit') {
+    const limit = `${countOf(catalog.rules.max_upcoming, 'upcoming court booking')}, which is the limit`;
+    return new ChallengersObstacle(code, `${from.name} already has ${limit}.`, `you already have ${limit}`);
+  }
+  if (code === 'overlapping_game')
+    return details.user_id === from.id
+      ? new ChallengersObstacle(code, message, 'you have another game then')
+      : error;
+  const cause = code === 'slot_taken' ? `${court_name ?? 'Every court'} is now taken at that time.` : message;
+  return new ApiError(status, code, `${cause} You can challenge ${from.name} to another slot.`);
+}
+
+async function bookFor(tx: Write, challenge: StoredChallenge): Promise<StoredBooking> {
+  const scene = await sceneIn(tx);
   try {
     return await placeBookingOnAny(tx, {
       // Staff who challenge do so as players, under the players' limits.
       actor: { id: challenge.from_id, role: 'player', suspended: false },
       opponent_id: challenge.to_id,
-      courts: courtsFor(await catalogIn(tx), challenge),
+      courts: gamesFor(scene, challenge).map(({ resource_id }) => ({ id: resource_id })),
       starts_at: challenge.proposed_start,
     });
   } catch (error) {
-    throw toldToAccepter(error, challenge);
+    throw error instanceof ApiError ? toldToAccepter(error, challenge, scene) : error;
   }
 }
 
-export async function acceptChallenge(tx: Write, actor: Actor, id: string): Promise<Challenge> {
+async function accept(tx: Write, actor: Actor, id: string): Promise<Challenge> {
   const challenge = await readAsChallenged(tx, actor, id);
   if (challenge.status === 'accepted') return challenge;
   checkUnanswered(challenge);
-  checkNotSuspended(actor);
   const booking = await bookFor(tx, challenge);
   const { calendar } = await catalogIn(tx);
-  const text = `${challenge.to.name} accepted your challenge: ${describe(calendar, challenge)}. ${booking.resource_name} is booked for you, to pay at the desk.`;
+  const payment = booking.price_cents > 0 ? ', to pay at the desk' : '';
+  const text = `${challenge.to.name} accepted your challenge: ${describe(calendar, challenge)}. ${booking.resource_name} is booked for you${payment}.`;
   await notify(tx, [noticeOf(challenge, 'from_id', text)]);
   return close(tx, challenge, { status: 'accepted', booking_id: booking.id });
+}
+
+/** Once for each obstacle, however often Accept is tapped. */
+async function tellChallenger(
+  tx: Write,
+  challenge: Challenge,
+  { code, why }: ChallengersObstacle,
+): Promise<void> {
+  const isNews = await tx.db
+    .updateTable('challenges')
+    .set({ obstacle: code })
+    .where('id', '=', challenge.id)
+    .where('obstacle', 'is distinct from', code)
+    .returning('id')
+    .executeTakeFirst();
+  if (!isNews) return;
+  const { calendar } = await catalogIn(tx);
+  const text = `${challenge.to.name} tried to accept your challenge (${describe(calendar, challenge)}), but ${why}. They can try again once that changes.`;
+  await notify(tx, [noticeOf(challenge, 'from_id', text)]);
+}
+
+export async function acceptChallenge(services: Services, actor: Actor, id: string): Promise<Challenge> {
+  try {
+    return await write(services, (tx) => accept(tx, actor, id));
+  } catch (error) {
+    // The refusal rolled its write back, so the notice needs another.
+    if (error instanceof ChallengersObstacle)
+      await write(services, async (tx) => tellChallenger(tx, await readAsChallenged(tx, actor, id), error));
+    throw error;
+  }
 }
 
 export async function declineChallenge(tx: Write, actor: Actor, id: string): Promise<Challenge> {

@@ -99,19 +99,51 @@ describe('accepting', () => {
     expect(await statusOf(challenge)).toBe('sent');
   });
 
-  it("counts toward the challenger's limit, and says so to the one accepting", async () => {
+  it("counts toward the challenger's limit, and says so to both", async () => {
     for (const [from, to] of [
       ['10:00', '11:00'],
       ['11:00', '12:00'],
     ])
       await ana.post('/bookings', slot(complex.padel1, DATE, from, to));
     await accepted();
-    const challenge = await sent();
+    const challenge = await sent({ proposed_start: at(DATE, '20:00') });
+    await accept(challenge);
     expect(await accept(challenge)).toMatchObject({
       status: 422,
       body: { code: 'booking_limit', message: expect.stringMatching(/^Ana already has 3/) },
     });
+    expect((await ana.get('/notifications')).body.items).toMatchObject([
+      { text: expect.stringMatching(/^Bia tried to accept .* you already have 3 upcoming/) },
+      { text: expect.stringMatching(/^Bia accepted/) },
+    ]);
     expect(await statusOf(challenge)).toBe('sent');
+  });
+
+  it('puts neither player on two courts at once', async () => {
+    const proposal = { sport: 'padel', proposed_start: PLAY_TIME };
+    const { body: toBia } = await caio.post('/challenges', { ...proposal, to_id: bia.id });
+    const fromAna = await sent({ to_id: duda.id });
+    await accepted();
+    expect((await accept(toBia)).body.message).toMatch(/^You already play then/);
+    expect((await duda.post(`/challenges/${fromAna.id}/accept`)).body.message).toMatch(
+      /^Ana has another game/,
+    );
+    expect((await latestNotice(ana)).text).toContain('you have another game then');
+  });
+
+  it("books the court's usual length, and never for more than the challenger was shown", async () => {
+    const edit = (court, changes) => complex.staff.patch(`/admin/courts/${court.id}`, changes);
+    await edit(complex.padel2, { lengths_minutes: [90, 60] });
+    const [anyCourt, firstCourt] = [await sent(), await sent({ court_id: complex.padel1.id })];
+    await edit(complex.padel1, { price_per_hour_cents: 9000 });
+    expect(await accept(firstCourt)).toMatchObject({ status: 409, body: { code: 'price_changed' } });
+    expect((await sent({ max_price_cents: 4000 })).code).toBe('price_changed');
+    expect((await ana.get(`/bookings/${(await accept(anyCourt)).body.booking_id}`)).body).toMatchObject({
+      resource_name: 'Padel 2',
+      ends_at: at(DATE, '19:30'),
+      price_cents: 6000,
+      players: [{ name: 'Ana' }, { name: 'Bia' }],
+    });
   });
 
   it('is for the challenged player only, as withdrawing is for the challenger', async () => {
@@ -121,6 +153,21 @@ describe('accepting', () => {
     expect((await bia.post(`/challenges/${id}/withdraw`)).status).toBe(403);
     expect((await duda.post(`/challenges/${id}/accept`)).status).toBe(404);
   });
+});
+
+it('keeps an accepted challenge listed, moves it with its booking, and calls it off with it', async () => {
+  const { id, booking_id } = await accepted();
+  await ana.patch(`/bookings/${booking_id}`, {
+    ...slot(complex.padel2, DATE, '20:00', '21:00'),
+    pay_method: undefined,
+  });
+  expect((await bia.get('/challenges')).body.items).toMatchObject([
+    { id, status: 'accepted', proposed_start: at(DATE, '20:00'), court_name: 'Padel 2' },
+  ]);
+  await bia.post(`/bookings/${booking_id}/cancel`);
+  expect((await ana.get(`/challenges/${id}`)).body).toMatchObject({ status: 'expired', called_off: true });
+  expect((await accept({ id })).body.message).toBe('This challenge was called off.');
+  expect(await openIds(ana)).toEqual([]);
 });
 
 describe('a challenge ends', () => {

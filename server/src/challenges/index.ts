@@ -1,4 +1,4 @@
-export { forgetChallengesOf } from './forget';
-export { findChallengeOfBooking, listOpenChallenges, readChallenge } from './queries';
+export { forgetChallengesOf, mergeChallengesOf, takeOutOfChallenges } from './members';
+export { listOpenChallenges, readChallenge } from './queries';
 export { challengesFeature } from './routes';
-export { sendChallenge } from './send';
+export { sendChallenge, whyNotChallenge } from './send';

@@ -25,9 +25,7 @@ export const challengesFeature: Feature = {
     });
     route(challengeRoutes.open, ({ actor, query }) => listOpenChallenges(db, actor.id, query, clock.now()));
     route(challengeRoutes.read, ({ actor, params }) => readChallenge(db, actor.id, params.id, clock.now()));
-    route(challengeRoutes.accept, ({ actor, params }) =>
-      write(services, (tx) => acceptChallenge(tx, actor, params.id)),
-    );
+    route(challengeRoutes.accept, ({ actor, params }) => acceptChallenge(services, actor, params.id));
     route(challengeRoutes.decline, ({ actor, params }) =>
       write(services, (tx) => declineChallenge(tx, actor, params.id)),
     );

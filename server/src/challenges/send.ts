@@ -1,50 +1,46 @@
 import {
-  BOOKING_DAYS_AHEAD,
   CHALLENGE_EXPIRY_HOURS,
   type Challenge,
   HOUR,
   type NewChallenge,
-  formatInstant,
-  isTooLateToBook,
-  lastBookableDate,
-  openingDateOf,
-  slotsOn,
   toInstant,
 } from '@sports-complex/contract';
-import { type Catalog, catalogIn } from '../complex';
+import { type Scene, checkFreeToPlay, sceneIn, tryOut } from '../bookings';
 import { refused } from '../core/errors';
-import type { Actor } from '../core/services';
+import type { Actor, Services } from '../core/services';
+import { checkMayTakePart } from '../core/sessions';
 import type { Write } from '../core/write';
 import { notify } from '../notifications';
 import { readPlayer } from '../ranking';
 import { challengeChanged, describe, noticeOf } from './announce';
-import { courtsFor } from './courts';
+import { type Proposal, gamesFor } from './courts';
 import { readChallenge } from './queries';
 
-export function checkNotSuspended(actor: Actor): void {
-  if (actor.suspended)
-    throw refused('suspended', "Your account is suspended, so you can't play challenges. Ask at the desk.");
+async function checkOpponent({ db }: Scene, actor: Actor, opponentId: string): Promise<void> {
+  if (opponentId === actor.id) throw refused('self_challenge', "You can't challenge yourself.", 'to_id');
+  const { name, can_play } = await readPlayer(db, actor.id, opponentId);
+  if (!can_play) throw refused('player_unavailable', `${name} can't be challenged at the moment.`, 'to_id');
 }
 
-function checkSlot(catalog: Catalog, startsAt: string, now: number): void {
-  const date = openingDateOf(catalog, startsAt);
-  const slot = slotsOn(catalog, 'court', date).find(({ starts_at }) => starts_at === startsAt);
-  const field = 'proposed_start';
-  if (!slot)
-    throw refused('outside_hours', `No slot starts on ${formatInstant(catalog.calendar, startsAt)}.`, field);
-  if (isTooLateToBook(slot, now, false))
-    throw refused('in_the_past', 'That slot has already started.', field);
-  if (date > lastBookableDate(catalog, now))
-    throw refused('too_far_ahead', `Choose a slot in the next ${BOOKING_DAYS_AHEAD} days.`, field);
+/** Why this member couldn't be challenged, or not to this game, or null. Nothing is written. */
+export function whyNotChallenge(
+  services: Services,
+  actor: Actor,
+  opponentId: string,
+  proposal?: Proposal,
+): Promise<string | null> {
+  return tryOut(services, async (scene) => {
+    checkMayTakePart(actor);
+    await checkOpponent(scene, actor, opponentId);
+    const [game] = proposal ? gamesFor(scene, proposal) : [];
+    if (game) await checkFreeToPlay(scene, game, [actor.id], actor.id);
+  });
 }
 
 export async function sendChallenge(tx: Write, actor: Actor, proposal: NewChallenge): Promise<Challenge> {
-  if (proposal.to_id === actor.id) throw refused('self_challenge', "You can't challenge yourself.", 'to_id');
-  checkNotSuspended(actor);
-  await readPlayer(tx.db, actor.id, proposal.to_id);
-  const catalog = await catalogIn(tx);
-  courtsFor(catalog, proposal);
-  checkSlot(catalog, proposal.proposed_start, tx.now);
+  const scene = await sceneIn(tx);
+  await checkOpponent(scene, actor, proposal.to_id);
+  const prices = gamesFor(scene, proposal).map(({ price_cents }) => price_cents);
 
   const expiry = Math.min(tx.now + CHALLENGE_EXPIRY_HOURS * HOUR, Date.parse(proposal.proposed_start));
   const { id } = await tx.db
@@ -53,6 +49,7 @@ export async function sendChallenge(tx: Write, actor: Actor, proposal: NewChalle
       ...proposal,
       from_id: actor.id,
       status: 'sent',
+      max_price_cents: Math.max(...prices),
       expires_at: toInstant(expiry),
       created_at: tx.instant,
     })
@@ -60,7 +57,7 @@ export async function sendChallenge(tx: Write, actor: Actor, proposal: NewChalle
     .executeTakeFirstOrThrow();
   const challenge = await readChallenge(tx.db, actor.id, id, tx.now);
   challengeChanged(tx, challenge);
-  const text = `${challenge.from.name} challenges you: ${describe(catalog.calendar, challenge)}.`;
+  const text = `${challenge.from.name} challenges you: ${describe(scene.catalog.calendar, challenge)}.`;
   await notify(tx, [noticeOf(challenge, 'to_id', text)]);
   return challenge;
 }

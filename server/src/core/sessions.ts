@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { DAY, toInstant } from '@sports-complex/contract';
+import { DAY, toInstant, whyNotTakingPart } from '@sports-complex/contract';
 import type { Deadline } from './deadlines';
 import { notSignedIn, refused } from './errors';
 import { LiveCache } from './live-cache';
@@ -49,12 +49,15 @@ export async function authenticate(services: Services, token: string): Promise<A
   return actor;
 }
 
-/** A member who is suspended, or has asked to be deleted, writes nothing that others would see. */
-export function checkMayTakePart({ suspended, hidden }: { suspended: boolean; hidden?: boolean }): void {
-  if (suspended)
-    throw refused('suspended', "Your account is suspended, so you can't do that. Ask at the desk.");
-  if (hidden)
-    throw refused('deletion_requested', "You asked for your data to be deleted, so you can't do that.");
+export function checkMayTakePart({
+  suspended,
+  hidden = false,
+}: {
+  suspended: boolean;
+  hidden?: boolean;
+}): void {
+  const refusal = whyNotTakingPart({ suspended, deletion_requested: hidden });
+  if (refusal) throw refused(refusal.code, refusal.message);
 }
 
 export const sessionsExpire: Deadline = {

@@ -4,13 +4,15 @@ import { forgetAccountOf } from '../accounts';
 import { forgetChatOf } from '../assistant';
 import { forgetBookingsOf } from '../bookings';
 import { forgetChallengesOf } from '../challenges';
-import type { Write } from '../core/write';
+import type { Services } from '../core/services';
+import { type Write, write } from '../core/write';
 import { forgetEventsOf } from '../events';
 import { forgetMatchesOf } from '../matches';
-import { checkNotLastStaff } from '../members';
+import { checkNotLastStaff, takeOutOfEverything } from '../members';
 import { writeOffCredit } from '../payments';
 import { forgetPhotosOf } from '../photos';
 import { forgetRankingOf } from '../ranking';
+import { readDeletedIds, recordDeletedIds } from './record-file';
 import { readRequest } from './requests';
 
 /** Their inbox, and other members' notices that name them. */
@@ -23,7 +25,7 @@ async function forgetNoticesOf(tx: Write, userId: string): Promise<void> {
   tx.outdate('everyone', 'notifications');
 }
 
-/** Those that point at a booking come before bookings; notices come after all that can send one. */
+/** Notices come after all that can send one. */
 const FORGETTING_STEPS = [
   forgetChatOf,
   forgetMatchesOf,
@@ -36,6 +38,33 @@ const FORGETTING_STEPS = [
   forgetAccountOf,
 ];
 
+async function deleteMember(tx: Write, userId: string, staffId: string | null): Promise<void> {
+  await takeOutOfEverything(tx, [userId], staffId);
+  for (const forget of FORGETTING_STEPS) await forget(tx, userId);
+  await writeOffCredit(tx, userId, staffId);
+  await tx.db
+    .updateTable('deletion_requests')
+    .set({ status: 'done' })
+    .where('user_id', '=', userId)
+    .execute();
+}
+
+/** Adds every completed deletion that the file lacks, with the accounts that were merged into those. */
+async function recordDeletions(tx: Write): Promise<void> {
+  const done = tx.db.selectFrom('deletion_requests').select('user_id').where('status', '=', 'done');
+  const deleted = await tx.db
+    .selectFrom('users')
+    .select('id')
+    .where('hidden', '=', true)
+    .where(sql`coalesce(merged_into, id)`, 'in', done)
+    .execute();
+  const recorded = new Set(await readDeletedIds(tx.services));
+  await recordDeletedIds(
+    tx.services,
+    deleted.map(({ id }) => id).filter((id) => !recorded.has(id)),
+  );
+}
+
 export async function completeDeletion(
   tx: Write,
   staffId: string,
@@ -44,9 +73,22 @@ export async function completeDeletion(
   const request = await readRequest(tx, requestId);
   if (request.status === 'done') return request;
   await checkNotLastStaff(tx, request.user_id);
-  for (const forget of FORGETTING_STEPS) await forget(tx, request.user_id);
-
-  await writeOffCredit(tx, request.user_id, staffId);
-  await tx.db.updateTable('deletion_requests').set({ status: 'done' }).where('id', '=', requestId).execute();
+  await deleteMember(tx, request.user_id, staffId);
+  await recordDeletions(tx);
   return readRequest(tx, requestId);
+}
+
+/** At start: deletes again whoever a restored backup has brought back. */
+export async function repeatDeletions(services: Services): Promise<void> {
+  const recorded = await readDeletedIds(services);
+  await write(services, async (tx) => {
+    const back = await tx.db
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', sql<string>`any(${recorded}::uuid[])`)
+      .where('deleted', '=', false)
+      .execute();
+    for (const { id } of back) await deleteMember(tx, id, null);
+    await recordDeletions(tx);
+  });
 }

@@ -7,6 +7,7 @@ import {
 } from '@sports-complex/contract';
 import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import { profileChanged } from '../accounts';
+import { takeOutOfChallenges } from '../challenges';
 import { missing } from '../core/errors';
 import type { Services } from '../core/services';
 import type { Write } from '../core/write';
@@ -70,6 +71,7 @@ export async function requestDeletion(tx: Write, userId: string): Promise<Deleti
     .returning('id')
     .executeTakeFirstOrThrow();
   await tx.db.updateTable('users').set({ hidden: true }).where('id', '=', userId).execute();
+  await takeOutOfChallenges(tx, [userId]);
   profileChanged(tx, userId);
   tx.recheckAccess(userId);
   const request = await readRequest(tx, id);

@@ -1,20 +1,14 @@
-import {
-  type Match,
-  SPORT_NAMES,
-  type Side,
-  formatSets,
-  otherSide,
-  playersOn,
-} from '@sports-complex/contract';
+import { SPORT_NAMES, type Side, formatSets, otherSide, playersOn } from '@sports-complex/contract';
 import type { Write } from '../core/write';
 import { type Notice, notify } from '../notifications';
+import type { StoredMatch } from './queries';
 
-export function namesOf(match: Match, userIds: string[]): string {
+export function namesOf(match: StoredMatch, userIds: string[]): string {
   return userIds.map((id) => match.players.find((player) => player.id === id)?.name).join(' and ');
 }
 
 /** "Padel win over Ana (6–4, 6–2)", as that side sees it. */
-export function describeFor(match: Match, side: Side): string {
+export function describeFor(match: StoredMatch, side: Side): string {
   const outcome = side === match.winner ? 'win over' : 'loss to';
   const opponents = namesOf(match, playersOn(match, otherSide(side)));
   return `${SPORT_NAMES[match.sport]} ${outcome} ${opponents} (${formatSets(match.sets, side)})`;
@@ -23,7 +17,7 @@ export function describeFor(match: Match, side: Side): string {
 /** Tells every player of the match but `except`, in words fit for their side. */
 export function tellPlayers(
   tx: Write,
-  match: Match,
+  match: StoredMatch,
   except: string | null,
   textFor: (side: Side) => string,
 ): Promise<void> {

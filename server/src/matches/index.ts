@@ -1,2 +1,4 @@
-export { forgetMatchesOf } from './forget';
+export { forgetMatchesOf, mergeMatchesOf } from './members';
+export { whyNotRecordable } from './record';
 export { matchesFeature } from './routes';
+export { listMatches } from './view';

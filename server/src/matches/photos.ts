@@ -1,11 +1,10 @@
-import type { Match } from '@sports-complex/contract';
 import { forbidden } from '../core/errors';
 import type { Actor } from '../core/services';
 import type { Write } from '../core/write';
 import { removePhoto } from '../photos';
-import { readMatch } from './queries';
+import { type StoredMatch, readMatch } from './queries';
 
-export async function removeMatchPhoto(tx: Write, actor: Actor, id: string): Promise<Match> {
+export async function removeMatchPhoto(tx: Write, actor: Actor, id: string): Promise<StoredMatch> {
   const match = await readMatch(tx.db, id);
   if (actor.id !== match.recorded_by && actor.role !== 'staff')
     throw forbidden('Only the player who added a photo, or staff, can remove it.');

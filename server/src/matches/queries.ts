@@ -1,26 +1,40 @@
-import type { Match, MatchStatus, Page, PageQuery, Player } from '@sports-complex/contract';
-import { sql } from 'kysely';
+import type { Match, MatchStatus, Page, PageQuery, Player, Sport } from '@sports-complex/contract';
+import { type RawBuilder, sql } from 'kysely';
 import { missing } from '../core/errors';
 import { pageByPosition } from '../db/paging';
 import type { Db } from '../db/schema';
+
+type StoredPlayer = Player & { hidden: boolean };
+
+/** All that is known of a match. A reader gets it through `matchViewOf`. */
+export type StoredMatch = Omit<Match, 'may_rule' | 'players' | 'recorded_by'> & {
+  players: StoredPlayer[];
+  recorded_by: string;
+};
 
 function selectMatches(db: Db) {
   return db
     .selectFrom('matches')
     .selectAll()
     .select(
-      sql<Player[]>`(select json_agg(json_build_object('id', id, 'name', name, 'photo_url', users.photo_url))
-        from users where id = any(side_a || side_b))`.as('players'),
+      sql<StoredPlayer[]>`(select json_agg(player)
+        from (select id, name, photo_url, hidden from users where id = any(side_a || side_b)) as player)`.as(
+        'players',
+      ),
     );
 }
 
-export function readMatch(db: Db, id: string): Promise<Match> {
+export function playedByAll(userIds: string[]): RawBuilder<boolean> {
+  return sql`(side_a || side_b) @> ${userIds}::uuid[]`;
+}
+
+export function readMatch(db: Db, id: string): Promise<StoredMatch> {
   return selectMatches(db)
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => missing('match'));
 }
 
-export function listOverdue(db: Db, now: string): Promise<Match[]> {
+export function listOverdue(db: Db, now: string): Promise<StoredMatch[]> {
   return selectMatches(db)
     .where('status', '=', 'pending')
     .where('confirms_at', '<=', now)
@@ -29,18 +43,25 @@ export function listOverdue(db: Db, now: string): Promise<Match[]> {
     .execute();
 }
 
-export function listMatchesOf(
+/** Every one of `player_ids` played in the matches found. */
+export type MatchSearch = PageQuery & {
+  player_ids: string[];
+  statuses: MatchStatus[];
+  sport?: Sport;
+  season_id?: string;
+};
+
+export function findMatches(
   db: Db,
-  userId: string,
-  statuses: MatchStatus[],
-  page: PageQuery,
-): Promise<Page<Match>> {
+  { sport, season_id, ...search }: MatchSearch,
+): Promise<Page<StoredMatch>> {
   const matches = selectMatches(db)
-    .where(sql<boolean>`(side_a || side_b) @> array[${userId}::uuid]`)
-    .where('status', 'in', statuses);
-  return pageByPosition(matches, page, 'newest');
+    .where(playedByAll(search.player_ids))
+    .where('status', 'in', search.statuses)
+    .where((eb) => eb.and({ sport, season_id }));
+  return pageByPosition(matches, search, 'newest');
 }
 
-export function listDisputes(db: Db, page: PageQuery): Promise<Page<Match>> {
+export function findDisputes(db: Db, page: PageQuery): Promise<Page<StoredMatch>> {
   return pageByPosition(selectMatches(db).where('status', '=', 'disputed'), page, 'oldest');
 }

@@ -6,6 +6,7 @@ import { playedBooking } from '../../test/bookings';
 import { WIN, latestNotice, recordWin, win } from '../../test/matches';
 import { useServer } from '../../test/server';
 import { storePhoto } from '../photos';
+import { whyNotRecordable } from '.';
 
 const server = useServer();
 let complex, ana, bia, caio, duda;
@@ -108,13 +109,22 @@ describe('recording a result', () => {
     const body = win(ana, bia);
     expect((await ana.post('/matches', body)).status).toBe(400);
     expect((await record(body, { user_id: bia.id })).status).toBe(404);
-    expect((await record(body, { resource_id: complex.kiosk1.id })).status).toBe(422);
+    expect((await record(body, { resource_id: complex.kiosk1.id, sport: null })).status).toBe(422);
     expect((await record(body, { status: 'cancelled' })).body.message).toContain('cancelled');
     expect((await record({ ...body, sport: 'tennis' })).body.message).toBe('The sport of Padel 1 is Padel.');
     const { id } = await playedBooking(server, ana, complex.padel1);
     expect((await complex.staff.post('/matches', win(complex.staff, bia, { booking_id: id }))).status).toBe(
       404,
     );
+  });
+
+  it("is open to any of the game's players, and can be tried without writing", async () => {
+    const { id } = await playedBooking(server, ana, complex.padel1, { player_ids: [bia.id] });
+    const result = win(bia, ana, { booking_id: id });
+    const whyNot = () => whyNotRecordable(server.services, { id: bia.id, role: 'player' }, result);
+    expect(await whyNot()).toBeNull();
+    expect((await bia.post('/matches', result)).status).toBe(200);
+    expect(await whyNot()).toBe('This booking already has a result.');
   });
 
   it('is open from the start of the booking for 14 days', async () => {

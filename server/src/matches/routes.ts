@@ -1,37 +1,49 @@
-import { matchRoutes } from '@sports-complex/contract';
-import { write } from '../core/write';
+import { type Match, matchRoutes } from '@sports-complex/contract';
+import type { Actor } from '../core/services';
+import { type Write, write } from '../core/write';
 import type { Feature } from '../http/feature';
 import { readPlayer } from '../ranking';
 import { removeMatchPhoto } from './photos';
-import { listDisputes, listMatchesOf, readMatch } from './queries';
+import { type StoredMatch, readMatch } from './queries';
 import { recordMatch } from './record';
-import { confirmMatch, disputeMatch, silenceConfirms, upholdMatch, voidMatch } from './settle';
+import { confirmMatch, disputeMatch, silenceConfirms, upholdMatch, voidMatch, withdrawMatch } from './settle';
+import { listDisputes, listMatches, matchViewOf } from './view';
 
 export const matchesFeature: Feature = {
   name: 'matches',
   deadlines: [silenceConfirms],
   routes(route, services) {
     const { db } = services;
-    route(matchRoutes.record, ({ actor, body }) => write(services, (tx) => recordMatch(tx, actor, body)));
+    const shownTo = async (actor: Actor, match: StoredMatch): Promise<Match> =>
+      (await matchViewOf(services, actor))(match);
+    const change = async (actor: Actor, work: (tx: Write) => Promise<StoredMatch>): Promise<Match> =>
+      shownTo(actor, await write(services, work));
+
+    route(matchRoutes.record, ({ actor, body }) => change(actor, (tx) => recordMatch(tx, actor, body)));
     route(matchRoutes.unsettled, ({ actor, query }) =>
-      listMatchesOf(db, actor.id, ['pending', 'disputed'], query),
+      listMatches(services, actor, { ...query, player_ids: [actor.id], statuses: ['pending', 'disputed'] }),
     );
     route(matchRoutes.ofPlayer, async ({ actor, params, query }) => {
-      const player = await readPlayer(db, actor.id, params.id);
-      return listMatchesOf(db, player.id, ['confirmed'], query);
+      const { id } = await readPlayer(db, actor.id, params.id);
+      return listMatches(services, actor, { ...query, player_ids: [id], statuses: ['confirmed'] });
     });
-    route(matchRoutes.read, ({ params }) => readMatch(db, params.id));
+    route(matchRoutes.read, async ({ actor, params }) => shownTo(actor, await readMatch(db, params.id)));
     route(matchRoutes.confirm, ({ actor, params }) =>
-      write(services, (tx) => confirmMatch(tx, actor, params.id)),
+      change(actor, (tx) => confirmMatch(tx, actor, params.id)),
     );
-    route(matchRoutes.dispute, ({ actor, params }) =>
-      write(services, (tx) => disputeMatch(tx, actor, params.id)),
+    route(matchRoutes.dispute, ({ actor, params, body }) =>
+      change(actor, (tx) => disputeMatch(tx, actor, params.id, body.reason)),
+    );
+    route(matchRoutes.withdraw, ({ actor, params }) =>
+      change(actor, (tx) => withdrawMatch(tx, actor, params.id)),
     );
     route(matchRoutes.removePhoto, ({ actor, params }) =>
-      write(services, (tx) => removeMatchPhoto(tx, actor, params.id)),
+      change(actor, (tx) => removeMatchPhoto(tx, actor, params.id)),
     );
-    route(matchRoutes.disputes, ({ query }) => listDisputes(db, query));
-    route(matchRoutes.uphold, ({ params }) => write(services, (tx) => upholdMatch(tx, params.id)));
-    route(matchRoutes.void, ({ params }) => write(services, (tx) => voidMatch(tx, params.id)));
+    route(matchRoutes.disputes, ({ actor, query }) => listDisputes(services, actor, query));
+    route(matchRoutes.uphold, ({ actor, params }) =>
+      change(actor, (tx) => upholdMatch(tx, actor, params.id)),
+    );
+    route(matchRoutes.void, ({ actor, params }) => change(actor, (tx) => voidMatch(tx, actor, params.id)));
   },
 };

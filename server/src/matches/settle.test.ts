@@ -1,7 +1,7 @@
 import { HOUR } from '@sports-complex/contract';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { openComplex } from '../../test/complex';
-import { confirmedWin, latestNotice, recordWin, tableOf } from '../../test/matches';
+import { confirmedWin, latestNotice, recordWin, tableOf, win } from '../../test/matches';
 import { START, useServer } from '../../test/server';
 
 const server = useServer();
@@ -134,6 +134,64 @@ describe('confirming and disputing', () => {
     await complex.staff.post(`/admin/matches/${match.id}/confirm`);
     expect(await tableOf(ana)).toEqual(['Ana 10', 'Bia 2', 'Caio 2']);
     expect((await complex.staff.get('/admin/disputes')).body.items).toEqual([]);
+  });
+});
+
+it("shows a dispute's reason to its players and staff alone", async () => {
+  const { id } = await pending(ana, bia);
+  await bia.post(`/matches/${id}/dispute`, { reason: ' I won the second set ' });
+  const reasonFor = async (reader) => (await reader.get(`/matches/${id}`)).body.dispute_reason;
+  expect([await reasonFor(ana), await reasonFor(complex.staff), await reasonFor(caio)]).toEqual([
+    'I won the second set',
+    'I won the second set',
+    '',
+  ]);
+});
+
+describe('withdrawing', () => {
+  it('is for the recorder, tells the others once, and frees the booking for another result', async () => {
+    const { id, booking_id } = await pending([ana, caio], bia);
+    for (const other of [caio, bia]) expect((await other.post(`/matches/${id}/withdraw`)).status).toBe(403);
+    await ana.post(`/matches/${id}/withdraw`);
+    expect((await ana.post(`/matches/${id}/withdraw`)).body).toMatchObject({
+      status: 'voided',
+      withdrawn: true,
+    });
+    expect((await bia.get('/notifications')).body.items).toMatchObject([
+      { text: expect.stringMatching(/^Ana withdrew your Padel loss/) },
+      { text: expect.stringMatching(/^Ana recorded/) },
+    ]);
+    await server.setClock(DEADLINE);
+    expect(await tableOf(ana)).toEqual([]);
+    expect((await ana.post('/matches', win(ana, bia, { booking_id }))).status).toBe(200);
+  });
+
+  it('ends once the result is confirmed or disputed', async () => {
+    const [settled, disputed] = [await confirmed(ana, bia), await pending(ana, bia)];
+    await bia.post(`/matches/${disputed.id}/dispute`);
+    for (const { id } of [settled, disputed])
+      expect((await ana.post(`/matches/${id}/withdraw`)).status).toBe(422);
+  });
+});
+
+describe('staff in their own match', () => {
+  const rule = async (staff, { id }, ruling) => (await staff.post(`/admin/matches/${id}/${ruling}`)).status;
+
+  it('are players while it is pending or confirmed', async () => {
+    const [won, lost] = [await pending(complex.staff, ana), await confirmed(ana, complex.staff)];
+    expect(won.may_rule).toBe(false);
+    expect([await rule(complex.staff, won, 'confirm'), await rule(complex.staff, lost, 'void')]).toEqual([
+      403, 403,
+    ]);
+  });
+
+  it('decide a dispute only if no staff member is outside it', async () => {
+    const colleague = await server.addUser('Eva', { role: 'staff' });
+    const matches = [await pending(complex.staff, ana), await pending([complex.staff, colleague], ana)];
+    for (const { id } of matches) await ana.post(`/matches/${id}/dispute`);
+    expect(await rule(complex.staff, matches[0], 'confirm')).toBe(403);
+    expect(await rule(colleague, matches[0], 'confirm')).toBe(200);
+    expect(await rule(complex.staff, matches[1], 'confirm')).toBe(200);
   });
 });
 

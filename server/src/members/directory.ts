@@ -17,13 +17,10 @@ export async function listMembers(db: Db, { q, filter, cursor, limit }: MemberQu
     );
   if (filter === 'staff') query = query.where('role', '=', 'staff');
   if (filter === 'suspended') query = query.where('suspended', '=', true);
-  if (after)
-    query = query.where(
-      sql<boolean>`(search_name, id) > (select search_name, id from users where id = ${after})`,
-    );
+  const order = filter === 'newest' ? sql`-member_number` : sql`search_name, id`;
+  if (after) query = query.where(sql<boolean>`(${order}) > (select ${order} from users where id = ${after})`);
   const rows = await query
-    .orderBy('search_name')
-    .orderBy('id')
+    .orderBy(order)
     .limit(limit + 1)
     .execute();
   return toPage(rows, limit, (row) => row.id);
@@ -45,5 +42,10 @@ export async function readMemberDetail(db: Db, userId: string): Promise<MemberDe
     .orderBy('position', 'desc')
     .limit(SHOWN_CODES)
     .execute();
-  return { ...member, issued_codes };
+  const { no_shows } = await db
+    .selectFrom('bookings')
+    .select((eb) => eb.fn.countAll<number>().as('no_shows'))
+    .where((eb) => eb.and({ user_id: userId, no_show: true }))
+    .executeTakeFirstOrThrow();
+  return { ...member, no_shows, issued_codes };
 }

@@ -1,63 +1,48 @@
-import type { Member, MemberChanges } from '@sports-complex/contract';
-import { replacePhoto } from '../accounts';
-import { cancelUpcomingOf } from '../bookings';
+import { listActingStaff } from '../accounts';
 import { refused } from '../core/errors';
 import type { Write } from '../core/write';
-import { notify } from '../notifications';
-import { readMember } from './directory';
+import { type Notice, notify } from '../notifications';
+import { takeOutOfEverything } from './take-out';
 
-/** Staff who have asked for deletion don't count, since they are on their way out. */
+export function accountNotice(user_id: string, text: string): Notice {
+  return { user_id, kind: 'account', text, link: { type: 'settings' } };
+}
+
 export async function checkNotLastStaff(tx: Write, userId: string): Promise<void> {
-  const staff = await tx.db
-    .selectFrom('users')
-    .select(['id', 'hidden'])
-    .where('role', '=', 'staff')
-    .execute();
-  if (staff.some(({ id }) => id === userId) && !staff.some(({ id, hidden }) => id !== userId && !hidden)) {
+  const staff = await listActingStaff(tx.db);
+  if (staff.length === 1 && staff[0] === userId)
     throw refused('last_staff', 'This is the last staff account. Make someone else staff first.');
-  }
 }
 
-function describeChanges(before: Member, after: Member): string[] {
-  return [
-    before.role !== after.role &&
-      (after.role === 'staff' ? 'You are now staff, and have the Admin tab.' : 'You are no longer staff.'),
-    before.suspended !== after.suspended &&
-      (after.suspended
-        ? "Your account is suspended, so you can't book. Ask at the desk."
-        : 'Your suspension is over. You can book again.'),
-    before.photo_url !== after.photo_url && 'Staff removed your profile photo.',
-  ].filter((text) => text !== false);
-}
-
-export async function updateMember(
-  tx: Write,
-  staffId: string,
-  userId: string,
-  changes: MemberChanges,
-): Promise<Member> {
-  const before = await readMember(tx.db, userId);
-  const after = { ...before, ...changes };
-  const { role, suspended } = after;
-  if (role === 'staff' && suspended) {
-    throw refused('suspended_staff', "An account can't be both staff and suspended. Undo one of them first.");
+/** Returns how many were not suspended before. */
+export async function suspendMembers(tx: Write, staffId: string, userIds: string[]): Promise<number> {
+  const members = await tx.db
+    .selectFrom('users')
+    .select(['id', 'name', 'role', 'suspended'])
+    .where('id', 'in', userIds)
+    .where('deleted', '=', false)
+    .execute();
+  const colleague = members.find(({ role }) => role === 'staff');
+  if (colleague) {
+    const message = `${colleague.name} can't be both staff and suspended. Undo one of them first.`;
+    throw refused('suspended_staff', message);
   }
-  if (role === 'player') await checkNotLastStaff(tx, userId);
+  const ids = members.filter(({ suspended }) => !suspended).map(({ id }) => id);
+  if (ids.length === 0) return 0;
 
-  await tx.db.updateTable('users').set({ role, suspended }).where('id', '=', userId).execute();
-  await replacePhoto(tx, before, after.photo_url);
-  if (suspended && !before.suspended) await cancelUpcomingOf(tx, userId, staffId);
+  await tx.db.updateTable('users').set({ suspended: true }).where('id', 'in', ids).execute();
+  await takeOutOfEverything(tx, ids, staffId);
+  const text =
+    "Your account is suspended. You are out of your upcoming games, challenges and events, and can't book. Ask at the desk.";
   await notify(
     tx,
-    describeChanges(before, after).map((text) => ({
-      user_id: userId,
-      kind: 'account',
-      text,
-      link: { type: 'settings' },
-    })),
+    ids.map((id) => accountNotice(id, text)),
   );
-  tx.recheckAccess(userId);
-  tx.outdate({ user_id: userId }, 'me');
+  for (const user_id of ids) {
+    tx.recheckAccess(user_id);
+    tx.outdate({ user_id }, 'me');
+  }
   tx.outdate('staff', 'members');
-  return readMember(tx.db, userId);
+  tx.outdate('everyone', 'friends', 'ranking');
+  return ids.length;
 }

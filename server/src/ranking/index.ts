@@ -1,6 +1,6 @@
-export { forgetRankingOf } from './forget';
 export { addFriend } from './friends';
-export { readPlayer } from './players';
+export { forgetRankingOf, mergeRankingOf } from './members';
+export { dayOnly, readPlayer } from './players';
 export { awardPoints, reversePoints } from './points-log';
 export { rankingFeature } from './routes';
 export { openFirstSeason } from './seasons';

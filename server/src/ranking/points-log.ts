@@ -1,27 +1,15 @@
 import { type Awards, type Match, awardsFor, playersOn, sideOf, totalOf } from '@sports-complex/contract';
 import { sql } from 'kysely';
 import type { Write } from '../core/write';
-import { openFirstSeason } from './seasons';
-import { type Table, positionsIn } from './standings';
+import { recount } from './entries';
+import { seasonAt } from './seasons';
+import { positionsIn } from './standings';
 
-type Result = Pick<Match, 'id' | 'sport' | 'side_a' | 'side_b' | 'winner' | 'challenge_id'>;
+type Result = Pick<Match, 'id' | 'sport' | 'side_a' | 'side_b' | 'winner' | 'challenge_id' | 'played_at'>;
 
-/** Entries are only ever computed from the log. A voided match leaves no trace, not even on the reach. */
-async function recount(tx: Write, { season_id, sport }: Table, userIds: string[]): Promise<void> {
-  const theirs = sql`season_id = ${season_id} and sport = ${sport} and user_id = any(${userIds}::uuid[])`;
-  await sql`delete from ranking_entries where ${theirs}`.execute(tx.db);
-  await sql`
-    insert into ranking_entries (season_id, sport, user_id, points, wins, losses, reached)
-    select season_id, sport, user_id, sum(delta), count(*) filter (where won), count(*) filter (where not won), max(position)
-    from points_log as counted
-    where ${theirs} and not exists (select from points_log where match_id = counted.match_id and reversal)
-    group by season_id, sport, user_id`.execute(tx.db);
-  tx.outdate('everyone', 'ranking');
-}
-
-/** Counts a match in the active season. A deleted player gets nothing. */
+/** Counts a match in the season in which it was played. A deleted player gets nothing. */
 export async function awardPoints(tx: Write, match: Result): Promise<{ season_id: string; awards: Awards }> {
-  const table = { season_id: (await openFirstSeason(tx)).id, sport: match.sport };
+  const table = { season_id: (await seasonAt(tx, match.played_at)).id, sport: match.sport };
   const userIds = [...match.side_a, ...match.side_b];
   const positionOf = await positionsIn(tx.db, table, userIds);
   const awards = awardsFor({
@@ -45,21 +33,19 @@ export async function awardPoints(tx: Write, match: Result): Promise<{ season_id
       return { ...table, ...earned, user_id, match_id: match.id, created_at: tx.instant };
     });
   if (rows.length > 0) await tx.db.insertInto('points_log').values(rows).execute();
-  await recount(tx, table, userIds);
+  await recount(tx, userIds);
   return { season_id: table.season_id, awards };
 }
 
 /** Takes a match's points, win and loss back, in the season in which it counted. */
 export async function reversePoints(tx: Write, matchId: string): Promise<void> {
-  const { rows } = await sql<Table & { user_id: string }>`
+  const { rows } = await sql<{ user_id: string }>`
     insert into points_log (user_id, match_id, season_id, sport, won, reversal, delta, created_at)
     select user_id, match_id, season_id, sport, won, true, -delta, ${tx.instant}
     from points_log where match_id = ${matchId}
-    returning user_id, season_id, sport`.execute(tx.db);
-  if (rows[0])
-    await recount(
-      tx,
-      rows[0],
-      rows.map(({ user_id }) => user_id),
-    );
+    returning user_id`.execute(tx.db);
+  await recount(
+    tx,
+    rows.map(({ user_id }) => user_id),
+  );
 }

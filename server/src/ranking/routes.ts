@@ -14,7 +14,9 @@ export const rankingFeature: Feature = {
     const { db } = services;
     route(rankingRoutes.table, ({ actor, query }) => readRanking(db, actor.id, query));
     route(rankingRoutes.players, ({ actor, query }) => searchPlayers(db, actor, query));
-    route(rankingRoutes.profile, ({ actor, params }) => readProfile(db, actor.id, params.id));
+    route(rankingRoutes.profile, ({ actor, params, query }) =>
+      readProfile(services, actor.id, params.id, query.season_id),
+    );
     route(rankingRoutes.friends, ({ actor, query }) =>
       searchPlayers(db, actor, { ...query, q: '', friendsOnly: true }),
     );

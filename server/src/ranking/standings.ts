@@ -1,4 +1,6 @@
 import {
+  MAX_PAGE_SIZE,
+  type Player,
   type RankingPage,
   type RankingQuery,
   type RankingRow,
@@ -8,7 +10,7 @@ import {
 import { type RawBuilder, sql } from 'kysely';
 import { positionKey, readCursor, toPage } from '../db/paging';
 import type { Db } from '../db/schema';
-import { findActiveSeason, readSeason } from './seasons';
+import { findSeason } from './seasons';
 
 const DEFAULT_SPORT: Sport = 'padel';
 
@@ -46,12 +48,12 @@ export async function positionsIn(db: Db, table: Table, userIds: string[]): Prom
   return (id) => ranked.find(({ user_id }) => user_id === id)?.position ?? size + 1;
 }
 
-/** The sports in which a player is ranked in the active season, the most played first. */
-export async function standingsOf(db: Db, userId: string): Promise<SportStanding[]> {
+/** The sports in which a player is ranked in a season, by default the active one, the most played first. */
+export async function standingsOf(db: Db, userId: string, seasonId?: string): Promise<SportStanding[]> {
   const { rows } = await sql<SportStanding>`
     select sport, points, wins, losses, ${ownPosition} as position
     from ${listed} as own
-    where user_id = ${userId} and season_id = (select id from seasons where active)
+    where user_id = ${userId} and season_id = ${seasonId ?? sql`(select id from seasons where active)`}
     order by wins + losses desc, sport`.execute(db);
   return rows;
 }
@@ -91,11 +93,27 @@ function friendsAfter(table: Table, userId: string, after: number, count: number
     order by position limit ${count}`;
 }
 
+async function unrankedFriends(db: Db, table: Table, userId: string): Promise<Player[]> {
+  const { rows } = await sql<Player>`
+    select id, name, photo_url from friendships join users on id = friend_id
+    where user_id = ${userId} and not hidden
+      and not exists (select from ${entriesIn(table)} as entry where entry.user_id = friend_id)
+    order by search_name limit ${MAX_PAGE_SIZE}`.execute(db);
+  return rows;
+}
+
 export async function readRanking(db: Db, userId: string, query: RankingQuery): Promise<RankingPage> {
   const after = readCursor(query.cursor, positionKey) ?? 0;
-  const season = await (query.season_id ? readSeason(db, query.season_id) : findActiveSeason(db));
+  const season = await findSeason(db, query.season_id);
   if (!season)
-    return { items: [], next_cursor: null, sport: query.sport ?? DEFAULT_SPORT, season: null, me: null };
+    return {
+      items: [],
+      next_cursor: null,
+      sport: query.sport ?? DEFAULT_SPORT,
+      season: null,
+      me: null,
+      unranked: [],
+    };
 
   const sport = query.sport ?? (await mostPlayedSport(db, season.id, userId));
   const table = { season_id: season.id, sport };
@@ -106,5 +124,6 @@ export async function readRanking(db: Db, userId: string, query: RankingQuery): 
     select user_id, name, photo_url, points, wins, losses, position
     from (${page}) as page join users on users.id = user_id order by position`.execute(db);
   const [me = null] = await rowsOf(db, table, [userId]);
-  return { ...toPage(rows, query.limit, (row) => row.position), sport, season, me };
+  const unranked = query.scope === 'friends' ? await unrankedFriends(db, table, userId) : [];
+  return { ...toPage(rows, query.limit, (row) => row.position), sport, season, me, unranked };
 }

@@ -4,6 +4,7 @@ const newcomer = { name: 'Nina', email: 'nina@example.com', password: 'long enou
 
 export const makers = {
   member: (w) => w.owner.id,
+  unclaimed: (w) => idOf(w.staff.post('/admin/users', { name: 'Olga Q.' })),
   deletion: async (w) => idOf((await w.server.addUser('Leaver')).post('/deletion-requests')),
 };
 
@@ -17,11 +18,17 @@ export const routes = {
   'POST /auth/restore': [ANYONE],
   'POST /auth/logout': [MEMBERS],
   'GET /me': [MEMBERS],
-  'PATCH /me': [MEMBERS, { body: { name: 'Nina' } }],
+  'PATCH /me': [MEMBERS, { body: { name: 'Nina', phone: '555 0100' } }],
   'POST /me/password': [MEMBERS, { body: { password: 'long enough', current_password: 'long enough' } }],
   'POST /deletion-requests': [[401, 200, 422]],
   'GET /admin/users': [STAFF],
   'GET /admin/users/:id': [STAFF, { id: 'member' }],
+  'GET /admin/users/:id/bookings': [STAFF, { id: 'member' }],
+  'GET /admin/users.csv': [STAFF],
+  'POST /admin/users': [STAFF, { body: { name: 'Nina', email: 'nina@example.com', phone: '555 0100' } }],
+  'POST /admin/users/import': [STAFF, { file: 'Name,Credit\nNina,5' }],
+  'POST /admin/users/suspend': [STAFF, { body: (w) => ({ user_ids: [w.owner.id] }) }],
+  'POST /admin/users/:id/merge': [STAFF, { id: 'unclaimed', body: (w) => ({ into_id: w.owner.id }) }],
   'PATCH /admin/users/:id': [STAFF, { id: 'member', body: { suspended: false } }],
   'POST /admin/users/:id/code': [STAFF, { id: 'member' }],
   'GET /admin/deletion-requests': [STAFF],

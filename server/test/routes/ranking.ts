@@ -43,7 +43,8 @@ export const routes = {
   'GET /matches': [MEMBERS],
   'GET /matches/:id': [MEMBERS, { id: 'match' }],
   'POST /matches/:id/confirm': [[401, 403, 403], { id: 'match' }],
-  'POST /matches/:id/dispute': [[401, 403, 403], { id: 'match' }],
+  'POST /matches/:id/dispute': [[401, 403, 403], { id: 'match', body: { reason: 'We won' } }],
+  'POST /matches/:id/withdraw': [[401, 403, 403], { id: 'match' }],
   'DELETE /matches/:id/photo': [[401, 403, 200], { id: 'match' }],
   'POST /challenges': [
     MEMBERS,

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { RecordResultScreen } from '@/matches';
 
 export default function RecordResultRoute(): ReactElement {
-  const params = useLocalSearchParams<{ booking_id?: string; challenge_id?: string }>();
-  return <RecordResultScreen bookingId={params.booking_id} challengeId={params.challenge_id} />;
+  const { booking_id, challenge_id, side_a, side_b, sets } = useLocalSearchParams<Record<string, string>>();
+  return (
+    <RecordResultScreen bookingId={booking_id} challengeId={challenge_id} {...{ side_a, side_b, sets }} />
+  );
 }

@@ -1,7 +1,7 @@
 import { type CodeDelivery, accountRoutes, codeFields } from '@sports-complex/contract';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { call, isApiError, useServerStatus, useWrite } from '@/api';
+import { isApiError, useServerStatus } from '@/api';
 import {
   Button,
   FormError,
@@ -11,9 +11,9 @@ import {
   useIsSubmitting,
   useZodForm,
 } from '@/components/ui';
-import { signIn } from '@/session';
+import { requestCode, signInByCode } from '../api';
+import { useResendCode } from '../hooks';
 import { EMAIL_INPUT, NAME_INPUT } from '../inputs';
-import { usePasswordPrompt } from '../password-prompt';
 import { AuthFrame } from './AuthFrame';
 import { CodeBoxes } from './CodeBoxes';
 
@@ -24,7 +24,7 @@ function AddressStep({ email, onAsked }: { email: string; onAsked: (asked: Asked
   const sendsEmail = useServerStatus().data?.sends_email;
   const form = useZodForm(accountRoutes.requestCode.body, { email });
   const submit = submitForm(form, async (body) =>
-    onAsked({ ...body, delivery: await call(accountRoutes.requestCode, { body }) }),
+    onAsked({ ...body, delivery: await requestCode(body.email) }),
   );
   return (
     <AuthFrame
@@ -55,28 +55,30 @@ function AddressStep({ email, onAsked }: { email: string; onAsked: (asked: Asked
 
 function CodeStep({ email, delivery, onRestart }: Asked & { onRestart: () => void }): ReactNode {
   const [needsName, setNeedsName] = useState(false);
+  const [wrongTries, setWrongTries] = useState(0);
   const form = useZodForm(codeFields, { email, code: '' });
   const code = useController({ control: form.control, name: 'code' });
-  const resend = useWrite(() => call(accountRoutes.requestCode, { body: { email } }), {
-    success: 'A new code is on its way',
-  });
+  const resend = useResendCode();
   const submit = submitForm(form, (body) =>
-    call(accountRoutes.verifyCode, { body }).then(
-      (reply) => {
-        usePasswordPrompt.setState({ reason: reply.password_cleared ? 'cleared' : 'offer' });
-        signIn(reply);
-      },
-      (error: unknown) => {
-        if (!isApiError(error, 'name_required')) throw error;
-        form.setValue('name', '');
-        setNeedsName(true);
-      },
-    ),
+    signInByCode(body).catch((error: unknown) => {
+      if (isApiError(error, 'wrong_code')) {
+        form.setValue('code', '');
+        setWrongTries(wrongTries + 1);
+      }
+      if (!isApiError(error, 'name_required')) throw error;
+      form.setValue('name', '');
+      setNeedsName(true);
+    }),
   );
   return (
     <AuthFrame back title="Enter your code" subtitle={`For ${email}`}>
       {delivery && <Notice message={delivery.message} />}
-      <CodeBoxes error={code.fieldState.error?.message} onChange={code.field.onChange} onFilled={submit} />
+      <CodeBoxes
+        key={wrongTries}
+        error={code.fieldState.error?.message}
+        onChange={code.field.onChange}
+        onFilled={submit}
+      />
       {needsName && (
         <FormText
           form={form}
@@ -103,7 +105,7 @@ function CodeStep({ email, delivery, onRestart }: Asked & { onRestart: () => voi
           variant="ghost"
           size="small"
           loading={resend.isPending}
-          onPress={() => resend.mutate()}
+          onPress={() => resend.mutate(email)}
         />
       )}
       <Button

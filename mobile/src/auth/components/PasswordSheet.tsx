@@ -1,9 +1,7 @@
-import { accountRoutes, passwordChange } from '@sports-complex/contract';
+import { type PasswordChange, passwordChange } from '@sports-complex/contract';
 import type { ReactNode } from 'react';
-import type { z } from 'zod';
-import { call } from '@/api';
 import { FormSheet, FormText, Text, toast, useZodForm } from '@/components/ui';
-import { rememberMe } from '@/session';
+import { changePassword } from '../api';
 import { NEW_PASSWORD_INPUT, PASSWORD_INPUT } from '../inputs';
 import { usePasswordPrompt } from '../password-prompt';
 
@@ -12,9 +10,8 @@ type Props = { title: string; message: string; asksCurrent?: boolean; onClose: (
 export function PasswordSheet({ title, message, asksCurrent, onClose }: Props): ReactNode {
   const form = useZodForm(passwordChange, { password: '', current_password: asksCurrent ? '' : undefined });
 
-  async function save({ password, current_password }: z.output<typeof passwordChange>): Promise<void> {
-    const body = { password, current_password: current_password || undefined };
-    rememberMe(await call(accountRoutes.changePassword, { body }));
+  async function save(change: PasswordChange): Promise<void> {
+    await changePassword(change);
     toast.success('Password saved');
     onClose();
   }

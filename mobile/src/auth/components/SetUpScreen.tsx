@@ -1,6 +1,6 @@
-import { type Regions, accountRoutes, setUpFields } from '@sports-complex/contract';
+import { type Regions, setUpFields } from '@sports-complex/contract';
 import type { ReactNode } from 'react';
-import { call, canChooseServer, invalidateAll, setServerAddress, useServerStatus } from '@/api';
+import { canChooseServer, setServerAddress, useServerStatus } from '@/api';
 import {
   Button,
   FormError,
@@ -13,7 +13,7 @@ import {
   useZodForm,
 } from '@/components/ui';
 import { CurrencyField, TimeZoneField, regionOf, useRegions } from '@/regions';
-import { signIn } from '@/session';
+import { setUp } from '../api';
 import { EMAIL_INPUT, NAME_INPUT, NEW_PASSWORD_INPUT } from '../inputs';
 import { AuthFrame } from './AuthFrame';
 
@@ -27,10 +27,7 @@ function SetUpForm({ regions }: { regions: Regions }): ReactNode {
     complex: { name: '', ...regionOf(regions, new Intl.DateTimeFormat().resolvedOptions().timeZone) },
     starter: true,
   });
-  const submit = submitForm(form, async (body) => {
-    signIn(await call(accountRoutes.setUp, { body }));
-    void invalidateAll();
-  });
+  const submit = submitForm(form, setUp);
   return (
     <>
       <FormText

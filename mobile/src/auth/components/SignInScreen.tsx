@@ -1,8 +1,8 @@
-import { type LogInFields, accountRoutes, logInFields } from '@sports-complex/contract';
+import { type LogInFields, logInFields } from '@sports-complex/contract';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { call, canChooseServer, useServerAddress, useServerStatus } from '@/api';
+import { canChooseServer, useServerAddress, useServerStatus } from '@/api';
 import {
   Button,
   Card,
@@ -13,8 +13,9 @@ import {
   useIsSubmitting,
   useZodForm,
 } from '@/components/ui';
-import { signIn } from '@/session';
+import { logIn } from '../api';
 import { EMAIL_INPUT, PASSWORD_INPUT } from '../inputs';
+import { pendingPurpose } from '../purpose';
 import { AuthFrame } from './AuthFrame';
 import { ServerForm } from './ServerForm';
 
@@ -44,7 +45,8 @@ function SampleSignIns({ onPick }: { onPick: (account: LogInFields) => void }): 
 
 function PasswordForm({ onChangeServer }: { onChangeServer: () => void }): ReactNode {
   const form = useZodForm(logInFields, { email: '', password: '' });
-  const submit = submitForm(form, async (body) => signIn(await call(accountRoutes.logIn, { body })));
+  const submit = submitForm(form, logIn);
+  const purpose = pendingPurpose();
 
   function signInAs({ email, password }: LogInFields): void {
     form.setValue('email', email);
@@ -55,7 +57,11 @@ function PasswordForm({ onChangeServer }: { onChangeServer: () => void }): React
   return (
     <AuthFrame
       title="Ready to play?"
-      subtitle="Book a court, climb the ranking and join the next event."
+      subtitle={
+        purpose
+          ? `Sign in or create an account ${purpose}.`
+          : 'Book a court, climb the ranking and join the next event.'
+      }
       below={
         <View className="gap-3">
           <Button label="Create an account" variant="outline" onPress={() => router.push('/sign-up')} />
@@ -77,7 +83,7 @@ function PasswordForm({ onChangeServer }: { onChangeServer: () => void }): React
       <FormError form={form} />
       <Button writes label="Sign in" variant="gold" loading={useIsSubmitting(form)} onPress={submit} />
       <Button
-        label="Forgot it? Use a one-time code"
+        label="No password? Use a one-time code"
         variant="ghost"
         size="small"
         className="-my-2"

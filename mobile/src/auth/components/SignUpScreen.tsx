@@ -1,32 +1,43 @@
-import { accountRoutes, signUpFields } from '@sports-complex/contract';
+import { signUpFields } from '@sports-complex/contract';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { call, errorMessage } from '@/api';
-import { Button, FormError, FormText, submitForm, toast, useIsSubmitting, useZodForm } from '@/components/ui';
-import { PhotoPicker, uploadPhoto } from '@/photos';
-import { rememberMe, signIn } from '@/session';
+import { isApiError } from '@/api';
+import { Button, FormError, FormText, submitForm, useIsSubmitting, useZodForm } from '@/components/ui';
+import { PhotoPicker } from '@/photos';
+import { signUp } from '../api';
 import { EMAIL_INPUT, NAME_INPUT, NEW_PASSWORD_INPUT } from '../inputs';
+import { pendingPurpose } from '../purpose';
 import { AuthFrame } from './AuthFrame';
 
-/** Uploading needs an account, so the photo follows the sign-up and can't make it fail. */
-async function saveProfilePhoto(uri: string): Promise<void> {
-  try {
-    rememberMe(await call(accountRoutes.updateMe, { body: { photo_url: await uploadPhoto(uri) } }));
-  } catch (error) {
-    toast.error(`Your photo wasn't saved; you can add one in Settings. ${errorMessage(error)}`);
-  }
-}
+const PRIVACY = 'Other players never see your e-mail.';
 
 export function SignUpScreen(): ReactNode {
   const [photo, setPhoto] = useState<string | null>(null);
   const form = useZodForm(signUpFields, { name: '', email: '', password: '' });
   const name = useWatch({ control: form.control, name: 'name' });
-  const submit = submitForm(form, async (body) => {
-    signIn(await call(accountRoutes.signUp, { body }));
-    if (photo) void saveProfilePhoto(photo);
-  });
+  const [takenEmail, setTakenEmail] = useState<string>();
+  const purpose = pendingPurpose();
+  const submit = submitForm(form, (fields) =>
+    signUp(fields, photo).catch((error: unknown) => {
+      setTakenEmail(isApiError(error, 'email_taken') ? fields.email : undefined);
+      throw error;
+    }),
+  );
   return (
-    <AuthFrame back title="Create your account" subtitle="Other players see only your name and photo.">
+    <AuthFrame
+      back
+      title="Create your account"
+      subtitle={purpose ? `One step ${purpose}. ${PRIVACY}` : PRIVACY}
+      below={
+        <Button
+          label="I already have an account"
+          variant="ghost"
+          size="small"
+          onPress={() => router.dismissTo('/sign-in')}
+        />
+      }
+    >
       <FormText
         form={form}
         name="name"
@@ -41,6 +52,14 @@ export function SignUpScreen(): ReactNode {
         {...EMAIL_INPUT}
         onSubmitEditing={() => form.setFocus('password')}
       />
+      {takenEmail && (
+        <Button
+          label="Sign in with a code"
+          variant="secondary"
+          size="small"
+          onPress={() => router.push({ pathname: '/code', params: { email: takenEmail } })}
+        />
+      )}
       <FormText
         form={form}
         name="password"

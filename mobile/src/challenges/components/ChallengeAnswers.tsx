@@ -1,17 +1,15 @@
 import type { Challenge } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { errorMessage, useWrite } from '@/api';
+import { errorMessage } from '@/api';
 import { Button, Notice, confirm } from '@/components/ui';
 import { useMe } from '@/session';
-import { type Answer, answerChallenge } from '../api';
+import type { Answer } from '../api';
+import { useAnswerChallenge } from '../hooks';
 
 export function ChallengeAnswers({ challenge }: { challenge: Challenge }): ReactElement {
   const isMine = useMe().id === challenge.from_id;
-  const answer = useWrite((choice: Answer) => answerChallenge(challenge.id, choice), {
-    outdates: ['challenges', 'bookings'],
-    silent: true,
-  });
+  const answer = useAnswerChallenge(challenge.id);
   const stateOf = (choice: Answer): { loading: boolean; disabled: boolean } => ({
     loading: answer.isPending && answer.variables === choice,
     disabled: answer.isPending,

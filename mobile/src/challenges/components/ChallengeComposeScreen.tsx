@@ -1,20 +1,20 @@
 import {
   CHALLENGE_BONUS_POINTS,
   CHALLENGE_EXPIRY_HOURS,
+  type DayOffer,
   MAX_CHALLENGE_MESSAGE,
   type Player,
-  SPORTS,
   SPORT_NAMES,
   type Sport,
   formatInstant,
-  priceOf,
+  formatSpan,
+  overlaps,
 } from '@sports-complex/contract';
-import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
-import { errorMessage, useNow, useWrite } from '@/api';
-import { DateStrip, useCourtGrid, useShownDate } from '@/availability';
-import { useCalendar, useComplex, useMoney } from '@/complex';
+import { type ComponentProps, type ReactElement, useState } from 'react';
+import { errorMessage } from '@/api';
+import { DateStrip } from '@/availability';
+import { useUpcomingBookings } from '@/bookings';
+import { useCalendar, useMoney } from '@/complex';
 import {
   Button,
   ChoiceField,
@@ -27,87 +27,103 @@ import {
   TextField,
   useDiscardPrompt,
 } from '@/components/ui';
+import { useWhyNotTakingPart } from '@/players';
 import { useProfile } from '@/ranking';
-import { useMe } from '@/session';
-import { sendChallenge } from '../api';
-import { freeSlotsOf } from '../free-slots';
+import { useSendChallenge } from '../hooks';
+import { useProposal } from '../useProposal';
 import { OpponentField } from './OpponentField';
 import { SlotChoice } from './SlotChoice';
 
-export function ChallengeComposeScreen({
-  to,
-  sport: linkedSport,
-}: {
-  to?: string;
-  sport?: Sport;
-}): ReactElement {
-  const { courts } = useComplex();
+function highestPrice(games: DayOffer[]): number {
+  return Math.max(...games.map(({ price_cents }) => price_cents));
+}
+
+/** `games` are those that accepting could book, all at the time of `game`. */
+function Terms({ game, games }: { game: DayOffer; games: DayOffer[] }): ReactElement {
   const calendar = useCalendar();
   const money = useMoney();
-  const now = useNow();
+  const clash = useUpcomingBookings()?.find((booking) => booking.sport && overlaps(booking, game));
+  const differ = (key: 'ends_at' | 'price_cents'): boolean => games.some((other) => other[key] !== game[key]);
+  const when = differ('ends_at') ? formatInstant(calendar, game.starts_at) : formatSpan(calendar, game);
+  const price = `${differ('price_cents') ? 'up to ' : ''}${money(highestPrice(games))}`;
+  return (
+    <>
+      {clash && (
+        <Text variant="small" tone="danger" className="text-center">
+          You already play on {clash.resource_name} then.
+        </Text>
+      )}
+      <Text variant="small" tone="muted" className="text-center">
+        {highestPrice(games) > 0 ? `${when} · you pay ${price} at the desk if accepted` : when}
+      </Text>
+    </>
+  );
+}
+
+function NoChallenge(why: Omit<ComponentProps<typeof EmptyState>, 'icon'>): ReactElement {
+  return (
+    <Screen title="New challenge" backTo="/ranking">
+      <EmptyState icon="flash-outline" {...why} />
+    </Screen>
+  );
+}
+
+type Props = { to?: string; sport?: Sport; startsAt?: string };
+
+export function ChallengeComposeScreen({ to, ...linked }: Props): ReactElement {
+  const whyNot = useWhyNotTakingPart();
   const linkedOpponent = useProfile(to);
-  const mostPlayed = useProfile(useMe().id).data?.standings[0]?.sport;
   const [pickedOpponent, setOpponent] = useState<Player>();
-  const [pickedSport, setSport] = useState(linkedSport);
-  const [date, setDate] = useShownDate('court');
-  const [startsAt, setStartsAt] = useState<string>();
-  const [courtId, setCourtId] = useState<string>();
   const [message, setMessage] = useState('');
-  const grid = useCourtGrid(date);
-  const send = useWrite(sendChallenge, {
-    outdates: ['challenges'],
-    silent: true,
-    success: 'Challenge sent',
-    onSuccess: ({ id }) => router.replace(`/challenges/${id}`),
-  });
+  const proposal = useProposal(linked);
+  const send = useSendChallenge();
   useDiscardPrompt(message.trim() !== '' && !send.isPending && !send.isSuccess);
 
-  // Each choice holds only while the live grid still offers it.
-  const opponent = pickedOpponent ?? linkedOpponent.data;
-  const sports = SPORTS.filter((one) => courts.some((court) => court.active && court.sport === one));
-  const sport = sports.find((one) => one === (pickedSport ?? mostPlayed)) ?? sports[0];
-  const slots = grid.data ? freeSlotsOf(grid.data, sport, now) : [];
-  const slot = slots.find(({ starts_at }) => starts_at === startsAt);
-  const court = slot?.courts.find(({ id }) => id === courtId);
-  const wasLost = !slot && grid.data?.slots.some(({ starts_at }) => starts_at === startsAt);
-  const prices = slot ? (court ? [court] : slot.courts).map((one) => priceOf(one, slot)) : [];
-  const price = `${new Set(prices).size > 1 ? 'up to ' : ''}${money(Math.max(0, ...prices))}`;
-  const proposal = opponent &&
-    sport &&
-    slot && { to_id: opponent.id, sport, proposed_start: slot.starts_at, court_id: court?.id, message };
-
-  if (!sport) {
+  const { sport, onCourt } = proposal;
+  if (whyNot) return <NoChallenge title="You can't send a challenge" message={whyNot} />;
+  if (!sport)
     return (
-      <Screen title="New challenge" backTo="/ranking">
-        <EmptyState
-          icon="tennisball-outline"
-          title="No courts yet"
-          message="A challenge needs a court. Come back once staff have added one."
-        />
-      </Screen>
+      <NoChallenge
+        title="No courts yet"
+        message="A challenge needs a court. Come back once staff have added one."
+      />
     );
-  }
+
+  const opponent = pickedOpponent ?? linkedOpponent.data;
+  const games = onCourt ? [onCourt] : proposal.atTime;
+  const [game] = games;
+  const challenge = opponent &&
+    game && {
+      to_id: opponent.id,
+      sport,
+      proposed_start: game.starts_at,
+      court_id: onCourt?.resource_id,
+      max_price_cents: highestPrice(games),
+      message,
+    };
   return (
     <Screen
       title="New challenge"
       backTo="/ranking"
-      header={<DateStrip date={date} onChange={setDate} sport={sport} />}
+      header={<DateStrip date={proposal.date} onChange={proposal.pickDate} sport={sport} />}
       footer={
-        <View className="gap-2">
+        <>
           {send.error && <Notice tone="danger" message={errorMessage(send.error)} />}
-          <Text variant="small" tone="muted" className="text-center">
-            {proposal
-              ? `${formatInstant(calendar, proposal.proposed_start)} · you pay ${price} at the desk if accepted`
-              : `Choose ${opponent ? 'a slot' : 'an opponent'} to continue.`}
-          </Text>
+          {opponent && game ? (
+            <Terms game={game} games={games} />
+          ) : (
+            <Text variant="small" tone="muted" className="text-center">
+              Choose {opponent ? 'a slot' : 'an opponent'} to continue.
+            </Text>
+          )}
           <Button
             label="Send challenge"
             writes
-            disabled={!proposal}
-            loading={send.isPending}
-            onPress={() => proposal && send.mutate(proposal)}
+            disabled={!challenge}
+            loading={send.isPending || send.isSuccess}
+            onPress={() => challenge && send.mutate(challenge)}
           />
-        </View>
+        </>
       }
     >
       {linkedOpponent.isLoading ? (
@@ -117,25 +133,12 @@ export function ChallengeComposeScreen({
       )}
       <ChoiceField
         label="Sport"
-        options={sports.map((value) => ({ value, label: SPORT_NAMES[value] }))}
+        options={proposal.sports.map((value) => ({ value, label: SPORT_NAMES[value] }))}
         value={sport}
-        onChange={setSport}
+        onChange={proposal.pickSport}
       />
-      <QueryState query={grid} skeleton={<SkeletonList rows={2} />}>
-        {() => (
-          <SlotChoice
-            slots={slots}
-            slot={slot}
-            court={court}
-            error={wasLost ? 'The slot you chose is not free any more. Choose another.' : undefined}
-            onPickSlot={(start) => {
-              // The usual sport may load late, and must not change a choice already made.
-              setSport(sport);
-              setStartsAt(start);
-            }}
-            onPickCourt={setCourtId}
-          />
-        )}
+      <QueryState query={proposal.grid} skeleton={<SkeletonList rows={2} />}>
+        {() => <SlotChoice proposal={proposal} />}
       </QueryState>
       <TextField
         label="Message (optional)"
@@ -146,7 +149,7 @@ export function ChallengeComposeScreen({
       />
       <Notice
         title="The slot is not held"
-        message={`If your opponent accepts within ${CHALLENGE_EXPIRY_HOURS} hours, it is booked in your name under the usual rules, to pay at the desk. The winner gets ${CHALLENGE_BONUS_POINTS} extra points.`}
+        message={`If your opponent accepts within ${CHALLENGE_EXPIRY_HOURS} hours, it is booked in your name under the usual rules. The winner gets ${CHALLENGE_BONUS_POINTS} extra points.`}
       />
     </Screen>
   );

@@ -2,6 +2,7 @@ import {
   CHALLENGE_BONUS_POINTS,
   type Calendar,
   type Challenge,
+  DELETED_PLAYER_NAME,
   SPORT_NAMES,
   formatInstant,
 } from '@sports-complex/contract';
@@ -28,8 +29,14 @@ function statusNotice(
     return {
       tone: 'success',
       title: 'Accepted',
-      message: `${isMine ? 'You pay' : `${from.name} pays`} at the desk. ${bonus}`,
+      message: `The court is booked for ${isMine ? 'you' : from.name}. ${bonus}`,
     };
+  if (challenge.called_off) {
+    const message = challenge.booking_id
+      ? 'Its booking was cancelled.'
+      : "One of you can't play at the moment.";
+    return { title: 'Called off', message };
+  }
   if (status === 'declined') return { title: 'Declined', message: 'Nothing was booked.' };
   if (status === 'expired')
     return { title: withdrawn ? 'Withdrawn' : 'Expired', message: 'Nothing was booked.' };
@@ -49,11 +56,12 @@ function Details({ challenge }: { challenge: Challenge }): ReactElement {
   const calendar = useCalendar();
   const isMine = useMe().id === challenge.from_id;
   const rival = isMine ? challenge.to : challenge.from;
+  const hasLeft = rival.name === DELETED_PLAYER_NAME;
   const { sport, status, booking_id, message } = challenge;
   return (
     <>
       <Notice {...statusNotice(challenge, isMine, calendar)} />
-      {booking_id ? (
+      {booking_id && status === 'accepted' ? (
         <ChallengeBooking bookingId={booking_id} />
       ) : (
         <Section title="Proposed slot">
@@ -65,14 +73,14 @@ function Details({ challenge }: { challenge: Challenge }): ReactElement {
         </Section>
       )}
       <Section title={isMine ? 'You challenged' : 'Challenged by'}>
-        <PlayerRow player={rival} onPress={() => router.push(`/players/${rival.id}`)} />
+        <PlayerRow player={rival} onPress={hasLeft ? undefined : () => router.push(`/players/${rival.id}`)} />
         {message !== '' && (
           <Card variant="outline">
             <Text>“{message}”</Text>
           </Card>
         )}
       </Section>
-      {(status === 'declined' || status === 'expired') && (
+      {(status === 'declined' || status === 'expired') && !hasLeft && (
         <Button
           label="Propose another slot"
           variant="secondary"

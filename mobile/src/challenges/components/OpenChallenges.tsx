@@ -1,16 +1,24 @@
 import { CHALLENGE_BONUS_POINTS, type Challenge, SPORT_NAMES, formatInstant } from '@sports-complex/contract';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
+import { useNow } from '@/api';
 import { useCalendar } from '@/complex';
 import { Badge, EmptyState, ListRow, LoadMore, QueryState, Section, SkeletonList } from '@/components/ui';
 import { useMe } from '@/session';
 import { useOpenChallenges } from '../hooks';
 
+function nextStepOf(challenge: Challenge, isMine: boolean, now: number): ComponentProps<typeof Badge> {
+  if (challenge.status === 'sent')
+    return isMine ? { label: 'Waiting for an answer' } : { label: 'Your turn to answer', tone: 'gold' };
+  return Date.parse(challenge.proposed_start) > now
+    ? { label: 'Accepted', tone: 'success' }
+    : { label: 'Record the result', tone: 'gold' };
+}
+
 function ChallengeRow({ challenge }: { challenge: Challenge }): ReactElement {
   const calendar = useCalendar();
   const isMine = useMe().id === challenge.from_id;
-  const played = challenge.status === 'accepted';
-  const nextStep = played ? 'Record the result' : isMine ? 'Waiting for an answer' : 'Your turn to answer';
+  const now = useNow();
   return (
     <ListRow
       icon="flash-outline"
@@ -18,7 +26,7 @@ function ChallengeRow({ challenge }: { challenge: Challenge }): ReactElement {
       subtitle={`${SPORT_NAMES[challenge.sport]} · ${formatInstant(calendar, challenge.proposed_start)}`}
       onPress={() => router.push(`/challenges/${challenge.id}`)}
     >
-      <Badge label={nextStep} tone={played || !isMine ? 'gold' : 'neutral'} />
+      <Badge {...nextStepOf(challenge, isMine, now)} />
     </ListRow>
   );
 }

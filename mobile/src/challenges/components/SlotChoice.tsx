@@ -1,21 +1,13 @@
-import type { Court } from '@sports-complex/contract';
+import { bestOfferPerStart } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { ChoiceField, EmptyState } from '@/components/ui';
-import type { FreeSlot } from '../free-slots';
+import type { Proposal } from '../useProposal';
 
 const ANY_COURT = 'any';
 
-type Props = {
-  slots: FreeSlot[];
-  slot: FreeSlot | undefined;
-  court: Court | undefined;
-  error?: string;
-  onPickSlot: (startsAt: string) => void;
-  onPickCourt: (courtId: string) => void;
-};
-
-export function SlotChoice({ slots, slot, court, error, onPickSlot, onPickCourt }: Props): ReactElement {
-  if (slots.length === 0)
+export function SlotChoice({ proposal }: { proposal: Proposal }): ReactElement {
+  const { offers, atTime, onCourt, wasLost } = proposal;
+  if (offers.length === 0)
     return (
       <EmptyState icon="time-outline" title="No free slots that day" message="Try another day or sport." />
     );
@@ -23,20 +15,20 @@ export function SlotChoice({ slots, slot, court, error, onPickSlot, onPickCourt 
     <>
       <ChoiceField
         label="Free slots"
-        options={slots.map(({ starts_at, time }) => ({ value: starts_at, label: time }))}
-        value={slot?.starts_at ?? ''}
-        onChange={onPickSlot}
-        error={error}
+        options={bestOfferPerStart(offers).map(({ starts_at, time }) => ({ value: starts_at, label: time }))}
+        value={atTime[0]?.starts_at}
+        onChange={proposal.pickTime}
+        error={wasLost ? 'The slot you chose is not free any more. Choose another.' : undefined}
       />
-      {slot && (
+      {atTime.length > 0 && (
         <ChoiceField
           label="Court"
           options={[
             { value: ANY_COURT, label: 'Any free court' },
-            ...slot.courts.map(({ id, name }) => ({ value: id, label: name })),
+            ...atTime.map(({ resource_id, resource_name }) => ({ value: resource_id, label: resource_name })),
           ]}
-          value={court?.id ?? ANY_COURT}
-          onChange={onPickCourt}
+          value={onCourt?.resource_id ?? ANY_COURT}
+          onChange={proposal.pickCourt}
         />
       )}
     </>

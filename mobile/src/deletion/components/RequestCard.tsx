@@ -23,7 +23,10 @@ export function RequestCard({ request }: { request: DeletionRequest }): ReactEle
     prepaid_cents > 0 ? `, and ${money(prepaid_cents)} paid for upcoming bookings and events` : '';
 
   async function askAndComplete(): Promise<void> {
-    const payFirst = owed > 0 ? `Pay them ${money(owed)} first: their balance is closed. ` : '';
+    const payFirst =
+      owed > 0
+        ? `The ${money(owed)} that is theirs will be written off, unless you pay it out on their page first. `
+        : '';
     const agreed = await confirm({
       title: `Delete the data of ${name}?`,
       message: `${payFirst}Their account, upcoming bookings, chat and photos go. Past bookings and matches show "Deleted player". This can't be undone.`,

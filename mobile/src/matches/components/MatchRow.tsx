@@ -7,19 +7,21 @@ import { namesOn } from '../sides';
 
 type Props = { match: Match; playerId: string; trailing?: ReactNode; children?: ReactNode };
 
-/** A match as one of its players sees it. */
+/** A match from one player's side. To someone who wasn't there it names no opponent, and leads nowhere. */
 export function MatchRow({ match, playerId, trailing, children }: Props): ReactElement {
   const calendar = useCalendar();
   const side = sideOf(match, playerId) ?? 'a';
   const won = side === match.winner;
+  const opponents = namesOn(match, otherSide(side));
+  const [outcome, against] = won ? ['Won', 'Beat'] : ['Lost', 'Lost to'];
   return (
     <ListRow
       // Four names and the points leave a small phone no room for an icon.
       icon={trailing ? undefined : won ? 'trophy-outline' : 'tennisball-outline'}
-      title={`${won ? 'Beat' : 'Lost to'} ${namesOn(match, otherSide(side))}`}
+      title={opponents ? `${against} ${opponents}` : outcome}
       subtitle={`${formatSets(match.sets, side)}\n${SPORT_NAMES[match.sport]} · ${formatDate(calendar.dateOf(match.played_at))}`}
       trailing={trailing}
-      onPress={() => router.push(`/matches/${match.id}`)}
+      onPress={opponents ? () => router.push(`/matches/${match.id}`) : undefined}
     >
       {children}
     </ListRow>

@@ -1,12 +1,20 @@
-import { type Calendar, type Match, answerersOf, formatInstant } from '@sports-complex/contract';
+import {
+  type Calendar,
+  type Match,
+  answerersOf,
+  canRecordAgain,
+  formatInstant,
+} from '@sports-complex/contract';
 import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
+import { useNow } from '@/api';
 import { useCalendar } from '@/complex';
-import { Button, Card, Notice, Photo, QueryState, Screen, Section } from '@/components/ui';
+import { Button, Card, EmptyState, Notice, Photo, QueryState, Screen, Section } from '@/components/ui';
+import { useMayTakePart } from '@/players';
 import { useIsStaff, useMe } from '@/session';
 import { useMatch, useMatchActions } from '../hooks';
 import { recorderOf } from '../sides';
+import { Answers } from './Answers';
 import { PointsBreakdown } from './PointsBreakdown';
 import { Scoreboard } from './Scoreboard';
 import { StaffRuling } from './StaffRuling';
@@ -25,69 +33,86 @@ function statusNotice(match: Match, isMyTurn: boolean, calendar: Calendar): Comp
     case 'disputed':
       return { tone: 'warning', title: 'Disputed', message: `${recorded} Staff will confirm or void it.` };
     case 'voided':
-      return { tone: 'danger', title: 'Voided by staff', message: `${recorded} It counts for no points.` };
+      return {
+        tone: match.withdrawn ? 'info' : 'danger',
+        title: match.withdrawn ? 'Withdrawn' : 'Voided by staff',
+        message: `${recorded} It counts for no points.`,
+      };
   }
 }
 
-function Answers({ id }: { id: string }): ReactElement {
-  const action = useMatchActions(id);
+function Details({ match, isMyTurn }: { match: Match; isMyTurn: boolean }): ReactElement {
+  const calendar = useCalendar();
+  const now = useNow();
+  const isRecorder = useMe().id === match.recorded_by;
+  const isStaff = useIsStaff();
+  const mayRecord = useMayTakePart() && isRecorder && canRecordAgain(match, now);
+  const action = useMatchActions(match);
   return (
-    <View className="flex-row gap-3">
-      <Button label="Dispute" variant="outline" className="flex-1" {...action('dispute')} />
-      <Button label="Confirm" variant="gold" className="flex-1" {...action('confirm')} />
-    </View>
+    <>
+      <Card>
+        <Scoreboard match={match} />
+      </Card>
+      <Notice {...statusNotice(match, isMyTurn, calendar)} />
+      {match.status === 'pending' && isRecorder && (
+        <Button label="Withdraw this result" variant="outline" size="small" {...action('withdraw')} />
+      )}
+      {match.status === 'voided' && mayRecord && (
+        <Button
+          label="Record it again"
+          writes
+          onPress={() => router.push({ pathname: '/matches/new', params: { booking_id: match.booking_id } })}
+        />
+      )}
+      {match.status === 'confirmed' && match.awards && (
+        <PointsBreakdown match={match} awards={match.awards} />
+      )}
+      {match.photo_url && (
+        <Section title="Photo">
+          <Photo url={match.photo_url} label="Photo of the match" />
+          {(isStaff || isRecorder) && (
+            <Button
+              label="Remove photo"
+              variant="ghost"
+              size="small"
+              icon="trash-outline"
+              {...action('removePhoto')}
+            />
+          )}
+        </Section>
+      )}
+      {match.may_rule && match.status !== 'voided' && (
+        <Section title="Staff">
+          <StaffRuling match={match} />
+        </Section>
+      )}
+    </>
   );
 }
 
 export function MatchScreen({ id }: { id: string }): ReactElement {
   const query = useMatch(id);
-  const calendar = useCalendar();
   const me = useMe();
-  const isStaff = useIsStaff();
-  const action = useMatchActions(id);
   const isMyTurn = query.data?.status === 'pending' && answerersOf(query.data).includes(me.id);
   return (
-    <Screen dark title="Match" onRefresh={query.refetch} footer={isMyTurn ? <Answers id={id} /> : undefined}>
+    <Screen
+      dark
+      title="Match"
+      onRefresh={query.refetch}
+      footer={isMyTurn && query.data && <Answers match={query.data} />}
+    >
       <QueryState query={query}>
-        {(match) => (
-          <>
-            <Card>
-              <Scoreboard match={match} />
-            </Card>
-            <Notice {...statusNotice(match, isMyTurn, calendar)} />
-            {match.status === 'voided' && match.booking_id && match.recorded_by === me.id && (
-              <Button
-                label="Record it again"
-                writes
-                onPress={() =>
-                  router.push({ pathname: '/matches/new', params: { booking_id: match.booking_id } })
-                }
-              />
-            )}
-            {match.status === 'confirmed' && match.awards && (
-              <PointsBreakdown match={match} awards={match.awards} />
-            )}
-            {match.photo_url && (
-              <Section title="Photo">
-                <Photo url={match.photo_url} label="Photo of the match" />
-                {(isStaff || me.id === match.recorded_by) && (
-                  <Button
-                    label="Remove photo"
-                    variant="ghost"
-                    size="small"
-                    icon="trash-outline"
-                    {...action('removePhoto')}
-                  />
-                )}
-              </Section>
-            )}
-            {isStaff && !isMyTurn && match.status !== 'voided' && (
-              <Section title="Staff">
-                <StaffRuling match={match} />
-              </Section>
-            )}
-          </>
-        )}
+        {(match) =>
+          match.recorded_by ? (
+            <Details match={match} isMyTurn={isMyTurn} />
+          ) : (
+            <EmptyState
+              icon="lock-closed-outline"
+              title="This page is for the match's players"
+              message="Its score shows on their profiles once it is confirmed."
+            />
+          )
+        }
       </QueryState>
     </Screen>
   );

@@ -23,7 +23,7 @@ export function PlayedBookings(): ReactElement {
               <EmptyState
                 icon="trophy-outline"
                 title="No result to record"
-                message={`A result belongs to a court that you booked in the last ${RESULT_WINDOW / DAY} days. If someone else booked, they record it.`}
+                message={`A result belongs to a game that you booked or were a player in, in the last ${RESULT_WINDOW / DAY} days.`}
                 action={{ label: 'Find a court', onPress: () => openTab('/courts') }}
               />
             ) : (

@@ -4,10 +4,10 @@ import { LoadMore, Photo, QueryState, Section, Text } from '@/components/ui';
 import { useMatchesOf } from '../hooks';
 import { MatchRow } from './MatchRow';
 
-export function RecentMatches({ playerId }: { playerId: string }): ReactElement {
-  const matches = useMatchesOf(playerId);
+export function RecentMatches({ playerId, seasonId }: { playerId: string; seasonId?: string }): ReactElement {
+  const matches = useMatchesOf(playerId, seasonId);
   return (
-    <Section title="Recent matches">
+    <Section title={seasonId ? "That season's matches" : 'Recent matches'}>
       <QueryState query={matches}>
         {(items) => (
           <>

@@ -7,10 +7,8 @@ import {
   formatSpan,
 } from '@sports-complex/contract';
 import { useIsMutating } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController, useFormState } from 'react-hook-form';
-import { useWrite } from '@/api';
 import { useCalendar } from '@/complex';
 import {
   Button,
@@ -25,31 +23,36 @@ import {
 } from '@/components/ui';
 import { PhotoField } from '@/photos';
 import { useMe } from '@/session';
-import { recordMatch } from '../api';
-import { BLANK_SET, resultForm } from '../result-form';
+import { useRecordMatch } from '../hooks';
+import { type Lineup, type TypedSet, resultForm, rivalIn, withSideChanged } from '../result-form';
 import { SetsField } from './SetsField';
 import { SideField } from './SideField';
 
 const idsOf = (players: Player[]): string[] => players.map(({ id }) => id);
 
-/** `rival` is the other player of a challenge. */
-type Props = { booking: Booking; sport: Sport; rival?: Player };
+type Props = { booking: Booking; sport: Sport; start: Lineup & { sets: TypedSet[] } };
 
-export function ResultForm({ booking, sport, rival }: Props): ReactElement {
+export function ResultForm({ booking, sport, start }: Props): ReactElement {
   const me = useMe();
   const calendar = useCalendar();
-  const form = useZodForm(resultForm, {
-    side_a: [me],
-    side_b: rival ? [rival] : [],
-    sets: [BLANK_SET, BLANK_SET],
-    photo_url: null,
-  });
+  const form = useZodForm(resultForm, { ...start, photo_url: null });
   const { control } = form;
   const ours = useController({ control, name: 'side_a' });
   const theirs = useController({ control, name: 'side_b' });
   const sets = useController({ control, name: 'sets' });
   const photo = useController({ control, name: 'photo_url' });
+  const rivalId = rivalIn(booking, me.id);
   const takenIds = idsOf([...ours.field.value, ...theirs.field.value]);
+  const bothSides = {
+    takenIds,
+    bench: booking.players.filter(({ id }) => !takenIds.includes(id)),
+    onChangeSide(player: Player): void {
+      const lineup = { side_a: ours.field.value, side_b: theirs.field.value };
+      const { side_a, side_b } = withSideChanged(lineup, player, [me.id, rivalId]);
+      ours.field.onChange(side_a);
+      theirs.field.onChange(side_b);
+    },
+  };
   const isSubmitting = useIsSubmitting(form);
   const isSending = useIsMutating() > 0;
   const faults = [theirs.fieldState.error && 'their side', sets.fieldState.error && 'the score'].filter(
@@ -57,12 +60,7 @@ export function ResultForm({ booking, sport, rival }: Props): ReactElement {
   );
   const { isDirty } = useFormState({ control });
   useDiscardPrompt(isDirty && !isSubmitting);
-  const record = useWrite(recordMatch, {
-    outdates: ['matches', 'bookings', 'challenges'],
-    silent: true,
-    success: 'Result sent to your opponent',
-    onSuccess: ({ id }) => router.replace(`/matches/${id}`),
-  });
+  const record = useRecordMatch();
   const submit = submitForm(form, async ({ side_a, side_b, ...result }) => {
     await record.mutateAsync({
       ...result,
@@ -92,7 +90,7 @@ export function ResultForm({ booking, sport, rival }: Props): ReactElement {
     >
       <ListRow
         icon="tennisball-outline"
-        title={`${SPORT_NAMES[sport]} ${rival ? 'challenge' : 'match'}`}
+        title={`${SPORT_NAMES[sport]} ${booking.challenge_id ? 'challenge' : 'match'}`}
         subtitle={`${booking.resource_name}\n${formatSpan(calendar, booking)}`}
       />
       <SideField
@@ -100,15 +98,15 @@ export function ResultForm({ booking, sport, rival }: Props): ReactElement {
         addLabel="Add a partner"
         players={ours.field.value}
         fixedId={me.id}
-        takenIds={takenIds}
+        {...bothSides}
         onChange={ours.field.onChange}
       />
       <SideField
         title="Their side"
         addLabel="Add an opponent"
         players={theirs.field.value}
-        fixedId={rival?.id}
-        takenIds={takenIds}
+        fixedId={rivalId}
+        {...bothSides}
         error={theirs.fieldState.error?.message}
         onChange={theirs.field.onChange}
       />

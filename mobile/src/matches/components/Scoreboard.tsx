@@ -1,16 +1,9 @@
-import {
-  type Match,
-  SPORT_NAMES,
-  type Side,
-  formatInstant,
-  formatSets,
-  otherSide,
-} from '@sports-complex/contract';
+import { type Match, SPORT_NAMES, type Side, formatInstant, otherSide } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCalendar } from '@/complex';
 import { Avatar, Icon, Text } from '@/components/ui';
-import { namesOn, playersOf } from '../sides';
+import { playersOf, summaryOf } from '../sides';
 
 /** With more sets than this, the names need the photos' room. */
 const MOST_SETS_WITH_PHOTOS = 3;
@@ -48,19 +41,18 @@ function SideLine({ match, side }: { match: Match; side: Side }): ReactElement {
 
 export function Scoreboard({ match }: { match: Match }): ReactElement {
   const calendar = useCalendar();
-  const { winner } = match;
-  const summary = `${namesOn(match, winner)} beat ${namesOn(match, otherSide(winner))} ${formatSets(match.sets, winner)}`;
   return (
     <>
       <Text variant="small" tone="muted">
         {SPORT_NAMES[match.sport]}
         {match.challenge_id && ' challenge'} · {formatInstant(calendar, match.played_at)}
       </Text>
-      <View accessible role="group" aria-label={summary} className="gap-3">
+      <View accessible role="group" aria-label={summaryOf(match)} className="gap-3">
         <SideLine match={match} side="a" />
         <View className="h-px bg-muted/25" />
         <SideLine match={match} side="b" />
       </View>
+      {match.dispute_reason !== '' && <Text variant="small">Disputed: “{match.dispute_reason}”</Text>}
     </>
   );
 }

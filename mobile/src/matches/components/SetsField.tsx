@@ -1,7 +1,7 @@
 import { MAX_SETS } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, Notice, NumberField, Section, Text } from '@/components/ui';
+import { Button, Notice, Section, Text, TextField } from '@/components/ui';
 import { BLANK_SET, type TypedSet } from '../result-form';
 
 const COLUMNS = [
@@ -28,11 +28,12 @@ export function SetsField({ sets, error, onChange }: Props): ReactElement {
           </Text>
           {COLUMNS.map(({ side, owner }) => (
             <View key={side} className="min-w-0 flex-1">
-              <NumberField
+              <TextField
                 label={`Set ${index + 1}, ${owner} score`}
                 hideLabel
                 value={set[side]}
-                onChange={(games) =>
+                keyboardType="number-pad"
+                onChangeText={(games) =>
                   onChange(sets.map((other, at) => (at === index ? { ...set, [side]: games } : other)))
                 }
               />

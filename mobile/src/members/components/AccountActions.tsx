@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button, Section, confirm } from '@/components/ui';
 import { type AccountAction, accountActionsFor } from '../account-actions';
 import { useUpdateMember } from '../hooks';
+import { MergeButton } from './MergeButton';
 
 export function AccountActions({ member }: { member: Member }): ReactElement {
   const update = useUpdateMember(member.id);
@@ -19,6 +20,7 @@ export function AccountActions({ member }: { member: Member }): ReactElement {
   return (
     <Section title="Account">
       <View className="flex-row flex-wrap gap-2.5">
+        {!member.claimed && <MergeButton member={member} />}
         {accountActionsFor(member).map((action) => (
           <Button
             key={action.label}

@@ -1,28 +1,39 @@
 import type { Member } from '@sports-complex/contract';
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar, Badge, ListRow } from '@/components/ui';
 
-type Props = { member: Member; trailing?: ReactNode; onPress?: () => void };
+export function MemberBadges({ member }: { member: Member }): ReactElement {
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      {member.role === 'staff' && <Badge label="Staff" tone="primary" />}
+      {member.suspended && <Badge label="Suspended" tone="danger" />}
+      {member.deletion_requested && <Badge label="Asked for deletion" tone="gold" />}
+    </View>
+  );
+}
 
-export function MemberRow({ member, ...row }: Props): ReactElement {
-  const { name, email, photo_url, role, suspended, deletion_requested } = member;
+export function hasBadges({ role, suspended, deletion_requested }: Member): boolean {
+  return role === 'staff' || suspended || deletion_requested;
+}
+
+type Props = { member: Member; note?: string } & Pick<
+  ComponentProps<typeof ListRow>,
+  'trailing' | 'variant' | 'onPress'
+>;
+
+export function MemberRow({ member, note, ...row }: Props): ReactElement {
+  const { name, email, phone, number, photo_url } = member;
+  const contact = [phone, email].filter(Boolean).join(' · ') || `Member no. ${number}`;
   return (
     <ListRow
-      subtitleLines={row.onPress && 1}
       dense
       title={name}
-      subtitle={email}
+      subtitle={note ? `${contact}\n${note}` : contact}
       leading={<Avatar name={name} url={photo_url} />}
       {...row}
     >
-      {(role === 'staff' || suspended || deletion_requested) && (
-        <View className="flex-row flex-wrap gap-1.5">
-          {role === 'staff' && <Badge label="Staff" tone="primary" />}
-          {suspended && <Badge label="Suspended" tone="danger" />}
-          {deletion_requested && <Badge label="Asked for deletion" tone="gold" />}
-        </View>
-      )}
+      {hasBadges(member) && <MemberBadges member={member} />}
     </ListRow>
   );
 }

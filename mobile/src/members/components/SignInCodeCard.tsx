@@ -4,6 +4,12 @@ import { useCalendar } from '@/complex';
 import { Button, Card, Section, Text } from '@/components/ui';
 import { useIssueCode } from '../hooks';
 
+function purposeOf({ email, claimed }: MemberDetail): string {
+  if (!email) return 'To use the app they need an e-mail address. Add one above, and then give them a code.';
+  const who = claimed ? 'For a member who can’t sign in.' : 'They haven’t signed in yet.';
+  return `${who} Check who they are first, since the code opens their account.`;
+}
+
 export function SignInCodeCard({ member }: { member: MemberDetail }): ReactElement {
   const calendar = useCalendar();
   const issue = useIssueCode(member.id);
@@ -22,7 +28,7 @@ export function SignInCodeCard({ member }: { member: MemberDetail }): ReactEleme
           </>
         ) : (
           <Text variant="small" tone="muted">
-            For a member who can’t sign in. Check who they are first, since the code opens their account.
+            {purposeOf(member)}
           </Text>
         )}
         <Button
@@ -31,6 +37,7 @@ export function SignInCodeCard({ member }: { member: MemberDetail }): ReactEleme
           size="small"
           icon="key-outline"
           writes
+          disabled={!member.email}
           loading={issue.isPending}
           onPress={() => issue.mutate()}
         />

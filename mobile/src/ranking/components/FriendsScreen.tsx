@@ -36,6 +36,7 @@ export function FriendsScreen(): ReactElement {
                   icon="person-remove-outline"
                   label={`Remove ${player.name} from friends`}
                   writes
+                  disabled={setFriend.isPending}
                   onPress={() => setFriend.mutate({ id: player.id, isFriend: false })}
                 />
               </View>

@@ -10,7 +10,6 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useComplex } from '@/complex';
 import {
-  Button,
   Chip,
   ChipRow,
   EmptyState,
@@ -21,6 +20,7 @@ import {
   SkeletonList,
 } from '@/components/ui';
 import { useRanking } from '../hooks';
+import { FriendsFooter } from './FriendsFooter';
 import { SeasonPicker } from './SeasonPicker';
 import { StandingsTable } from './StandingsTable';
 
@@ -44,7 +44,7 @@ function EmptyRanking({ page, scope }: { page: RankingPage; scope: RankingScope 
     return (
       <EmptyState
         icon="people-outline"
-        title="No friends in this ranking yet"
+        title="No friends yet"
         message="Add the people you play with to see where they stand."
         action={{ label: 'Add friends', onPress: findPlayer }}
       />
@@ -105,24 +105,14 @@ export function RankingScreen(): ReactElement {
         </View>
         <QueryState query={ranking} skeleton={<SkeletonList rows={5} />}>
           {(page) =>
-            page.items.length === 0 ? (
+            page.items.length + page.unranked.length === 0 ? (
               <EmptyRanking page={page} scope={scope} />
             ) : (
               <StandingsTable
                 key={`${page.sport} ${scope} ${season_id}`}
                 page={page}
                 query={ranking}
-                footer={
-                  scope === 'friends' ? (
-                    <Button
-                      label="Manage friends"
-                      variant="secondary"
-                      size="small"
-                      icon="people-outline"
-                      onPress={() => router.push('/friends')}
-                    />
-                  ) : null
-                }
+                footer={scope === 'friends' ? <FriendsFooter page={page} /> : null}
               />
             )
           }

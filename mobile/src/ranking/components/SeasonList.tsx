@@ -1,10 +1,7 @@
-import { type Season, formatDate } from '@sports-complex/contract';
+import { type Season, formatDateWithYear } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge, ListRow } from '@/components/ui';
-
-/** "1 Jan 2027" */
-const withYear = (date: string): string => `${formatDate(date).slice(4)} ${date.slice(0, 4)}`;
 
 export function SeasonList({
   seasons,
@@ -19,7 +16,7 @@ export function SeasonList({
         <ListRow
           key={season.id}
           title={season.name}
-          subtitle={`${withYear(season.starts_on)} – ${withYear(season.ends_on)}`}
+          subtitle={`${formatDateWithYear(season.starts_on)} – ${formatDateWithYear(season.ends_on)}`}
           onPress={() => onPick(season)}
         >
           {season.active && <Badge label="Active" tone="success" />}

@@ -5,9 +5,14 @@ import { Card, Chip, ChipRow, Section, Text } from '@/components/ui';
 import { PointsChart } from './PointsChart';
 
 type Standings = PlayerProfile['standings'];
-type Props = { standings: Standings; shown: Standings[number]; onPickSport: (sport: Sport) => void };
+type Props = {
+  when: string;
+  standings: Standings;
+  shown: Standings[number];
+  onPickSport: (sport: Sport) => void;
+};
 
-export function SeasonRecord({ standings, shown, onPickSport }: Props): ReactElement {
+export function SeasonRecord({ when, standings, shown, onPickSport }: Props): ReactElement {
   const figures = {
     Position: `#${shown.position}`,
     Points: shown.points,
@@ -16,7 +21,7 @@ export function SeasonRecord({ standings, shown, onPickSport }: Props): ReactEle
   };
   return (
     <>
-      <Section title={`${SPORT_NAMES[shown.sport]} this season`}>
+      <Section title={`${SPORT_NAMES[shown.sport]} ${when}`}>
         {standings.length > 1 && (
           <ChipRow wrap>
             {standings.map(({ sport }) => (

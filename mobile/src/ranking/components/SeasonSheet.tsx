@@ -1,9 +1,14 @@
-import { SEASON_DAYS, type Season, seasonDetails, shiftDate } from '@sports-complex/contract';
+import {
+  SEASON_DAYS,
+  type Season,
+  type SeasonDetails,
+  seasonDetails,
+  shiftDate,
+} from '@sports-complex/contract';
 import type { ReactElement } from 'react';
-import { useWrite } from '@/api';
 import { useToday } from '@/complex';
-import { FormDate, FormSheet, FormText, Notice, useZodForm } from '@/components/ui';
-import { saveSeason } from '../api';
+import { FormDate, FormSheet, FormText, Notice, changesIn, useZodForm } from '@/components/ui';
+import { useEditSeason, useOpenSeason } from '../hooks';
 
 /** With no `season`, it opens the next one. */
 export function SeasonSheet({ season, onClose }: { season?: Season; onClose: () => void }): ReactElement {
@@ -12,18 +17,22 @@ export function SeasonSheet({ season, onClose }: { season?: Season; onClose: () 
     seasonDetails,
     season ?? { name: '', starts_on: today, ends_on: shiftDate(today, SEASON_DAYS - 1) },
   );
-  const save = useWrite(saveSeason, {
-    outdates: ['ranking'],
-    silent: true,
-    success: season ? 'Season saved' : 'The new season is open',
-    onSuccess: onClose,
-  });
+  const open = useOpenSeason();
+  const edit = useEditSeason();
+
+  async function save(details: SeasonDetails): Promise<void> {
+    await (season
+      ? edit.mutateAsync({ id: season.id, ...changesIn(form, details) })
+      : open.mutateAsync(details));
+    onClose();
+  }
+
   return (
     <FormSheet
       form={form}
       title={season ? 'Edit season' : 'Next season'}
       submitLabel={season ? 'Save' : 'Open this season'}
-      onSubmit={(body) => save.mutateAsync({ id: season?.id, body })}
+      onSubmit={save}
       onClose={onClose}
     >
       {!season && (
@@ -33,7 +42,12 @@ export function SeasonSheet({ season, onClose }: { season?: Season; onClose: () 
         />
       )}
       <FormText form={form} name="name" label="Name" />
-      <FormDate form={form} name="starts_on" label="Starts on" />
+      <FormDate
+        form={form}
+        name="starts_on"
+        label="Starts on"
+        hint="Today or earlier. With an earlier day, the matches played since count in this season."
+      />
       <FormDate form={form} name="ends_on" label="Ends on" />
     </FormSheet>
   );

@@ -1,20 +1,20 @@
-import { type RankingRow, type Sport, countOf } from '@sports-complex/contract';
-import { router } from 'expo-router';
+import { type RankingRow, countOf } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { Avatar, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Avatar, Pressable, Text } from '@/components/ui';
+import { type Table, openProfile } from '../open-profile';
 
 const PODIUM = 3;
 
-type Props = { row: RankingRow; sport: Sport; isMe: boolean; title?: string; className: string };
+type Props = { row: RankingRow; table: Table; isMe: boolean; title?: string; className: string };
 
-export function StandingRow({ row, sport, isMe, title = row.name, className }: Props): ReactElement {
+export function StandingRow({ row, table, isMe, title = row.name, className }: Props): ReactElement {
   const record = `${row.wins} won · ${row.losses} lost`;
   return (
     <Pressable
       role="button"
       accessibilityHint={`Position ${row.position}, ${countOf(row.points, 'point')}`}
-      onPress={() => router.push({ pathname: '/players/[id]', params: { id: row.user_id, sport } })}
+      onPress={() => openProfile(row.user_id, table)}
       className={`flex-row items-center gap-3 px-4 py-3 active:opacity-70 ${isMe ? 'bg-gold/15' : 'bg-white/5'} ${className}`}
     >
       <Text

@@ -31,7 +31,7 @@ export function StandingsTable({ page: { items, sport, season, me }, query, foot
         // A new leader must appear at the top, not above the rows in view.
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
-        ListHeaderComponent={<TableHead season={season} />}
+        ListHeaderComponent={items.length > 0 ? <TableHead season={season} /> : null}
         ListFooterComponent={
           <View className="gap-3 py-3">
             <LoadMore query={query} />
@@ -43,7 +43,7 @@ export function StandingsTable({ page: { items, sport, season, me }, query, foot
         renderItem={({ item, index }) => (
           <StandingRow
             row={item}
-            sport={sport}
+            table={{ sport, season }}
             isMe={item.user_id === me?.user_id}
             className={`border-t border-white/10 ${index === items.length - 1 ? 'rounded-b-card' : ''}`}
           />
@@ -54,7 +54,7 @@ export function StandingsTable({ page: { items, sport, season, me }, query, foot
           <PinnedText>
             <StandingRow
               row={me}
-              sport={sport}
+              table={{ sport, season }}
               isMe
               title="You"
               className="rounded-card border border-gold/40"

@@ -40,7 +40,7 @@ export function SettingsScreen(): ReactNode {
         <Notice
           tone="danger"
           title="Your account is suspended"
-          message="You can't book for now. Ask at the desk."
+          message="You can't book, join or post for now. Ask at the desk."
         />
       )}
       <Section title="Playing">
@@ -66,8 +66,8 @@ export function SettingsScreen(): ReactNode {
       <Section title="Account">
         <ListRow
           icon="person-outline"
-          title="Name and photo"
-          subtitle="What other players see"
+          title="Name, photo and phone"
+          subtitle={`Member no. ${me.number}`}
           onPress={() => setSheet('profile')}
         />
         <ListRow

@@ -1,12 +1,22 @@
 import type { Awards, Challenge, Match, Season, SetScore, Sport } from '@sports-complex/contract';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
-type ChallengesTable = Omit<Challenge, 'id' | 'from' | 'to' | 'court_name' | 'withdrawn'> & {
+type ChallengesTable = Omit<Challenge, 'id' | 'from' | 'to' | 'court_name' | 'withdrawn' | 'called_off'> & {
   id: Generated<string>;
   withdrawn: Generated<boolean>;
+  called_off: Generated<boolean>;
+  max_price_cents: number | null;
+  /** The code of the refusal that last stopped its acceptance, of which the challenger has been told. */
+  obstacle: string | null;
 };
 
-type MatchesTable = Omit<Match, 'id' | 'players' | 'sets' | 'awards'> & {
+type MatchesTable = Omit<
+  Match,
+  'id' | 'players' | 'sets' | 'awards' | 'withdrawn' | 'dispute_reason' | 'may_rule' | 'recorded_by'
+> & {
+  recorded_by: string;
+  withdrawn: Generated<boolean>;
+  dispute_reason: Generated<string>;
   id: Generated<string>;
   position: Generated<number>;
   sets: JSONColumnType<SetScore[]>;
@@ -41,7 +51,11 @@ type RankingEntriesTable = {
 
 export type RankingTables = {
   friendships: { user_id: string; friend_id: string; created_at: string };
-  seasons: Omit<Season, 'id'> & { id: Generated<string>; position: Generated<number> };
+  seasons: Omit<Season, 'id'> & {
+    id: Generated<string>;
+    position: Generated<number>;
+    opened_at: Generated<string>;
+  };
   challenges: ChallengesTable;
   matches: MatchesTable;
   points_log: PointsLogTable;

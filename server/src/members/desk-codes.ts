@@ -4,6 +4,7 @@ import { refused } from '../core/errors';
 import type { Write } from '../core/write';
 import { notify } from '../notifications';
 import { readMember } from './directory';
+import { accountNotice } from './standing';
 
 /** The code opens the account, so who issued it is recorded and told to the member. */
 export async function issueCode(tx: Write, staffId: string, userId: string): Promise<SignInCode> {
@@ -15,15 +16,8 @@ export async function issueCode(tx: Write, staffId: string, userId: string): Pro
     .insertInto('issued_codes')
     .values({ user_id: userId, issued_by: staffId, created_at: tx.instant })
     .execute();
-  await notify(tx, [
-    {
-      user_id: userId,
-      kind: 'account',
-      text: `${issuer.name} issued a sign-in code for your account. If you didn't ask for one, tell the desk.`,
-      link: { type: 'settings' },
-      named_user_ids: [staffId],
-    },
-  ]);
+  const text = `${issuer.name} issued a sign-in code for your account. If you didn't ask for one, tell the desk.`;
+  await notify(tx, [{ ...accountNotice(userId, text), named_user_ids: [staffId] }]);
   tx.outdate('staff', 'members');
   return storeCode(tx, email, 'desk');
 }
