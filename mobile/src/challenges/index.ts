@@ -1,4 +1,4 @@
 export { ChallengeComposeScreen } from './components/ChallengeComposeScreen';
 export { ChallengeScreen } from './components/ChallengeScreen';
 export { OpenChallenges } from './components/OpenChallenges';
-export { useChallenge } from './hooks';
+export { useChallenge, useOpenChallenges } from './hooks';

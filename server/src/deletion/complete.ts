@@ -50,17 +50,17 @@ async function deleteMember(tx: Write, userId: string, staffId: string | null): 
 }
 
 /** Adds every completed deletion that the file lacks, with the accounts that were merged into those. */
-async function recordDeletions(tx: Write): Promise<void> {
-  const done = tx.db.selectFrom('deletion_requests').select('user_id').where('status', '=', 'done');
-  const deleted = await tx.db
+async function recordDeletions({ db, services }: Pick<Write, 'db' | 'services'>): Promise<void> {
+  const done = db.selectFrom('deletion_requests').select('user_id').where('status', '=', 'done');
+  const deleted = await db
     .selectFrom('users')
     .select('id')
     .where('hidden', '=', true)
     .where(sql`coalesce(merged_into, id)`, 'in', done)
     .execute();
-  const recorded = new Set(await readDeletedIds(tx.services));
+  const recorded = new Set(await readDeletedIds(services));
   await recordDeletedIds(
-    tx.services,
+    services,
     deleted.map(({ id }) => id).filter((id) => !recorded.has(id)),
   );
 }
@@ -80,15 +80,12 @@ export async function completeDeletion(
 
 /** At start: deletes again whoever a restored backup has brought back. */
 export async function repeatDeletions(services: Services): Promise<void> {
-  const recorded = await readDeletedIds(services);
-  await write(services, async (tx) => {
-    const back = await tx.db
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', sql<string>`any(${recorded}::uuid[])`)
-      .where('deleted', '=', false)
-      .execute();
-    for (const { id } of back) await deleteMember(tx, id, null);
-    await recordDeletions(tx);
-  });
+  const back = await services.db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', sql<string>`any(${await readDeletedIds(services)}::uuid[])`)
+    .where('deleted', '=', false)
+    .execute();
+  for (const { id } of back) await write(services, (tx) => deleteMember(tx, id, null));
+  await recordDeletions({ db: services.db, services });
 }

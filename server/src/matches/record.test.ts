@@ -2,8 +2,7 @@ import { DAY } from '@sports-complex/contract';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { at, openComplex, slot } from '../../test/complex';
-import { playedBooking } from '../../test/bookings';
-import { WIN, latestNotice, recordWin, win } from '../../test/matches';
+import { WIN, anotherGame, latestNotice, recordWin, win } from '../../test/matches';
 import { useServer } from '../../test/server';
 import { storePhoto } from '../photos';
 import { whyNotRecordable } from '.';
@@ -19,7 +18,7 @@ beforeEach(async () => {
 });
 
 async function record(body, booking = {}) {
-  const { id } = await playedBooking(server, ana, complex.padel1, booking);
+  const { id } = await anotherGame(server, ana, complex.padel1, booking);
   return ana.post('/matches', { booking_id: id, ...body });
 }
 
@@ -112,14 +111,14 @@ describe('recording a result', () => {
     expect((await record(body, { resource_id: complex.kiosk1.id, sport: null })).status).toBe(422);
     expect((await record(body, { status: 'cancelled' })).body.message).toContain('cancelled');
     expect((await record({ ...body, sport: 'tennis' })).body.message).toBe('The sport of Padel 1 is Padel.');
-    const { id } = await playedBooking(server, ana, complex.padel1);
+    const { id } = await anotherGame(server, ana, complex.padel1);
     expect((await complex.staff.post('/matches', win(complex.staff, bia, { booking_id: id }))).status).toBe(
       404,
     );
   });
 
   it("is open to any of the game's players, and can be tried without writing", async () => {
-    const { id } = await playedBooking(server, ana, complex.padel1, { player_ids: [bia.id] });
+    const { id } = await anotherGame(server, ana, complex.padel1, { player_ids: [bia.id] });
     const result = win(bia, ana, { booking_id: id });
     const whyNot = () => whyNotRecordable(server.services, { id: bia.id, role: 'player' }, result);
     expect(await whyNot()).toBeNull();
@@ -143,7 +142,7 @@ describe('recording a result', () => {
   });
 
   it('allows one match for a booking, even at the same moment, until it is voided', async () => {
-    const body = win(ana, bia, { booking_id: (await playedBooking(server, ana, complex.padel1)).id });
+    const body = win(ana, bia, { booking_id: (await anotherGame(server, ana, complex.padel1)).id });
     const replies = await Promise.all([1, 2, 3].map(() => ana.post('/matches', body)));
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 409, 409]);
     await complex.staff.post(`/admin/matches/${replies.find(({ status }) => status === 200).body.id}/void`);
