@@ -123,3 +123,5 @@ export const memberRoutes = defineRoutes({
     reply: signInCode,
   },
 });
+
+export const creditChange = z.object({ amount_cents: z.int() });
