@@ -1,6 +1,4 @@
-import { type OpeningHours, formatLength } from '@sports-complex/contract';
-
-export const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+import { type OpeningHours, WEEK_FROM_MONDAY, formatLength } from '@sports-complex/contract';
 
 export const DAY_GROUPS = ['day', 'weekdays', 'weekend', 'week'] as const;
 type DayGroup = (typeof DAY_GROUPS)[number];

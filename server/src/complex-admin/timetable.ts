@@ -14,6 +14,7 @@ import { type Catalog, catalogChanged, catalogIn } from '../complex';
 import { malformed } from '../core/errors';
 import type { Write } from '../core/write';
 import { type Consent, reshape } from '../desk';
+import { closeEarlierDays } from '../payments';
 
 const MINUTES_IN_DAY = 24 * 60;
 
@@ -44,6 +45,7 @@ function fitsHours(catalog: Catalog, booking: Place): boolean {
 
 export async function setHours(tx: Write, consent: Consent, week: OpeningHours[]): Promise<OpeningHours[]> {
   checkWeek(week);
+  await closeEarlierDays(tx);
   const before = await catalogIn(tx);
   await reshape(tx, consent, {
     async apply() {

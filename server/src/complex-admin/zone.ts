@@ -14,6 +14,7 @@ import { calendarOf, catalogChanged, catalogIn } from '../complex';
 import type { Write } from '../core/write';
 import type { Tables } from '../db/schema';
 import { type Consent, reshape } from '../desk';
+import { closeEarlierDays } from '../payments';
 
 /** Gives the instant at which the new zone's clocks show what the old one's did. */
 type Shift = (instant: string) => string;
@@ -149,6 +150,7 @@ async function findUnshiftable<B extends Place>(tx: Write, upcoming: B[], shift:
 export async function changeZone(tx: Write, consent: Consent, time_zone: string): Promise<void> {
   const [from, to] = [(await catalogIn(tx)).calendar, calendarOf(time_zone)];
   const shift = shiftBetween(from, to);
+  await closeEarlierDays(tx);
   // First, so that their notices give the times that members knew.
   await reshape(tx, consent, {
     async apply() {},

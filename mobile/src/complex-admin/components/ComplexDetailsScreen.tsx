@@ -1,12 +1,12 @@
-import { complexDetails, complexRoutes } from '@sports-complex/contract';
+import { type ComplexProfile, complexProfile } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
-import { call } from '@/api';
 import { useComplex } from '@/complex';
 import {
   Button,
   FormError,
   FormText,
   Screen,
+  changesIn,
   submitForm,
   useDiscardPrompt,
   useIsDirty,
@@ -14,17 +14,16 @@ import {
   useZodForm,
 } from '@/components/ui';
 import { CurrencyField, TimeZoneField } from '@/regions';
+import { changeProfile } from '../api';
 import { useComplexChange } from '../hooks';
 
 export function ComplexDetailsScreen(): ReactElement {
-  const { name, time_zone, currency } = useComplex();
-  const form = useZodForm(complexDetails, { name, time_zone, currency });
+  const { name, address, phone, time_zone, currency } = useComplex();
+  const form = useZodForm(complexProfile, { name, address, phone, time_zone, currency });
   const saving = useIsSubmitting(form);
-  const { apply, prompt } = useComplexChange(() => form.reset(form.getValues()));
+  const { apply, prompt } = useComplexChange((saved: ComplexProfile) => form.reset(saved));
   useDiscardPrompt(useIsDirty(form));
-  const save = submitForm(form, (body) =>
-    apply((query) => call(complexRoutes.update, { query, body }), 'Details saved'),
-  );
+  const save = submitForm(form, (values) => apply(changeProfile(changesIn(form, values)), 'Details saved'));
 
   return (
     <Screen
@@ -33,8 +32,24 @@ export function ComplexDetailsScreen(): ReactElement {
       footer={<Button label="Save details" writes loading={saving} onPress={save} />}
     >
       <FormText form={form} name="name" label="Name" autoCapitalize="words" />
-      <TimeZoneField form={form} name="time_zone" hint="Every day, hour and limit follows it." />
-      <CurrencyField form={form} name="currency" hint="Changing it doesn't convert prices or credit." />
+      <FormText form={form} name="address" label="Address" autoCapitalize="words" />
+      <FormText
+        form={form}
+        name="phone"
+        label="Phone"
+        keyboardType="phone-pad"
+        hint="Anyone can see the address and phone, with no account."
+      />
+      <TimeZoneField
+        form={form}
+        name="time_zone"
+        hint="If it changes, upcoming bookings, blocks and events keep their times of day."
+      />
+      <CurrencyField
+        form={form}
+        name="currency"
+        hint="Changing it converts no prices. It is fixed once any money has been recorded."
+      />
       <FormError form={form} />
       {prompt}
     </Screen>

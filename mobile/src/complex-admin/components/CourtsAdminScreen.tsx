@@ -1,41 +1,35 @@
-import { SPORTS, SPORT_NAMES, complexRoutes, courtFields } from '@sports-complex/contract';
-import type { ReactElement } from 'react';
-import { call } from '@/api';
+import { SPORT_NAMES, type Sport, formatShortLength } from '@sports-complex/contract';
+import { type ReactElement, useState } from 'react';
 import { useComplex, useMoney } from '@/complex';
-import { FormChoice, FormMoney } from '@/components/ui';
+import { CourtSheet } from './CourtSheet';
 import { ResourcesScreen } from './ResourcesScreen';
-
-const SPORT_OPTIONS = SPORTS.map((value) => ({ value, label: SPORT_NAMES[value] }));
+import { ShorterSlotsNotice } from './ShorterSlotsNotice';
 
 export function CourtsAdminScreen(): ReactElement {
   const { courts } = useComplex();
   const money = useMoney();
+  // Courts are entered a sport at a time.
+  const [lastSport, setLastSport] = useState<Sport>(courts[0]?.sport ?? 'padel');
   return (
     <ResourcesScreen
       title="Courts"
       noun="court"
       icon="tennisball-outline"
       resources={courts}
-      describe={(court) => `${SPORT_NAMES[court.sport]} · ${money(court.price_per_hour_cents)} an hour`}
-      schema={courtFields}
-      blank={{ name: '', sport: 'padel', active: true }}
-      save={(body, id) => (query) =>
-        id
-          ? call(complexRoutes.updateCourt, { params: { id }, query, body })
-          : call(complexRoutes.createCourt, { body })
+      describe={(court) =>
+        [
+          SPORT_NAMES[court.sport],
+          `${money(court.price_per_hour_cents)} an hour`,
+          court.lengths_minutes?.map(formatShortLength).join(', '),
+          court.avoid_gaps && 'no gaps',
+          court.covered && 'covered',
+        ]
+          .filter(Boolean)
+          .join(' · ')
       }
-      remove={(id) => (query) => call(complexRoutes.removeCourt, { params: { id }, query })}
-      renderFields={(form) => (
-        <>
-          <FormChoice form={form} name="sport" label="Sport" options={SPORT_OPTIONS} />
-          <FormMoney
-            form={form}
-            name="price_per_hour_cents"
-            label="Price per hour"
-            hint="Bookings already made keep their price."
-          />
-        </>
-      )}
-    />
+      renderSheet={(props) => <CourtSheet {...props} firstSport={lastSport} onSaved={setLastSport} />}
+    >
+      <ShorterSlotsNotice />
+    </ResourcesScreen>
   );
 }

@@ -1,11 +1,12 @@
-import { WEEKDAY_NAMES } from '@sports-complex/contract';
+import { WEEKDAY_NAMES, WEEK_FROM_MONDAY } from '@sports-complex/contract';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { invalidate } from '@/api';
 import { useComplex } from '@/complex';
 import { ListRow, Notice, Screen, Text } from '@/components/ui';
-import { WEEK_FROM_MONDAY, describeHours } from '../week';
+import { describeHours } from '../week';
 import { HoursSheet } from './HoursSheet';
+import { ShorterSlotsNotice } from './ShorterSlotsNotice';
 
 export function HoursScreen(): ReactElement {
   const { hours, time_zone } = useComplex();
@@ -15,6 +16,7 @@ export function HoursScreen(): ReactElement {
       {hours.length === 0 && (
         <Notice tone="warning" title="Nothing can be booked yet" message="Tap a day to set its hours." />
       )}
+      <ShorterSlotsNotice />
       <View className="gap-2.5">
         {WEEK_FROM_MONDAY.map((weekday) => (
           <ListRow

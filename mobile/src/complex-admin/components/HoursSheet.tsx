@@ -1,8 +1,7 @@
-import { WEEKDAY_NAMES, complexRoutes, openingHours } from '@sports-complex/contract';
+import { WEEKDAY_NAMES, openingHours } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { call } from '@/api';
 import { useComplex } from '@/complex';
 import {
   FieldRow,
@@ -11,8 +10,10 @@ import {
   FormSheet,
   FormTime,
   FormToggle,
+  changesIn,
   useZodForm,
 } from '@/components/ui';
+import { setHours } from '../api';
 import { useComplexChange } from '../hooks';
 import { DAY_GROUPS, weekdaysIn, withHours } from '../week';
 
@@ -35,8 +36,9 @@ export function HoursSheet({ weekday, onClose }: Props): ReactElement {
   const { apply, prompt } = useComplexChange(onClose);
 
   function save(day: z.output<typeof dayForm>): Promise<void> {
-    const items = withHours(week, weekdaysIn(day.group, weekday), day.isOpen ? day : null);
-    return apply((query) => call(complexRoutes.setHours, { query, body: { items } }), 'Hours saved');
+    // What a colleague has changed since the form opened stays.
+    const hours = day.isOpen ? { ...day, ...current, ...changesIn(form, day) } : null;
+    return apply(setHours(withHours(week, weekdaysIn(day.group, weekday), hours)), 'Hours saved');
   }
 
   return (
@@ -48,7 +50,12 @@ export function HoursSheet({ weekday, onClose }: Props): ReactElement {
             <FormTime form={form} name="opens" label="Opens" />
             <FormTime form={form} name="closes" label="Closes" hint="It can be after midnight." />
           </FieldRow>
-          <FormNumber form={form} name="slot_minutes" label="Slot length (minutes)" />
+          <FormNumber
+            form={form}
+            name="slot_minutes"
+            label="Slot length (minutes)"
+            hint="Games start this far apart. How long they last is set on each court."
+          />
         </>
       )}
       <FormChoice

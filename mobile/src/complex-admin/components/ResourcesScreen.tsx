@@ -1,30 +1,35 @@
-import { type ReactElement, useState } from 'react';
+import type { Court, Kiosk, ResourceType } from '@sports-complex/contract';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { invalidate } from '@/api';
 import { Badge, Button, EmptyState, type IconName, ListRow, Screen } from '@/components/ui';
-import { type ResourceEditing, type ResourceFields, ResourceSheet } from './ResourceSheet';
 
-type Props<Fields extends ResourceFields> = ResourceEditing<Fields> & {
+type Props<R> = {
   title: string;
+  noun: ResourceType;
   icon: IconName;
-  resources: (Fields & { id: string })[];
-  describe(resource: Fields): string;
+  resources: R[];
+  describe(resource: R): string;
+  /** With no resource, it adds one. */
+  renderSheet(props: { resource?: R; onClose(): void }): ReactNode;
+  children?: ReactNode;
 };
 
-export function ResourcesScreen<Fields extends ResourceFields>(props: Props<Fields>): ReactElement {
-  const { title, icon, resources, describe, ...editing } = props;
-  const [edited, setEdited] = useState<{ resource?: Fields & { id: string } }>();
+export function ResourcesScreen<R extends Court | Kiosk>(props: Props<R>): ReactElement {
+  const { title, noun, icon, resources, describe, renderSheet, children } = props;
+  const [edited, setEdited] = useState<{ resource?: R }>();
   return (
     <Screen
       title={title}
       backTo="/admin"
       onRefresh={() => invalidate('complex')}
-      footer={<Button label={`Add a ${editing.noun}`} icon="add" writes onPress={() => setEdited({})} />}
+      footer={<Button label={`Add a ${noun}`} icon="add" writes onPress={() => setEdited({})} />}
     >
+      {children}
       {resources.length === 0 && (
         <EmptyState
           icon={icon}
-          title={`No ${editing.noun}s yet`}
+          title={`No ${noun}s yet`}
           message="Add one, and members can book it whenever the complex is open."
         />
       )}
@@ -40,7 +45,7 @@ export function ResourcesScreen<Fields extends ResourceFields>(props: Props<Fiel
           />
         ))}
       </View>
-      {edited && <ResourceSheet {...editing} {...edited} onClose={() => setEdited(undefined)} />}
+      {edited && renderSheet({ ...edited, onClose: () => setEdited(undefined) })}
     </Screen>
   );
 }
