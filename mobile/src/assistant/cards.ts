@@ -75,9 +75,10 @@ function hrefOf(card: ScreenCard): Href {
     case 'join_game':
       return { pathname: '/games/[id]', params: { id: card.booking_id } };
     case 'pay':
-      return card.booking_id
-        ? { pathname: '/bookings/[id]', params: { id: card.booking_id, pay: '1' } }
-        : { pathname: '/pay', params: { registration_id: card.registration_id } };
+      return {
+        pathname: '/pay',
+        params: { booking_id: card.booking_id, registration_id: card.registration_id },
+      };
     case 'challenge':
       return {
         pathname: '/challenges/new',

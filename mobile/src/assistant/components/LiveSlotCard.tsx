@@ -1,25 +1,20 @@
 import {
   type Grid,
-  KIOSK_PERIODS,
-  type ResourceType,
-  formatDate,
-  formatLength,
-  formatTimes,
+  formatNames,
+  isLengthening,
   isTooLateToBook,
-  minutesIn,
   openingDateOf,
-  overlaps,
-  priceOf,
+  periodsOn,
 } from '@sports-complex/contract';
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useNow } from '@/api';
-import { type PlaceState, stateOfPlace, useGrid, useTimetable } from '@/availability';
-import { useUpcomingBookings } from '@/bookings';
-import { useCalendar, useComplex, useMoney } from '@/complex';
-import { type SlotCard, iconOf, openCard } from '../cards';
+import { useGrid } from '@/availability';
+import { shortNameOf, usePartners } from '@/games';
+import { type CardState, type Present, slotState } from '../card-states';
+import { type SlotCard, iconOf } from '../cards';
+import { usePresent } from '../usePresent';
 import { CardRow } from './CardRow';
 import { OtherSlots } from './OtherSlots';
+import { StatefulCard } from './StatefulCard';
 
 const VERBS: Record<SlotCard['type'], string> = {
   book_court: 'Book',
@@ -27,80 +22,54 @@ const VERBS: Record<SlotCard['type'], string> = {
   move_booking: 'Move to',
 };
 
-const WHY_SPENT: Record<Exclude<PlaceState, 'free'>, string> = {
-  taken: 'Just taken',
-  started: 'Time has passed',
-  not_offered: 'No longer offered',
-};
+type Props = { card: SlotCard; date: string; present: Present };
 
-type Props = { card: SlotCard; date: string; now: number };
-
-/** With no grid yet, the card shows as it was offered; the confirm screen checks again. */
-function SlotRow({ card, date, now, grid }: Props & { grid?: Grid }): ReactElement {
-  const { courts, kiosks } = useComplex();
-  const calendar = useCalendar();
-  const money = useMoney();
-  const upcoming = useUpcomingBookings();
-  const [showsOthers, setShowsOthers] = useState(false);
-
-  const resource = [...courts, ...kiosks].find(({ id }) => id === card.resource_id);
-  const time = calendar.timeOf(card.starts_at);
-  const period = card.type === 'reserve_kiosk' ? KIOSK_PERIODS.find(({ from }) => from === time) : undefined;
-  const title = resource ? `${resource.name}, ${period?.name ?? time}` : card.label;
-  const day = formatDate(calendar.dateOf(card.starts_at));
-  const movedId = card.type === 'move_booking' ? card.booking_id : null;
-  const moving = upcoming?.find(({ id }) => id === movedId);
-  const own = upcoming?.find(
-    (booking) =>
-      booking.resource_id === card.resource_id &&
-      (booking === moving
-        ? booking.starts_at === card.starts_at && booking.ends_at === card.ends_at
-        : overlaps(booking, card)),
+function WithPlayers({
+  ids,
+  state,
+  ...row
+}: {
+  ids: string[];
+  card: SlotCard;
+  title: string;
+  state: CardState;
+}): ReactElement {
+  const players = (usePartners(ids) ?? []).filter(({ id }) => ids.includes(id));
+  const names = formatNames(players.map((player) => shortNameOf(player, players)));
+  return (
+    <StatefulCard {...row} state={names ? { ...state, detail: `${state.detail}\nWith ${names}` } : state} />
   );
-  if (own) {
-    return (
-      <CardRow
-        icon="checkmark-circle-outline"
-        title={title}
-        detail={`${own.status === 'held' ? 'Held for you' : 'Yours'} · ${day} · ${formatTimes(calendar, own)}`}
-        onPress={() => router.navigate({ pathname: '/bookings/[id]', params: { id: own.id } })}
-      />
-    );
-  }
-  if (movedId && upcoming && !moving) {
-    const detail = 'That booking is cancelled or over';
-    return (
-      <CardRow
-        spent
-        icon={iconOf(card)}
-        title={title}
-        detail={detail}
-        onPress={() => router.navigate('/bookings')}
-      />
-    );
-  }
+}
 
-  const assumed = isTooLateToBook(card, now, false) ? 'started' : 'free';
-  const state = grid ? stateOfPlace(grid, card, { now, moving }) : assumed;
-  if (state === 'free') {
-    const length =
-      card.type === 'reserve_kiosk' ? formatTimes(calendar, card) : formatLength(minutesIn(card));
-    return (
-      <CardRow
-        icon={iconOf(card)}
-        title={resource ? `${VERBS[card.type]} ${title}` : title}
-        detail={[day, length, resource && money(priceOf(resource, card))].filter(Boolean).join(' · ')}
-        onPress={() => openCard(card)}
-      />
-    );
+function SlotRow({ card, date, present, grid }: Props & { grid?: Grid }): ReactElement {
+  const [showsOthers, setShowsOthers] = useState(false);
+  const { catalog, upcoming } = present;
+  const state = slotState(card, grid, present);
+  const resource = catalog.resources.get(card.resource_id);
+  const periods = card.type === 'reserve_kiosk' ? periodsOn(catalog, date) : [];
+  const when =
+    periods.find(({ starts_at }) => starts_at === card.starts_at)?.name ??
+    catalog.calendar.timeOf(card.starts_at);
+  const place = resource ? `${resource.name}, ${when}` : card.label;
+
+  if (state.href) return <StatefulCard card={card} title={place} state={state} />;
+  if (state.stage === 'open') {
+    const lengthens =
+      card.type === 'move_booking' && upcoming?.some((booking) => isLengthening(booking, card));
+    const title = lengthens
+      ? `Extend ${place} to ${catalog.calendar.timeOf(card.ends_at)}`
+      : `${VERBS[card.type]} ${place}`;
+    if (card.type === 'book_court' && card.player_ids?.length)
+      return <WithPlayers ids={card.player_ids} card={card} title={title} state={state} />;
+    return <StatefulCard card={card} title={title} state={state} />;
   }
   return (
     <>
       <CardRow
         spent
         icon={iconOf(card)}
-        title={title}
-        detail={`${WHY_SPENT[state]} · ${showsOthers ? 'hide' : 'see'} others`}
+        title={place}
+        detail={`${state.detail} · ${showsOthers ? 'hide' : 'see'} others`}
         trailingIcon={showsOthers ? 'chevron-up' : 'chevron-down'}
         onPress={() => setShowsOthers(!showsOthers)}
       />
@@ -109,17 +78,14 @@ function SlotRow({ card, date, now, grid }: Props & { grid?: Grid }): ReactEleme
   );
 }
 
-function FollowingGrid({ type, ...props }: Props & { type: ResourceType }): ReactElement {
+function FollowingGrid(props: Props): ReactElement {
+  const type = props.present.catalog.resources.get(props.card.resource_id)?.type ?? 'court';
   return <SlotRow {...props} grid={useGrid(type, props.date).data} />;
 }
 
-/** Follows the same live grid as the Courts tab. A card in the past loads none. */
+/** Follows the same live grid as the Courts tab. A card whose time is over loads none. */
 export function LiveSlotCard({ card }: { card: SlotCard }): ReactElement {
-  const { kiosks } = useComplex();
-  const now = useNow();
-  const props = { card, now, date: openingDateOf(useTimetable(), card.starts_at) };
-  if (isTooLateToBook(card, now, false)) return <SlotRow {...props} />;
-  return (
-    <FollowingGrid {...props} type={kiosks.some(({ id }) => id === card.resource_id) ? 'kiosk' : 'court'} />
-  );
+  const present = usePresent(card.type === 'move_booking' ? card.booking_id : undefined);
+  const props = { card, present, date: openingDateOf(present.catalog, card.starts_at) };
+  return isTooLateToBook(card, present.now, true) ? <SlotRow {...props} /> : <FollowingGrid {...props} />;
 }
