@@ -7,3 +7,15 @@
 .shrink {
   min-width: 0;
 }
+
+.glyph {
+  position: relative;
+  font: 1em / normal ionicons;
+  user-select: none;
+}
+
+/* A field that takes the focus brings its label and its error into view. */
+input,
+textarea {
+  scroll-margin: 56px 0;
+}

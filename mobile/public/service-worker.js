@@ -1,67 +1,74 @@
 // Keeps the page and its files, so that the app opens offline. The app caches its data itself.
+// Storage may be full or switched off, so nothing here depends on it.
 
-const CACHE = 'app';
+/** The build fills this in. */
+const RELEASE = { id: '', files: [] };
+
+const CACHE = `app-${RELEASE.id}`;
 const PAGE = '/';
-const PAGE_PATIENCE_MS = 3000;
+const PATIENCE_MS = 3000;
 const BUILT_FILE = /^\/(_expo|assets)\//;
 
-const isBuiltFile = (url) => BUILT_FILE.test(new URL(url, self.location.origin).pathname);
+const ignore = () => undefined;
+const afterPatience = (value) => new Promise((resolve) => setTimeout(resolve, PATIENCE_MS, value));
+const kept = (request) => caches.match(request, { cacheName: CACHE, ignoreVary: true }).catch(ignore);
+const store = (write) => caches.open(CACHE).then(write).catch(ignore);
 
-async function readFile(request) {
-  const cache = await caches.open(CACHE);
-  const kept = await cache.match(request, { ignoreVary: true });
-  if (kept) return kept;
-  const response = await fetch(request);
-  if (response.ok) await cache.put(request, response.clone());
-  return response;
-}
+/** All or nothing, so that a kept page always has its scripts. */
+const keepRelease = () => store((cache) => cache.addAll([PAGE, ...RELEASE.files]));
 
-/** A new page is kept only once its scripts are, so that the kept page always works. */
-async function keepPage(response) {
-  const html = await response.clone().text();
-  const files = html.match(/\/_expo\/[^"]+/g) ?? [];
-  await Promise.all(files.map((file) => readFile(file)));
-  const cache = await caches.open(CACHE);
-  await cache.put(PAGE, response);
-  for (const request of await cache.keys()) {
-    const { pathname } = new URL(request.url);
-    if (pathname.startsWith('/_expo/') && !files.includes(pathname)) await cache.delete(request);
-  }
-}
-
-async function fetchPage() {
-  const response = await fetch(PAGE);
-  if (!response.ok) throw new Error(`The page answered ${response.status}`);
+async function readFile(event) {
+  const copy = await kept(event.request);
+  if (copy) return copy;
+  const response = await fetch(event.request);
+  const spare = response.clone();
+  if (response.ok) event.waitUntil(store((cache) => cache.put(event.request, spare)));
   return response;
 }
 
 async function readPage(event) {
-  const fresh = fetchPage();
-  event.waitUntil(fresh.then((response) => keepPage(response.clone())).catch(() => undefined));
-  const kept = await caches.match(PAGE, { ignoreVary: true });
-  if (!kept) return fresh;
-  const tooSlow = new Promise((resolve) => setTimeout(resolve, PAGE_PATIENCE_MS, kept));
-  return Promise.race([fresh.catch(() => kept), tooSlow]);
+  const fresh = fetch(PAGE).catch(() => Response.error());
+  const copy = await kept(PAGE);
+  if (copy) return Promise.race([fresh.then((page) => (page.ok ? page : copy)), afterPatience(copy)]);
+  event.waitUntil(keepRelease());
+  return fresh;
 }
 
-self.addEventListener('install', (event) => {
-  event.waitUntil(
-    fetchPage()
-      .then(keepPage)
-      .then(() => self.skipWaiting()),
-  );
-});
+/** A page that answers looks after its own updates. One from release 1.0 doesn't. */
+async function reloadIfSilent(page) {
+  const { port1, port2 } = new MessageChannel();
+  const answer = new Promise((resolve) => (port1.onmessage = resolve));
+  page.postMessage({}, [port2]);
+  if (!(await Promise.race([answer, afterPatience()]))) await page.navigate(page.url);
+}
 
-self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
+async function takeOver() {
+  const names = await caches.keys().catch(() => []);
+  await Promise.all(names.filter((name) => name !== CACHE).map((name) => caches.delete(name)));
+  // These were the last worker's pages. A reload can't end until this worker is active, so it isn't awaited.
+  for (const page of await self.clients.matchAll()) reloadIfSilent(page).catch(ignore);
+  await self.clients.claim();
+}
 
-// On a first visit the fonts load before this worker runs, so the page lists them.
-self.addEventListener('message', (event) => {
-  event.waitUntil(Promise.all(event.data.filter(isBuiltFile).map((url) => readFile(url))));
-});
+async function openNotice(opened) {
+  const [page] = await self.clients.matchAll();
+  if (!page) return self.clients.openWindow('/inbox');
+  page.postMessage({ opened });
+  return page.focus();
+}
+
+self.addEventListener('install', (event) => event.waitUntil(keepRelease().then(() => self.skipWaiting())));
+
+self.addEventListener('activate', (event) => event.waitUntil(takeOver()));
 
 self.addEventListener('fetch', (event) => {
   const { origin, pathname } = new URL(event.request.url);
   if (origin !== self.location.origin || pathname.startsWith('/api/')) return;
-  if (isBuiltFile(pathname)) event.respondWith(readFile(event.request));
+  if (BUILT_FILE.test(pathname)) event.respondWith(readFile(event));
   else if (event.request.mode === 'navigate') event.respondWith(readPage(event));
+});
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(openNotice(event.notification.data));
 });

@@ -2,8 +2,8 @@ import { DAY, type Topic } from '@sports-complex/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { type Query, QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 import { deviceStorage } from '@/lib/device-storage';
+import { RELEASE } from '@/lib/release';
 import { isApiError } from './errors';
 import { serializeReplies } from './stored-replies';
 
@@ -40,7 +40,7 @@ const persister = createAsyncStoragePersister({
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister,
   maxAge: KEPT_FOR,
-  buster: Constants.expoConfig?.version,
+  buster: RELEASE,
   dehydrateOptions: {
     shouldDehydrateQuery: ({ state }) =>
       state.data !== undefined && state.dataUpdatedAt > Date.now() - KEPT_FOR,

@@ -5,13 +5,11 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { useIsDeviceLoaded, useToken } from '@/api';
 import { useKeepPendingLink } from '@/session';
-import { keepOfflineCopy } from './offline-copy';
+import { usePageUpkeep } from './page-upkeep';
 import { Providers } from './Providers';
-import { FONT_FILES, useAppFonts } from './useAppFonts';
+import { useAppFonts } from './useAppFonts';
 
 void preventAutoHideAsync();
-// Without the copy the app still works, as long as it is opened online.
-keepOfflineCopy(Object.values(FONT_FILES)).catch(() => undefined);
 
 function Navigator(): ReactNode {
   const signedIn = useToken() !== null;
@@ -37,6 +35,7 @@ export function RootLayout(): ReactNode {
   // Guards that ran before the stored token was read would turn every reload into a visit to Sign in.
   const hasDevice = useIsDeviceLoaded();
   useKeepPendingLink(hasDevice);
+  usePageUpkeep();
   if (!hasFonts || !hasDevice) return null;
   return (
     <Providers>

@@ -1,9 +1,13 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactElement, type ReactNode, startTransition, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { classes } from '@/lib/classes';
+import { RouteFolder } from './late/scripts';
 
 export const MOUNTS_ON_FIRST_VISIT = false;
+
+/** The open tab has the processor and the network to itself for so long. */
+const HEAD_START_MS = 1000;
 
 /**
  * Draws the other tabs in the background, so that a first visit is as quick as a later one.
@@ -12,10 +16,18 @@ export const MOUNTS_ON_FIRST_VISIT = false;
 export function TabScene({ children }: { children: ReactElement }): ReactNode {
   const { key } = useRoute();
   const isOpen = useNavigationState(({ routes, index }) => routes[index]?.key === key);
-  const isIdle = useDeferredValue(true, false);
+  const [isIdle, setIsIdle] = useState(false);
   const [wasOpen, setWasOpen] = useState(isOpen);
   if (isOpen && !wasOpen) setWasOpen(true);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setIsIdle(true)), HEAD_START_MS);
+    return () => clearTimeout(timer);
+  }, []);
   // A new tab must be laid out, for its lists to fill. After that the browser can set it aside whole.
   const hidden = wasOpen ? '[content-visibility:hidden]' : 'invisible';
-  return <View className={classes('flex-1', !isOpen && hidden)}>{(isOpen || isIdle) && children}</View>;
+  return (
+    <View className={classes('flex-1', !isOpen && hidden)}>
+      <RouteFolder value="./(tabs)">{(wasOpen || isIdle) && children}</RouteFolder>
+    </View>
+  );
 }

@@ -1,8 +1,10 @@
+import { countOf } from '@sports-complex/contract';
 import type { ComponentProps, ReactNode } from 'react';
 import {
   type FieldValues,
   type Path,
   type PathValue,
+  type RefCallBack,
   type UseFormReturn,
   useController,
   useFormState,
@@ -11,6 +13,7 @@ import { ChoiceField, type ChoiceProps, ChoicesField, type ChoicesProps } from '
 import { DateField, type DateFieldProps, TimeField } from './DateField';
 import { Notice } from './Notice';
 import { MoneyField, NumberField, type NumberFieldProps } from './NumberField';
+import { Text } from './Text';
 import { TextField, type TextFieldProps } from './TextField';
 import { Toggle, type ToggleProps } from './Toggle';
 
@@ -24,11 +27,13 @@ type Wiring<Input extends FieldValues> = {
   value: PathValue<Input, Path<Input>>;
   onChange: (value: unknown) => void;
   error?: string;
+  /** Lets the form focus a field that is at fault, which scrolls it into view. */
+  ref: RefCallBack;
 };
 
 function useWiring<Input extends FieldValues, Output>({ form, name }: Binding<Input, Output>): Wiring<Input> {
   const { field, fieldState } = useController({ control: form.control, name });
-  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
+  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message, ref: field.ref };
 }
 
 export function FormText<I extends FieldValues, O>({
@@ -36,19 +41,8 @@ export function FormText<I extends FieldValues, O>({
   name,
   ...props
 }: Bound<I, O, TextFieldProps>): ReactNode {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control: form.control, name });
-  return (
-    <TextField
-      {...props}
-      ref={ref}
-      value={value ?? ''}
-      onChangeText={onChange}
-      error={fieldState.error?.message}
-    />
-  );
+  const { value, onChange, ...wiring } = useWiring({ form, name });
+  return <TextField {...props} {...wiring} value={value ?? ''} onChangeText={onChange} />;
 }
 
 export function FormMoney<I extends FieldValues, O>({
@@ -108,7 +102,16 @@ export function FormToggle<I extends FieldValues, O>({
   return <Toggle {...props} value={Boolean(value)} onChange={onChange} />;
 }
 
+/** Goes beside the button that saves, since the fields at fault may be scrolled out of sight. */
 export function FormError<I extends FieldValues, O>({ form }: Pick<Binding<I, O>, 'form'>): ReactNode {
-  const message = useFormState({ control: form.control }).errors.root?.server?.message;
-  return message ? <Notice tone="danger" message={message} /> : null;
+  const { root, ...faults } = useFormState({ control: form.control }).errors;
+  const count = Object.keys(faults).length;
+  if (root?.server?.message) return <Notice tone="danger" message={root.server.message} />;
+  return (
+    count > 0 && (
+      <Text variant="small" tone="danger" className="text-center">
+        {countOf(count, 'field')} above to correct
+      </Text>
+    )
+  );
 }

@@ -1,12 +1,10 @@
-import { countOf } from '@sports-complex/contract';
 import { useIsMutating } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { Button } from './Button';
 import { submitForm, useIsDirty, useIsSubmitting } from './form';
 import { FormError } from './FormFields';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
 import { SubmitContext } from './TextField';
 import { useIsDisabled } from './useIsDisabled';
 
@@ -34,10 +32,6 @@ export function FormSheet<Input extends FieldValues, Output>({
   const busy = useIsMutating() > 0;
   const waits = useIsDisabled({ writes: true, disabled: saving || busy });
   const submit = submitForm(form, onSubmit);
-  // The fields at fault may be scrolled out of sight.
-  const faults = Object.keys(useFormState({ control: form.control }).errors).filter(
-    (name) => name !== 'root',
-  );
   return (
     <Sheet
       {...sheet}
@@ -45,11 +39,6 @@ export function FormSheet<Input extends FieldValues, Output>({
       unsaved={useIsDirty(form)}
       footer={
         <>
-          {faults.length > 0 && (
-            <Text variant="small" tone="danger" className="text-center">
-              {countOf(faults.length, 'field')} above to correct
-            </Text>
-          )}
           <FormError form={form} />
           <Button label={submitLabel} writes disabled={busy} loading={saving} onPress={submit} />
         </>

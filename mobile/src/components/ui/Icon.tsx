@@ -1,7 +1,8 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { classes } from '@/lib/classes';
+import { Glyph } from './Glyph';
 import { type Tone, useIsDark, useToneColor } from './Surface';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -15,7 +16,7 @@ export function Icon({
   size?: number;
   tone?: Tone;
 }): ReactNode {
-  return <Ionicons aria-hidden name={name} size={size} color={useToneColor(tone)} />;
+  return <Glyph aria-hidden name={name} size={size} color={useToneColor(tone)} />;
 }
 
 export function IconTile({ name, muted }: { name: IconName; muted?: boolean }): ReactNode {

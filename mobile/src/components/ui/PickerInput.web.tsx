@@ -1,13 +1,23 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { classes } from '@/lib/classes';
 import { boxClasses } from './Field';
 import type { PickerProps } from './picker-props';
 import { useIsDark, useToneColor } from './Surface';
 
-export function PickerInput({ mode, label, value, onChange, min, max, error }: PickerProps): ReactNode {
+export function PickerInput({
+  mode,
+  label,
+  value,
+  onChange,
+  min,
+  max,
+  error,
+  ref,
+}: PickerProps & { ref?: Ref<HTMLInputElement> }): ReactNode {
   const dark = useIsDark();
   return (
     <input
+      ref={ref}
       type={mode}
       aria-label={label}
       aria-invalid={Boolean(error)}
