@@ -5,9 +5,9 @@ import {
   type SignedIn,
   accountRoutes,
   complexRoutes,
-  memberRoutes,
   standInRoutes,
   statusRoutes,
+  tillRoutes,
 } from '@sports-complex/contract';
 import axe from 'axe-core';
 import { type Call, caller } from './caller';
@@ -61,7 +61,7 @@ export async function setUpClub(site: Site) {
         await site.call(accountRoutes.signUp, { body: { name, email, password: PASSWORD } }),
       );
       if (creditCents)
-        await staff.call(memberRoutes.changeCredit, {
+        await staff.call(tillRoutes.topUp, {
           params: { id: player.id },
           body: { amount_cents: creditCents },
         });

@@ -1,24 +1,30 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { SOCKET_UNAUTHORIZED, accountRoutes, paymentRoutes, statusRoutes } from '@sports-complex/contract';
+import {
+  SOCKET_UNAUTHORIZED,
+  accountRoutes,
+  notificationRoutes,
+  statusRoutes,
+} from '@sports-complex/contract';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { call, newId, now, queryClient } from '@/api';
 import { SignInScreen } from '@/auth';
 import { Button, LiveDot } from '@/components/ui';
+import { remember, usePreferences } from '@/lib/preferences';
+import { InboxScreen } from '@/notifications';
 import { useIsLive } from '@/realtime';
-import { CreditScreen, SettingsScreen } from '@/settings';
+import { SettingsScreen } from '@/settings';
 import { ME, NOW, fakeServer, launch, refusal, renderScreen } from '../../test';
 import { useDevice } from './device';
 
-const LEDGER = {
+const INBOX = {
   items: [
     {
       id: ME.id,
-      kind: 'top_up' as const,
-      amount_cents: 10_000,
-      balance_cents: 10_000,
-      description: 'Paid at the desk',
-      made_by_name: 'Bia',
+      kind: 'account' as const,
+      text: 'Paid at the desk',
+      link: { type: 'credit' as const },
+      read: true,
       created_at: NOW,
     },
   ],
@@ -32,10 +38,10 @@ afterEach(() => jest.useRealTimers());
 
 test('a relaunch with no connection shows what was loaded, disables writes, and recovers by itself', async () => {
   const server = fakeServer();
-  server.on(paymentRoutes.ledger, LEDGER);
+  server.on(notificationRoutes.list, INBOX);
   const signedIn = (
     <>
-      <CreditScreen />
+      <InboxScreen />
       <Button writes label="Book" onPress={jest.fn()} />
     </>
   );
@@ -87,13 +93,29 @@ test('signing out ends the session and clears the cache', async () => {
   await waitFor(async () => expect(await storedReplies()).not.toContain(ME.email));
 });
 
+test('signing out offline ends the session on reconnecting, and leaves no choices behind', async () => {
+  const server = fakeServer();
+  server.on(accountRoutes.logOut, { ok: true });
+  await renderScreen(<SettingsScreen />, { signedOut });
+  remember({ payMethod: 'app' });
+  server.goOffline();
+  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(usePreferences.getState().payMethod).toBe('desk');
+  expect(await AsyncStorage.getItem('device')).toContain('"tokensToEnd":["test-token"]');
+
+  server.reachable = true;
+  await waitFor(() => expect(useDevice.getState().tokensToEnd).toEqual([]));
+  expect(server.calls(accountRoutes.logOut)[0]?.headers.authorization).toBe('Bearer test-token');
+});
+
 test('a failed load offers a retry', async () => {
   const server = fakeServer();
-  server.on(paymentRoutes.ledger, refusal(503, 'busy', 'The server is busy.'));
-  await renderScreen(<CreditScreen />);
+  server.on(notificationRoutes.list, refusal(503, 'busy', 'The server is busy.'));
+  await renderScreen(<InboxScreen />);
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   const retry = await screen.findByRole('button', { name: 'Try again' });
-  server.on(paymentRoutes.ledger, LEDGER);
+  server.on(notificationRoutes.list, INBOX);
   fireEvent.press(retry);
   expect(await screen.findByText('Paid at the desk')).toBeVisible();
 });

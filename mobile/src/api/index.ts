@@ -20,4 +20,4 @@ export { type PagedQuery, usePagedQuery, useServerStatus, useWrite } from './hoo
 export { newId } from './ids';
 export { invalidate, invalidateAll, persistOptions, queryClient } from './query-client';
 export { asOneAction } from './retry-keys';
-export { signOut } from './sign-out';
+export { isSigningOut, signOut } from './sign-out';

@@ -18,3 +18,7 @@ export function signOut(): void {
   setToken(null);
   void reportSignOuts();
 }
+
+export function isSigningOut(): boolean {
+  return useDevice.getState().tokensToEnd.length > 0;
+}

@@ -32,7 +32,7 @@ afterEach(() => jest.useRealTimers());
 test('a player signs in, books a free cell, goes back and opens each tab', async () => {
   const { server } = club();
   server.on(accountRoutes.logIn, { token: 'fresh', user: ME });
-  boot(null);
+  boot(null, '/sign-in');
   await fireEventAsync.changeText(await screen.findByLabelText('E-mail'), ME.email);
   await fireEventAsync.changeText(screen.getByLabelText('Password'), 'correct horse');
   await press('Sign in');

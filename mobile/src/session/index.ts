@@ -1,4 +1,5 @@
 export { signOut } from '@/api';
+export { useSessionCookie } from './cookie';
 export {
   openAfterSignIn,
   openPendingLink,

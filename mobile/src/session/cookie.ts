@@ -1,0 +1,2 @@
+/** A phone keeps its token, and needs no cookie. */
+export const useSessionCookie = (isDeviceLoaded: boolean): boolean => isDeviceLoaded;
