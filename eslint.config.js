@@ -4,8 +4,29 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 
-function importThroughIndex(regex) {
-  return ['error', { patterns: [{ regex, message: 'Import a feature through its index.' }] }];
+const APP_FEATURE = '^@/(?!components/ui$|assets/|lib/)[^/]+/';
+
+const UNGUARDED = [
+  {
+    name: 'react-native',
+    importNames: ['Pressable', 'TouchableOpacity'],
+    message: "Use the kit's Pressable, which ignores a double tap.",
+  },
+  {
+    name: '@tanstack/react-query',
+    importNames: ['useMutation'],
+    message: 'Use useWrite, which keeps its retry key.',
+  },
+];
+
+const API_CALLS = {
+  name: '@/api',
+  importNames: ['call', 'callQuietly', 'upload', 'download'],
+  message: "Call the API from the feature's api.ts or hooks.ts.",
+};
+
+function importThroughIndex(regex, paths = []) {
+  return ['error', { paths, patterns: [{ regex, message: 'Import a feature through its index.' }] }];
 }
 
 export default defineConfig([
@@ -68,7 +89,17 @@ export default defineConfig([
   {
     files: ['mobile/{app,src}/**'],
     ignores: TESTS,
-    rules: { 'no-restricted-imports': importThroughIndex('^@/(?!components/ui$|assets/|lib/)[^/]+/') },
+    rules: { 'no-restricted-imports': importThroughIndex(APP_FEATURE) },
+  },
+  {
+    files: ['mobile/{app,src}/**'],
+    ignores: ['mobile/src/{api,components}/**', ...TESTS],
+    rules: { 'no-restricted-imports': importThroughIndex(APP_FEATURE, UNGUARDED) },
+  },
+  {
+    files: ['mobile/src/*/components/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': importThroughIndex(APP_FEATURE, [...UNGUARDED, API_CALLS]) },
   },
   {
     files: ['mobile/{app,src}/**/*.tsx'],
