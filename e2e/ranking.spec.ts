@@ -8,10 +8,17 @@ const STRAIGHT_SETS = [
   { a: 6, b: 3 },
 ];
 
-function book(member, court, hour) {
+function book(member, court, hour, player_ids = []) {
   const [starts_at, ends_at] = [hour, hour + 1].map((time) => `2027-03-10T${time}:00:00.000Z`);
   return member.call(bookingRoutes.create, {
-    body: { resource_type: 'court', resource_id: court.id, starts_at, ends_at, pay_method: 'desk' },
+    body: {
+      resource_type: 'court',
+      resource_id: court.id,
+      starts_at,
+      ends_at,
+      pay_method: 'desk',
+      player_ids,
+    },
   });
 }
 
@@ -139,4 +146,37 @@ test('a challenge goes from sending to a booking, a result and bonus points', as
   await page.goto(`${club.url}/ranking`);
   await expect(standing(page, 1, 'Bruno Dias', 15)).toBeVisible();
   await expect(standing(page, 2, 'You', 2)).toBeVisible();
+});
+
+test("any player records a game's result from its players, withdraws it, and has it disputed", async ({
+  club,
+}) => {
+  const players = [];
+  for (const name of ['Ana Lima', 'Bia Souza', 'Caio Reis', 'Duda Paz'])
+    players.push(await club.player(name));
+  const [ana, bia, caio, duda] = players;
+  const booking = await book(ana, await club.court('Padel 1'), 10, [bia.id, caio.id, duda.id]);
+  await club.setClock('2027-03-10T12:00:00.000Z');
+
+  const page = await club.open(bia, `/matches/new?booking_id=${booking.id}&sets=6-0,6-0`);
+  await button(page, 'Submit result').click();
+  await button(page, 'Withdraw this result').click();
+  await button(page, 'Withdraw result').click();
+  await button(page, 'Record it again').click();
+  await button(page, 'Move Duda Paz to the other side').click();
+  await enterSets(page, STRAIGHT_SETS);
+  await expectAccessible(page);
+  await button(page, 'Submit result').click();
+
+  const opponent = await club.open(ana, '/');
+  await button(opponent, /Lost to Bia Souza and Duda Paz/).click();
+  await button(opponent, 'Dispute').click();
+  await opponent.getByLabel('What is wrong? · optional').fill('We won the second set');
+  await button(opponent, 'Send to staff').click();
+
+  const desk = await club.open(club.staff, '/admin/disputes');
+  await expect(visibleText(desk, 'We won the second set')).toBeVisible();
+  await button(desk, 'Confirm').click();
+  await button(desk, 'Confirm result').click();
+  await expect(visibleText(page, 'Confirmed', { exact: true })).toBeVisible();
 });

@@ -77,7 +77,7 @@ describe('Challenge Compose', () => {
     const server = await compose({ startsAt: CHALLENGE.proposed_start });
     const place = { ...slotAt('2027-03-10', 11), resource_id: COMPLEX.courts[0]!.id };
     await act(async () => server.push({ type: 'slot.changed', ...place, status: 'booked', revision: 2 }));
-    await screen.findByText('No free slots that day');
+    await screen.findByText(/^The slot you chose is not free/);
     expect(screen.getByRole('button', { name: 'Send challenge' })).toBeDisabled();
   });
 });

@@ -1,5 +1,4 @@
 export { FriendsScreen } from './components/FriendsScreen';
-export { PlayerPicker } from '@/players';
 export { PlayerProfileScreen } from './components/PlayerProfileScreen';
 export { PlayerSearchScreen } from './components/PlayerSearchScreen';
 export { RankingScreen } from './components/RankingScreen';
