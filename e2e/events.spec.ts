@@ -63,7 +63,7 @@ test('check 9: a pair is invited until the partner accepts, and then both are li
 
   await expect(visibleText(inviting, 'Confirmed', { exact: true })).toBeVisible();
   await expect(registered(inviting)).toContainText(['Ana Lima', 'Bo Reis']);
-  await button(inviting, 'Pay $60 in the app').click();
+  await button(inviting, 'Pay $60').click();
   await expect(visibleText(invited, 'The $60 fee is paid.')).toBeVisible();
 
   await addPhoto(invited, Buffer.from('not a picture'));
@@ -81,7 +81,7 @@ test('check 9: a pair is invited until the partner accepts, and then both are li
   await expectUprightAndSmall(registered(inviting).getByAltText('Bo Reis'));
 });
 
-test('staff add an event and a registrant, mark the fee paid and cancel the event', async ({ club }) => {
+test('staff add an event and a registrant, take the fee and cancel the event', async ({ club }) => {
   await club.player('Ana Lima');
   const page = await club.open(club.staff, '/admin/events');
   await button(page, 'New event').click();
@@ -95,11 +95,34 @@ test('staff add an event and a registrant, mark the fee paid and cancel the even
   await button(page, 'Add a player').click();
   await button(page, /Ana Lima/).click();
   await button(page, 'Add to the event').click();
-  await button(page, 'Mark as paid: Ana Lima').click();
-  await button(page, 'Yes, paid').click();
+  await button(page, 'Take payment: Ana Lima').click();
+  await button(page, 'Cash').click();
+  await expect(button(page, 'Undo $40.50 in cash')).toBeVisible();
+  await page.keyboard.press('Escape');
   await expect(visibleText(page, 'Paid $40.50', { exact: true })).toBeVisible();
 
   await button(page, 'Cancel event').click();
   await button(page, 'Yes, cancel event').click();
   await expect(visibleText(page, 'No events scheduled')).toBeVisible();
+});
+
+test('the event form brings an error into view, and asks before saving a start that has passed', async ({
+  club,
+}) => {
+  const page = await club.open(club.staff, '/admin/events/new');
+  await page.getByLabel('Fee', { exact: true }).fill('forty');
+  await page.getByLabel('Title', { exact: true }).fill('Serve Clinic');
+  await button(page, 'Save event').click();
+  await expect(visibleText(page, 'Give an amount')).toBeInViewport({ ratio: 1 });
+
+  await page.getByLabel('Fee', { exact: true }).fill('40');
+  await page.getByLabel('Start date').fill('2026-03-17');
+  await button(page, 'Save event').click();
+  await expect(visibleText(page, 'It is set for 17 Mar 2026')).toBeVisible();
+  await button(page, 'Change the date').click();
+
+  await page.getByLabel('Start date').fill('2027-03-10');
+  await page.getByLabel('Start time').fill('11:00');
+  await button(page, 'Save event').click();
+  await expect(visibleText(page, 'Register by Wed 10 Mar, 11:00')).toBeVisible();
 });
