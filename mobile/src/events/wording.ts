@@ -4,7 +4,6 @@ import {
   type RegistrationStatus,
   SPORT_NAMES,
   type Span,
-  type User,
   formatSpotsLeft,
   isRegistrationOpen,
 } from '@sports-complex/contract';
@@ -26,11 +25,6 @@ export const STATUS_HEADLINES: Record<RegistrationStatus, string> = {
 /** "Tournament · Padel" */
 export function formatKind({ type, sport }: ListedEvent): string {
   return sport ? `${EVENT_TYPE_NAMES[type]} · ${SPORT_NAMES[sport]}` : EVENT_TYPE_NAMES[type];
-}
-
-export function whyCannotTakePart({ suspended, deletion_requested }: User): string | null {
-  if (suspended) return "Your account is suspended, so you can't register. Ask at the desk.";
-  return deletion_requested ? "You can't register while your data is being deleted." : null;
 }
 
 export function isOver(event: Span, now: number): boolean {

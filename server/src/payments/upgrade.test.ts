@@ -1,26 +1,31 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DAY } from '@sports-complex/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { at } from '../../test/complex';
+import { openTestDatabase } from '../../test/database';
 import said from '../../test/money-1.0.0.json';
 import { bodyOf } from '../../test/money';
 import { startServer } from '../../test/server';
 import { restoreBackup } from '../backups';
-import { openTestDatabase } from '../../test/database';
+import { systemClock } from '../core/clock';
 import { openSession } from '../core/sessions';
+import { readSettings } from '../core/settings';
 import { write } from '../core/write';
 
 // Release 1.0 wrote this backup, after the stories in the JSON file, which also holds what its API then said.
 const BACKUP = join(import.meta.dirname, '../../test/money-1.0.0.tar.gz');
 
+const dataDir = mkdtempSync(join(tmpdir(), 'sports-complex-test-'));
 let server, staff, upgradedFrom;
 
 beforeAll(async () => {
   const database = await openTestDatabase();
-  server = await startServer({ database });
+  const settings = readSettings({ DATA_DIR: dataDir });
   upgradedFrom = Date.now();
-  await restoreBackup({ ...server.services, database }, BACKUP, { replace: false });
-  server.services.signals.onUp();
+  await restoreBackup({ ...database, settings, clock: systemClock }, BACKUP, { replace: false });
+  server = await startServer({ database });
   const desk = await server.services.db
     .selectFrom('users')
     .select('id')
@@ -28,7 +33,7 @@ beforeAll(async () => {
     .executeTakeFirstOrThrow();
   staff = server.client(await write(server.services, (tx) => openSession(tx, desk.id)));
 }, 180_000);
-afterAll(() => server.close());
+afterAll(() => server.close().then(() => rmSync(dataDir, { recursive: true })));
 
 const read = (path) => bodyOf(staff.get(path));
 const booking = (story) => said.bookings.find((one) => one.story === story);

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton, LoadMore, Photo, QueryState, Section, Skeleton, Text, confirm } from '@/components/ui';
 import { PhotoField } from '@/photos';
+import { useMayTakePart } from '@/players';
 import { useIsStaff, useMe } from '@/session';
 import { useAddPhoto, useEventPhotos, useRemovePhoto } from '../hooks';
-import { whyCannotTakePart } from '../wording';
 
 function AlbumPhoto({ photo, removable }: { photo: EventPhoto; removable: boolean }): ReactElement {
   const remove = useRemovePhoto();
@@ -33,7 +33,7 @@ export function EventAlbum({ event }: { event: ListedEvent }): ReactElement {
   const isStaff = useIsStaff();
   const photos = useEventPhotos(event.id);
   const add = useAddPhoto(event.id);
-  const canAdd = (isStaff || event.my_registration?.status === 'confirmed') && !whyCannotTakePart(me);
+  const canAdd = useMayTakePart() && (isStaff || event.my_registration?.status === 'confirmed');
   return (
     <Section title="Photos">
       <QueryState query={photos} skeleton={<Skeleton className="h-12" />}>

@@ -2,10 +2,10 @@ import { isRegistrationOpen } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { invalidate, isApiError, useNow } from '@/api';
 import { Card, IconButton, Notice, QueryState, Screen, Section, Text } from '@/components/ui';
-import { useIsStaff, useMe } from '@/session';
+import { useWhyNotTakingPart } from '@/players';
+import { useIsStaff } from '@/session';
 import { useEvent } from '../hooks';
 import { manageEvent } from '../navigation';
-import { whyCannotTakePart } from '../wording';
 import { EventAlbum } from './EventAlbum';
 import { EventSummary } from './EventSummary';
 import { InviteCard } from './InviteCard';
@@ -30,7 +30,7 @@ export function EventScreen({ id, partnerId, asksToPay }: Props): ReactElement {
   const query = useEvent(id);
   const isStaff = useIsStaff();
   const now = useNow();
-  const obstacle = whyCannotTakePart(useMe());
+  const obstacle = useWhyNotTakingPart();
   const shown = isApiError(query.error, 'not_found') ? undefined : query.data;
   const canRegister = shown && !shown.my_registration && isRegistrationOpen(shown, now);
   return (

@@ -11,10 +11,10 @@ import { View } from 'react-native';
 import { now as exactNow, useNow } from '@/api';
 import { useCalendar, useMoney } from '@/complex';
 import { Badge, Button, Card, Text, confirm } from '@/components/ui';
-import { PlayerPicker } from '@/players';
+import { PlayerPicker, useMayTakePart } from '@/players';
 import { useMe } from '@/session';
 import { useCancelRegistration, useInvitePartner } from '../hooks';
-import { STATUS_BADGES, STATUS_HEADLINES, isOver, whyCannotTakePart } from '../wording';
+import { STATUS_BADGES, STATUS_HEADLINES, isOver } from '../wording';
 import { FeeStatus } from './FeeStatus';
 
 type Props = { event: ListedEvent; registration: Registration };
@@ -59,6 +59,7 @@ export function RegistrationCard(props: Props & { asksToPay?: boolean }): ReactE
   const calendar = useCalendar();
   const money = useMoney();
   const now = useNow();
+  const mayTakePart = useMayTakePart();
   const invite = useInvitePartner(registration.id);
   const cancel = useCancelRegistration(registration.id);
   const details = [
@@ -88,7 +89,7 @@ export function RegistrationCard(props: Props & { asksToPay?: boolean }): ReactE
       </View>
       {details.length > 0 && <Text>{details.join(' ')}</Text>}
       <FeeStatus {...props} />
-      {areInvitesOpen(event, now) && !registration.partner_accepted && !whyCannotTakePart(me) && (
+      {areInvitesOpen(event, now) && !registration.partner_accepted && mayTakePart && (
         <PlayerPicker
           label={registration.partner ? 'Invite someone else' : 'Invite a partner'}
           excludeIds={[me.id]}
