@@ -71,7 +71,7 @@ export async function buildApp(options: AppOptions): Promise<{ app: FastifyInsta
     childLoggerFactory: (logger) => logger,
     bodyLimit: MAX_BODY_BYTES,
     ...STALL_LIMITS,
-    trustProxy: settings.TRUST_PROXY ?? false,
+    trustProxy: settings.TRUST_PROXY ?? (settings.PUBLIC_URL ? 'loopback' : false),
     frameworkErrors: handleError,
   });
   app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);

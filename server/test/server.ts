@@ -18,10 +18,10 @@ import { connect } from './socket';
 export const START = '2027-03-10T12:00:00.000Z';
 
 /** The real app on a real database, listening on loopback, with its clock frozen at `START`. */
-export async function startServer({ env = {}, database = undefined, standIn = undefined } = {}) {
+export async function startServer({ env = {}, database = undefined, standIn = undefined, now = START } = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), 'sports-complex-test-'));
   const clock = new SettableClock();
-  const resetClock = () => clock.set(Date.parse(START), { frozen: true });
+  const resetClock = () => clock.set(Date.parse(now), { frozen: true });
   resetClock();
   const settings = readSettings({
     DATA_DIR: dataDir,

@@ -5,6 +5,7 @@ import { toInstant } from '@sports-complex/contract';
 import { sql } from 'kysely';
 import { create } from 'tar';
 import { StartupError } from '../core/startup-error';
+import { requireRoomForCopy } from '../db/disk-room';
 import type { Db } from '../db/schema';
 import { syncToDisk } from '../db/sync-to-disk';
 import { lastMigration, listSequences, listTables } from './catalogue';
@@ -42,12 +43,16 @@ export async function writeBackup({ snapshot, settings, clock }: BackupSource, f
   const draft = await mkdtemp(file + DRAFT_MARK);
   try {
     await mkdir(join(draft, TABLES_FOLDER));
-    const manifest: Manifest = {
+    const photoFolder = join(settings.DATA_DIR, PHOTOS_FOLDER);
+    if (existsSync(photoFolder)) await requireRoomForCopy(photoFolder, draft);
+    const taken_at = toInstant(clock.now());
+    const manifest = await snapshot(async (db): Promise<Manifest> => ({
       format: FORMAT,
-      taken_at: toInstant(clock.now()),
-      ...(await snapshot((db) => exportTables(db, draft))),
+      taken_at,
+      // First, while the folder still matches the snapshot.
       photos: (await copyPhotos(settings.DATA_DIR, draft)).length,
-    };
+      ...(await exportTables(db, draft)),
+    }));
     await writeFile(join(draft, MANIFEST_FILE), JSON.stringify(manifest));
     const archive = join(draft, 'archive');
     await create({ file: archive, cwd: draft, gzip: true, portable: true, strict: true, mode: 0o600 }, [

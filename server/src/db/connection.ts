@@ -35,7 +35,7 @@ export class DatabaseAway extends Error {}
 const AWAY_STATES = /^(08|53|57|58|25006|25P03)/;
 
 function away(cause: NodeJS.ErrnoException): never {
-  throw new DatabaseAway(cause.message || cause.code, { cause });
+  throw new DatabaseAway(cause.message || cause.code);
 }
 
 export function dropConnection(client: pg.Client): void {

@@ -5,6 +5,7 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { StartupError } from '../core/startup-error';
+import { requireRoomForCopy } from './disk-room';
 import { syncToDisk } from './sync-to-disk';
 
 const DRAFT_PREFIX = 'draft-database-';
@@ -79,6 +80,7 @@ async function copyLogLast(from: string, to: string): Promise<void> {
 export async function withCopy<T>(dataDir: string, use: (folder: string) => Promise<T>): Promise<T> {
   const copy = await mkdtemp(join(dataDir, DRAFT_PREFIX));
   try {
+    await requireRoomForCopy(databaseFolder(dataDir), copy);
     await copyLogLast(databaseFolder(dataDir), copy);
     return await use(copy);
   } finally {

@@ -70,6 +70,7 @@ export function createRouter(app: FastifyInstance, services: Services, tag: stri
       url: API_PREFIX + route.path,
       schema: {
         summary: route.summary,
+        consumes: route.upload && ['multipart/form-data'],
         tags: [route.access === 'staff' ? 'staff' : tag],
         security: route.access === 'public' ? [] : [{ token: [] }],
         ...Object.fromEntries(Object.entries(parts).filter(([, schema]) => schema)),

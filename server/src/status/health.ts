@@ -1,8 +1,8 @@
-import { statfs } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { LiveCache } from '../core/live-cache';
 import { type Services, perServer } from '../core/services';
 import { hasWriteJustFailed, write } from '../core/write';
+import { freeBytesIn } from '../db/disk-room';
 
 const TRIAL_EVERY = 1000;
 const TRIAL_TIMEOUT = 3000;
@@ -12,8 +12,7 @@ const WRITES_FAIL = "The database can't save changes.";
 const trials = perServer(({ signals }) => new LiveCache<string | null>(signals, 1));
 
 async function tryWriting(services: Services): Promise<string | null> {
-  const { bavail, bsize, blocks } = await statfs(services.settings.DATA_DIR);
-  if (blocks > 0 && bavail * bsize < LEAST_FREE_BYTES) return "The server's disk is full.";
+  if ((await freeBytesIn(services.settings.DATA_DIR)) < LEAST_FREE_BYTES) return "The server's disk is full.";
   return Promise.race([
     write(services, async () => null).catch(() => WRITES_FAIL),
     sleep(TRIAL_TIMEOUT, WRITES_FAIL, { ref: false }),

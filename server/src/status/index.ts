@@ -5,12 +5,14 @@ import { perServer } from '../core/services';
 import type { Feature } from '../http/feature';
 import { findFault } from './health';
 import { listRegions } from './regions';
+import { correctTimesFromNode } from './stale-zone';
 import { serveUpkeep } from './upkeep';
 
 const regionsOf = perServer(listRegions);
 
 export const statusFeature: Feature = {
   name: 'status',
+  start: correctTimesFromNode,
   routes(route, services) {
     route(statusRoutes.health, async () => {
       const fault = await findFault(services);

@@ -17,7 +17,8 @@ create table retry_keys (
 );
 create index retry_keys_by_age on retry_keys (created_at);
 
-alter table revision add column clock_seen_at timestamptz;
+alter table revision add column clock_seen_at timestamptz, add column times_from_node boolean not null default false;
+update revision set times_from_node = exists (select from complex);
 
 create table troubles (
   service text primary key,

@@ -30,6 +30,6 @@ export type CoreTables = {
   outbox: OutboxTable;
   retry_keys: { id: string; sealed: string; created_at: string };
   troubles: { service: 'mail' | 'backups'; fault: string; since: string };
-  revision: { value: number; clock_seen_at: string | null };
+  revision: { value: number; clock_seen_at: string | null; times_from_node: boolean };
   notifications: NotificationsTable;
 };
