@@ -89,3 +89,16 @@ test('a double tap on the timeline neither takes money nor lifts a block', async
     { starts_at: '2027-03-17T16:00:00.000Z' },
   ]);
 });
+
+test('the poster prints alone, with the address at which staff reach the complex @insecure', async ({
+  club,
+  host,
+}) => {
+  const page = await club.open(club.staff, '/admin/poster');
+  if (host === '127.0.0.1') return expect(visibleText(page, 'No address for phones yet')).toBeVisible();
+  await page.evaluate(() => (window.print = () => {}));
+  await button(page, 'Print').click();
+  await page.emulateMedia({ media: 'print' });
+  await expect(button(page, 'Print')).toBeHidden();
+  await expect(visibleText(page, new URL(page.url()).origin)).toBeVisible();
+});

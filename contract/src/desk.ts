@@ -4,9 +4,6 @@ import { staffBooking } from './bookings';
 import { MAX_PAGE_SIZE, byId, done, id, line, localDate, pageOf, pageQuery } from './fields';
 import { defineRoutes } from './route';
 
-export const deskBooking = staffBooking;
-export type DeskBooking = z.output<typeof staffBooking>;
-
 export const MAX_SEARCH_LENGTH = 60;
 
 export function isSamePlace(a: Place, b: Place): boolean {

@@ -27,6 +27,7 @@ export const newStandingBooking = newBooking
     player_ids: true,
     guests: true,
     price_cents: true,
+    expected_price_cents: true,
   })
   .extend({
     ...weeksFields,

@@ -1,6 +1,8 @@
 import {
   type Catalog,
+  DAY,
   HOUR,
+  MINUTE,
   type NewBlock,
   type Place,
   type Span,
@@ -9,6 +11,7 @@ import {
   daysOf,
   localDate,
   localTime,
+  minutesIn,
   newBlock,
   openSpan,
   openingDateOf,
@@ -51,13 +54,11 @@ export type BlockForm = z.output<typeof blockForm>;
 type When = Omit<BlockForm, 'resource_ids' | 'reason' | 'event_id'>;
 
 export function whenOf(timetable: Timetable, span: Span): When {
-  const { first: date, last } = daysOf(timetable, span);
+  const { first: date, last, whole } = daysOf(timetable, span);
   const [from, to] = [timetable.calendar.timeOf(span.starts_at), timetable.calendar.timeOf(span.ends_at)];
-  const isOneDay =
-    timetable.calendar.dateOf(spanOn(timetable, date, from, to).ends_at) ===
-    timetable.calendar.dateOf(span.ends_at);
+  const isOneDay = whole ? last === date : minutesIn(span) * MINUTE <= DAY;
   const repeat = isOneDay ? 'once' : 'through';
-  return { repeat, date, last_date: isOneDay ? shiftDate(date, 7) : last, all_day: false, from, to };
+  return { repeat, date, last_date: isOneDay ? shiftDate(date, 7) : last, all_day: whole, from, to };
 }
 
 export function blockFormFor(timetable: Timetable, date: string, place?: Place): BlockForm {

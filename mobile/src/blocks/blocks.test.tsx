@@ -31,7 +31,8 @@ const HOLIDAY: BlockSeries = {
 
 const STAFF = { me: { role: 'staff' } } as const;
 
-const press = async (name: string) => fireEventAsync.press(await screen.findByRole('button', { name }));
+const press = async (name: string | RegExp) =>
+  fireEventAsync.press(await screen.findByRole('button', { name }));
 
 test('lists a weekly class and a holiday once each, and lifts all or part of one', async () => {
   const server = fakeServer();
@@ -88,7 +89,7 @@ test('rain lists the bookings in its way, and lists them again when another has 
   });
   await renderScreen(<BlockSheet date="2027-03-10" onClose={jest.fn()} />, STAFF);
   await press('Rain, rest of the day');
-  await press('Block');
+  await press(/^Block · 09:..–22:00/);
   await screen.findByText(/Walk-in · 555 0100/);
   expect(screen.getByText('Paid $15')).toBeTruthy();
   await press('Cancel 1 booking and go ahead');

@@ -53,7 +53,11 @@ export function lengthsFrom(scene: Scene, start: Place, moving?: StaffBooking): 
 /** Where on one court or kiosk a booking could go, at its present length. */
 export function destinationsOn(scene: Scene, resource: Resource, booking: StaffBooking): PricedPlace[] {
   if (resource.type !== booking.resource_type) return [];
-  const places = slotsOn(scene.catalog, resource.type, scene.day.date).map(({ starts_at, ends_at }) => ({
+  // Only a game under way can keep a start that has passed.
+  const slots = slotsOn(scene.catalog, resource.type, scene.day.date).filter(
+    ({ starts_at, ends_at }) => Date.parse(ends_at) > scene.now || starts_at === booking.starts_at,
+  );
+  const places = slots.map(({ starts_at, ends_at }) => ({
     resource_id: resource.id,
     starts_at,
     ends_at: resource.type === 'court' ? minutesAfter(starts_at, minutesIn(booking)) : ends_at,

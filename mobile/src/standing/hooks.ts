@@ -1,9 +1,11 @@
 import {
+  MAX_STANDING_DAYS,
   type StandingBooking,
   type StandingWeeks,
   type Topic,
   countOf,
   formatDate,
+  shiftDate,
   weeksClashDetails,
 } from '@sports-complex/contract';
 import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
@@ -56,4 +58,15 @@ export function useRenewStanding(): UseMutationResult<StandingWeeks | null, Erro
 
 export function useEndStanding(): UseMutationResult<StandingWeeks, Error, { id: string; from: string }> {
   return useWrite(api.end, FROM_A_FORM);
+}
+
+/** Takes it off the list to renew, and cancels nothing. */
+export function useLetLapse(onSuccess: () => void): UseMutationResult<unknown, Error, StandingBooking> {
+  return useWrite(
+    ({ id, until }: StandingBooking) => api.end({ id, from: shiftDate(until, MAX_STANDING_DAYS + 1) }),
+    {
+      outdates: ['desk'],
+      onSuccess,
+    },
+  );
 }

@@ -1,4 +1,4 @@
-import { localDate, shiftDate } from '@sports-complex/contract';
+import { type StandingBooking, localDate, shiftDate } from '@sports-complex/contract';
 import { z } from 'zod';
 
 const USUAL_WEEKS = 13;
@@ -11,6 +11,12 @@ export const TERMS = [
 ];
 
 export const untilForm = z.object({ until: localDate });
+
+const FEW_WEEKS = 2;
+
+export function isDueToRenew({ weeks_left, ended }: StandingBooking): boolean {
+  return weeks_left <= FEW_WEEKS && !ended;
+}
 
 let lastChosen = '';
 

@@ -100,7 +100,8 @@ export function BlockSheet({ date, place, event, onClose }: Props): ReactElement
     ...(event && eventBlock(catalog, event)),
   });
   const values = useWatch({ control: form.control });
-  const { reason, repeat } = values;
+  const { reason, repeat, all_day, from, to } = values;
+  const times = repeat !== 'through' && !all_day && from && to ? ` · ${from}–${to}` : '';
   const { field: chosen, fieldState } = useController({ control: form.control, name: 'resource_ids' });
   const { add, prompt } = useAddBlock();
 
@@ -117,7 +118,14 @@ export function BlockSheet({ date, place, event, onClose }: Props): ReactElement
   }
 
   return (
-    <FormSheet form={form} tall title="Block a time" submitLabel="Block" onSubmit={save} onClose={onClose}>
+    <FormSheet
+      form={form}
+      tall
+      title="Block a time"
+      submitLabel={`Block${times}`}
+      onSubmit={save}
+      onClose={onClose}
+    >
       {!place && !event && <RainButtons date={date} onPick={fill} />}
       <View className="gap-2">
         <FormText form={form} name="reason" label="Reason" hint="Members see the reason." />
@@ -140,7 +148,7 @@ export function BlockSheet({ date, place, event, onClose }: Props): ReactElement
         {repeat !== 'once' && <FormDate form={form} name="last_date" label="Last day" />}
       </FieldRow>
       <FormToggle form={form} name="all_day" label="All day" />
-      {!values.all_day && (
+      {!all_day && (
         <FieldRow>
           <FormTime
             form={form}

@@ -15,7 +15,7 @@ export function SearchField({ typed, autoFocus, onType, onOpen }: FieldProps): R
     <TextField
       label="Find a booking"
       hideLabel
-      placeholder="Name or phone, any day"
+      placeholder="Name or phone"
       icon="search"
       autoFocus={autoFocus}
       autoCorrect={false}
@@ -63,7 +63,7 @@ export function SearchResults({ typed, onOpen }: Props): ReactElement {
 export function SearchSheet({ onOpen, onClose }: Pick<Props, 'onOpen'> & { onClose(): void }): ReactElement {
   const [typed, setTyped] = useState('');
   return (
-    <Sheet open tall title="Search" onClose={onClose}>
+    <Sheet open tall title="Search all days" onClose={onClose}>
       <SearchField autoFocus typed={typed} onType={setTyped} onOpen={onOpen} />
       {typed.trim() !== '' && <SearchResults typed={typed} onOpen={onOpen} />}
     </Sheet>

@@ -44,11 +44,17 @@ export function DeskScreen(link: DeskLink): ReactElement {
   const [typed, setTyped] = useState('');
   const [task, setTask] = useState<Task>();
   const close = (): void => setTask(undefined);
-  const block = (place?: Place): void => setTask({ kind: 'block', place });
   const resource = task?.kind === 'book' ? catalog.resources.get(task.place.resource_id) : undefined;
+
+  function block(place?: Place): void {
+    setTask({ kind: 'block', place });
+    // Makes room for the list of those to tell.
+    choose(null);
+  }
 
   function open(booking: StaffBooking): void {
     (day?.bookings.some(({ id }) => id === booking.id) ? choose : reveal)(booking);
+    if (filter !== (booking.sport ?? 'kiosk')) setFilter('all');
     setTyped('');
     close();
   }
@@ -103,7 +109,7 @@ export function DeskScreen(link: DeskLink): ReactElement {
           {isWide && (
             <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 px-4 py-2">
               {picker}
-              <View className="min-w-[200px] flex-1">
+              <View className="min-w-[170px] flex-1">
                 <SearchField typed={typed} onType={setTyped} onOpen={open} />
               </View>
               {!isLive && <LiveDot live={false} />}
@@ -133,7 +139,7 @@ export function DeskScreen(link: DeskLink): ReactElement {
         </View>
         {isWide &&
           (typed.trim() ? (
-            <SidePanel title="Search" onClose={() => setTyped('')}>
+            <SidePanel title="On all days" onClose={() => setTyped('')}>
               <SearchResults typed={typed} onOpen={open} />
             </SidePanel>
           ) : (

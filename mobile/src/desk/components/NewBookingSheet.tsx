@@ -84,6 +84,7 @@ export function NewBookingSheet({ scene, resource, start, onBlock, onClose }: Pr
     if (!picked) return;
     const order = {
       ...placeOf(game),
+      expected_price_cents: game.price_cents,
       ...(picked.id ? { user_id: picked.id } : { walk_in_name: picked.name, walk_in_phone }),
     };
     const made = await (weekly
@@ -92,7 +93,6 @@ export function NewBookingSheet({ scene, resource, start, onBlock, onClose }: Pr
           ...order,
           resource_type: resource.type,
           pay_method: 'desk',
-          expected_price_cents: game.price_cents,
           paid_by: paid_by ?? undefined,
         }));
     if (!made) return;

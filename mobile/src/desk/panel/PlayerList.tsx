@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useNow } from '@/api';
 import { useMoney } from '@/complex';
 import { Avatar, Badge, Section, Text } from '@/components/ui';
+import { PlayersSheet } from '@/games';
 import { useMe } from '@/session';
 import { type Seat, seatsOf } from './seats';
 
@@ -58,6 +59,7 @@ export function PlayerList({
           {countOf(booking.open_spots, 'open spot')}
         </Text>
       )}
+      {isEditing && <PlayersSheet open booking={booking} onClose={() => setIsEditing(false)} />}
     </Section>
   );
 }

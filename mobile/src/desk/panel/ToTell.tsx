@@ -1,21 +1,26 @@
 import { countOf, formatSpan } from '@sports-complex/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { useCalendar } from '@/complex';
-import { Button, ChipRow, ListRow, LoadMore, Section } from '@/components/ui';
+import { useCalendar, useMoney } from '@/complex';
+import { Button, ChipRow, ListRow, LoadMore, Section, ShortList } from '@/components/ui';
 import { useMarkTold, useToTell } from '../hooks';
 import { PhoneLink } from './PhoneLink';
 import { type Call, byPerson } from './to-tell';
 
+const FIRST_LISTED = 3;
+
 function CallRow({ call }: { call: Call }): ReactElement {
   const [first, ...later] = call;
   const told = useMarkTold();
+  const money = useMoney();
+  const owed = call.reduce((sum, { to_pay_back_cents }) => sum + to_pay_back_cents, 0);
+  const refund = owed > 0 ? ` You owe them ${money(owed)}.` : '';
   const more = later.length > 0 ? `, and ${countOf(later.length, 'later booking')}` : '';
   return (
     <ListRow
       dense
       variant="highlight"
       title={first.player_name}
-      subtitle={`${first.resource_name}, ${formatSpan(useCalendar(), first)}${more}: cancelled (${first.why})`}
+      subtitle={`${first.resource_name}, ${formatSpan(useCalendar(), first)}${more}: cancelled (${first.why}).${refund}`}
     >
       <ChipRow wrap>
         {first.phone !== null && <PhoneLink phone={first.phone} />}
@@ -38,9 +43,9 @@ export function ToTell(): ReactNode {
   if (!toTell.data?.length) return null;
   return (
     <Section title="To tell">
-      {byPerson(toTell.data).map((call) => (
-        <CallRow key={call[0].id} call={call} />
-      ))}
+      <ShortList items={byPerson(toTell.data)} first={FIRST_LISTED}>
+        {(call) => <CallRow key={call[0].id} call={call} />}
+      </ShortList>
       <LoadMore query={toTell} />
     </Section>
   );

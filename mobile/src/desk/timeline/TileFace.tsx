@@ -20,17 +20,15 @@ export function TileFace({ tile, isChosen, onPress, onLift }: TileFaceProps): Re
       onLongPress={booking && (() => onLift({ booking }))}
       style={{ top: tile.top + 1, height: tile.height - 2 }}
       className={classes(
-        'absolute inset-x-0.5 overflow-hidden rounded-[10px] px-1.5 py-1 active:opacity-70',
-        tile.look === 'free' && 'active:bg-primary-tint',
+        'absolute inset-x-0.5 overflow-hidden rounded-[10px] py-1 pl-1.5 pr-0.5 active:opacity-70',
+        tile.look === 'free' && 'items-center justify-center opacity-40 active:bg-primary-tint',
         box,
         isChosen && 'border-2 border-primary',
       )}
     >
-      {tile.look !== 'free' && (
-        <Text {...type} weight="semibold" numberOfLines={titleLinesOf(tile)}>
-          {tile.title}
-        </Text>
-      )}
+      <Text {...type} weight="semibold" numberOfLines={titleLinesOf(tile)}>
+        {tile.look === 'free' ? '+' : tile.title}
+      </Text>
       {tile.detail !== undefined && (
         <View className="flex-row gap-0.5">
           <TileMarks tile={tile} />

@@ -1,15 +1,23 @@
-import type { ComponentProps, DragEvent, ReactElement } from 'react';
+import type { CSSProperties, ComponentProps, DragEvent, ReactElement } from 'react';
 import { classes } from '@/lib/classes';
 import { colors } from '@/theme';
+import { HEADING_HEIGHT } from './Rulers';
 import { TileMarks } from './TileMarks';
 import { TILE_LOOKS, type TileFaceProps, movableIn, titleLinesOf } from './tiles';
 
 const BOX =
-  'absolute inset-x-0.5 flex cursor-pointer flex-col overflow-hidden rounded-[10px] px-1.5 py-1 text-left font-body-semibold text-[12px] leading-[15px]';
-/** A free tile has no content until it is pointed at, which keeps hundreds of them cheap. */
+  'absolute inset-x-0.5 flex cursor-pointer flex-col overflow-clip rounded-[10px] py-1 pl-1.5 pr-0.5 text-left font-body-semibold text-[12px] leading-[15px]';
+/** A free tile has no children, which keeps hundreds of them cheap. */
 const FREE =
-  'hover:bg-primary-tint hover:before:content-[attr(data-title)] focus-visible:before:content-[attr(data-title)]';
+  "hover:bg-primary-tint max-lg:before:m-auto max-lg:before:text-primary-outline max-lg:before:content-['+'] lg:hover:before:content-[attr(data-title)] lg:focus-visible:before:content-[attr(data-title)]";
+/** The words of a taller tile stay in view while it scrolls under the courts' names. */
+const TALL = 120;
+const FOLLOWING: CSSProperties = { position: 'sticky', top: HEADING_HEIGHT + 4 };
 const HATCHING = `repeating-linear-gradient(135deg, transparent 0 7px, ${colors.line} 7px 9px)`;
+
+function bringIntoView(tile: HTMLElement | null): void {
+  tile?.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+}
 
 /** The browser's own dragging, which brings scrolling at the edges and Escape. */
 function gesturesOf({ tile, onPress, onLift, onAim }: TileFaceProps): ComponentProps<'button'> {
@@ -57,6 +65,7 @@ export function TileFace(props: TileFaceProps): ReactElement {
   const gap = look === 'catcher' ? 0 : 1;
   return (
     <button
+      ref={isChosen ? bringIntoView : undefined}
       type="button"
       aria-label={tile.label}
       aria-current={isChosen || undefined}
@@ -79,18 +88,15 @@ export function TileFace(props: TileFaceProps): ReactElement {
     >
       {look === 'destination' && title}
       {detail && (
-        <>
-          <span
-            className="line-clamp-1 w-full shrink-0 break-words"
-            style={{ WebkitLineClamp: titleLinesOf(tile) }}
-          >
+        <span className="w-full" style={tile.height > TALL ? FOLLOWING : undefined}>
+          <span className="line-clamp-1 break-words" style={{ WebkitLineClamp: titleLinesOf(tile) }}>
             {title}
           </span>
-          <span className="font-body text-[11px] [&>*]:mr-0.5 [&>*]:align-[-2px]">
+          <span className="block font-body text-[11px] [&>*]:mr-0.5 [&>*]:align-[-2px]">
             <TileMarks tile={tile} />
             {detail}
           </span>
-        </>
+        </span>
       )}
     </button>
   );

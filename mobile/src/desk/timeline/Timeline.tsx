@@ -29,7 +29,8 @@ type Props = Pick<TileFaceProps, 'onPress' | 'onLift'> &
 
 /** A day by the minute, with a column for each court. Only the columns in or near view are drawn. */
 export function Timeline({ columns, width, ...shared }: Props): ReactElement {
-  const { scene, scale, lifted } = shared;
+  const { scene, scale, chosenId } = shared;
+  const chosen = scene.day.bookings.find(({ id }) => id === chosenId);
   const money = useMoney();
   const scroller = useRef<GridScrollerHandle>(null);
   const [firstInView, setFirstInView] = useState(0);
@@ -43,8 +44,8 @@ export function Timeline({ columns, width, ...shared }: Props): ReactElement {
     .filter(
       ({ column, index }) =>
         (index >= firstInView - 1 && index <= firstInView + columnsFitting(width) + 1) ||
-        // A drag ends unheard if its block leaves the page.
-        column.id === lifted?.booking.resource_id,
+        // It is scrolled to, and a drag ends unheard if its block leaves the page.
+        column.id === chosen?.resource_id,
     );
 
   return (

@@ -42,7 +42,7 @@ export const TimelineColumn = memo(function TimelineColumn(props: Props): ReactE
         <TileFace
           key={tile.key}
           tile={tile}
-          isChosen={tile.key === chosenId}
+          isChosen={tile.subject.kind === 'booking' && tile.subject.booking.id === chosenId}
           onPress={onPress}
           onLift={onLift}
           onAim={(place) => place !== aimedAt && setAim({ lifted, place })}

@@ -64,15 +64,20 @@ function around(span: Span, others: Span[]): Span[] {
     .filter((piece) => piece.starts_at < piece.ends_at);
 }
 
+/** By its place on the page, so that a change of day reuses most elements. */
+function keyAt(scale: Scale, { starts_at }: Span): string {
+  return String(Date.parse(starts_at) - scale.from);
+}
+
 function freeTiles({ catalog, day, now, column, scale }: Canvas, taken: Span[]): Tile[] {
   if (!catalog.resources.get(column.id)?.active) return [];
   const instant = toInstant(now);
-  return slotsOn(catalog, column.type, day.date).flatMap(({ time, starts_at, ends_at }, row) => {
+  return slotsOn(catalog, column.type, day.date).flatMap(({ time, starts_at, ends_at }) => {
     const place = { resource_id: column.id, starts_at, ends_at };
     if (ends_at <= instant || taken.some((other) => overlaps(other, place))) return [];
     return {
       ...frameOf(scale, place),
-      key: `free ${row}`,
+      key: keyAt(scale, place),
       look: 'free',
       label: `${column.name}, ${time}, free`,
       title: `+ ${time}`,
@@ -107,7 +112,7 @@ function bookingTile({ catalog, column, scale, money }: Canvas, booking: StaffBo
   const repeat = booking.standing_id ? ', every week' : '';
   return {
     ...frameOf(scale, booking),
-    key: booking.id,
+    key: keyAt(scale, booking),
     look: isSettled(booking) ? 'settled' : 'owing',
     label: `${column.name}, ${formatTimes(catalog.calendar, booking)}, ${partyName(booking)}, ${detail}${repeat}`,
     title: partyName(booking),

@@ -28,6 +28,7 @@ export function RepeatSheet({ booking, onClose }: { booking: StaffBooking; onClo
       guests,
       player_ids: booking.players.map(({ id }) => id).filter((id) => id !== user_id),
       price_cents: price_set_by_staff ? price_cents : undefined,
+      expected_price_cents: price_cents,
       ...(user_id ? { user_id } : { walk_in_name: booking.player_name, walk_in_phone: booking.phone }),
     });
     if (!made) return;

@@ -4,15 +4,14 @@ import { type ReactElement, useState } from 'react';
 import { useToday } from '@/complex';
 import { Badge, ListRow, QueryState, Screen, Section } from '@/components/ui';
 import { useStandingBookings } from '../hooks';
+import { isDueToRenew } from '../until';
 import { describeWeekly, describeWhatIsLeft, weekdaysOf } from '../wording';
 import { StandingSheet } from './StandingSheet';
 
-/** With so few weeks left, it is time to ask about renewing. */
-const FEW_WEEKS = 2;
 const ENDING = 'To renew';
 
-function groupOf({ weeks_left, first_date, ended }: StandingBooking): string {
-  return weeks_left <= FEW_WEEKS && !ended ? ENDING : weekdaysOf(first_date);
+function groupOf(standing: StandingBooking): string {
+  return isDueToRenew(standing) ? ENDING : weekdaysOf(standing.first_date);
 }
 
 export function StandingScreen(): ReactElement {

@@ -4,7 +4,8 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useCatalog, useMoney, useToday } from '@/complex';
 import { Button, ListRow, QueryState, Sheet, ShortList, Text } from '@/components/ui';
-import { useStandingBooking } from '../hooks';
+import { useLetLapse, useStandingBooking } from '../hooks';
+import { isDueToRenew } from '../until';
 import { describeWeekly, describeWhatIsLeft } from '../wording';
 import { EndSheet, RenewSheet } from './ChangeSheets';
 
@@ -14,6 +15,7 @@ export function StandingSheet({ id, onClose }: { id: string; onClose(): void }):
   const [catalog, money, today] = [useCatalog(), useMoney(), useToday()];
   const query = useStandingBooking(id);
   const [change, setChange] = useState<'renew' | 'end'>();
+  const letLapse = useLetLapse(onClose);
   const standing = query.data;
   if (standing && change === 'renew') return <RenewSheet standing={standing} onClose={onClose} />;
   if (standing && change === 'end') return <EndSheet standing={standing} onClose={onClose} />;
@@ -33,6 +35,16 @@ export function StandingSheet({ id, onClose }: { id: string; onClose(): void }):
           <View className="flex-row flex-wrap gap-2">
             {standing.weeks_left > 0 && (
               <Button label="End" variant="danger" className="grow" onPress={() => setChange('end')} />
+            )}
+            {isDueToRenew(standing) && (
+              <Button
+                label="Don't renew"
+                variant="secondary"
+                className="grow"
+                writes
+                loading={letLapse.isPending}
+                onPress={() => letLapse.mutate(standing)}
+              />
             )}
             <Button label="Renew" className="grow" onPress={() => setChange('renew')} />
           </View>

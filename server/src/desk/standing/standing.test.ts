@@ -66,6 +66,7 @@ test('weeks that clash are listed first, and only those that were shown are skip
 test.each([
   ['for over a year', { until: '2028-03-13' }, 422],
   ['that ends before it begins', { until: '2027-03-11' }, 400],
+  ['at a price other than the one shown', { expected_price_cents: 3000 }, 409],
   ['for nobody', { walk_in_name: undefined }, 400],
   ['that began last week', { starts_at: at('2027-03-05', '19:00'), ends_at: at('2027-03-05', '20:00') }, 422],
   [

@@ -25,7 +25,10 @@ export type Weekly = Tables['standing_bookings'];
 /** Which of the clashing weeks may be left out. */
 export type Skipping = { skip_clashes?: string; skip_dates?: string[] };
 
-type Party = Pick<NewBooking, 'user_id' | 'walk_in_name' | 'walk_in_phone' | 'player_ids' | 'guests'>;
+type Party = Pick<
+  NewBooking,
+  'user_id' | 'walk_in_name' | 'walk_in_phone' | 'player_ids' | 'guests' | 'expected_price_cents'
+>;
 
 const CLASH_CODES = ['slot_taken', 'closed', 'outside_hours'];
 
@@ -53,7 +56,7 @@ function checkClashes(clashes: { date: string; error: ApiError }[], weeks: numbe
   const isAll = clashes.length === weeks;
   // What refuses every week, such as a day on which the complex never opens, is a rule and no clash.
   const broken = clashes.find(({ error }) =>
-    isAll ? error.status !== 409 : !CLASH_CODES.includes(error.code),
+    isAll ? error.code !== 'slot_taken' : !CLASH_CODES.includes(error.code),
   );
   if (broken) throw broken.error;
   const dates = clashes.map(({ date }) => date);
