@@ -10,6 +10,8 @@ import { bookingChanged, describe, noticesOf } from './changes';
 import { refundDeparting, unseat } from './players';
 import { findBookingsOf, upcomingOnly } from './queries';
 
+const DELETED_GUEST_NAME = 'Guest';
+
 /**
  * Cancels the upcoming bookings that these members own or were challenged to, and takes them out of the rest.
  * The notices name nobody, since one that names a deleted member goes with them.
@@ -53,7 +55,7 @@ export async function takeOutOfGames(tx: Write, userIds: string[], by: string | 
 
 /** For a member with nothing upcoming. The games that they played stay, with no name or link to the account. */
 export async function forgetBookingsOf(tx: Write, userId: string): Promise<void> {
-  // As a guest they still count, so that the others' shares stay as they were.
+  // They and their guests still count as people, so that the others' shares stay as they were.
   await sql`
     with gone as (delete from booking_players where user_id = ${userId} returning booking_id)
     update bookings set guests = guests || ${DELETED_PLAYER_NAME}::text from gone where id = booking_id`.execute(
@@ -69,7 +71,7 @@ export async function forgetBookingsOf(tx: Write, userId: string): Promise<void>
     .set({
       user_id: null,
       walk_in_name: DELETED_PLAYER_NAME,
-      guests: [],
+      guests: sql`array_fill(${DELETED_GUEST_NAME}::text, array[cardinality(guests)])`,
       open_note: '',
       note: '',
       idempotency_key: null,

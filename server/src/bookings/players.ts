@@ -112,13 +112,14 @@ function noticesOfChange(
   if (added.length + removed.length === 0) return [];
   const what = describe(catalog, after);
   const { author, named_user_ids } = authorOf(after, by);
-  const deeds = Object.entries({ added, removed })
-    .filter(([, members]) => members.length > 0)
-    .map(([verb, members]) => `${verb} ${formatNames(members.map(({ name }) => name))}`);
+  const [joiners, leavers] = [added, removed].map((members) => formatNames(members.map(({ name }) => name)));
+  const deed = leavers
+    ? `${joiners && `added ${joiners}, and `}took ${leavers} out of`
+    : `added ${joiners} to`;
   const toThoseIn = noticesOf(catalog, after, {
     by,
     kind: 'game_players',
-    text: `${author} ${deeds.join(', and ')} in your game: ${what}.`,
+    text: `${author} ${deed} your game: ${what}.`,
     named_user_ids: [...named_user_ids, ...[...added, ...removed].map(({ id }) => id)],
   }).map((notice) =>
     added.some(({ id }) => id === notice.user_id)

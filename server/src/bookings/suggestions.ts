@@ -80,12 +80,13 @@ export async function suggestGames(services: Services, actor: Actor): Promise<Su
     dates: dates.slice(0, SUGGESTION_DAYS),
     sport: habit?.sport,
   });
-  const items = bestOfferPerStart(offers.filter(isClear), habit?.court_ids[0])
+  const bestFirst = bestOfferPerStart(offers.filter(isClear), habit?.court_ids[0])
     // Each day of waiting costs a little, so that of equal fits the sooner wins.
     .map((offer) => ({ offer, score: (habit ? fit(habit, offer) : 0) - 0.15 * dates.indexOf(offer.date) }))
-    .sort((a, b) => b.score - a.score)
-    .slice(0, SUGGESTION_COUNT)
-    .map(({ offer }) => offer)
-    .sort((a, b) => a.starts_at.localeCompare(b.starts_at));
+    .sort((a, b) => b.score - a.score);
+  const items: DayOffer[] = [];
+  for (const { offer } of bestFirst)
+    if (items.length < SUGGESTION_COUNT && !items.some((item) => overlaps(item, offer))) items.push(offer);
+  items.sort((a, b) => a.starts_at.localeCompare(b.starts_at));
   return { sport: habit?.sport ?? null, usual_court_ids: habit?.court_ids ?? [], usual, items };
 }
