@@ -50,7 +50,7 @@ test('four people fill a game, each pays a share, one leaves and the owner cance
   await test.step('Caio joins from Home in two taps', async () => {
     await expect(shown(joiner, 'Relaxed · $13.33 each')).toBeVisible();
     await expectAccessible(joiner);
-    await button(joiner, /^Join Fri 12 Mar 18:00/).click();
+    await button(joiner, /^Join Fri 12 Mar, 18:00/).click();
     await button(joiner, 'Join this game').click();
     await expect(seat(owner, 'Caio Duarte')).toContainText('$13.33 to pay');
   });
@@ -103,7 +103,7 @@ test('four people fill a game, each pays a share, one leaves and the owner cance
     await button(owner, 'Cancel booking').click();
     await button(owner, 'Yes, cancel it').click();
     for (const page of [owner, friend, newcomer])
-      await expect(shown(page, '$40 · refunded to credit')).toBeVisible();
+      await expect(shown(page, '$40 · refunded to those who paid')).toBeVisible();
     expect(await creditsOf(ana, bruna, caio)).toEqual([5000, 5000, 5000]);
     await newcomer.goto('/inbox');
     await expect(
@@ -135,7 +135,7 @@ test('the usual game is booked from Home in two taps with its players, and can b
   await bookWith(ana, hourOn(court, TODAY, '10:00'), { player_ids: [bruna.id] });
   await club.setClock(`${FRIDAY}T09:00:00Z`);
   const page = await club.open(ana);
-  await button(page, /Wed 17 Mar, 10:00–11:00.*With Bruna/).click();
+  await button(page, /Wed 17 Mar, 10:00.*With Bruna/).click();
   await button(page, 'Book · $40').click();
   await expectMyBookings(page);
 

@@ -12,15 +12,13 @@ import {
   countOf,
   daysBetween,
   equalShareOf,
-  formatDate,
   formatInstant,
   formatMoney,
   formatNames,
   formatSpan,
-  formatTimes,
   toInstant,
 } from '@sports-complex/contract';
-import { dayText, shortNameOf } from '@/games';
+import { shortNameOf } from '@/games';
 import { isShared, shareDueOf } from './booking-options';
 
 const CANCELLED: Record<CancelReason, string> = {
@@ -35,8 +33,9 @@ export function statusText({ status, cancel_reason }: Booking): string {
   return { held: 'Held', confirmed: 'Confirmed', completed: 'Completed' }[status];
 }
 
-function balanceText({ status, payment_status, paid_cents, due_cents }: Booking, currency: string): string {
-  if (payment_status === 'refunded') return 'refunded to credit';
+function balanceText(booking: Booking, currency: string): string {
+  const { status, payment_status, paid_cents, due_cents, players } = booking;
+  if (payment_status === 'refunded') return `refunded to ${players.length > 1 ? 'those who paid' : 'credit'}`;
   if (status === 'cancelled') return 'nothing to pay';
   if (due_cents === 0) return 'paid';
   if (paid_cents > 0) return `${formatMoney(due_cents, currency)} still to pay`;
@@ -58,17 +57,15 @@ export function priceText(booking: Booking, currency: string): string {
   return `${price} · ${formatMoney(equalShareOf(booking, currency), currency)} each${balance}`;
 }
 
-/** The reader's own money: "$40 · pay at the desk", or with other members "Your share $10 · paid" */
+/** The reader's own money: "$40 · pay at the desk", or with other members "Your share: $10 to pay" */
 export function paymentText(booking: Booking, readerId: string, currency: string): string {
-  const { players, open_spots, status, price_cents, share_cents } = booking;
+  const { players, open_spots, status, price_cents } = booking;
   const reader = players.find(({ id }) => id === readerId);
   const isSplit = players.length + open_spots > 1 || booking.user_id !== readerId;
   if (!reader || !isSplit || price_cents === 0 || status === 'cancelled' || status === 'held')
     return unsplitText(booking, currency);
-  const share = `Your share ${formatMoney(share_cents, currency)}`;
   const due = shareDueOf(booking, reader);
-  if (due === 0) return `${share} · paid`;
-  return due === share_cents ? `${share} · to pay` : `${share} · ${formatMoney(due, currency)} still to pay`;
+  return due === 0 ? 'Your share is paid' : `Your share: ${formatMoney(due, currency)} to pay`;
 }
 
 /** "With Bruna, Caio and Leo · need 1", or nothing for someone alone */
@@ -87,12 +84,6 @@ export function rivalOf({ players, user_id, opponent_id }: Booking, readerId: st
   const sides = [user_id, opponent_id];
   if (!opponent_id || !sides.includes(readerId)) return undefined;
   return players.find(({ id }) => id !== readerId && sides.includes(id))?.name;
-}
-
-/** "Today, Wed 6 Jan · 17:00–18:00", which leaves no doubt about the day being booked. */
-export function fullWhenText(calendar: Calendar, span: Span, now: number): string {
-  const names = new Set([dayText(calendar, span, now), formatDate(calendar.dateOf(span.starts_at))]);
-  return `${[...names].join(', ')} · ${formatTimes(calendar, span)}`;
 }
 
 /** "in 25 min", "in 3 h", "in 2 days" or "on now" */

@@ -27,7 +27,14 @@ const WORDS = {
   kiosk: { title: 'Confirm booking', verb: 'Reserve', done: 'Reserved' },
   move: { title: 'Move booking', verb: 'Move', done: 'Moved to' },
   extend: { title: 'Extend game', verb: 'Extend', done: 'Extended your game on' },
+  shorten: { title: 'Shorten game', verb: 'Shorten', done: 'Shortened your game on' },
 };
+
+function wordsFor(resource: Resource, to: Place, from: Place | undefined): typeof WORDS.court {
+  if (!from) return WORDS[resource.type];
+  if (isLengthening(from, to)) return WORDS.extend;
+  return isLengthening(to, from) ? WORDS.shorten : WORDS.move;
+}
 
 /** What Confirm is about to send: a new booking, or a move of `moving`. */
 export type Order = {
@@ -66,16 +73,14 @@ export function useOrder(
   const [sent, setSent] = useState<{ grid?: Grid; moving?: Booking }>({});
   const resource = catalog.resources.get(place.resource_id) ?? linkedResource;
   const liveGrid = useGrid(resource.type, openingDateOf(catalog, place.starts_at));
-  const kindOf = (from?: Booking): keyof typeof WORDS =>
-    from ? (isLengthening(from, place) ? 'extend' : 'move') : resource.type;
-  const submit = useSubmitBooking(moving?.id, WORDS[kindOf(sent.moving)].done);
+  const submit = useSubmitBooking(moving?.id, wordsFor(resource, place, sent.moving).done);
 
   const { error } = submit;
   const isUnanswered = isApiError(error) && error.status === 0;
   const phase = submit.isPending || submit.isSuccess ? 'sending' : isUnanswered ? 'unanswered' : 'choosing';
   // Until the reply is known, what took the slot or moved the booking may be this very order.
   const seen = phase === 'choosing' ? { grid: liveGrid.data, moving } : sent;
-  const { title, verb } = WORDS[kindOf(seen.moving)];
+  const { title, verb } = wordsFor(resource, place, seen.moving);
   const judge = (wanted: Place): ReturnType<typeof judgeOrder> =>
     judgeOrder(
       catalog,

@@ -106,7 +106,7 @@ test("open games leave out one that clashes with the member's own", async () => 
   );
   await renderScreen(<HomeScreen />);
   await screen.findByText(/^Next booking/);
-  await screen.findByRole('button', { name: 'Join Tomorrow 20:00 · Padel 2' });
+  await screen.findByRole('button', { name: 'Join Tomorrow, 20:00 · Padel 2' });
   expect(screen.getAllByRole('button', { name: /^Join/ })).toHaveLength(1);
 });
 

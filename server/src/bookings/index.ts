@@ -11,4 +11,4 @@ export { bookingsFeature } from './routes';
 export { type Scene, readScene, sceneIn, tryOut } from './scene';
 export { type StoredBooking, shownTo } from './stored-booking';
 export { whyNotBookable, whyNotMovable, whyPlayersCannotChange } from './trials';
-export { cancelUpcomingOf, findBooking } from './legacy';
+export { findBooking } from './legacy';

@@ -2,6 +2,7 @@ import {
   type Booking,
   type PayMethod,
   type PaymentOutcome,
+  equalShareOf,
   formatMoney,
   sharesOf,
   whyNotStanding,
@@ -43,11 +44,9 @@ export async function payForBooking(
   checkAllowed(share ? 'pay_share' : 'pay', booking, actor, tx.now);
   const catalog = await catalogIn(tx);
   const shares = share ? sharesOf(booking, catalog.currency) : undefined;
-  const outcome = await payInApp(tx, billOf(catalog, booking), {
-    payer_id: actor.id,
-    expected_cents,
-    shares,
-  });
+  const guests_cents = booking.guests.length * equalShareOf(booking, catalog.currency);
+  const payment = { payer_id: actor.id, expected_cents, shares, guests_cents };
+  const outcome = await payInApp(tx, billOf(catalog, booking), payment);
   const paidAll = !share && (booking.due_cents > 0 || booking.status === 'held');
   if (outcome.status === 'paid') await paymentChanged(tx, booking, paidAll ? 'app' : undefined);
   return outcome;

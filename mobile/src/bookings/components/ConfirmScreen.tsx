@@ -21,6 +21,7 @@ import {
 } from '@/components/ui';
 import { GuestFields, LineUpFields, ShareLine, namedGuests, useLineUp } from '@/games';
 import { remember, usePreferences } from '@/lib/preferences';
+import { useMayTakePart } from '@/players';
 import { useMe } from '@/session';
 import { offeredTermsText } from '../booking-text';
 import { useBooking } from '../hooks';
@@ -77,8 +78,7 @@ function Confirm({ link, linkedResource, moving }: Props): ReactElement {
   const { resource_id, starts_at, ends_at } = link;
   const me = useMe();
   const pay_method = usePreferences((preferences) => preferences.payMethod);
-  // Someone who has asked to be deleted appears in nobody else's game.
-  const takesPlayers = linkedResource.type === 'court' && !me.deletion_requested;
+  const takesPlayers = useMayTakePart() && linkedResource.type === 'court';
   const lineUp = useLineUp(linkedResource.sport, {
     player_ids: takesPlayers ? link.player_ids.filter((id) => id !== me.id) : [],
     guests: link.guests,

@@ -3,15 +3,14 @@ import {
   type Place,
   extraToSettle,
   formatLength,
+  formatSpan,
   isLengthening,
   minutesIn,
 } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
-import { useNow } from '@/api';
 import { useCalendar, useMoney } from '@/complex';
 import { Notice } from '@/components/ui';
 import { useMe } from '@/session';
-import { fullWhenText } from '../booking-text';
 
 type Props = { moving: Booking; place: Place; priceCents: number };
 
@@ -19,7 +18,7 @@ type Props = { moving: Booking; place: Place; priceCents: number };
 export function MoveNotice({ moving, place, priceCents }: Props): ReactElement {
   const money = useMoney();
   const me = useMe();
-  const when = fullWhenText(useCalendar(), moving, useNow());
+  const when = formatSpan(useCalendar(), moving);
   const [was, willBe] = [minutesIn(moving), minutesIn(place)];
   const extending = isLengthening(moving, place);
 
@@ -31,7 +30,9 @@ export function MoveNotice({ moving, place, priceCents }: Props): ReactElement {
       return ` It takes ${money(extra)} more from your credit, which is only ${money(me.credit_cents)}.`;
     if (extra > 0) return ` ${money(extra)} is taken from your credit of ${money(me.credit_cents)}.`;
     if (back > 0) return ` ${money(back)} returns ${paidAlone ? 'to your credit' : 'to whoever paid last'}.`;
-    return priceCents === moving.price_cents ? '' : ` ${money(-back)} is then to pay.`;
+    return moving.paid_cents > 0 && back < 0
+      ? ` With ${money(moving.paid_cents)} paid, ${money(-back)} will be left to pay.`
+      : '';
   }
 
   return (
@@ -45,7 +46,7 @@ export function MoveNotice({ moving, place, priceCents }: Props): ReactElement {
       )}
       <Notice
         title={extending ? `${formatLength(willBe - was)} longer` : `Instead of ${moving.resource_name}`}
-        message={`${extending ? 'Now booked: ' : ''}${when}, ${money(moving.price_cents)}.${moneyText()}`}
+        message={`You now have ${when}, for ${money(moving.price_cents)}.${moneyText()}`}
       />
     </>
   );

@@ -57,7 +57,7 @@ export function JoinScreen(address: GameAddress): ReactElement {
       ) : (
         game.share_cents > 0 && (
           <Text variant="small" tone="muted" className="text-center">
-            Nothing is taken now. Pay your share in the app or at the desk.
+            Joining takes nothing from your credit.
           </Text>
         )
       )}

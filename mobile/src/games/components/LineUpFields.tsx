@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Chip, ChipRow, ChoiceField, TextField } from '@/components/ui';
 import { PlayerPicker } from '@/players';
 import type { LineUpEditor } from '../useLineUp';
@@ -18,7 +19,7 @@ function OpenSpotFields({ editor: { value, vacancies, change } }: { editor: Line
     label: String(index + 1),
   }));
   return (
-    <>
+    <View className="gap-4 pt-2">
       {counts.length > 1 && (
         <ChoiceField
           label="Players needed"
@@ -29,13 +30,13 @@ function OpenSpotFields({ editor: { value, vacancies, change } }: { editor: Line
       )}
       <TextField
         label="Note for those who might join"
-        placeholder="Intermediate, relaxed"
+        placeholder="Such as your level"
         hint="All members see this game and who is in it, until it is full."
         maxLength={80}
         value={value.open_note}
         onChangeText={(open_note) => change({ open_note })}
       />
-    </>
+    </View>
   );
 }
 

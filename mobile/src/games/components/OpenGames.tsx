@@ -13,7 +13,7 @@ import { View } from 'react-native';
 import { useNow } from '@/api';
 import { useCalendar, useCatalog, useMoney } from '@/complex';
 import { Button, Card, Section, ShortList, Text } from '@/components/ui';
-import { useMe } from '@/session';
+import { useMayTakePart } from '@/players';
 import { useOpenGames } from '../hooks';
 import { dayText, shortNameOf } from '../wording';
 import { Face } from './Seat';
@@ -30,7 +30,7 @@ function OpenGameCard({ game, namesDay }: { game: OpenGame; namesDay: boolean })
   const calendar = useCalendar();
   const money = useMoney();
   const day = dayText(calendar, game, useNow());
-  const title = `${namesDay ? `${day} ` : ''}${calendar.timeOf(game.starts_at)} · ${game.resource_name}`;
+  const title = `${namesDay ? `${day}, ` : ''}${calendar.timeOf(game.starts_at)} · ${game.resource_name}`;
   const share = game.share_cents > 0 ? `${money(game.share_cents)} each` : 'Free';
   const faces = game.players.slice(0, MAX_FACES - 1);
   return (
@@ -76,14 +76,14 @@ type Props = {
 /** Nothing at all while no game needs players. */
 export function OpenGames({ date, sport, busy = [] }: Props): ReactElement | null {
   const catalog = useCatalog();
-  const { suspended, deletion_requested } = useMe();
+  const mayJoin = useMayTakePart();
   const games = (useOpenGames() ?? []).filter(
     (game) =>
       (!date || openingDateOf(catalog, game.starts_at) === date) &&
       (!sport || game.sport === sport) &&
       !busy.some((span) => overlaps(span, game)),
   );
-  if (games.length === 0 || suspended || deletion_requested) return null;
+  if (games.length === 0 || !mayJoin) return null;
   return (
     <Section title="Games that need players">
       <ShortList items={games} first={SHOWN_AT_FIRST}>

@@ -1,4 +1,4 @@
-import { equalShareOf } from '@sports-complex/contract';
+import { equalShareOf, peopleIn } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { useComplex, useMoney } from '@/complex';
 import { Text } from '@/components/ui';
@@ -23,7 +23,7 @@ export function ShareLine({
   if (share === priceCents) return null;
   return (
     <Text variant="small" tone="muted">
-      {money(share)} each. Whoever booked answers for any share left unpaid.
+      {money(share)} each, for {peopleIn(game) + game.open_spots} players
     </Text>
   );
 }

@@ -1,23 +1,24 @@
-import { SPORT_NAMES, type Suggestions, overlaps } from '@sports-complex/contract';
+import { SPORT_NAMES, type Suggestions, formatLength, minutesIn, overlaps } from '@sports-complex/contract';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useNow } from '@/api';
 import { OfferRow, useFreshOffers } from '@/availability';
 import { companyText, openConfirm, openConfirmAgain, useSuggestions } from '@/bookings';
 import { useCalendar, useMoney } from '@/complex';
 import { ListRow, QueryState, Section, Skeleton } from '@/components/ui';
-import { whenText } from '@/games';
+import { dayText } from '@/games';
 import { useMe } from '@/session';
 
 function UsualGame({ game }: { game: NonNullable<Suggestions['usual']> }): ReactElement {
   const company = companyText({ players: game.players, guests: [], open_spots: 0 }, useMe().id);
+  const calendar = useCalendar();
   const price = useMoney()(game.price_cents);
   return (
     <Section title="Play again">
       <ListRow
         variant="outline"
         icon="repeat-outline"
-        title={whenText(useCalendar(), game, useNow())}
-        subtitle={[game.resource_name, price, company].filter(Boolean).join(' · ')}
+        title={`${dayText(calendar, game, useNow())}, ${calendar.timeOf(game.starts_at)}`}
+        subtitle={`${game.resource_name} · ${formatLength(minutesIn(game))} · ${price}${company && `\n${company}`}`}
         onPress={() =>
           openConfirmAgain(
             game,

@@ -73,8 +73,8 @@ export function HomeScreen(): ReactElement {
       </QueryState>
       <OwedCard />
       <ResultsToConfirm />
-      <OpenChallenges />
       <OpenGames busy={upcoming?.filter(({ sport }) => sport !== null)} />
+      <OpenChallenges />
       <LatestEvents />
     </Screen>
   );
