@@ -65,7 +65,7 @@ test('a grid of 40 courts opens at the current hour, draws only a window, and ke
   await club.setClock(`${TODAY}T14:10:00Z`);
   const page = await club.open(await club.player('Ana Lima'), '/courts');
   await expect(button(page, 'Court 10, 14:30, free, $20')).toBeInViewport();
-  await expect(button(page, 'Court 10, 13:00')).not.toBeInViewport();
+  await expect(shown(page, '13:00')).not.toBeInViewport();
   await expect(page.getByRole('tab', { name: 'Sat 13 Closed' })).toBeVisible();
 
   const grid = page.getByRole('group', { name: 'Courts by time' });
@@ -87,9 +87,9 @@ test('a grid of 40 courts opens at the current hour, draws only a window, and ke
   await page.getByRole('tab', { name: 'Home' }).click();
   await expect(page.getByLabel('Courts by time')).toBeHidden();
   await club.setClock(`${TODAY}T17:10:00Z`);
-  await expect(page.getByLabel('Court 10, 17:00, past')).toBeAttached({ timeout: 30_000 });
+  await expect(page.getByLabel('Court 10, 06:00, past, until 17:30')).toBeAttached({ timeout: 30_000 });
   await page.getByRole('tab', { name: 'Courts' }).click();
-  await expect(button(page, 'Court 10, 15:00')).not.toBeInViewport();
+  await expect(shown(page, '15:00')).not.toBeInViewport();
   await expect(button(page, 'Court 10, 17:30, free')).toBeInViewport();
 });
 

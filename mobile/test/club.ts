@@ -1,5 +1,6 @@
 import {
   type Booking,
+  type Complex,
   type CourtGrid,
   type SlotStatus,
   availabilityRoutes,
@@ -17,9 +18,9 @@ export const TIMETABLE = catalogOf(COMPLEX, calendarFromOffsets(COMPLEX.utc_offs
 export const BOOKING: Booking = DESK_BOOKING;
 export const SLOT = { resource_id: PADEL_1.id, starts_at: BOOKING.starts_at, ends_at: BOOKING.ends_at };
 
-export function freeGrid(date: string, revision = 1): CourtGrid {
-  const slots = slotsOn(TIMETABLE, 'court', date);
-  const courts = COMPLEX.courts.map((court) => ({ ...court, statuses: slots.map(() => 'free' as const) }));
+export function freeGrid(date: string, revision = 1, complex: Complex = COMPLEX): CourtGrid {
+  const slots = slotsOn(catalogOf(complex, TIMETABLE.calendar), 'court', date);
+  const courts = complex.courts.map((court) => ({ ...court, statuses: slots.map(() => 'free' as const) }));
   return { date, revision, slots, blocks: [], courts };
 }
 

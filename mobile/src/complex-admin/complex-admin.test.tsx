@@ -1,7 +1,14 @@
 import { complexRoutes } from '@sports-complex/contract';
-import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { COMPLEX, DESK_BOOKING, fakeServer, refusal, renderScreen } from '../../test';
-import { CourtsAdminScreen, HoursScreen, KiosksAdminScreen } from '.';
+import {
+  CourtsAdminScreen,
+  HoursScreen,
+  KiosksAdminScreen,
+  PricesScreen,
+  RulesScreen,
+  ComplexDetailsScreen,
+} from '.';
 
 const STAFF = { me: { role: 'staff' } } as const;
 const court = COMPLEX.courts[0]!;
@@ -30,7 +37,7 @@ it('lists the bookings that a change strands, then sends it again with consent',
   server.on(complexRoutes.updateCourt, ({ query }) =>
     query.cancel_affected
       ? court
-      : refusal(409, 'bookings_affected', 'One booking.', { bookings: [DESK_BOOKING] }),
+      : refusal(409, 'bookings_affected', 'One booking.', { bookings: [DESK_BOOKING], shown: 'one' }),
   );
   await renderScreen(<CourtsAdminScreen />, STAFF);
   await press(/Padel 1/);
@@ -40,7 +47,7 @@ it('lists the bookings that a change strands, then sends it again with consent',
   await screen.findAllByText('Padel 1 saved');
   expect(server.calls(complexRoutes.updateCourt).map(({ query }) => query)).toEqual([
     {},
-    { cancel_affected: 'true' },
+    { cancel_affected: 'true', shown: 'one' },
   ]);
 });
 
@@ -81,4 +88,61 @@ it('removes a court once staff agree', async () => {
   await press('Remove');
   await screen.findAllByText('Padel 1 removed');
   expect(server.calls(complexRoutes.removeCourt)).toMatchObject([{ params: { id: court.id } }]);
+});
+
+it("sends only a court's changed fields, for its whole sport if asked", async () => {
+  const server = fakeServer();
+  server.on(complexRoutes.updateCourt, court);
+  await renderScreen(<CourtsAdminScreen />, STAFF);
+  await press(/Padel 1/);
+  await press('1 h');
+  await press('1 h 30');
+  fireEvent.press(screen.getByRole('radio', { name: '1 h 30' }));
+  fireEvent.press(screen.getByRole('switch', { name: 'Apply to all 2 padel courts' }));
+  await press('Save court');
+  await screen.findAllByText('Padel 1 saved');
+  expect(server.calls(complexRoutes.updateCourt).map(({ body }) => body)).toEqual([
+    { lengths_minutes: [90, 60], apply_to_sport: ['lengths_minutes', 'avoid_gaps'] },
+  ]);
+});
+
+it.each([
+  ['rules', RulesScreen, complexRoutes.setRules, 'Days ahead', '30', { days_ahead: 30 }],
+  ['details', ComplexDetailsScreen, complexRoutes.update, 'Phone', '555 0142', { phone: '555 0142' }],
+])('sends only the changed %s', async (what, Form, route, field, typed, body) => {
+  const server = fakeServer();
+  server.on(route, { ...COMPLEX, ...COMPLEX.rules });
+  await renderScreen(<Form />, STAFF);
+  fireEvent.changeText(screen.getByLabelText(field), typed);
+  await press(`Save ${what}`);
+  await screen.findAllByText(/ saved$/);
+  expect(server.calls(route).map((sent) => sent.body)).toEqual([body]);
+});
+
+it('keeps a price row that a colleague adds while another is being edited', async () => {
+  const server = fakeServer();
+  const peak = {
+    court_ids: [court.id],
+    weekdays: [1],
+    from: '17:00',
+    to: '22:00',
+    price_per_hour_cents: 6000,
+  };
+  const quiet = { ...peak, from: '08:00', to: '10:00', price_per_hour_cents: 2000 };
+  server.on(complexRoutes.read, { ...COMPLEX, prices: [peak] });
+  server.on(complexRoutes.setPrices, { items: [], next_cursor: null });
+  await renderScreen(<PricesScreen />, STAFF);
+  await press(/\$60 an hour/);
+  fireEvent.changeText(screen.getByLabelText('Price per hour'), '65');
+  server.on(complexRoutes.read, { ...COMPLEX, prices: [quiet, peak] });
+  await act(async () => server.push({ type: 'changed', topics: ['complex'] }));
+  await screen.findByLabelText('Mon: $20 from 08:00, $40 from 10:00, $60 from 17:00', {
+    includeHiddenElements: true,
+  });
+  await press('Save price');
+  await screen.findAllByText('Price saved');
+  expect(server.calls(complexRoutes.setPrices)[0]?.body.items).toEqual([
+    quiet,
+    { ...peak, price_per_hour_cents: 6500 },
+  ]);
 });
