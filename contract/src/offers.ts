@@ -119,6 +119,14 @@ export function offersOn(catalog: Catalog, occupied: Occupied, search: OfferSear
     .sort((a, b) => (a.starts_at < b.starts_at ? -1 : Number(a.starts_at > b.starts_at)));
 }
 
+/** Whether a game fits at all: of any length, unless one is asked for. The first court nearly always settles it. */
+export function hasOffer(catalog: Catalog, occupied: Occupied, search: OfferSearch): boolean {
+  const minutes = search.minutes ?? 'first_fit';
+  return resourcesFor(catalog, search).some(
+    ({ id }) => offersOn(catalog, occupied, { ...search, minutes, resource_ids: [id] }).length > 0,
+  );
+}
+
 /** The longer games that a member could make of a booking, shortest first. `occupied` is of its day. */
 export function longerOffers(catalog: Catalog, occupied: Occupied, moving: Moving, now: number): DayOffer[] {
   const court = catalog.resources.get(moving.resource_id);

@@ -8,11 +8,10 @@ import {
   type Place,
   type ResourceType,
   type Sport,
-  type Timetable,
   bookableDates,
-  isTooLateToBook,
-  slotsOn,
   dayStateOf,
+  hasOffer,
+  isTooLateToBook,
 } from '@sports-complex/contract';
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
@@ -24,10 +23,6 @@ import { keepGridsLive } from './live-grids';
 import { sharesSlot } from './slot-state';
 
 keepGridsLive();
-
-export function useTimetable(): Timetable {
-  return useCatalog();
-}
 
 export function useGrid<T extends GridKind>(type: T, date: string): UseQueryResult<GridOf<T>> {
   return useQuery(gridQuery(type, date));
@@ -42,14 +37,14 @@ export function useKioskGrid(date: string): UseQueryResult<KioskGrid> {
 }
 
 export function useBookableDates(): string[] {
-  return bookableDates(useTimetable(), useNow());
+  return bookableDates(useCatalog(), useNow());
 }
 
-/** The day on show. Until one is picked, or once it has passed, it is the first with a slot still to come. */
+/** The day on show. Until one is picked, or once it has passed, it is the first with time left for a game. */
 export function useShownDate(type: ResourceType, linked?: string): [string, (date: string) => void] {
-  const timetable = useTimetable();
+  const catalog = useCatalog();
   const now = useNow();
-  const dates = bookableDates(timetable, now);
+  const dates = bookableDates(catalog, now);
   const [picked, setPicked] = useState(linked);
   const [lastLinked, setLastLinked] = useState(linked);
   if (linked !== lastLinked) {
@@ -58,8 +53,8 @@ export function useShownDate(type: ResourceType, linked?: string): [string, (dat
   }
   const date =
     dates.find((date) => date === picked) ??
-    dates.find((date) => slotsOn(timetable, type, date).some((slot) => !isTooLateToBook(slot, now, false))) ??
-    timetable.calendar.dateOf(now);
+    dates.find((date) => hasOffer(catalog, [], { type, date, now })) ??
+    catalog.calendar.dateOf(now);
   return [date, setPicked];
 }
 

@@ -8,16 +8,8 @@ export { OfferRow } from './components/OfferRow';
 export type { GridScrollerHandle } from './components/scroller-props';
 export { SlotGrid } from './components/SlotGrid';
 export { END_PADDING, TIME_COLUMN_WIDTH } from './grid-window';
-export {
-  useCourtGrid,
-  useFreshOffers,
-  useGrid,
-  useKioskGrid,
-  useNearbyOffers,
-  useShownDate,
-  useTimetable,
-} from './hooks';
-export { type PlaceState, blockReasonAt, freeLengths, placeAt, sharesSlot, stateOfPlace } from './slot-state';
+export { useCourtGrid, useFreshOffers, useGrid, useKioskGrid, useNearbyOffers, useShownDate } from './hooks';
+export { blockReasonAt, placeAt, sharesSlot } from './slot-state';
 export {
   type DayPart,
   type TimeRange,

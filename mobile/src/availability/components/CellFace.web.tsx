@@ -8,7 +8,7 @@ const ALWAYS_FITS = 6;
 function ClippedText(cell: CellFaceProps): ReactElement {
   return (
     // In a tall cell the words stay in view, under the grid's heading.
-    <span className={isTall(cell) ? 'sticky top-16 block w-full' : 'block'}>
+    <span className={isTall(cell) ? 'sticky top-20 block w-full' : 'block'}>
       <span className={linesOf(cell) > 1 ? 'line-clamp-2 break-words' : 'block truncate'}>
         {cell.icon && (
           <span className="mr-1 align-[-2px]">

@@ -11,7 +11,7 @@ import { colors } from '@/theme';
 import { END_PADDING, TIME_COLUMN_WIDTH } from '../grid-window';
 import type { GridScrollerProps } from './scroller-props';
 
-const HEADING_ROOM = 52;
+const HEADING_ROOM = 68;
 const PINNED: CSSProperties = { position: 'sticky', zIndex: 1, background: colors.white };
 const PINNED_COLUMN: CSSProperties = { ...PINNED, left: 0, flex: `0 0 ${TIME_COLUMN_WIDTH}px` };
 const SCROLLER: CSSProperties = {

@@ -18,6 +18,8 @@ import { useOpeningScroll } from '../useOpeningScroll';
 import { type ColumnView, GridColumn } from './GridColumn';
 import { GridScroller } from './GridScroller';
 
+const ROWS_ABOVE_WANTED = 3;
+
 const ColumnHeading = memo(function ColumnHeading({
   name,
   caption,
@@ -68,6 +70,8 @@ type Props = {
   label: string;
   columns: { id: string; name: string; caption?: string }[];
   slots: Slot[];
+  /** An instant to open at, in place of now, if it is on this day. */
+  opensAt?: string;
   /** The characters that a cell must have room for. */
   longestText: number;
   /** Called only for columns in or near view. */
@@ -82,6 +86,7 @@ export function SlotGrid({
   label,
   columns,
   slots,
+  opensAt,
   longestText,
   viewOf,
   onPress,
@@ -93,7 +98,8 @@ export function SlotGrid({
   const viewportWidth = measured ?? screen.width;
   const columnWidth = columnWidthFor(viewportWidth, columns.length, longestText);
   const currentRow = slots.findIndex(({ ends_at }) => Date.parse(ends_at) > now);
-  const openingY = ROW_HEIGHT * Math.max(0, currentRow);
+  const wantedRow = slots.findIndex(({ starts_at }) => starts_at === opensAt);
+  const openingY = ROW_HEIGHT * Math.max(0, currentRow, wantedRow - ROWS_ABOVE_WANTED);
 
   const offset = useRef<Offset>({ x: 0, y: openingY });
   const [first, setFirst] = useState(0);

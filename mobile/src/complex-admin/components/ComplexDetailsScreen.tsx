@@ -29,7 +29,12 @@ export function ComplexDetailsScreen(): ReactElement {
     <Screen
       title="Complex details"
       backTo="/admin"
-      footer={<Button label="Save details" writes loading={saving} onPress={save} />}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button label="Save details" writes loading={saving} onPress={save} />
+        </>
+      }
     >
       <FormText form={form} name="name" label="Name" autoCapitalize="words" />
       <FormText form={form} name="address" label="Address" autoCapitalize="words" />
@@ -50,7 +55,6 @@ export function ComplexDetailsScreen(): ReactElement {
         name="currency"
         hint="Changing it converts no prices. It is fixed once any money has been recorded."
       />
-      <FormError form={form} />
       {prompt}
     </Screen>
   );

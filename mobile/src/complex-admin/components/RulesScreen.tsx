@@ -69,13 +69,18 @@ export function RulesScreen(): ReactElement {
     <Screen
       title="House rules"
       backTo="/admin"
-      footer={<Button label="Save rules" writes loading={saving} onPress={save} />}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button label="Save rules" writes loading={saving} onPress={save} />
+        </>
+      }
     >
       <FormNumber
         form={form}
         name="days_ahead"
         label="Days ahead"
-        hint="Members can book until the end of this day after today."
+        hint="Members can book today and this many days after it."
       />
       <FormNumber
         form={form}
@@ -96,7 +101,6 @@ export function RulesScreen(): ReactElement {
         hint="A new booking can be cancelled for this long, whatever the notice."
       />
       {kiosks.length > 0 && <KioskPeriods form={form} />}
-      <FormError form={form} />
     </Screen>
   );
 }

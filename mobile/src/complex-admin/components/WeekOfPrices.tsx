@@ -21,6 +21,9 @@ import { classes } from '@/lib/classes';
 const A_MONDAY = '2024-01-01';
 const STEADY_CLOCKS = calendarFromOffsets([]);
 
+const CHARACTER_WIDTH = 6.6;
+const BAND_PADDING = 8;
+
 type Look = { fill: string; tone: Tone };
 const OWN_PRICE: Look = { fill: 'bg-primary-tint', tone: 'primary' };
 const CHEAPER: Look = { fill: 'bg-success-tint', tone: 'success' };
@@ -51,13 +54,14 @@ export function WeekOfPrices(): ReactNode {
   const money = useMoney();
   const groups = priceGroupsOf(catalog);
   const [shownId, setShownId] = useState<string>();
+  const [dayWidth, setDayWidth] = useState(0);
   const group = groups.find(({ courts }) => courts.some(({ id }) => id === shownId)) ?? groups[0];
   if (!group) return null;
 
   const [court] = group.courts;
   const week = weekOf(catalog, court);
   const range = widestRange(catalog.hours);
-  const percent = (minutes: number): `${number}%` => `${(minutes / 60 / (range.to - range.from)) * 100}%`;
+  const widthOf = (minutes: number): number => (minutes / 60 / (range.to - range.from)) * dayWidth;
   const rates = [
     ...new Set(week.flatMap(({ bands }) => bands.map((band) => band.price_per_hour_cents))),
   ].sort((a, b) => a - b);
@@ -86,7 +90,10 @@ export function WeekOfPrices(): ReactNode {
             <Text variant="small" weight="semibold" maxFontSizeMultiplier={1.2} className="w-10">
               {name}
             </Text>
-            <View className="h-11 flex-1 justify-center">
+            <View
+              className="h-11 flex-1 justify-center"
+              onLayout={({ nativeEvent }) => setDayWidth(nativeEvent.layout.width)}
+            >
               {bands.length === 0 && (
                 <Text variant="caption" tone="muted">
                   Closed
@@ -94,6 +101,8 @@ export function WeekOfPrices(): ReactNode {
               )}
               {bands.map(({ from, minutes, time, price_per_hour_cents: rate }) => {
                 const { fill, tone } = lookOf(rate);
+                const ifFits = (text: string): string =>
+                  text.length * CHARACTER_WIDTH + BAND_PADDING <= widthOf(minutes) ? text : '';
                 const words = {
                   variant: 'caption',
                   tone,
@@ -104,16 +113,16 @@ export function WeekOfPrices(): ReactNode {
                   <View
                     key={from}
                     className="absolute inset-y-0 pr-0.5"
-                    style={{ left: percent(from - range.from * 60), width: percent(minutes) }}
+                    style={{ left: widthOf(from - range.from * 60), width: widthOf(minutes) }}
                   >
                     <View
                       className={classes('flex-1 justify-center overflow-hidden rounded-lg pl-1.5', fill)}
                     >
                       <Text {...words} weight="bold">
-                        {money(rate)}
+                        {ifFits(money(rate))}
                       </Text>
                       <Text {...words} tabular>
-                        {time}
+                        {ifFits(time)}
                       </Text>
                     </View>
                   </View>

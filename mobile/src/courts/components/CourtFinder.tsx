@@ -48,7 +48,7 @@ export function CourtFinder({ linkedDate, chosen, onChoose, moving, children }: 
     <Screen
       title={moving ? 'Pick a new slot' : 'Courts'}
       tab={!moving}
-      wide={view === 'grid'}
+      wide
       scroll={false}
       backTo="/bookings"
       titleAccessory={!moving && <LiveDot live={live} />}

@@ -82,6 +82,7 @@ export function PlayerGrid({ grid, slots, filters, moving, onWatch }: Props): Re
       label="Courts by time"
       columns={columns}
       slots={slots}
+      opensAt={moving?.starts_at}
       longestText={moving ? 'Same price '.length : money(highPrice(catalog)).length}
       viewOf={(id) => columnView(scene, id)}
       onPress={open}

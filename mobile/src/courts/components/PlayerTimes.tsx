@@ -24,7 +24,11 @@ export function PlayerTimes({ grid, filters, moving, onWatch }: Props): ReactEle
           onPick={mayBook ? (offer) => openConfirm(offer, moving?.id) : undefined}
           onWatch={mayBook && !moving ? onWatch : undefined}
         />
-        {mayBook && !moving && <OpenGames date={grid.date} sport={filters.sport} />}
+        {mayBook && !moving && (
+          <View className="max-w-form">
+            <OpenGames date={grid.date} sport={filters.sport} />
+          </View>
+        )}
       </View>
     </ScrollView>
   );

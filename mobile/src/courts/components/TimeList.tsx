@@ -11,12 +11,14 @@ import { View, useWindowDimensions } from 'react-native';
 import { useNow } from '@/api';
 import { EmptyState, Section, Text } from '@/components/ui';
 import { useCatalog } from '@/complex';
+import { classes } from '@/lib/classes';
 import { type Time, dayTimes } from '../day-times';
 import type { Filters } from '../filters';
 import { priceText } from '../price-text';
 import { type TILE_WIDTHS, TimeTile } from './TimeTile';
 
-const LIST_WIDTH = 600;
+/** From here on, the parts of the day stand side by side. */
+const WIDE_ROOM = 960;
 const PAGE_MARGINS = 32;
 const MIN_TILE_WIDTH = 72;
 const CHARACTER_WIDTH = 8.5;
@@ -31,6 +33,8 @@ type Props = {
   filters: Filters;
   usualCourtIds?: string[];
   moving?: Booking;
+  /** Of the window's width, what other things take. */
+  besideWidth?: number;
   /** Left out for someone who can't book. */
   onPick?: (offer: Time['offer']) => void;
   watches?: Watch[];
@@ -44,6 +48,7 @@ export function TimeList({
   filters,
   usualCourtIds,
   moving,
+  besideWidth = 0,
   onPick,
   watches,
   onWatch,
@@ -63,51 +68,56 @@ export function TimeList({
     0,
     ...sections.flatMap(({ times }) => times.map((time) => priceOf(time).length)),
   );
-  const perRow = tilesPerRow(Math.min(width - PAGE_MARGINS, LIST_WIDTH) / fontScale, longestPrice);
+  const room = (width - besideWidth - PAGE_MARGINS) / fontScale;
+  const isWide = room >= WIDE_ROOM;
+  const perRow = tilesPerRow(isWide ? room / sections.length : room, longestPrice);
 
-  return sections.map(({ part: { name, ...span }, title, times, hasTaken, whyNone }) => {
+  const parts = sections.map(({ part: { name, ...span }, title, times, hasTaken, whyNone }) => {
     const isWatched = watches?.some((watch) => watch.sport === sport && contains(watch, span));
     return (
-      <Section key={name} title={title}>
-        <View className="-m-1 flex-row flex-wrap items-stretch">
-          {times.map((time, index) => {
-            const detail = time.isLast ? `${priceOf(time)} · last` : priceOf(time);
-            const words = [
-              SPORT_NAMES[sport],
-              time.offer.time,
-              priceOf(time),
-              time.label,
-              time.isLast && 'last court',
-            ];
-            return (
+      <View key={name} className={classes(isWide && 'max-w-form flex-1')}>
+        <Section title={title}>
+          <View className="-m-1 flex-row flex-wrap items-stretch">
+            {times.map((time, index) => {
+              const detail = time.isLast ? `${priceOf(time)} · last` : priceOf(time);
+              const words = [
+                SPORT_NAMES[sport],
+                time.offer.time,
+                priceOf(time),
+                time.label,
+                time.isLast && 'last court',
+              ];
+              return (
+                <TimeTile
+                  key={index}
+                  look={time.isDearer ? 'dearer' : 'plain'}
+                  time={time.offer.time}
+                  detail={detail}
+                  label={words.filter(Boolean).join(', ')}
+                  perRow={perRow}
+                  onPress={onPick && (() => onPick(time.offer))}
+                />
+              );
+            })}
+            {onWatch && hasTaken && (
               <TimeTile
-                key={index}
-                look={time.isDearer ? 'dearer' : 'plain'}
-                time={time.offer.time}
-                detail={detail}
-                label={words.filter(Boolean).join(', ')}
+                look={isWatched ? 'watching' : 'watch'}
+                icon={isWatched ? 'notifications' : 'notifications-outline'}
+                detail={isWatched ? 'Watching' : 'Watch'}
+                label={`${isWatched ? 'Watching' : 'Watch'} the ${name.toLowerCase()}`}
                 perRow={perRow}
-                onPress={onPick && (() => onPick(time.offer))}
+                onPress={() => onWatch({ sport, ...span, minutes })}
               />
-            );
-          })}
-          {onWatch && hasTaken && (
-            <TimeTile
-              look={isWatched ? 'watching' : 'watch'}
-              icon={isWatched ? 'notifications' : 'notifications-outline'}
-              detail={isWatched ? 'Watching' : 'Watch'}
-              label={`${isWatched ? 'Watching' : 'Watch'} the ${name.toLowerCase()}`}
-              perRow={perRow}
-              onPress={() => onWatch({ sport, ...span, minutes })}
-            />
-          )}
-          {times.length === 0 && (
-            <Text tone="muted" className="flex-1 self-center px-1">
-              {whyNone}
-            </Text>
-          )}
-        </View>
-      </Section>
+            )}
+            {times.length === 0 && (
+              <Text tone="muted" className="flex-1 self-center px-1">
+                {whyNone}
+              </Text>
+            )}
+          </View>
+        </Section>
+      </View>
     );
   });
+  return <View className={isWide ? 'flex-row gap-8' : 'gap-5'}>{parts}</View>;
 }

@@ -13,6 +13,8 @@ import { usePublicComplex, usePublicGrid } from '../hooks';
 import { Contact } from './Contact';
 import { Hours, Prices } from './Particulars';
 
+const SIDE_WIDTH = 360;
+
 function WaysIn(): ReactElement {
   return (
     <View className="flex-row gap-2">
@@ -54,7 +56,7 @@ function Visit(): ReactElement {
       footer={!isWide && <WaysIn />}
       onRefresh={query.refetch}
     >
-      <View className={classes('gap-5', isWide && 'w-full max-w-[1080px] flex-row gap-12 self-center')}>
+      <View className={classes('gap-5', isWide && 'flex-row gap-10')}>
         <View className={classes('-m-5', isWide && 'flex-1')}>
           {!isWide && <Contact className="px-5 pt-2" />}
           <CourtFilters filters={filters} options={options} onChange={choose} />
@@ -66,6 +68,7 @@ function Visit(): ReactElement {
                     <TimeList
                       grid={grid}
                       filters={filters}
+                      besideWidth={isWide ? SIDE_WIDTH : 0}
                       onPick={({ resource_id, starts_at, ends_at }) =>
                         signUpThenOpen(`/book?${new URLSearchParams({ resource_id, starts_at, ends_at })}`)
                       }
@@ -76,7 +79,7 @@ function Visit(): ReactElement {
             )}
           </QueryState>
         </View>
-        <View className={classes('gap-5', isWide && 'w-[360px]')}>
+        <View className="gap-5" style={isWide && { width: SIDE_WIDTH }}>
           {isWide && <Contact />}
           <Prices />
           <Hours />
