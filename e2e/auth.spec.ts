@@ -63,7 +63,7 @@ test('a member signs in by code from a link, sets a password, changes their sett
 }) => {
   const ana = await club.player('Ana Lima', { creditCents: 4050 });
   const page = await club.open(null, '/credit');
-  await button(page, 'No password? Use a one-time code').click();
+  await button(page, 'No password? Use a code').click();
   await fill(page, { 'E-mail': ana.email });
   await button(page, 'Continue').click();
   await fill(page, { Code: '000000' });

@@ -123,5 +123,3 @@ export const memberRoutes = defineRoutes({
     reply: signInCode,
   },
 });
-
-export const creditChange = z.object({ amount_cents: z.int() });

@@ -70,7 +70,7 @@ describe('Challenge Compose', () => {
 
   it('opens on the day and time of its address', async () => {
     await compose({ sport: 'padel', startsAt: '2027-03-12T11:00:00.000Z' });
-    expect(await screen.findByText(/^Fri 12 Mar, 11:00–12:00 · you pay \$40/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Fri 12 Mar, 11:00–12:00\sYou pay \$40/)).toBeOnTheScreen();
   });
 
   it('drops a slot that someone takes meanwhile', async () => {

@@ -102,5 +102,3 @@ export function useImportMembers(): UseMutationResult<ImportReport, Error, FileT
 export function useExportMembers(): UseMutationResult<void, Error, string> {
   return useWrite(saveMemberList);
 }
-
-export declare function useChangeCredit(id: string): UseMutationResult<Member, Error, number>;

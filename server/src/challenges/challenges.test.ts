@@ -187,6 +187,7 @@ describe('a challenge ends', () => {
     await server.setClock(Date.parse(START) + 72 * HOUR);
     expect(await statusOf(challenge)).toBe('expired');
     expect((await latestNotice(ana)).text).toContain('expired unanswered');
+    expect((await latestNotice(bia)).text).toContain('has expired');
   });
 
   it('when its slot starts, whether or not the sweep has run', async () => {

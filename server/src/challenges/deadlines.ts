@@ -18,13 +18,14 @@ export const challengesExpire: Deadline = {
     for (const challenge of expired) challengeChanged(tx, challenge);
     await notify(
       tx,
-      expired.map((challenge) =>
+      expired.flatMap((challenge) => [
         noticeOf(
           challenge,
           'from_id',
           `Your challenge expired unanswered: ${describe(calendar, challenge)}.`,
         ),
-      ),
+        noticeOf(challenge, 'to_id', `A challenge to you has expired: ${describe(calendar, challenge)}.`),
+      ]),
     );
   },
 };

@@ -80,6 +80,8 @@ export async function updateMember(
     news.map((text) => accountNotice(userId, text)),
   );
   if (role !== before.role || suspended !== before.suspended) tx.recheckAccess(userId);
-  profileChanged(tx, userId);
+  if (name !== before.name || suspended !== before.suspended) profileChanged(tx, userId);
+  tx.outdate({ user_id: userId }, 'me');
+  tx.outdate('staff', 'members', 'friends', 'desk');
   return readMember(tx.db, userId);
 }

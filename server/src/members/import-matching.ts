@@ -9,7 +9,7 @@ type Person = Pick<ImportRow, 'name' | 'email' | 'phone'> & { line?: number };
 
 const digitsOf = ({ phone }: Person): string => phone?.replace(/\D/g, '') ?? '';
 const nameAndPhoneOf = (person: Person): string =>
-  `${searchKey(person.name).replace(/\p{P}/gu, '')} ${digitsOf(person)}`;
+  `${searchKey(person.name).replaceAll('’', "'")} ${digitsOf(person)}`;
 
 /** Stays with the member whom a row added, so that the row is still known after staff correct or merge them. */
 export function fingerprintOf(person: Person): string {
@@ -36,6 +36,12 @@ export class Register {
   }
 }
 
+/** Keyboards and spreadsheets differ in the apostrophe that they type. */
+function spellingsOf({ name }: Person): string[] {
+  const key = searchKey(name);
+  return [...new Set(["'", '’'].map((apostrophe) => key.replace(/['’]/g, apostrophe)))];
+}
+
 /** The members whom any of these rows could be. */
 async function loadCandidates(db: Db, rows: ImportRow[]): Promise<(row: ImportRow) => Person | undefined> {
   const anyOf = (values: (string | null)[]) => sql<string>`any(${values}::text[])`;
@@ -46,7 +52,7 @@ async function loadCandidates(db: Db, rows: ImportRow[]): Promise<(row: ImportRo
         eb('email', '=', anyOf(rows.map(({ email }) => email))).or(
           'search_name',
           '=',
-          anyOf(rows.map(({ name }) => searchKey(name))),
+          anyOf(rows.flatMap(spellingsOf)),
         ),
       )
       .execute(),

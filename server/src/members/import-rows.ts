@@ -3,7 +3,7 @@ import { searchKey } from '../db/search-key';
 import type { FileRow, MemberFile } from './import-file';
 
 /** What people and programs write in place of leaving a cell empty. */
-const NO_VALUE = /^(\p{Pd}+|#?n\/?a|none|null|nan|\?)$/iu;
+const NO_VALUE = /^(\p{Pd}+|n\/?a|none|null|\?)$/iu;
 /** A row that sums the others up, whose "credit" is everyone's. */
 const TOTALS = /^((grand |sub-? ?)?totals?|sum|summe|gesamt|totale)\b/i;
 
@@ -47,12 +47,19 @@ export function readRow(
       'It has more cells than there are headings. Put any name or amount with a comma in quotes.',
     );
   if (!/\p{L}/u.test(typed.name)) return refuse('It has no name.');
+  if (/\p{Cc}/u.test(typed.name)) return refuse('The name has hidden characters. Type it again.');
   if (TOTALS.test(typed.name) && !typed.email && !typed.phone) return refuse('It is a total, not a member.');
   if (/^\d[.,]\d+E\+\d+$/i.test(typed.phone ?? ''))
     return refuse(`The spreadsheet turned the phone into ${typed.phone}. Format that column as text.`);
 
   const member = newMember.safeParse(typed);
-  if (!member.success) return refuse(`${member.error.issues[0]?.message}.`);
+  if (!member.success) {
+    const [issue] = member.error.issues;
+    const field = issue?.path[0] as keyof typeof typed;
+    return refuse(
+      field === 'name' ? `${issue?.message}.` : `"${typed[field]}" can't be used. ${issue?.message}.`,
+    );
+  }
   const amount = cents.safeParse(credit === null ? 0 : parseMoney(credit, currency));
   if (!amount.success) return refuse(`The credit is "${credit}". ${amount.error.issues[0]?.message}.`);
   return { line, ...typed, ...member.data, credit_cents: amount.data, outcome: 'added' };

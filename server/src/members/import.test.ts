@@ -101,6 +101,7 @@ describe('matching people', () => {
 
   it('goes by e-mail, or else by name and phone together, and changes no member', async () => {
     await run(CLEAN);
+    await staff.post('/admin/users', { name: 'Sean O’Neill' });
     const outcomes = {
       'J. Lima,JOAO@example.com,555 0999': 'exists',
       'joao  lima,,+1 (555) 0100': 'exists',
@@ -109,6 +110,7 @@ describe('matching people', () => {
       'Ana Lima,,+1 555 0100': 'added',
       'Eva Paz,eva@example.com,': 'added',
       'Eva Paz,paz@example.com,': 'added',
+      "Sean O'Neill,,": 'exists',
       'Eva,eva@example.com,': 'exists',
     };
     const file = ['Name,Email,Phone', ...Object.keys(outcomes)].join('\n');

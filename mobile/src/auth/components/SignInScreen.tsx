@@ -65,6 +65,12 @@ function PasswordForm({ onChangeServer }: { onChangeServer: () => void }): React
       below={
         <View className="gap-3">
           <Button label="Create an account" variant="outline" onPress={() => router.push('/sign-up')} />
+          <Button
+            label="See free courts and prices"
+            variant="ghost"
+            size="small"
+            onPress={() => router.dismissTo('/visit')}
+          />
           <SampleSignIns onPick={signInAs} />
           {canChooseServer && (
             <Button label="Change server" variant="ghost" size="small" onPress={onChangeServer} />
@@ -83,7 +89,7 @@ function PasswordForm({ onChangeServer }: { onChangeServer: () => void }): React
       <FormError form={form} />
       <Button writes label="Sign in" variant="gold" loading={useIsSubmitting(form)} onPress={submit} />
       <Button
-        label="No password? Use a one-time code"
+        label="No password? Use a code"
         variant="ghost"
         size="small"
         className="-my-2"

@@ -54,7 +54,7 @@ function Terms({ game, games }: { game: DayOffer; games: DayOffer[] }): ReactEle
         </Text>
       )}
       <Text variant="small" tone="muted" className="text-center">
-        {highestPrice(games) > 0 ? `${when} · you pay ${price} at the desk if accepted` : when}
+        {highestPrice(games) > 0 ? `${when}\nYou pay ${price} at the desk if accepted` : when}
       </Text>
     </>
   );

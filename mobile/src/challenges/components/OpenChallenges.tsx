@@ -4,6 +4,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useNow } from '@/api';
 import { useCalendar } from '@/complex';
 import { Badge, EmptyState, ListRow, LoadMore, QueryState, Section, SkeletonList } from '@/components/ui';
+import { useMayTakePart } from '@/players';
 import { useMe } from '@/session';
 import { useOpenChallenges } from '../hooks';
 
@@ -31,8 +32,9 @@ function ChallengeRow({ challenge }: { challenge: Challenge }): ReactElement {
   );
 }
 
-export function OpenChallenges(): ReactElement {
+export function OpenChallenges(): ReactElement | null {
   const challenges = useOpenChallenges();
+  if (!useMayTakePart() && !challenges.data?.length) return null;
   return (
     <Section title="Open challenges">
       <QueryState query={challenges} skeleton={<SkeletonList rows={1} />}>

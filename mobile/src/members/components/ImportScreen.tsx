@@ -49,7 +49,7 @@ export function ImportScreen(): ReactElement {
         />
         <TextField
           label="Or paste rows from a spreadsheet"
-          placeholder={'Name, E-mail, Phone, Credit\nAna Lima, ana@example.com, 555 0100, 40'}
+          placeholder={'Name, Phone, Credit\nAna Lima, 555 0100, 40'}
           multiline
           autoCapitalize="none"
           autoCorrect={false}

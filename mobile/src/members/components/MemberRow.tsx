@@ -3,9 +3,10 @@ import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar, Badge, ListRow } from '@/components/ui';
 
-export function MemberBadges({ member }: { member: Member }): ReactElement {
+export function MemberBadges({ member, note }: { member: Member; note?: string }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-1.5">
+      {note && <Badge label={note} />}
       {member.role === 'staff' && <Badge label="Staff" tone="primary" />}
       {member.suspended && <Badge label="Suspended" tone="danger" />}
       {member.deletion_requested && <Badge label="Asked for deletion" tone="gold" />}
@@ -24,16 +25,16 @@ type Props = { member: Member; note?: string } & Pick<
 
 export function MemberRow({ member, note, ...row }: Props): ReactElement {
   const { name, email, phone, number, photo_url } = member;
-  const contact = [phone, email].filter(Boolean).join(' · ') || `Member no. ${number}`;
   return (
     <ListRow
       dense
       title={name}
-      subtitle={note ? `${contact}\n${note}` : contact}
+      subtitle={[phone, email].filter(Boolean).join(' · ') || `Member no. ${number}`}
+      subtitleLines={1}
       leading={<Avatar name={name} url={photo_url} />}
       {...row}
     >
-      {hasBadges(member) && <MemberBadges member={member} />}
+      {(note !== undefined || hasBadges(member)) && <MemberBadges member={member} note={note} />}
     </ListRow>
   );
 }

@@ -115,7 +115,7 @@ export function MembersScreen({ filter: linkedFilter = 'all' }: { filter?: Membe
           value={search}
           onChangeText={setSearch}
         />
-        <ChipRow>
+        <ChipRow wrap>
           {FILTERS.map(({ value, label }) => (
             <Chip key={value} label={label} selected={value === filter} onPress={() => setFilter(value)} />
           ))}
