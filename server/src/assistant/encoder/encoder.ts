@@ -2,33 +2,19 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setFlagsFromString } from 'node:v8';
 import type { ENCODER_FILES } from './files';
-
-/** Of length 1, so that `similarity` is a cosine. */
-export type Vector = Float32Array;
+import { DIMENSIONS, type Vector, blend } from './vectors';
 
 /** What a text means as a whole, and what each of its words means there. */
 export type Meaning = { vector: Vector; words: { word: string; vector: Vector }[] };
 
 export type Encoder = { read(text: string): Promise<Meaning> };
 
-export const DIMENSIONS = 384;
-
 /** Time grows with length, and a question is over long before this. */
 const MAX_TOKENS = 64;
 
-export function similarity(a: Vector, b: Vector): number {
-  let sum = 0;
-  for (let index = 0; index < DIMENSIONS; index++) sum += a[index]! * b[index]!;
-  return sum;
-}
-
 function pool(states: Float32Array, fromToken: number, toToken: number): Vector {
-  const sum = new Float32Array(DIMENSIONS);
-  for (let index = fromToken * DIMENSIONS; index < toToken * DIMENSIONS; index++) {
-    sum[index % DIMENSIONS]! += states[index]!;
-  }
-  const length = Math.sqrt(similarity(sum, sum));
-  return sum.map((value) => value / length);
+  const stateOf = (token: number): Vector => states.subarray(token * DIMENSIONS, (token + 1) * DIMENSIONS);
+  return blend(Array.from({ length: toToken - fromToken }, (_, index) => stateOf(fromToken + index)));
 }
 
 /** A word is a token and the `##` pieces after it. The first and last tokens are markers. */

@@ -1,2 +1,3 @@
-export { DIMENSIONS, type Encoder, type Meaning, type Vector, loadEncoder, similarity } from './encoder';
+export { type Encoder, type Meaning, loadEncoder } from './encoder';
 export { obtainEncoder } from './files';
+export { DIMENSIONS, type Vector, blend, similarity, weightedSum } from './vectors';

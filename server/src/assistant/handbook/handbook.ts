@@ -1,54 +1,44 @@
-import { tellingWords } from '@sports-complex/contract';
-import { LRUCache } from 'lru-cache';
-import { type Encoder, type Meaning, similarity } from '../encoder';
+import type { Encoder } from '../encoder';
+import { Examiner, chancesOf } from './evidence';
+import fitted from './fitted.json' with { type: 'json' };
 import type { Passage } from './passage';
-import { indexWords } from './words';
+import { openPhrasebook } from './phrasebook';
 
 /** `ids` holds the passage that answers, or the two that are close, or none. */
 export type Finding = { verdict: 'sure' | 'close' | 'none'; ids: string[]; confidence: number };
 
-const SURE = 0.45;
-const CLOSE = 0.15;
+const SURE = 0.4;
+/** A runner-up with more than this share of the best one's chance makes it a close call. */
+const RIVAL = 0.5;
+const WORTH_ASKING = 0.35;
 
-const wholeOf = ({ topic, question, text }: Passage): string =>
-  [topic, question, text].filter(Boolean).join('. ');
+export function findingOf(passages: readonly Passage[], chances: number[]): Finding {
+  const ranked = passages
+    .map(({ id }, index) => ({ id, chance: chances[index]! }))
+    .sort((a, b) => b.chance - a.chance);
+  const [confidence = 0, runnerUp = 0] = ranked.map(({ chance }) => chance);
+  const best = (count: number): string[] => ranked.slice(0, count).map(({ id }) => id);
+  if (confidence >= SURE && runnerUp < confidence * RIVAL)
+    return { verdict: 'sure', ids: best(1), confidence };
+  const isClose = ranked.length > 1 && confidence + runnerUp >= WORTH_ASKING && runnerUp >= confidence / 5;
+  return isClose ? { verdict: 'close', ids: best(2), confidence } : { verdict: 'none', ids: [], confidence };
+}
 
-/** Finds what answers a question, by its words and, given an encoder, by its meaning. */
+/** Finds what answers a question. `npm run fit:handbook` makes its phrasebook and weights. */
 export class Handbook {
-  readonly #meanings: LRUCache<string, Meaning>;
-  readonly #indexes = new LRUCache<string, ReturnType<typeof indexWords>>({
-    max: 50,
-    memoMethod: (passages) => indexWords(JSON.parse(passages)),
-  });
+  readonly #examiner: Examiner;
 
   constructor(readonly encoder: Encoder | null) {
-    this.#meanings = new LRUCache({ max: 2000, fetchMethod: (text) => encoder?.read(text) });
+    this.#examiner = new Examiner(encoder, openPhrasebook(fitted.phrasebook));
   }
 
   /** Reads passages ahead, so that no question waits for that. */
   async prepare(passages: readonly Passage[]): Promise<void> {
-    for (const passage of passages) await this.#meanings.fetch(wholeOf(passage));
+    for (const passage of passages) await this.#examiner.read(passage);
   }
 
   async find(question: string, passages: readonly Passage[]): Promise<Finding> {
-    const matches = this.#indexes.memo(JSON.stringify(passages))(question);
-    const length = Math.log(tellingWords(question).length || 1);
-    const asked = await this.#meanings.fetch(question);
-    const odds: number[] = [];
-    for (const [index, { found, inHeading, ofTopic }] of matches.entries()) {
-      const written = await this.#meanings.fetch(wholeOf(passages[index]!));
-      const byWords = 6 * found + 2.2 * inHeading + 1.2 * ofTopic - 6.3;
-      const score = asked && written ? 19 * similarity(asked.vector, written.vector) - 9.7 : byWords;
-      odds.push(Math.exp(score + 3.2 * Math.min(length, 1.4)));
-    }
-    const total = odds.reduce((sum, value) => sum + value, 1);
-    const [first, second] = passages
-      .map(({ id }, index) => ({ id, chance: odds[index]! / total }))
-      .sort((a, b) => b.chance - a.chance);
-    const confidence = first?.chance ?? 0;
-    if (first && confidence >= SURE) return { verdict: 'sure', ids: [first.id], confidence };
-    if (first && second && second.chance >= CLOSE)
-      return { verdict: 'close', ids: [first.id, second.id], confidence };
-    return { verdict: 'none', ids: [], confidence };
+    const evidence = await this.#examiner.examine(question, passages);
+    return findingOf(passages, chancesOf(evidence, this.encoder ? fitted.byMeaning : fitted.byWords));
   }
 }
