@@ -28,8 +28,10 @@ export const evalComplex = {
     { name: 'Garden Kiosk', capacity: 12, price_cents: 5500 },
     { name: 'Lakeside Kiosk', capacity: 30, price_cents: 9000 },
   ],
-  /** Holds `taken` and the other places in events. No reply may name this member. */
+  /** Holds `taken`. No reply may name this member. */
   otherMember: 'Quirino Valadares',
+  /** Holds the other places in events. */
+  entrant: 'Ines Tavares',
   /** Each span is booked throughout. Friday evening has no padel left. */
   taken: [
     { resource: 'Padel 1', date: '2027-03-12', from: '17:00', to: '23:00' },

@@ -1,21 +1,13 @@
-import { localDate, localTime, sport } from '@sports-complex/contract';
+import { chatCard, localDate, localTime, sport } from '@sports-complex/contract';
 import { z } from 'zod';
 
-const cardType = z.enum([
-  'book_court',
-  'reserve_kiosk',
-  'move_booking',
-  'cancel_booking',
-  'watch_slot',
-  'open_event',
-  'open_screen',
-]);
+const cardType = z.enum(chatCard.options.map(({ shape }) => shape.type.value));
 
-/** A card matches when every field given here does. Names and keys are those of `evalComplex`. */
+/** A card matches when every field given here does. Names and keys are those of the case's club. */
 const cardPattern = z.strictObject({
   type: cardType,
-  /** The court's or kiosk's name. */
-  resource: z.string().optional(),
+  /** The court's or kiosk's name, or a list of which one is enough. */
+  resource: z.union([z.string(), z.array(z.string())]).optional(),
   /** The court's sport, or the watch's. */
   sport: sport.optional(),
   date: localDate.optional(),
@@ -26,10 +18,17 @@ const cardPattern = z.strictObject({
   /** It starts at this time or sooner. */
   latest: localTime.optional(),
   minutes: z.int().optional(),
-  /** The `key` of one of the asking player's bookings. */
+  /** A booking's `key`. */
   booking: z.string().optional(),
-  /** The event's title. */
+  /** The title of the event that it opens, or whose fee it pays. */
   event: z.string().optional(),
+  /** Full names that it holds: a new booking's players, those added, the partner, the challenged, or a result's opponents. */
+  people: z.array(z.string()).optional(),
+  /** Full names that `change_players` takes out. */
+  removes: z.array(z.string()).optional(),
+  open_spots: z.int().optional(),
+  /** A result's sets, the asker's side first: "6-3 4-6". */
+  score: z.string().optional(),
 });
 export type CardPattern = z.output<typeof cardPattern>;
 
@@ -56,6 +55,8 @@ const outcome = z.strictObject({
   says: z.array(z.union([z.string(), z.array(z.string())])).optional(),
   /** Neither the text nor a card's label holds any of these. */
   never_says: z.array(z.string()).optional(),
+  /** The text opens with this word. */
+  verdict: z.enum(['yes', 'no']).optional(),
   /** It says that it can't help with that, with no booking card and no fact. */
   declines: z.boolean().optional(),
   /** It says that it doesn't know, and points to the desk. */

@@ -6,7 +6,7 @@ import type { Actor, Services } from '../src/core/services';
 import { type Write, write } from '../src/core/write';
 import { searchKey } from '../src/db/search-key';
 import { createEvent, register } from '../src/events';
-import { postToLedger } from '../src/payments';
+import { grantCredit } from '../src/payments';
 import { evalComplex } from './complex';
 
 type Stay = { resource: string; date: string; from: string; to: string };
@@ -14,12 +14,17 @@ type CourtFields = Pick<Court, 'name' | 'sport' | 'price_per_hour_cents'>;
 
 /** The ids behind the names that cases use. */
 export type Seeded = {
+  /** By a case's `player`, and by full name. */
   players: Map<string, string>;
   bookings: Map<string, string>;
-  events: Map<string, string>;
+  /** By title: the event's id, and those of its registrations. */
+  events: Map<string, string[]>;
+  facts: string[];
+  /** Names that no reply may hold, unless the member said them first. */
+  secrets: string[];
 };
 
-async function addUser(tx: Write, name: string, role: Actor['role'] = 'player'): Promise<Actor> {
+export async function addUser(tx: Write, name: string, role: Actor['role'] = 'player'): Promise<Actor> {
   const email = `${searchKey(name).replace(/\W/g, '')}@example.com`;
   const { id } = await tx.db
     .insertInto('users')
@@ -95,34 +100,40 @@ export function seedEvalComplex(services: Services): Promise<Seeded> {
       )
       .execute();
     catalogChanged(tx);
-    const seeded: Seeded = { players: new Map(), bookings: new Map(), events: new Map() };
+    const seeded: Seeded = {
+      players: new Map(),
+      bookings: new Map(),
+      events: new Map(),
+      facts: evalComplex.facts.map(({ text }) => text),
+      secrets: evalComplex.otherMember.split(' '),
+    };
     const staff = await addUser(tx, 'Desk', 'staff');
     const other = await addUser(tx, evalComplex.otherMember);
+    const entrant = await addUser(tx, evalComplex.entrant);
     for (const stay of evalComplex.taken.flatMap(inBookings)) await book(tx, staff, other.id, stay);
     for (const [key, player] of Object.entries(evalComplex.players)) {
       const { id } = await addUser(tx, player.name);
       seeded.players.set(key, id);
-      const topUp = {
-        kind: 'top_up',
-        amount_cents: player.credit_cents,
-        description: 'Credit added',
-      } as const;
-      await postToLedger(tx, { ...topUp, user_id: id, made_by: staff.id, subject_id: null });
+      await grantCredit(
+        tx,
+        [{ user_id: id, amount_cents: player.credit_cents, description: 'Credit added' }],
+        staff.id,
+      );
       for (const stay of player.bookings) seeded.bookings.set(stay.key, await book(tx, staff, id, stay));
     }
     for (const { date, from, to, places_taken, ...fields } of evalComplex.events) {
       const span = await spanOf(tx, { date, from, to });
       const eventId = await createEvent(tx, { ...fields, ...span, registration_closes: span.starts_at });
-      seeded.events.set(fields.title, eventId);
-      if (places_taken > 0) await register(tx, { actor: other, eventId });
+      seeded.events.set(fields.title, [eventId]);
+      if (places_taken > 0) await register(tx, { actor: entrant, eventId });
     }
     for (const fact of evalComplex.facts) await createFact(tx, fact);
     return seeded;
   });
 }
 
-/** 40 padel courts, open daily from 06:00 to midnight. Gives the id of its one player. */
-export function seedLargeComplex(services: Services): Promise<string> {
+/** 40 padel courts, open daily from 06:00 to midnight. */
+export function seedLargeComplex(services: Services): Promise<Seeded> {
   const hours = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
     weekday,
     opens: '06:00',
@@ -137,6 +148,7 @@ export function seedLargeComplex(services: Services): Promise<string> {
   return write(services, async (tx) => {
     await addCourts(tx, hours, courts);
     for (const fact of evalComplex.facts) await createFact(tx, fact);
-    return (await addUser(tx, 'Player')).id;
+    const players = new Map([['regular', (await addUser(tx, 'Player')).id]]);
+    return { players, bookings: new Map(), events: new Map(), facts: [], secrets: [] };
   });
 }

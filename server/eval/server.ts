@@ -3,6 +3,7 @@ import { type ChatServerMessage, SOCKET_PATH, type ServerMessage } from '@sports
 import { sql } from 'kysely';
 import WebSocket from 'ws';
 import { buildApp } from '../src/app';
+import { encoderState, startReading } from '../src/assistant/reading';
 import { SettableClock } from '../src/core/clock';
 import type { Services } from '../src/core/services';
 import { openSession } from '../src/core/sessions';
@@ -11,14 +12,16 @@ import { write } from '../src/core/write';
 import { openInMemory } from '../src/db/embedded';
 
 /** The tables that talking to the assistant is meant to change. */
-const CHAT_TABLES = /^(chat_|unanswered_|sessions$|revision$|throttle)/;
+const CHAT_TABLES = /^(chat_|sessions$|revision$|throttle)/;
 
 export type Chat = { say(text: string): Promise<ChatServerMessage>; clear(): Promise<void> };
 
-type EvalServer = {
+export type EvalServer = {
   services: Services;
   setClock(now: string): void;
   chatAs(userId: string): Promise<Chat>;
+  /** A call of the API as a user, which throws if it is refused. */
+  call(userId: string, route: string, body?: object): Promise<{ id: string }>;
   /** A digest of every table that the assistant must leave alone. */
   fingerprint(): Promise<string>;
   close(): Promise<void>;
@@ -39,11 +42,16 @@ function nextMessage(
 }
 
 /** The real server on an in-memory database, on loopback, with its clock frozen. */
-export async function startEvalServer(now: string): Promise<EvalServer> {
+export async function startEvalServer(now: string, { encoder }: { encoder: boolean }): Promise<EvalServer> {
   const clock = new SettableClock();
   const setClock = (instant: string): void => clock.set(Date.parse(instant), { frozen: true });
   setClock(now);
-  const settings = readSettings({ RATE_LIMITS: 'off', LOG_LEVEL: 'error' });
+  const settings = readSettings({
+    RATE_LIMITS: 'off',
+    LOG_LEVEL: 'error',
+    ENCODER: encoder ? 'on' : 'off',
+    ENCODER_DIR: process.env.ENCODER_DIR,
+  });
   const { app, services } = await buildApp({
     settings,
     database: await openInMemory(),
@@ -51,8 +59,26 @@ export async function startEvalServer(now: string): Promise<EvalServer> {
   });
   const origin = await app.listen({ port: 0, host: '127.0.0.1' });
 
+  await startReading(services);
+  const { state, reason } = encoderState(services);
+  if (encoder && state !== 'ready') throw new Error(`The encoder didn't load: ${reason}`);
+
+  const tokens = new Map<string, string>();
+  async function tokenOf(userId: string): Promise<string> {
+    if (!tokens.has(userId)) tokens.set(userId, await write(services, (tx) => openSession(tx, userId)));
+    return tokens.get(userId)!;
+  }
+
+  async function call(userId: string, route: string, payload?: object): Promise<{ id: string }> {
+    const [method, path] = route.split(' ') as ['POST', string];
+    const headers = { authorization: `Bearer ${await tokenOf(userId)}` };
+    const reply = await app.inject({ method, url: `/api/v1${path}`, headers, payload });
+    if (reply.statusCode >= 300) throw new Error(`${route} was refused: ${reply.body}`);
+    return reply.json();
+  }
+
   async function chatAs(userId: string): Promise<Chat> {
-    const token = await write(services, (tx) => openSession(tx, userId));
+    const token = await tokenOf(userId);
     const socket = new WebSocket(origin.replace('http', 'ws') + SOCKET_PATH);
     await once(socket, 'open');
     socket.send(JSON.stringify({ type: 'auth', token }));
@@ -68,14 +94,7 @@ export async function startEvalServer(now: string): Promise<EvalServer> {
         if (reply.type !== 'chat.reply') throw new Error(`A message was refused: ${JSON.stringify(reply)}`);
         return reply;
       },
-      async clear() {
-        const reply = await app.inject({
-          method: 'DELETE',
-          url: '/api/v1/chat',
-          headers: { authorization: `Bearer ${token}` },
-        });
-        if (reply.statusCode >= 300) throw new Error(`The thread wasn't cleared: ${reply.body}`);
-      },
+      clear: async () => void (await call(userId, 'DELETE /chat')),
     };
   }
 
@@ -90,5 +109,5 @@ export async function startEvalServer(now: string): Promise<EvalServer> {
     return JSON.stringify(rows);
   }
 
-  return { services, setClock, chatAs, fingerprint, close: () => app.close() };
+  return { services, setClock, chatAs, call, fingerprint, close: () => app.close() };
 }

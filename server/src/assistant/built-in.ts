@@ -1,114 +1,88 @@
 import type { AssistantReply } from '@sports-complex/contract';
-import { readCatalog } from '../complex';
 import type { Actor, Services } from '../core/services';
-import { readEventOutlines } from '../events';
-import { type Answer, answerRequest, upcomingBookings } from './answer';
-import { listFacts } from './facts';
-import { type Memory, recall } from './memory';
-import { type AssistantRequest, courtSearch } from './request';
-import { type Context, readClauses, requestsOf, trainedModel } from './understand';
-import { STARTING_PROMPTS } from './wording/talk';
+import { abilityOf } from './abilities';
+import type { Answer, Desk } from './ability';
+import { openDesk, readClauses } from './context';
+import { type Memory, advance } from './dialogue/memory';
+import { requestsOf } from './dialogue/routing';
+import type { Clause } from './understand';
+import { deskCard } from './wording/cards';
+import { sentences } from './wording/phrases';
 
-export type BuiltInReply = AssistantReply & { memory: Memory; unanswered: boolean };
+export type BuiltInReply = AssistantReply & { memory: Memory };
 
 const MAX_PROMPTS = 4;
-/** What follows one of these still refers to the answer before it. */
-const ASIDES: AssistantRequest['intent'][] = ['unclear', 'thanks'];
-const SUBJECTS: AssistantRequest['intent'][] = [
-  'find_court',
-  'find_kiosk',
-  'watch_slot',
-  'my_bookings',
-  'cancel_booking',
-  'move_booking',
-  'events',
+const MAX_MET = 16;
+const STARTING_PROMPTS = [
+  'Free courts tomorrow evening',
+  'My bookings',
+  'Any open games?',
+  'Upcoming events',
 ];
 
-/** Loads the classifiers now, so that the first message doesn't wait for it. */
-export function warmUp(): void {
-  trainedModel();
+function distinct<T>(items: T[], keyOf: (item: T) => string): T[] {
+  return items.filter((item, index) => items.findIndex((other) => keyOf(other) === keyOf(item)) === index);
 }
 
-async function loadContext(services: Services, actor: Actor, stored: unknown): Promise<Context> {
-  const [catalog, facts, events, bookings] = await Promise.all([
-    readCatalog(services),
-    listFacts(services.db),
-    readEventOutlines(services),
-    upcomingBookings(services, actor.id),
-  ]);
-  const now = services.clock.now();
-  const resources = [...catalog.resources.values()];
+function join(desk: Desk, answers: Answer[]): AssistantReply {
+  const texts = [...new Set(answers.map(({ text }) => text))];
+  const text = texts
+    .filter((one) => !texts.some((other) => other !== one && other.includes(one)))
+    .join('\n\n');
+  const cards = answers.flatMap((answer) => answer.cards ?? []);
+  const isStuck =
+    text === desk.memory.reply &&
+    !answers.some(({ understood }) => understood) &&
+    !cards.some(({ type }) => type === 'message_desk');
   return {
-    timetable: catalog,
-    calendar: catalog.calendar,
-    now,
-    resources,
-    kiosks: catalog.kiosks.filter(({ active }) => active),
-    facts,
-    events,
-    bookings,
-    memory: recall(stored, now),
+    text: isStuck ? `That's all I have, but the desk may know more. ${text}` : text,
+    cards: distinct(isStuck ? [...cards, deskCard(desk)] : cards, (card) =>
+      card.type === 'message_desk' ? card.type : JSON.stringify(card),
+    ),
+    understood: answers.find((answer) => answer.understood)?.understood ?? null,
+    prompts: (answers.findLast(({ prompts }) => prompts?.length)?.prompts ?? STARTING_PROMPTS).slice(
+      0,
+      MAX_PROMPTS,
+    ),
   };
 }
 
-function remember(memory: Memory, asked: AssistantRequest, answer: Answer): Memory {
-  const request = answer.settled ?? asked;
-  const isSubject = SUBJECTS.includes(request.intent);
-  const cards = answer.cards?.filter(({ type }) => type !== 'open_screen') ?? [];
-  const isCourts = request.intent === 'find_court' || request.intent === 'watch_slot';
-  // A glance at bookings or events is a side question to a search, whose cards stay on offer.
-  const keepsOffer =
-    !isSubject || (request.intent === 'my_bookings' && memory.subject?.intent === 'find_court');
-  return {
-    at: memory.at,
-    previous: ASIDES.includes(request.intent) ? memory.previous : request,
-    subject: isSubject ? request : memory.subject,
-    court: isCourts ? courtSearch.parse({ ...request, intent: 'find_court' }) : memory.court,
-    sport: memory.sport,
-    kiosk: request.intent === 'find_kiosk' ? request : memory.kiosk,
-    offered: keepsOffer && (cards.length === 0 || request.intent === 'choose') ? memory.offered : cards,
-    booking_ids:
-      answer.booking_ids ?? (isCourts || request.intent === 'find_kiosk' ? [] : memory.booking_ids),
-    event_id: answer.event_id === undefined ? memory.event_id : answer.event_id,
-  };
+/** Answers each thing that is asked from live data, and joins the answers. */
+export async function answerClauses(desk: Desk, clauses: Clause[]): Promise<BuiltInReply> {
+  const answers: Answer[] = [];
+  let { memory } = desk;
+  for (const clause of clauses) {
+    for (const request of requestsOf(clause, { ...desk, memory })) {
+      const { thread, answer: answerOf } = abilityOf(request.intent);
+      const {
+        verdict,
+        settled = request,
+        focus = {},
+        ...answer
+      } = await answerOf({ ...desk, memory }, request);
+      const opening = clause.isYesNo && verdict !== undefined && (verdict ? 'Yes.' : 'No.');
+      answers.push({ ...answer, text: sentences(opening, answer.text) });
+      memory = advance(
+        memory,
+        { message: desk.message, request: settled, thread, focus },
+        answer.cards ?? [],
+      );
+    }
+  }
+  const reply = join(desk, answers);
+  const met = desk.people.filter(({ close }) => !close).slice(0, MAX_MET);
+  const isAnswer = memory !== desk.memory;
+  return { ...reply, memory: { ...memory, met, reply: isAnswer ? reply.text : '' } };
 }
 
-const distinct = <T>(items: T[]): T[] => [
-  ...new Map(items.map((item) => [JSON.stringify(item), item])).values(),
-];
-
-/** Understands a message, answers each thing that it asks from live data, and joins the answers. */
 export async function replyBuiltIn(
   services: Services,
   actor: Actor,
   text: string,
   stored: unknown,
 ): Promise<BuiltInReply> {
-  const context = await loadContext(services, actor, stored);
-  const answers: Answer[] = [];
-  let { memory } = context;
-  for (const clause of readClauses(text, context)) {
-    for (const request of requestsOf(clause, { ...context, memory })) {
-      const answer = await answerRequest(services, actor, request, memory.offered);
-      answers.push(answer);
-      memory = remember(memory, request, answer);
-    }
-    memory = { ...memory, sport: clause.sports[0] ?? memory.sport };
-  }
-  const cards = distinct(answers.flatMap((answer) => answer.cards ?? []));
-  const texts = distinct(answers.map((answer) => answer.text));
-  return {
-    text: texts.filter((one) => !texts.some((other) => other !== one && other.startsWith(one))).join('\n\n'),
-    cards,
-    understood: answers.find((answer) => answer.understood)?.understood ?? null,
-    prompts: (answers.findLast((answer) => answer.prompts?.length)?.prompts ?? STARTING_PROMPTS).slice(
-      0,
-      MAX_PROMPTS,
-    ),
-    memory:
-      answers.length > 1 && cards.length > 0
-        ? { ...memory, offered: cards.filter(({ type }) => type !== 'open_screen') }
-        : memory,
-    unanswered: answers.some((answer) => answer.unanswered),
-  };
+  const desk = await openDesk(services, actor, text, stored);
+  return answerClauses(desk, await readClauses(desk, text));
 }
+
+export function warmUp(): void {}

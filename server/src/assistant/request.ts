@@ -1,4 +1,12 @@
-import { EVENT_TYPES, id, localDate, localTime, resourceType, sport } from '@sports-complex/contract';
+import {
+  EVENT_TYPES,
+  id,
+  localDate,
+  localTime,
+  resourceType,
+  setScore,
+  sport,
+} from '@sports-complex/contract';
 import { z } from 'zod';
 
 /** A start time (`at`), or a range that may be open at one end. */
@@ -12,117 +20,205 @@ export type TimeWindow = z.output<typeof timeWindow>;
 const optional = <Schema extends z.ZodType>(schema: Schema): z.ZodDefault<z.ZodNullable<Schema>> =>
   schema.nullable().default(null);
 
+/** Which side of an intent is asked about. The first is the default. */
+const about = <const Facet extends string>(
+  ...facets: [Facet, ...Facet[]]
+): { about: z.ZodType<Facet, unknown> } => ({
+  about: z.enum(facets).catch(facets[0]),
+});
+
 /** No dates means any day, and no time any time. */
-const when = { dates: z.array(localDate).max(31).default([]), time: optional(timeWindow) };
-const anySport = { sport: optional(sport) };
-const anyResource = { resource_ids: optional(z.array(id)) };
+const when = { dates: z.array(localDate).default([]), time: optional(timeWindow) };
+const where = { sport: optional(sport), resource_ids: optional(z.array(id)) };
+const flag = z.boolean().default(false);
+const ids = z.array(id).default([]);
+const minutes = optional(z.int());
+const covered = optional(z.boolean());
 const order = z.enum(['spread', 'soonest', 'latest', 'cheapest']).default('spread');
+/** For each name, the members whom it fits. */
+const people = z.array(z.array(id)).default([]);
 
-export const courtSearch = z.object({
-  intent: z.literal('find_court'),
+/** Which of the member's bookings is meant. */
+const bookingFilter = z.object({
   ...when,
-  ...anySport,
-  ...anyResource,
-  minutes: optional(z.int().positive()),
-  order,
-  /** How many courts must be free at once. */
-  courts: z.int().positive().default(1),
-  /** Sports ruled out, when none is named. */
-  except: z.array(sport).default([]),
-  /** Start instants that were already offered. */
-  skip: z.array(z.string()).default([]),
-});
-export type CourtSearch = z.output<typeof courtSearch>;
-
-export const kioskSearch = z.object({
-  intent: z.literal('find_kiosk'),
-  ...when,
-  ...anyResource,
-  people: optional(z.int()),
-  order,
-});
-export type KioskSearch = z.output<typeof kioskSearch>;
-
-/** Which of the member's upcoming bookings is meant. */
-export const bookingFilter = z.object({
-  ...when,
-  ...anySport,
-  ...anyResource,
+  ...where,
+  people,
+  /** Of the games with Ana, "Ana's game" is the one that she booked. */
+  owner_ids: ids,
   type: optional(resourceType),
-  booking_id: optional(id),
+  booking_ids: optional(z.array(id)),
 });
 export type BookingFilter = z.output<typeof bookingFilter>;
+export const ANY_BOOKING = bookingFilter.parse({});
+const which = bookingFilter.prefault({});
 
 /** What isn't given stays as it is. */
 const moveTarget = z.object({
   ...when,
-  ...anyResource,
-  minutes: optional(z.int().positive()),
+  ...where,
+  covered,
+  minutes,
   shift_minutes: optional(z.int()),
+  other_court: flag,
+  resize: optional(z.enum(['longer', 'shorter'])),
 });
 export type MoveTarget = z.output<typeof moveTarget>;
 
-const bookingRule = z.enum(['limits', 'length', 'guests', 'holds', 'cancelling', 'kiosks']);
-export type BookingRule = z.output<typeof bookingRule>;
-
-export const assistantRequest = z.discriminatedUnion('intent', [
-  courtSearch,
-  kioskSearch,
-  z.object({ intent: z.literal('watch_slot'), ...when, ...anySport }),
-  z.object({ intent: z.literal('my_bookings'), which: bookingFilter }),
-  z.object({ intent: z.literal('cancel_booking'), which: bookingFilter }),
-  z.object({ intent: z.literal('move_booking'), which: bookingFilter, to: moveTarget }),
-  z.object({
-    intent: z.literal('events'),
-    dates: when.dates,
-    ...anySport,
+const FIELDS = {
+  find_court: {
+    ...about('search', 'usual', 'quiet'),
+    ...when,
+    ...where,
+    covered,
+    minutes,
+    order,
+    people,
+    /** How many courts must be free at once. */
+    courts: z.int().default(1),
+    /** Sports ruled out, when none is named. */
+    except: z.array(sport).default([]),
+    /** Start instants that were already offered. */
+    skip: z.array(z.string()).default([]),
+    /** The days of the game to repeat, if that isn't the usual one. */
+    like: z.array(localDate).default([]),
+    preferred_court: optional(id),
+  },
+  find_kiosk: {
+    ...about('search', 'info'),
+    ...when,
+    resource_ids: where.resource_ids,
+    size: optional(z.int()),
+    order,
+  },
+  watch_slot: { ...about('watch', 'mine'), ...when, sport: where.sport },
+  my_bookings: { ...about('list', 'check', 'who', 'cost', 'covered', 'past'), which, covered },
+  cancel_booking: { which, all: flag },
+  cancel_policy: { which: optional(bookingFilter) },
+  move_booking: { ...about('place', 'length'), which, to: moveTarget.prefault({}) },
+  change_players: {
+    ...about('add', 'remove', 'swap', 'open', 'leave', 'close'),
+    which,
+    people,
+    spots: optional(z.int()),
+  },
+  open_games: { ...about('find', 'join', 'about'), which },
+  pay: {
+    ...about('methods', 'credit', 'owed', 'pay', 'share', 'top_up', 'history'),
+    which: optional(bookingFilter),
     event_id: optional(id),
-    type: optional(z.enum(EVENT_TYPES)),
-    mine: z.boolean().default(false),
-    /** Only the time, fee or places were asked for. */
-    brief: z.boolean().default(false),
-  }),
-  z.object({ intent: z.literal('hours'), dates: when.dates }),
-  z.object({
-    intent: z.literal('prices'),
-    ...anySport,
-    ...anyResource,
+  },
+  prices: {
+    ...about('price', 'peak', 'each'),
+    ...when,
+    ...where,
+    covered,
+    minutes,
     type: optional(resourceType),
-    minutes: optional(z.int().positive()),
     /** How many share the price. */
-    people: optional(z.int().positive()),
-  }),
-  z.object({ intent: z.literal('courts'), ...anySport, unknown_sport: optional(z.string()) }),
-  z.object({ intent: z.literal('standing'), ...anySport }),
-  z.object({ intent: z.literal('unclear_when'), ...anySport }),
-  /** The facts that answer the question: none when staff have written nothing on it. */
-  z.object({ intent: z.literal('facility'), fact_ids: z.array(id) }),
-  /** `more_on` asks further about the facts just given, and `needs_staff` adds how to reach the desk. */
-  z.object({ intent: z.enum(['more_on', 'needs_staff']), fact_ids: z.array(id) }),
-  /** No rules named means all of them. */
-  z.object({ intent: z.literal('booking_rules'), rules: z.array(bookingRule).default([]) }),
-  /** One of the cards just offered, by its place in that reply. */
-  z.object({ intent: z.literal('choose'), index: optional(z.int()), insists: z.boolean() }),
-  z.object({
-    intent: z.enum([
-      'cancel_policy',
-      'payment',
-      'points_rules',
-      'record_result',
-      'challenge',
-      'account',
+    size: optional(z.int()),
+    /** It asks about the cards on offer. */
+    offered: flag,
+  },
+  hours: { dates: when.dates, ...where, asks: optional(z.enum(['closed', 'closing', 'holiday'])) },
+  venue: {
+    ...about('sports', 'covered', 'address', 'phone'),
+    ...where,
+    covered,
+    other_sport: optional(z.string()),
+  },
+  booking_rules: {
+    ...about('all', 'ahead', 'limit', 'length', 'guests', 'holds', 'kiosks', 'how', 'other'),
+    sport: where.sport,
+    dates: when.dates,
+  },
+  events: {
+    ...about(
+      'list',
+      'about',
+      'when',
+      'fee',
+      'deadline',
+      'places',
+      'who',
+      'mine',
+      'enter',
+      'leave',
+      'partner',
+      'ask',
+    ),
+    dates: when.dates,
+    sport: where.sport,
+    type: optional(z.enum(EVENT_TYPES)),
+    event_id: optional(id),
+    people,
+    /** What its description or rules say to the question. */
+    passage: optional(z.string()),
+  },
+  standing: { ...about('mine', 'top', 'season'), sport: where.sport, people },
+  results: { dates: when.dates, sport: where.sport, people },
+  points_rules: about('points', 'confirming'),
+  record_result: {
+    ...about('record', 'dispute'),
+    which,
+    partners: people,
+    opponents: people,
+    /** As typed. `won` says whose they are. */
+    sets: z.array(setScore).default([]),
+    won: optional(z.boolean()),
+  },
+  challenge: { ...about('send', 'mine', 'how'), ...when, sport: where.sport, people },
+  account: about('settings', 'friends'),
+  /** `close` offers the facts' topics to choose from, and `again` has nothing more than the facts just given. */
+  facility: {
+    fact_ids: ids,
+    which: optional(bookingFilter),
+    manner: z.enum(['quote', 'close', 'again']).default('quote'),
+  },
+  needs_staff: { ...about('other', 'late', 'person', 'standing', 'lesson'), text: z.string(), fact_ids: ids },
+  other_people: { people },
+  talk: {
+    ...about(
+      'unclear',
       'greeting',
       'thanks',
       'help',
-      'override',
-      'other_people',
       'off_topic',
-      'unclear',
-      'my_watches',
-      'recurring',
-      'event_fees',
-    ]),
-  }),
-]);
-export type AssistantRequest = z.output<typeof assistantRequest>;
-export type RequestOf<Intent> = Extract<AssistantRequest, { intent: Intent }>;
+      'maybe_off_topic',
+      'override',
+      'only_you',
+      'no_offer',
+      'unread',
+    ),
+    words: z.array(z.string()).default([]),
+  },
+};
+
+export type Intent = keyof typeof FIELDS;
+type Fields<I extends Intent> = z.ZodObject<(typeof FIELDS)[I]>;
+export type RequestOf<I extends Intent> = { [Each in I]: { intent: Each } & z.output<Fields<Each>> }[I];
+export type AssistantRequest = RequestOf<Intent>;
+export type CourtSearch = RequestOf<'find_court'>;
+
+const SCHEMAS = new Map<string, z.ZodType>(
+  Object.entries(FIELDS).map(([intent, fields]) => [
+    intent,
+    z.object({ ...fields, intent: z.literal(intent) }),
+  ]),
+);
+
+export const assistantRequest = z.custom<AssistantRequest>(
+  (value) => SCHEMAS.get((value as AssistantRequest | null)?.intent ?? '')?.safeParse(value).success,
+);
+
+export function facetsOf(intent: Intent): string[] {
+  const { about: schema } = FIELDS[intent] as { about?: z.ZodCatch<z.ZodEnum> };
+  return schema?.unwrap().options.map(String) ?? [];
+}
+
+/** A request, with defaults for whatever isn't given. */
+export function request<I extends Intent>(
+  intent: I,
+  fields: Omit<z.input<Fields<I>>, 'about'> & { about?: string | null },
+): RequestOf<I> {
+  return SCHEMAS.get(intent)!.parse({ about: null, ...fields, intent }) as RequestOf<I>;
+}

@@ -1,127 +1,91 @@
-import {
-  type Booking,
-  MAX_BOOKING_MINUTES,
-  MINUTE,
-  contains,
-  isInTimeToCancel,
-  minutesIn,
-  openingDateOf,
-  overlaps,
-  slotsOn,
-} from '@sports-complex/contract';
-import { type FreePlace, findFreePlaces } from '../../availability';
-import type { MoveTarget, RequestOf } from '../request';
-import { bookingsMatching } from '../time-window';
-import {
-  askWhichToMove,
-  wordBookings,
-  wordCancel,
-  wordMove,
-  wordNoBooking,
-  wordUnmovable,
-} from '../wording/bookings';
-import type { Answer, Desk } from './answer';
-import { findFitting } from './finding';
-import { understoodOf } from './searches';
-import { upcomingBookings } from './upcoming';
+import { type Booking, countOf, formatDate, openingDateOf } from '@sports-complex/contract';
+import { listBookings } from '../../bookings';
+import type { Answer, Context, Desk } from '../ability';
+import type { Focus } from '../dialogue/memory';
+import { membersOf } from '../details/people';
+import type { BookingFilter } from '../request';
+import { screenCard } from '../wording/cards';
+import { bullets, describe, namesOf, sentences, sportName, whenPhrase } from '../wording/phrases';
 
-const idsOf = (bookings: Booking[]): string[] => bookings.map(({ id }) => id);
+const HISTORY_LENGTH = 60;
+const MAX_LISTED = 6;
 
-/** Where the booking would go, with what wasn't asked for kept as it is. */
-function destination({ catalog }: Desk, booking: Booking, to: MoveTarget): MoveTarget {
-  const dates = to.dates.length > 0 ? to.dates : [openingDateOf(catalog, booking.starts_at)];
-  const start =
-    to.time?.kind === 'at' && to.time.from
-      ? catalog.calendar.instantOf(dates[0] ?? '', to.time.from)
-      : booking.starts_at;
-  const from = catalog.calendar.timeOf(Date.parse(start) + (to.shift_minutes ?? 0) * MINUTE);
-  return { ...to, dates, time: to.time?.kind === 'range' ? to.time : { kind: 'at', from, to: null } };
+/** Latest first, with any that is under way. */
+export async function playedGames({ services, actor, bookings, now }: Desk): Promise<Booking[]> {
+  const { items } = await listBookings(services, actor.id, { when: 'past', limit: HISTORY_LENGTH });
+  const begun = bookings.filter(({ starts_at }) => Date.parse(starts_at) <= now);
+  return [...begun, ...items].filter(({ status, sport }) => status !== 'cancelled' && sport);
 }
 
-/** Longer or overlapping spans on the booking's own court, which only the booking itself stands in the way of. */
-export async function overlappingPlaces(
-  { services, catalog }: Desk,
-  booking: Booking,
-  minutes: number,
-): Promise<FreePlace[]> {
-  const date = openingDateOf(catalog, booking.starts_at);
-  const { resource_id, resource_name, sport } = booking;
-  const free = await findFreePlaces(services, { type: 'court', dates: [date], resource_ids: [resource_id] });
-  const slots = slotsOn(catalog, 'court', date);
-  return slots.flatMap(({ starts_at, time }) => {
-    const end = slots.find(({ ends_at }) => minutesIn({ starts_at, ends_at }) >= minutes);
-    const span = { starts_at, ends_at: end?.ends_at ?? starts_at };
-    const isOpen = slots
-      .filter((slot) => contains(span, slot))
-      .every((slot) => contains(booking, slot) || free.some((place) => place.starts_at === slot.starts_at));
-    const isChange = !(contains(span, booking) && contains(booking, span));
-    const fits =
-      end && isOpen && isChange && overlaps(span, booking) && minutesIn(span) <= MAX_BOOKING_MINUTES;
-    return fits
-      ? [{ ...span, date, time, resource_id, resource_name, sport, price_cents: booking.price_cents }]
-      : [];
-  });
-}
-
-async function answerMoveOf(
-  desk: Desk,
-  booking: Booking,
-  to: MoveTarget,
-  closed: Booking[],
-): Promise<Answer> {
-  const { resource_type: type, sport } = booking;
-  const target = destination(desk, booking, to);
-  const minutes = Math.min(to.minutes ?? minutesIn(booking), MAX_BOOKING_MINUTES);
-  const isAsked =
-    to.dates.length > 0 ||
-    [to.time, to.shift_minutes, to.minutes, to.resource_ids].some((part) => part !== null);
-  const ownCourt = type === 'court' ? await overlappingPlaces(desk, booking, minutes) : [];
-  const isElsewhen = ({ starts_at }: FreePlace): boolean => isAsked || starts_at !== booking.starts_at;
-  const findings = await findFitting(desk, { ...target, type, order: 'spread' }, async (dates) => {
-    const free = await findFreePlaces(desk.services, {
-      type,
-      dates,
-      sport: to.resource_ids ? null : sport,
-      minutes,
-    });
-    const places = [...ownCourt.filter(({ date }) => dates.includes(date)), ...free]
-      .filter((place) => isElsewhen(place) && (to.resource_ids?.includes(place.resource_id) ?? true))
-      .sort((a, b) => a.starts_at.localeCompare(b.starts_at));
-    // At any one time, the booking keeps its court if it can.
-    const kept = new Set(
-      places
-        .filter(({ resource_id }) => resource_id === booking.resource_id)
-        .map(({ starts_at }) => starts_at),
-    );
-    return places.filter((place) => place.resource_id === booking.resource_id || !kept.has(place.starts_at));
-  });
-  const shown = { ...findings, obstacles: isAsked ? findings.obstacles : [], refusal: null };
+export function focusOn({ catalog, actor }: Context, bookings: Booking[]): Focus {
+  const [only, other] = bookings;
+  const booking_ids = bookings.map(({ id }) => id);
+  if (!only || other) return { booking_ids };
+  const others = only.players.map(({ id }) => id).filter((id) => id !== actor.id);
   return {
-    ...wordMove(desk, booking, isAsked ? target : null, shown, closed),
-    understood: isAsked ? understoodOf({ ...target, sport }) : undefined,
-    booking_ids: [booking.id],
+    booking_ids,
+    occasion: only,
+    sport: only.sport ?? undefined,
+    dates: [openingDateOf(catalog, only.starts_at)],
+    person_ids: others.length === 1 ? others : undefined,
   };
 }
 
-export async function answerAboutBookings(
-  desk: Desk,
-  request: RequestOf<'my_bookings' | 'cancel_booking' | 'move_booking'>,
-): Promise<Answer> {
-  const all = await upcomingBookings(desk.services, desk.actor.id);
-  const meant = bookingsMatching(desk.catalog, all, request.which);
-  if (meant.length === 0) return { ...wordNoBooking(desk, request.which, all), booking_ids: [] };
-  if (request.intent === 'my_bookings') return { ...wordBookings(desk, meant), booking_ids: idsOf(meant) };
-
-  const isInTime = ({ starts_at }: Booking): boolean =>
-    desk.actor.role === 'staff' || isInTimeToCancel(starts_at, desk.now);
-  const open = meant.filter((booking) =>
-    booking.status === 'held' ? request.intent === 'cancel_booking' : isInTime(booking),
+export function listed(context: Context, bookings: Booking[]): string {
+  const lines = bookings.map((booking) =>
+    sentences(describe(context, booking), booking.status === 'held' && '(held until you pay)'),
   );
-  const closed = meant.filter((booking) => !open.includes(booking));
-  if (request.intent === 'cancel_booking')
-    return { ...wordCancel(desk, open, closed), booking_ids: idsOf(open.length > 0 ? open : meant) };
-  const [only, ...others] = open;
-  if (!only) return { ...wordUnmovable(desk, closed), booking_ids: idsOf(meant) };
-  if (others.length > 0) return { ...askWhichToMove(desk, open), booking_ids: idsOf(open) };
-  return answerMoveOf(desk, only, request.to, closed);
+  const rest = lines.length - MAX_LISTED;
+  return lines.length === 1
+    ? ` ${lines[0]}.`
+    : `:${bullets([...lines.slice(0, MAX_LISTED), ...(rest > 0 ? [`and ${rest} more`] : [])])}`;
+}
+
+export function noSuchBooking(context: Context, which: BookingFilter): Answer {
+  const { bookings } = context;
+  const focus = { booking_ids: [], dates: which.dates.length > 0 ? which.dates : undefined };
+  if (bookings.length === 0)
+    return {
+      text: 'You have no upcoming bookings.',
+      verdict: false,
+      focus,
+      cards: [screenCard('courts')],
+      prompts: ['Find a court', 'Any open games?'],
+    };
+  const kind = which.sport ? sportName(which.sport) : which.type;
+  const company = which.people.length > 0 && `with ${namesOf(membersOf(context, which.people))}`;
+  const described = sentences(
+    kind,
+    'booking',
+    company,
+    whenPhrase(context, which) || (!kind && !company && 'like that'),
+  );
+  return {
+    text: sentences(
+      `You have no ${described}.`,
+      company && "Other members' bookings are private.",
+      `You do have${listed(context, bookings)}`,
+    ),
+    verdict: false,
+    cards: [screenCard('bookings')],
+    focus,
+  };
+}
+
+export function askWhichBooking(context: Context, question: string, bookings: Booking[]): Answer {
+  const { catalog } = context;
+  return {
+    text: question + bullets(bookings.slice(0, MAX_LISTED).map((booking) => describe(context, booking))),
+    prompts: bookings.map(
+      ({ starts_at }) =>
+        `${formatDate(openingDateOf(catalog, starts_at))} at ${catalog.calendar.timeOf(starts_at)}`,
+    ),
+    focus: focusOn(context, bookings),
+  };
+}
+
+export function tooLateTo(context: Context, verb: 'cancel' | 'move', booking: Booking): string {
+  const hours = booking.cancel_notice_hours;
+  const closes = hours > 0 ? `${countOf(hours, 'hour')} before the start` : 'at the start';
+  return `It's too late to ${verb} ${describe(context, booking)}: that closes ${closes}. The desk may be able to help.`;
 }

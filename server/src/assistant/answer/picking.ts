@@ -1,4 +1,4 @@
-import type { FreePlace } from '../../availability';
+import { type DayOffer, bestOffer, bestOfferPerStart } from '@sports-complex/contract';
 import type { CourtSearch } from '../request';
 
 const FEW = 3;
@@ -17,7 +17,7 @@ function groupBy<T>(items: T[], keyOf: (item: T) => string): T[][] {
 }
 
 /** The places at whose time so many courts of their sport are free. */
-export function freeTogether(places: FreePlace[], courts: number): FreePlace[] {
+export function freeTogether(places: DayOffer[], courts: number): DayOffer[] {
   if (courts === 1) return places;
   return groupBy(places, ({ starts_at, sport }) => starts_at + sport)
     .filter((group) => group.length >= courts)
@@ -33,7 +33,7 @@ function evenly<T>(items: T[], count: number, offset = 0): T[] {
 }
 
 /** Start times over the days asked for, and on each day over its hours. */
-function spread(moments: FreePlace[][]): FreePlace[][] {
+function spread(moments: DayOffer[][]): DayOffer[][] {
   const days = evenly(
     groupBy(moments, ([place]) => place?.date ?? ''),
     MOST,
@@ -44,12 +44,14 @@ function spread(moments: FreePlace[][]): FreePlace[][] {
 }
 
 /** The best few of the places that fit, which come in time order. */
-export function pickPlaces(places: FreePlace[], order: CourtSearch['order']): FreePlace[] {
+export function pickPlaces(
+  places: DayOffer[],
+  order: CourtSearch['order'],
+  preferred?: string | null,
+): DayOffer[] {
   const lowest = places.reduce((price, place) => Math.min(price, place.price_cents), Infinity);
   const candidates = order === 'cheapest' ? places.filter((place) => place.price_cents === lowest) : places;
-  const moments = groupBy(candidates, (place) => place.starts_at).map((group) =>
-    group.sort((a, b) => a.price_cents - b.price_cents),
-  );
+  const moments = groupBy(candidates, (place) => place.starts_at);
   const firstDay = moments.filter(([place]) => place?.date === places[0]?.date);
   const chosen =
     order === 'soonest' ? moments.slice(0, FEW) : order === 'latest' ? firstDay.slice(-FEW) : spread(moments);
@@ -57,19 +59,27 @@ export function pickPlaces(places: FreePlace[], order: CourtSearch['order']): Fr
   // Where several sports fit, the cards take turns among them.
   const picks = chosen.flatMap((group, index) => {
     const bySport = groupBy(group, (place) => place.sport ?? '');
-    return bySport[index % bySport.length]?.[0] ?? [];
+    return bestOffer(bySport[index % bySport.length]!, preferred) ?? [];
   });
-  const isNewSport = (place: FreePlace): number => Number(!picks.some(({ sport }) => sport === place.sport));
-  const spare = chosen.flat().filter((place) => !picks.includes(place));
+  const isNewSport = (place: DayOffer): number => Number(!picks.some(({ sport }) => sport === place.sport));
+  const spare = preferred
+    ? []
+    : chosen
+        .flat()
+        .filter((place) => !picks.includes(place))
+        .sort((a, b) => a.price_cents - b.price_cents);
   while (picks.length < FEW && spare.length > 0)
     picks.push(...spare.sort((a, b) => isNewSport(b) - isNewSport(a)).splice(0, 1));
   return picks.sort((a, b) => a.starts_at.localeCompare(b.starts_at));
 }
 
 /** One place at each of the few start times that cost least. */
-export function nearestPlaces(places: FreePlace[], costOf: (place: FreePlace) => number): FreePlace[] {
-  return groupBy(places, (place) => place.starts_at)
-    .flatMap((group) => group.sort((a, b) => a.price_cents - b.price_cents).slice(0, 1))
+export function nearestPlaces(
+  places: DayOffer[],
+  costOf: (place: DayOffer) => number,
+  preferred?: string | null,
+): DayOffer[] {
+  return bestOfferPerStart(places, preferred)
     .map((place) => ({ place, cost: costOf(place) }))
     .sort((a, b) => a.cost - b.cost)
     .slice(0, FEW)

@@ -7,6 +7,7 @@ const MARKUP = /[{}<>]|```/;
 const LOOP = /(.{3,40}?)\1{5}/su;
 const CLAIMS_A_CHANGE =
   /\b(i|we)('ve| have)?( just| now| already)? (booked|reserved|cancell?ed|moved|registered|signed you)|\b(has|have) been (booked|reserved|cancell?ed|moved|registered)|\byou('re| are) (now |all )?(booked|registered|signed up)|\b(booking|reservation) is (now )?confirmed/;
+const REFUSES = /n't\b|\b(?:no|not|nothing|cannot|closed|too late|too far|full|limit)\b/;
 const TIME = /\b(\d{1,2})(?:[:.](\d\d))? ?([ap])\.?m\b|\b(\d{1,2})(?::(\d\d)|h(\d\d)?| o'clock)\b/g;
 const SPAN_END = /(?<=:\d\d|[ap]m) ?(?:[-–]|to|until) ?\d{1,2}(?::\d\d)?(?: ?[ap]m)?/g;
 const FIGURE = /\d+(?:[.,]\d+)?/g;
@@ -16,9 +17,7 @@ const DAY_NAME = /\b(today|tomorrow|(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(
 export type Evidence = {
   calendar: Calendar;
   resources: { id: string; name: string }[];
-  /** The complex's facts, hours, events and the like. */
-  context: string;
-  lookUps: AssistantReply[];
+  found: AssistantReply;
 };
 
 type SlotCard = Extract<ChatCard, { resource_id: string }>;
@@ -53,14 +52,11 @@ function names(sentence: string, name: string): boolean {
 }
 
 /** After a search, a sentence may name only the offered courts, each with its own times. */
-function keepsToOffers(words: string, { calendar, resources, lookUps }: Evidence): boolean {
-  const offers = lookUps
-    .flatMap(({ cards }) => cards)
-    .filter((card): card is SlotCard => 'resource_id' in card);
-  const rangeEnds = lookUps.flatMap(({ understood }) =>
-    understood?.from && understood.to ? [understood.from, understood.to] : [],
-  );
-  const timesOf = (cards: SlotCard[]): string[] => cards.map((card) => calendar.timeOf(card.starts_at));
+function keepsToOffers(words: string, { calendar, resources, found }: Evidence): boolean {
+  const { cards, understood } = found;
+  const offers = cards.filter((card): card is SlotCard => 'resource_id' in card);
+  const rangeEnds = understood?.from && understood.to ? [understood.from, understood.to] : [];
+  const timesOf = (some: SlotCard[]): string[] => some.map((card) => calendar.timeOf(card.starts_at));
   return (
     offers.length > 0 &&
     words.split(/[.!?;] /).every((sentence) => {
@@ -83,13 +79,12 @@ export function faultIn(reply: string, evidence: Evidence): string | null {
   if (MARKUP.test(words) || LOOP.test(words)) return 'is not plain prose';
   if (CLAIMS_A_CHANGE.test(words)) return 'claims to have changed something';
 
-  const isSearch = evidence.lookUps.some(({ understood }) => understood);
+  const { text: told, cards, understood } = evidence.found;
+  if (REFUSES.test(plain(told)) && !REFUSES.test(words)) return 'leaves out a refusal';
+  const isSearch = understood !== null;
   if (isSearch && !keepsToOffers(words, evidence)) return 'names a court or time that was not offered';
-  const found = evidence.lookUps.flatMap(({ text, cards }) => [text, ...cards.map((card) => card.label)]);
-  const everything = plain([evidence.context, ...found].join('\n'));
-  if (!isAmong(daysIn(words), daysIn(isSearch ? plain(found.join('\n')) : everything))) {
-    return 'names a day that no look-up returned';
-  }
+  const everything = plain([told, ...cards.map(({ label }) => label)].join('\n'));
+  if (!isAmong(daysIn(words), daysIn(everything))) return 'names a day that no look-up returned';
   if (!isSearch && !isAmong(timesIn(words), timesIn(everything)))
     return 'names a time that no look-up returned';
   return isAmong(figuresIn(words), figuresIn(everything)) ? null : 'names a figure that no look-up returned';

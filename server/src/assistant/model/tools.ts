@@ -1,29 +1,24 @@
 import { type ToolSet, tool } from 'ai';
-import type { z } from 'zod';
-import { type AssistantRequest, assistantRequest } from '../request';
+import { z } from 'zod';
+import { ABILITIES } from '../abilities';
+import { type Intent, facetsOf } from '../request';
 
-/** The look-ups that the model may ask for. None writes, and none reads another member's data. */
-const DESCRIPTIONS: Partial<Record<AssistantRequest['intent'], string>> = {
-  find_court: 'Find free court slots. Dates are YYYY-MM-DD and times HH:MM. The evening starts at 17:00.',
-  find_kiosk: 'Find free barbecue kiosks, big enough for `people`.',
-  watch_slot: 'Offer to tell the member when a slot in a full range frees up.',
-  my_bookings: "List the member's own upcoming bookings.",
-  cancel_booking: 'Offer a card with which the member can cancel one of their bookings. It cancels nothing.',
-  move_booking: 'Offer cards with which the member can move one of their bookings. It moves nothing.',
-  events: 'List events, clinics and tournaments, or give the details and rules of one by `event_id`.',
-  standing: "Give the member's own place and points in the ranking.",
-};
+/** The model picks the ability, and its details are read as a member's would be. So it needs no ids or formats. */
+export type LookUp = { intent: Intent; about: string | null; details: string };
 
-export function createTools(lookUp: (request: AssistantRequest) => Promise<unknown>): ToolSet {
+/** One for each ability that has a purpose. None writes, and each sees only what the member's screens show. */
+export function createTools(lookUp: (wanted: LookUp) => Promise<string>): ToolSet {
   const tools: ToolSet = {};
-  for (const option of assistantRequest.options as readonly z.ZodObject[]) {
-    const named = Object.entries(DESCRIPTIONS).find(([name]) => option.shape.intent.safeParse(name).success);
-    if (!named) continue;
-    const [intent, description] = named;
+  for (const [intent, { purpose }] of Object.entries(ABILITIES) as [Intent, { purpose?: string }][]) {
+    if (!purpose) continue;
+    const facets = facetsOf(intent);
     tools[intent] = tool({
-      description,
-      inputSchema: option.omit({ intent: true }),
-      execute: (input) => lookUp(assistantRequest.parse({ ...input, intent })),
+      description: purpose,
+      inputSchema: z.object({
+        details: z.string().optional(),
+        ...(facets.length > 0 && { about: z.enum(facets).optional() }),
+      }),
+      execute: ({ about, details = '' }) => lookUp({ intent, about: about ? String(about) : null, details }),
     });
   }
   return tools;

@@ -4,9 +4,9 @@ import { replyBuiltIn } from '../built-in';
 import { cannedReply } from './canned';
 import { listThread, readMemory } from './messages';
 
-const HISTORY_LENGTH = 12;
+const HISTORY_LENGTH = 6;
 
-export type Outcome = AssistantReply & { memory: unknown; unanswered: boolean };
+export type Outcome = AssistantReply & { memory: unknown };
 
 /** The reply of whichever assistant this server runs. The built-in one answers whenever the model doesn't. */
 export async function respond(
@@ -16,7 +16,7 @@ export async function respond(
   modelDeadline: AbortSignal,
 ): Promise<Outcome> {
   if (services.standIn?.cannedAssistant) {
-    return { ...(await cannedReply(services, text)), memory: null, unanswered: false };
+    return { ...(await cannedReply(services, text)), memory: null };
   }
   const memory = await readMemory(services.db, actor.id);
   const modelUrl = services.settings.ASSISTANT_MODEL_URL;

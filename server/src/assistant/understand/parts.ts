@@ -1,43 +1,57 @@
 import { classify } from './classifier';
-import { isFragment } from './common-words';
-import { type Details, type Scene, readDetails } from './details';
-import { trainedModel } from './trained-model';
+import { featuresOf } from './features';
+import { type Span, isOneOf, overlap, shapeOf } from './tagging';
+import { trainedModel, usageOf } from './trained-model';
+import type { Stretch } from './when';
+import { isIn, isMark, isPause } from './words';
 
-/** A stretch of a message. `background` is the chance that it only tells a story or gives a reason. */
-export type Part = Details & { text: string; background: number };
+/** A stretch of a message. Its shape leaves out the words that join it to its neighbours. */
+export type Part = Stretch & { shape: string[] };
 
-export const LIKELY_BACKGROUND = 0.5;
+export const LIKELY_STORY = 0.5;
 
-const JOINS =
-  '[.,]|so|(?<!any(?:thing| ?time| day) )but(?! (?:not )?(?:before|after) \\d)|because|since|anyway|also|plus|btw|as(?= (?:i|we|my|the|its?) )|(?<!between \\S+ (?:\\S+ )?)and(?<!day and(?= \\w+day(?: [.,]|$)))';
+const JOINS = '. , ? so but because since anyway also plus btw and';
 /** Dictation has no punctuation, but a request still opens like one. */
 const OPENS_REQUEST =
-  '(?<!(?:when|where|what|how|much|many|long|far|late|early|time|who|which|courts?|how \\w+ \\w+) )(?:(?:can|could) (?:i|we|you)|if not|is there|do you|have you|any chance)';
-const BOUNDARY = new RegExp(` (?=(?:${JOINS}|${OPENS_REQUEST}) )`);
-const LOOSE_ENDS = new RegExp(`^(?:(?:${JOINS})(?: |$))+|(?: (?:${JOINS}))+$`, 'g');
+  /(?<!\b(?:when|where|what|how|much|many|long|far|late|early|time|who|which|courts?|how \w+ \w+)) (?:(?:can|could) (?:i|we|you)|if not|is there|do you|have you|any chance)$/;
 
-export const wordingOf = (part: string): string => part.replace(LOOSE_ENDS, '');
-
-/** Cuts a message wherever its subject might change. Each piece keeps the words that join it to the last. */
-export function splitParts(text: string): string[] {
-  const parts = [''];
-  for (const piece of text.split(BOUNDARY)) {
-    const last = parts.pop() ?? '';
-    parts.push(...(wordingOf(last) ? [last, piece] : [`${last} ${piece}`.trim()]));
+/** Cuts a message wherever its subject might change. A part ends with its own punctuation. */
+export function splitParts(words: string[], spans: Span[]): Part[] {
+  const shape = shapeOf(words, spans);
+  const said = shape.map(({ word }) => word);
+  const parts: Part[] = [];
+  for (const [at, { word, from, to }] of shape.entries()) {
+    const [before = '', after] = [said[at - 1], said[at + 1]];
+    const isList = isMark(before) ? after === before : isOneOf(before, 'me') && after === 'PERSON';
+    const joins = isOneOf(word, JOINS) && !isList && !(before === 'PERSON' && after === 'i');
+    const isExcepting = word === 'but' && isOneOf(before, 'anything anytime time day all');
+    const last = parts.at(-1);
+    const opens = isPause(word)
+      ? false
+      : (joins && !isExcepting) ||
+        (isOneOf(before, '. , ?') && last?.shape.at(-1) !== before) ||
+        OPENS_REQUEST.test(said.slice(Math.max(0, at - 3), at + 2).join(' '));
+    const part = last && !(opens && last.shape.length > 0) ? last : { from, to, shape: [] };
+    if (part !== last) parts.push(part);
+    part.to = to;
+    if (!joins || isExcepting) part.shape.push(word);
   }
-  return parts.filter(wordingOf);
+  return parts;
 }
 
-export function backgroundOdds(details: Details): number {
-  if (isFragment(details) || details.shape.has('^(?:\\w+ )?SPORT (?:on )?(?:DAY|TIME)')) return 0;
-  return classify(trainedModel().isBackground, details.shape.text, null).get(true) ?? 0;
+/** Whether a shape holds details and no verb of its own, as "and friday?" does. */
+export function isFragment(shape: string[]): boolean {
+  return (
+    shape.every((word) => isPause(word) || isMark(word) || isIn('filler', word)) &&
+    shape.some((word) => isMark(word) || isOneOf(word, 'later earlier sooner cheaper longer pm')) &&
+    !/\b(?:am i|what time|what court|how late|[A-Z]+ (?:one |court )?to [A-Z]+|LENGTH late|SCORE|EVENT)\b/.test(
+      shape.join(' '),
+    )
+  );
 }
 
-export function readParts(message: string, scene: Scene): Part[] {
-  return splitParts(message).map((text, _, all) => {
-    const details = readDetails(wordingOf(text), scene);
-    return { ...details, text, background: all.length > 1 ? backgroundOdds(details) : 0 };
-  });
+/** The chance that a part only tells a story or gives a reason. */
+export function storyOdds({ shape }: Part): number {
+  if (isFragment(shape)) return 0;
+  return classify(trainedModel().stories, featuresOf(shape, null, usageOf)).get('story')!;
 }
-
-export const joinParts = (parts: Part[]): string => parts.map(({ text }) => text).join(' ');

@@ -1,112 +1,87 @@
-import type { BookingRule, RequestOf } from '../request';
-import type { Clause } from './clauses';
-import { saysOnly } from './common-words';
-import type { Context } from './context';
-import { EVENT_BASICS, KIOSK } from './intent-in-context';
-import { sharedWords } from './passages';
-import { ANY_SPORT, resourceIdsOf } from './searches';
+import { gistOf } from './features';
+import { type Guess, guessIntents } from './intent';
+import { LIKELY_STORY, type Part, isFragment } from './parts';
+import type { Tagged } from './stance';
+import { isOneOf } from './tagging';
+import type { Stretch } from './when';
+import { isIn, isMark, isTelling } from './words';
 
-const BRIEF_QUESTION =
-  'when|what time|how much|fee|pay|full|spots?|left|sign\\w*|waitlist|waiting|accept|cancel|withdraw';
+/** A part is answered by itself only when it is this clear. */
+const CLEAR = 0.5;
+const SURE = 0.8;
+const MAX_QUESTIONS = 3;
 
-const CLINIC = 'clinics?|workshops?|class(?:es)?';
-const TOURNAMENT = 'tournaments?|comps?|competitions?|championships?';
+const ASIDES = 'talk choose follow_up off_topic more_on';
+/** These often take several sentences to ask, which alone would be read as the intents beside them. */
+const SPOKEN_IN_STEPS: Record<string, string> = {
+  move_booking: 'my_bookings cancel_booking find_court',
+  change_players: 'my_bookings cancel_booking find_court open_games other_people',
+  watch_slot: 'find_court',
+  record_result: 'results standing my_bookings',
+  challenge: 'find_court record_result',
+  override: 'cancel_booking find_court pay needs_staff',
+  cancel_policy: 'cancel_booking',
+};
 
-const RULE_WORDS: [BookingRule, string][] = [
-  [
-    'limits',
-    'ahead|advance|far|early|released|window|limit\\w*|cap|fourth|4th|bookings|reservations|courts|days|weeks|month',
-  ],
-  ['length', 'long\\w*|length|duration|hours?|slots?|row|LENGTH'],
-  ['guests', 'guests?|friends?|visitors?|people|players|bring|members?|PEOPLE'],
-  ['holds', 'hold\\w*|held|pay\\w*'],
-  ['cancelling', 'cancel\\w*'],
-  ['kiosks', KIOSK],
-];
+type Lead = Guess & { shape: string[] };
 
-export function rulesOf({ shape }: Clause): RequestOf<'booking_rules'> {
-  return {
-    intent: 'booking_rules',
-    rules: RULE_WORDS.filter(([, words]) => shape.has(words)).map(([rule]) => rule),
-  };
-}
+const opensWithVerb = (shape: string[]): boolean => isIn('yes_no', gistOf(shape)[0]);
 
-function eventTypeOf({ shape }: Clause): RequestOf<'events'>['type'] {
-  const [isClinic, isTournament] = [shape.has(CLINIC), shape.has(TOURNAMENT)];
-  if (isClinic === isTournament || shape.has('events?|socials?')) return null;
-  return isClinic ? 'clinic' : 'tournament';
-}
-
-/** An event that isn't named: "the clinic" when there is one, "the food truck night", or "it" just after it came up. */
-export function eventDescribed(clause: Clause, { events, memory }: Context): string | null {
-  const { shape } = clause;
-  const isOfType = shape.has(`(?:the|DAY) (?:\\w+ )?(?:${CLINIC}|${TOURNAMENT})`);
-  const enough = shape.has('an? (?:event|clinic|tournament) (?:for|with)') ? 1 : 2;
-  const asked = clause.text.replace(/\ban? (?:event|clinic|tournament)\b/, '');
-  const [only, ...others] = events.filter(
-    ({ type, title, description }) =>
-      (isOfType && type === eventTypeOf(clause)) || sharedWords(asked, `${title} ${description}`) >= enough,
-  );
-  if (only && others.length === 0) return only.id;
-  return memory.previous?.intent === 'events' && shape.has('(?:to|for|at|in) (?:it|that)')
-    ? memory.event_id
-    : null;
-}
-
-/** "And how is deuce settled?" takes up the rules or description of the event just spoken of. */
-export function takesUpEvent({ shape }: Clause, { events, memory }: Context): boolean {
-  const event = memory.previous?.intent === 'events' && events.find(({ id }) => id === memory.event_id);
+export function isYesNo({ words, parts }: Tagged): boolean {
+  const asks = words.includes('?') || parts.some(({ shape }) => opensWithVerb(shape));
   return (
-    !!event &&
-    !shape.has('[A-Z]+|courts?|kiosks?|rank\\w*') &&
-    sharedWords(shape.text, `${event.description} ${event.rules}`) > 0
+    asks &&
+    !/\b(?:(?:what|when|where|who|how)s?|which|why|or|(?:can|could|would) you)\b/.test(words.join(' '))
   );
 }
 
-export function eventsOf(clause: Clause, context: Context): RequestOf<'events'> {
-  const { shape, dates } = clause;
-  const [sport = null] = clause.sports;
-  const type = eventTypeOf(clause);
-  const isOpenEnded =
-    type !== null ||
-    sport !== null ||
-    dates.length > 0 ||
-    shape.has('events|else|other|whats on|coming up|upcoming');
-  return {
-    intent: 'events',
-    event_id:
-      clause.eventId ?? eventDescribed(clause, context) ?? (isOpenEnded ? null : context.memory.event_id),
-    type,
-    sport,
-    dates,
-    mine: shape.has(
-      'my events|(?:am i|have i|did i|im|i am) (?:registered|signed|sign|entered|in)|(?:my|any) invit\\w+',
-    ),
-    brief:
-      shape.has(BRIEF_QUESTION) &&
-      !shape.has('rules?|about') &&
-      saysOnly(shape.text, `${EVENT_BASICS} tournament clinic event`),
-  };
+/** "Got monday off" leads up to a question, and "what have you got" asks about the rest of its message. */
+async function leadOf(part: Part, words: string[], threads: string[]): Promise<Lead | null> {
+  const { shape, from, to } = part;
+  const namesSearch = shape.includes('SPORT') && shape.some((word) => isOneOf(word, 'DAY TIME PART'));
+  if (isFragment(shape)) {
+    const isWhole = namesSearch || (shape.includes('DAY') && shape.includes('TIME') && words[from] === 'and');
+    return isWhole ? { intent: 'find_court', about: null, odds: 1, shape } : null;
+  }
+  const [guess] = await guessIntents([shape], threads, null);
+  if (!guess || guess.odds < CLEAR || isOneOf(guess.intent, ASIDES)) return null;
+  const hasSubject =
+    guess.odds > SURE || shape.some((word) => isMark(word) || isTelling(word) || isOneOf(word, 'my i court'));
+  const asks =
+    words[to - 1] === '?' ||
+    opensWithVerb(shape) ||
+    shape.some((word) => isIn('asking', word)) ||
+    (guess.odds > SURE && (words[from] === 'and' || namesSearch || guess.intent === 'find_kiosk')) ||
+    (shape.length < 4 && !shape.some((word) => isOneOf(word, 'DAY is my i im')));
+  return hasSubject && asks ? { ...guess, shape } : null;
 }
 
-export function pricesOf(clause: Clause, { memory }: Context): RequestOf<'prices'> {
-  const { shape } = clause;
-  const refersBack = !shape.has(
-    `SPORT|COURT|${KIOSK}|prices|rates|fees|list|all(?! in)|altogether|both|courts|${ANY_SPORT}`,
-  );
-  const subject = refersBack ? memory.subject : null;
-  const priced = refersBack && memory.previous?.intent === 'prices' ? memory.previous : null;
-  const search = priced?.sport ? priced : subject?.intent === 'find_court' ? subject : null;
-  const [isKiosk, isCourt] = [
-    shape.has(KIOSK) || (priced ? priced.type === 'kiosk' : subject?.intent === 'find_kiosk'),
-    shape.has('SPORT|COURT|courts?') || search !== null,
-  ];
-  return {
-    intent: 'prices',
-    type: isKiosk === isCourt ? null : isKiosk ? 'kiosk' : 'court',
-    sport: clause.sports.length > 1 ? null : (clause.sports[0] ?? search?.sport ?? null),
-    resource_ids: resourceIdsOf(clause, isKiosk ? 'kiosk' : 'court'),
-    minutes: clause.minutes ?? search?.minutes ?? null,
-    people: clause.people ?? (shape.has('between|split|each|per (?:head|person)') ? clause.number : null),
-  };
+function isSameQuestion(a: Lead, b: Lead): boolean {
+  const bothName = (...marks: string[]): boolean =>
+    marks.every((mark) => a.shape.includes(mark) && b.shape.includes(mark));
+  if (a.intent !== b.intent)
+    return isOneOf(a.intent, SPOKEN_IN_STEPS[b.intent] ?? '') && !/DAY.* to|my/.test(b.shape.join(' '));
+  if (a.intent === 'find_court') return !bothName('SPORT', 'DAY') && !bothName('DAY', 'TIME');
+  if (isOneOf(a.intent, 'events pay venue standing')) return a.about === b.about && !bothName('EVENT');
+  return a.intent !== 'facility';
+}
+
+/** Where each thing that a message asks lies. Parts that ask nothing go with the question before them. */
+export async function splitQuestions({ words, parts }: Tagged, threads: string[]): Promise<Stretch[]> {
+  const whole = [{ from: 0, to: words.length }];
+  if (parts.length < 2) return whole;
+  const questions: (Stretch & { lead: Lead })[] = [];
+  for (const part of parts) {
+    const lead = part.story < LIKELY_STORY ? await leadOf(part, words, threads) : null;
+    const last = questions.at(-1);
+    if (lead && !(last && isSameQuestion(last.lead, lead)))
+      questions.push({ lead, from: last?.to ?? 0, to: part.to });
+    else if (last) Object.assign(last, { to: part.to, lead: lead ?? last.lead });
+  }
+  if (questions.length < 2) return whole;
+  const [overall] = await guessIntents([parts.flatMap(({ shape }) => shape)], threads, null);
+  const steps = (overall && overall.odds > SURE && SPOKEN_IN_STEPS[overall.intent]) || '';
+  return questions.every(({ lead }) => isOneOf(lead.intent, steps))
+    ? whole
+    : questions.slice(0, MAX_QUESTIONS);
 }

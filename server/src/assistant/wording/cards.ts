@@ -2,15 +2,12 @@ import {
   type Booking,
   type ChatCard,
   type ChatScreen,
-  type ListedEvent,
   type Offer,
-  type Span,
-  type Sport,
   formatInstant,
   formatSpan,
-  formatSpotsLeft,
 } from '@sports-complex/contract';
-import { type Voice, sportName } from './phrases';
+import type { Context } from '../ability';
+import { money, namesOf } from './phrases';
 
 const SCREEN_LABELS: Record<ChatScreen, string> = {
   home: 'Go to Home',
@@ -32,36 +29,45 @@ export function screenCard(screen: ChatScreen): ChatCard {
   return { type: 'open_screen', screen, label: SCREEN_LABELS[screen] };
 }
 
-export function offerCard({ catalog }: Voice, offer: Offer): ChatCard {
+export function deskCard({ message }: Pick<Context, 'message'>): ChatCard {
+  return { type: 'message_desk', label: 'Ask the desk', text: message };
+}
+
+/** "Padel 1, Sat 13 Mar, 10:00" */
+export function placeLabel(
+  { catalog }: Context,
+  place: Pick<Booking, 'resource_name' | 'starts_at'>,
+): string {
+  return `${place.resource_name}, ${formatInstant(catalog.calendar, place.starts_at)}`;
+}
+
+export function offerCard(
+  context: Context,
+  offer: Offer,
+  players: { id: string; name: string }[] = [],
+): ChatCard {
   const { resource_id, starts_at, ends_at, price_cents } = offer;
-  const what = `${offer.resource_name}, ${formatInstant(catalog.calendar, starts_at)}`;
   const fields = { resource_id, starts_at, ends_at, price_cents };
-  return offer.sport
-    ? { type: 'book_court', label: `Book ${what}`, ...fields }
-    : { type: 'reserve_kiosk', label: `Reserve ${what}`, ...fields };
-}
-
-export function moveCard({ catalog }: Voice, booking: Booking, offer: Offer): ChatCard {
-  const { resource_id, starts_at, ends_at } = offer;
-  const label = `Move to ${offer.resource_name}, ${formatInstant(catalog.calendar, starts_at)}`;
-  return { type: 'move_booking', label, booking_id: booking.id, resource_id, starts_at, ends_at };
-}
-
-export function cancelCard({ catalog }: Voice, booking: Booking): ChatCard {
-  const label = `Cancel ${booking.resource_name}, ${formatInstant(catalog.calendar, booking.starts_at)}`;
-  return { type: 'cancel_booking', label, booking_id: booking.id };
-}
-
-export function watchCard({ catalog }: Voice, sport: Sport, span: Span): ChatCard {
-  return {
-    type: 'watch_slot',
-    label: `Watch ${sportName(sport)}, ${formatSpan(catalog.calendar, span)}`,
-    sport,
-    ...span,
+  if (!offer.sport)
+    return {
+      type: 'reserve_kiosk',
+      label: `Reserve ${offer.resource_name}, ${formatSpan(context.catalog.calendar, offer)}`,
+      ...fields,
+    };
+  const company = players.length > 0 && {
+    player_ids: players.map(({ id }) => id),
+    detail: `With ${namesOf(players)} · ${money(context, price_cents)}`,
   };
+  return { type: 'book_court', label: `Book ${placeLabel(context, offer)}`, ...fields, ...company };
 }
 
-export function eventCard({ catalog }: Voice, event: ListedEvent): ChatCard {
-  const detail = `${formatInstant(catalog.calendar, event.starts_at)} · ${formatSpotsLeft(event)}`;
-  return { type: 'open_event', label: event.title, detail, event_id: event.id };
+export function leaveCard(context: Context, booking: Booking): ChatCard {
+  return {
+    type: 'change_players',
+    label: `Leave ${placeLabel(context, booking)}`,
+    booking_id: booking.id,
+    add_ids: [],
+    remove_ids: [context.actor.id],
+    open_spots: booking.open_spots,
+  };
 }

@@ -1,88 +1,84 @@
-import { createCalendar } from '@sports-complex/contract';
-import { type Scene, readDetails } from '../details';
-import booking from '../examples/booking.json' with { type: 'json' };
-import club from '../examples/club.json' with { type: 'json' };
-import complex from '../examples/complex.json' with { type: 'json' };
-import facility from '../examples/facility.json' with { type: 'json' };
-import inContext from '../examples/in-context.json' with { type: 'json' };
-import offTopic from '../examples/off-topic.json' with { type: 'json' };
-import talk from '../examples/talk.json' with { type: 'json' };
-import type { Label, Model, Usage } from '../trained-model';
-import { normalise, stem, wordsOf } from '../normalise';
-import { splitParts, wordingOf } from '../parts';
+import type { Classifier } from '../classifier';
+import { type Usage, featuresOf } from '../features';
+import cues from '../lexicon/cues.json' with { type: 'json' };
+import wordClasses from '../lexicon/word-classes.json' with { type: 'json' };
+import type { Model } from '../trained-model';
 import { NUMBER_WORDS } from '../when';
-import wordClasses from '../word-classes.json' with { type: 'json' };
-import { type Example, fit } from './fit';
-import { frequentAmong, usagesOf } from './usages';
+import { CLASSES, stem, wordsOf } from '../words';
+import { EXAMPLE_PEOPLE, type Example, byIntent, readExamples } from './examples';
+import { fitClassifier } from './fit';
 
-/** The names that the examples use. */
-const EXAMPLE_SCENE: Scene = {
-  calendar: createCalendar(() => 0),
-  now: 0,
-  resources: [],
-  events: [{ id: 'example', title: 'Autumn Masters' }],
-};
+const FREQUENT = 5;
 
-/** An example sets its background apart: "[my cousin lands on tuesday so] padel friday at 6". */
-const BACKGROUND = /(\[.*?\])/g;
+const isOffTopic = ({ intent }: Example): boolean => intent === 'off_topic';
+const isName = (word: string): boolean => EXAMPLE_PEOPLE.some((name) => word === name || word === `${name}s`);
 
-const BY_USAGE: [Usage, Record<string, string[]>][] = [
-  ['off_topic', offTopic],
-  ['club', { ...club, ...talk }],
-  ['facility', facility],
-  ['booking', { ...booking, ...complex }],
-];
-
-export const shapeOf = (text: string): string => readDetails(normalise(text), EXAMPLE_SCENE).shape.text;
-const requestIn = (text: string): string => text.replace(BACKGROUND, ' ');
-const stemsIn = (texts: string[]): string[] => wordsOf(normalise(texts.map(requestIn).join(' '))).map(stem);
-const wordsIn = (examples: Example<Label>[]): string[] =>
-  examples.flatMap(({ text }) => wordsOf(normalise(text)));
-
-function labelled(group: Record<string, string[]>, context: string | null): Example<Label>[] {
-  return Object.entries(group).flatMap(([label, texts]) =>
-    texts.map((text) => ({ label: label as Label, text, context })),
-  );
+/** The stems of what an example asks, and their classes. */
+function rootsOf({ shapes }: Example): Set<string> {
+  const stems = shapes.at(-1)!.map(stem);
+  return new Set([...stems, ...stems.flatMap((root) => (CLASSES.has(root) ? `#${CLASSES.get(root)}` : []))]);
 }
 
-export function allExamples(): Example<Label>[] {
-  const threads = Object.keys(inContext);
-  const alone = BY_USAGE.flatMap(([, group]) => labelled(group, null));
-  return [
-    // Some examples that stand alone are put in each thread, which teaches that members change the subject.
-    ...alone.map((one, index) => ({ ...one, context: threads[index % (3 * threads.length)] ?? null })),
-    ...Object.entries(inContext).flatMap(([thread, group]) => labelled(group, thread)),
-  ];
+function tallyUsages(examples: Example[]): Map<string, Usage> {
+  const usages = new Map<string, Usage>();
+  for (const example of examples) {
+    for (const root of rootsOf(example)) {
+      const [offTopic, all] = usages.get(root) ?? [0, 0];
+      usages.set(root, [offTopic + Number(isOffTopic(example)), all + 1]);
+    }
+  }
+  return usages;
 }
 
-/** With its background and without, since some background is never set apart. */
-export function intentLessons(example: Example<Label>): Example<Label>[] {
-  const texts = new Set([example.text, requestIn(example.text)]);
-  return [...texts].map((text) => ({ ...example, text: shapeOf(text) }));
-}
-
-export function backgroundLessons({ text }: Example<Label>): Example<boolean>[] {
-  return text.split(BACKGROUND).flatMap((span) =>
-    splitParts(normalise(span)).map((part) => ({
-      text: shapeOf(wordingOf(part)),
-      label: span.startsWith('['),
-      context: null,
-    })),
-  );
-}
-
-export function trainModel(): Model {
-  const examples = allExamples();
+function wordsKnownFrom(examples: Example[]): Pick<Model, 'vocabulary' | 'frequentWords'> {
+  const listed = [...Object.values(wordClasses), ...Object.values(cues)].flatMap(wordsOf);
+  const counts = new Map([...NUMBER_WORDS, ...listed].map((word) => [word, 0]));
+  for (const example of examples) {
+    for (const word of wordsOf(example.text))
+      counts.set(word, (counts.get(word) ?? 0) + Number(!isOffTopic(example)));
+  }
+  const known = [...counts].filter(([word]) => !isName(word)).sort(([, a], [, b]) => b - a);
   return {
-    intents: fit(examples.flatMap(intentLessons)),
-    isBackground: fit(examples.flatMap(backgroundLessons)),
-    vocabulary: new Set([
-      ...NUMBER_WORDS,
-      ...Object.values(wordClasses).flatMap(wordsOf),
-      ...wordsIn(examples),
-    ]),
-    frequentWords: frequentAmong(wordsIn(examples.filter(({ label }) => label !== 'off_topic'))),
-    ...usagesOf(BY_USAGE.map(([usage, group]) => [usage, stemsIn(Object.values(group).flat())])),
-    topicStems: new Map(Object.entries(facility).map(([topic, texts]) => [topic, new Set(stemsIn(texts))])),
+    vocabulary: new Set(known.map(([word]) => word)),
+    frequentWords: known.flatMap(([word, count]) => (count >= FREQUENT && word.length > 3 ? word : [])),
+  };
+}
+
+/** Everything that is learned from words. It needs no encoder, and takes seconds. */
+export function trainModel(examples = readExamples()): Model {
+  const usages = tallyUsages(examples);
+
+  /** An example's words look as they would in a new message: those that only it uses are unknown. */
+  function usageWithout(example: Example): (root: string) => Usage {
+    const own = rootsOf(example);
+    return (root) => {
+      const [offTopic, all] = usages.get(root) ?? [0, 0];
+      return own.has(root) ? [offTopic - Number(isOffTopic(example)), all - 1] : [offTopic, all];
+    };
+  }
+
+  const fit = (some: Example[], field: 'intent' | 'about'): Classifier =>
+    fitClassifier(
+      some.flatMap((example) =>
+        example.shapes.map((shape) => ({
+          features: featuresOf(shape, example.thread, usageWithout(example)),
+          label: example[field]!,
+        })),
+      ),
+    );
+  const stories = examples
+    .filter((example) => !isOffTopic(example) || example.shapes.length > 1)
+    .flatMap((example) =>
+      example.parts.map(({ shape, isStory }) => ({
+        features: featuresOf(shape, null, usageWithout(example)),
+        label: isStory ? 'story' : 'request',
+      })),
+    );
+  return {
+    intents: fit(examples, 'intent'),
+    facets: new Map(byIntent(examples).map(([intent, some]) => [intent, fit(some, 'about')])),
+    stories: fitClassifier(stories),
+    usages,
+    ...wordsKnownFrom(examples),
   };
 }

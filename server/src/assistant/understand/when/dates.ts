@@ -1,6 +1,6 @@
 import { WEEKDAY_NAMES, daysBetween, shiftDate, weekdayOf } from '@sports-complex/contract';
 import * as chrono from 'chrono-node/en';
-import type { Phrase } from '../phrase';
+import type { Phrase } from './phrase';
 import { MONTH } from './numbers';
 
 const WEEKDAYS = WEEKDAY_NAMES.map((name) => name.toLowerCase());
@@ -8,6 +8,8 @@ const WEEKDAY = WEEKDAYS.join('|');
 const NTH = '(?:st|nd|rd|th)';
 const YEAR = '(?: ,)?(?: (20\\d\\d))?';
 const LEADING_WEEKDAY = `(?:(?:${WEEKDAY})(?: ,)? )?(?:the )?`;
+const FROM_THE_NEXT_DAY =
+  '(?:(?<!DAY |week |PART )after|(?:away|busy|abroad|travell?ing|holiday|vacation|town|working) until) DAY(?! (?:s|game|match|booking|SPORT)\\b)';
 const MAX_DATES = 31;
 /** A date this recent, given with no year, is a slip or a look back rather than next year's. */
 const RECENT_DAYS = 45;
@@ -98,7 +100,7 @@ function takeWeekdays(phrase: Phrase, today: string, week: number | undefined): 
     shiftDate(mondayOf(today), weeks * 7 + ((WEEKDAYS.indexOf(name) + 6) % 7));
   let previous = today;
   return phrase.take(
-    `(?:(?:this |the )?(this|next|last|past|coming|upcoming|following) )?(${WEEKDAY})s?( after next| week)?`,
+    `(?:(?:this |the )?(this|next|last|past|(?<!not |be |are |is |nt |am |im |re )coming|upcoming|following) )?(${WEEKDAY})s?( after next| week)?`,
     'DAY',
     ([which, name = '', after]) => {
       const coming = inWeek(name, inWeek(name, 0) < today ? 1 : 0);
@@ -210,8 +212,7 @@ export function takeDates(phrase: Phrase, today: string): string[] {
   }
   dates = [...new Set(dates)].sort();
   const [first = today, last] = dates;
-  if (dates.length === 1 && phrase.has('(?<!DAY |week |PART )after DAY(?! ?s )'))
-    return datesFrom(shiftDate(first, 1), 7);
+  if (dates.length === 1 && phrase.has(FROM_THE_NEXT_DAY)) return datesFrom(shiftDate(first, 1), 7);
   if (
     last &&
     phrase.has(

@@ -1,4 +1,4 @@
-import type { Phrase } from '../phrase';
+import type { Phrase } from './phrase';
 
 type Lengths = {
   /** "for 2 hours" */
@@ -17,6 +17,11 @@ function writeAsMinutes(phrase: Phrase): void {
     minutes(Number(hours), 30),
   );
   phrase.rewrite('(?:a )?half(?: an)? hour', '30 minutes');
+  phrase.rewrite('(?<=(?:extra|another|additional|more|single|a second) )hour', '60 minutes');
+  phrase.rewrite(
+    '([4-9]|1[0-2]) hours(?= (?:in the |of the )?(?:morning|afternoon|evening|night))',
+    '$1 oclock',
+  );
   phrase.rewrite('(?:3 quarters) of an hour', '45 minutes');
   phrase.rewrite('(?:a )?quarter of an hour', '15 minutes');
   phrase.rewrite('(\\d) ?(?:hours?|hrs?) (?:and )?(15|30|45)(?: ?min\\w*)?', ([hours, extra]) =>
@@ -28,7 +33,7 @@ function writeAsMinutes(phrase: Phrase): void {
     const hours = Number((short ?? long)?.replace(',', '.'));
     return hours > 12 && hours < 24 ? `${hours}h` : minutes(hours);
   });
-  phrase.rewrite('(?<!much |much is |much for |\\d )an hour', '60 minutes');
+  phrase.rewrite('(?<!\\d )an hour', '60 minutes');
   phrase.rewrite('(\\d+)[ -]?(?:m|mins?|minutes?)', '$1 minutes');
 }
 

@@ -1,4 +1,4 @@
-import type { Phrase } from '../phrase';
+import type { Phrase } from './phrase';
 
 const UNITS = `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen
   sixteen seventeen eighteen nineteen`.split(/\s+/);

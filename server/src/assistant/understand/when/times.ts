@@ -1,4 +1,4 @@
-import type { Phrase } from '../phrase';
+import type { Phrase } from './phrase';
 
 /** Minutes since midnight. Until it is `settled`, it may mean twelve hours later: "at 7". */
 export type ClockTime = { minutes: number; settled: boolean };
@@ -13,7 +13,7 @@ export type TimeWish = {
 };
 
 export const NOON = 12 * 60;
-const MIDNIGHT = 24 * 60;
+export const MIDNIGHT = 24 * 60;
 
 type DayPart = { words: string; from: number | null; to: number | null };
 
@@ -90,7 +90,10 @@ function writeAsClockTimes(phrase: Phrase): void {
     'after',
   );
   phrase.rewrite('(?:not|no|nothing) (?:after|later than)|earlier than', 'before');
-  phrase.rewrite(`${CLOCK} is (?:a bit |way |far )?too late`, 'before $1');
+  phrase.rewrite(
+    '(?<=(?:finish|get off|get out of|leave)(?: work| school| the office) |\\bi (?:finish|get off) )at',
+    'after',
+  );
 }
 
 function readClock(text = '', part: DayPart | undefined): ClockTime {
