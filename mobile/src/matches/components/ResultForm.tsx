@@ -55,9 +55,6 @@ export function ResultForm({ booking, sport, start }: Props): ReactElement {
   };
   const isSubmitting = useIsSubmitting(form);
   const isSending = useIsMutating() > 0;
-  const faults = [theirs.fieldState.error && 'their side', sets.fieldState.error && 'the score'].filter(
-    Boolean,
-  );
   const { isDirty } = useFormState({ control });
   useDiscardPrompt(isDirty && !isSubmitting);
   const record = useRecordMatch();
@@ -77,11 +74,6 @@ export function ResultForm({ booking, sport, start }: Props): ReactElement {
       backTo="/bookings"
       footer={
         <>
-          {faults.length > 0 && (
-            <Text variant="small" tone="danger" className="text-center">
-              Check {faults.join(' and ')} above.
-            </Text>
-          )}
           <FormError form={form} />
           {/* It also waits for a photo that is still uploading. */}
           <Button label="Submit result" writes loading={isSubmitting || isSending} onPress={submit} />
