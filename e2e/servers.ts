@@ -21,7 +21,7 @@ async function dumpEmptyDatabase() {
 }
 
 /** A new demo in this process, which has compiled the database and trained the assistant once for all its tests. */
-export async function startStandIn({ empty }: { empty: boolean }): Promise<Server> {
+export async function startStandIn({ empty, port = 0 }: { empty: boolean; port?: number }): Promise<Server> {
   const { app } = await buildStandIn({
     settings: readSettings({ RATE_LIMITS: 'off', ENCODER: 'off' }),
     webRoot: join(DIST, 'web'),
@@ -29,7 +29,7 @@ export async function startStandIn({ empty }: { empty: boolean }): Promise<Serve
     cannedAssistant: false,
     snapshot: await (emptyDatabase ??= dumpEmptyDatabase()),
   });
-  return { url: await app.listen({ host: '127.0.0.1', port: 0 }), stop: () => app.close() };
+  return { url: await app.listen({ host: '127.0.0.1', port }), stop: () => app.close() };
 }
 
 /** The built command, with its data on disk. It can be killed and started again at the same address. */
