@@ -8,10 +8,9 @@
   min-width: 0;
 }
 
-.glyph {
+[data-icon] {
   position: relative;
   font: 1em / normal ionicons;
-  user-select: none;
 }
 
 /* A field that takes the focus brings its label and its error into view. */

@@ -4,7 +4,7 @@ import { readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import { promisify } from 'node:util';
 import { brotliCompress, gzipSync } from 'node:zlib';
 import { bundleServer } from './bundle-server';
-import { type Face, writeWebFonts } from './fonts';
+import { type WebFonts, writeWebFonts } from './fonts';
 import { filesUnder, whenChanged } from './when-changed';
 
 const WEB_BUILD = 'dist/web';
@@ -31,12 +31,12 @@ function rewrite(file: string, change: (text: string) => string): string {
 }
 
 /** Gives the page its fonts, and tells it and the service worker which release they are. */
-function stampRelease(faces: Face[]): void {
+function stampRelease(fonts: WebFonts): void {
   const id = hash('md5', Buffer.concat(filesUnder(WEB_BUILD).map((file) => readFileSync(file)))).slice(0, 12);
   const page = rewrite('index.html', (html) =>
     html
       .replace('data-release=""', `data-release="${id}"`)
-      .replace('</head>', `<style>${faces.map(({ css }) => css).join('')}</style></head>`)
+      .replace('</head>', `<style>${fonts.css}</style></head>`)
       // A script's own hash leaves out the names of the later scripts that it fetches.
       .replaceAll('.js"', `.js?${id}"`),
   );
@@ -45,7 +45,7 @@ function stampRelease(faces: Face[]): void {
     ...readdirSync(`${WEB_BUILD}${SCRIPTS}`).flatMap((name) =>
       /^member-.*\.js$/.test(name) ? `${SCRIPTS}/${name}` : [],
     ),
-    ...faces.flatMap(({ url, common }) => (common ? url : [])),
+    ...fonts.common,
   ];
   rewrite('service-worker.js', (code) =>
     code.replace(/(?<=const RELEASE = ).*(?=;)/, JSON.stringify({ id, files })),

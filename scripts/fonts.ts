@@ -7,8 +7,8 @@ import tokens from '../mobile/src/theme/tokens.json';
 import { filesUnder } from './when-changed';
 
 type Ranges = [first: number, last: number][];
-/** A face that is `common` is needed by every complex. */
-export type Face = { url: string; css: string; common: boolean };
+/** The style sheet, and the files in it that every complex needs. */
+export type WebFonts = { css: string; common: string[] };
 
 /** Western letters and punctuation, and the signs of currencies. */
 const COMMON: Ranges = [
@@ -33,11 +33,11 @@ function fileOf(family: string): string {
 }
 
 /** Every icon whose name is quoted in the app's source. */
-function iconsInUse(): Ranges {
+function iconsInUse(): [name: string, code: number][] {
   const glyphs: Record<string, number> = inApp(`${ICONS}/glyphmaps/Ionicons.json`);
   const sources = filesUnder('mobile/src', /\.test\./).map((file) => readFileSync(file, 'utf8'));
   const quoted = new Set(sources.flatMap((source) => source.match(/(?<=['"])[a-z-]+(?=['"])/g) ?? []));
-  return Object.entries(glyphs).flatMap(([name, code]): Ranges => (quoted.has(name) ? [[code, code]] : []));
+  return Object.entries(glyphs).filter(([name]) => quoted.has(name));
 }
 
 function charactersIn(ranges: Ranges): string {
@@ -49,25 +49,36 @@ function charactersIn(ranges: Ranges): string {
 }
 
 /** Cuts the phones' fonts down for the web build. */
-export async function writeWebFonts(webBuild: string): Promise<Face[]> {
+export async function writeWebFonts(webBuild: string): Promise<WebFonts> {
+  const icons = iconsInUse();
   const wanted = [
-    { family: 'ionicons', file: `${ICONS}/Fonts/Ionicons.ttf`, ranges: iconsInUse(), display: 'block' },
+    {
+      family: 'ionicons',
+      file: `${ICONS}/Fonts/Ionicons.ttf`,
+      ranges: icons.map(([, code]): Ranges[0] => [code, code]),
+      display: 'block',
+    },
     ...Object.values(tokens.fonts).flatMap((family) =>
       [COMMON, FURTHER].map((ranges) => ({ family, file: fileOf(family), ranges, display: 'swap' })),
     ),
   ];
   mkdirSync(`${webBuild}/assets/fonts`, { recursive: true });
-  const faces: Face[] = [];
+  const rules = icons.map(([name, code]) => `[data-icon=${name}]::before{content:"\\${code.toString(16)}"}`);
+  const common: string[] = [];
   for (const { family, file, ranges, display } of wanted) {
     const bytes = await subsetFont(readFileSync(inApp.resolve(file)), charactersIn(ranges), {
       targetFormat: 'woff2',
       noHinting: true,
+      // Only the joined-up script needs its letters' other forms.
+      noLayoutClosure: family !== tokens.fonts.brand,
     });
     const url = `/assets/fonts/${family}.${hash('md5', bytes)}.woff2`;
     writeFileSync(`${webBuild}${url}`, bytes);
     const covered = ranges.map((range) => `U+${range.map((code) => code.toString(16)).join('-')}`);
-    const css = `@font-face{font-family:${family};src:url(${url});font-display:${display};unicode-range:${covered}}`;
-    faces.push({ url, css, common: ranges !== FURTHER });
+    rules.push(
+      `@font-face{font-family:${family};src:url(${url});font-display:${display};unicode-range:${covered}}`,
+    );
+    if (ranges !== FURTHER) common.push(url);
   }
-  return faces;
+  return { css: rules.join(''), common };
 }

@@ -75,9 +75,9 @@ export function useWrite<Reply, Variables = void>(
   const mutation = useMutation({
     mutationFn: (variables: Variables) => asOneAction(() => write(variables)),
     onSuccess(reply, variables) {
+      forgetEmptyLists(outdates);
       if (success) toast.success(success);
       onSuccess?.(reply, variables);
-      forgetEmptyLists(outdates);
     },
     onError(error) {
       if (!silent) toast.error(error);

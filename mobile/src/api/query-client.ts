@@ -77,7 +77,8 @@ export function forgetEmptyLists(topics: Topic[]): void {
   const predicate = (query: Query): boolean => isAbout(topics, query) && isEmptyList(query.state.data);
   // Resetting would bring back the copy that was stored at the last launch.
   for (const query of queryClient.getQueryCache().findAll({ predicate })) {
-    query.setState({ data: undefined, status: 'pending' });
+    void query.cancel({ silent: true });
+    query.setState({ data: undefined, status: 'pending', fetchStatus: 'idle' });
   }
 }
 

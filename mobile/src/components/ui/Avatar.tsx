@@ -1,26 +1,14 @@
-import { Image, type ImageProps } from 'expo-image';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { serverUrl } from '@/api';
 import { classes } from '@/lib/classes';
+import { Picture } from './Picture';
 import { useIsDark } from './Surface';
 import { Text } from './Text';
 
 /** `url` is a path on the server, or a photo on this device that is not uploaded yet. */
-function Picture({
-  url,
-  label,
-  ...image
-}: { url: string; label: string } & Pick<ImageProps, 'onLoad' | 'contentFit'>): ReactNode {
-  return (
-    <Image
-      source={{ uri: url.startsWith('/') ? serverUrl(url) : url }}
-      accessibilityLabel={label}
-      recyclingKey={url}
-      {...image}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+function addressOf(url: string): string {
+  return url.startsWith('/') ? serverUrl(url) : url;
 }
 
 function initialsOf(name: string): string {
@@ -57,7 +45,7 @@ export function Avatar({
       >
         {initialsOf(name)}
       </Text>
-      {url ? <Picture url={url} label={name} /> : null}
+      {url ? <Picture uri={addressOf(url)} label={name} fit="cover" /> : null}
     </View>
   );
 }
@@ -85,10 +73,10 @@ export function Photo({
       style={{ aspectRatio, maxWidth }}
     >
       <Picture
-        url={url}
+        uri={addressOf(url)}
         label={label}
-        contentFit="contain"
-        onLoad={({ source }) => source.height > 0 && setShape(source.width / source.height)}
+        fit="contain"
+        onLoad={({ width, height }) => height > 0 && setShape(width / height)}
       />
     </View>
   );

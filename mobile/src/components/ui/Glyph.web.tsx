@@ -1,13 +1,8 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { type ReactNode, lazy } from 'react';
 
-type Props = { name: keyof typeof Ionicons.glyphMap; size: number; color: string };
-
-/** The library's own component would fetch all 1,300 icons. The page's style sheet has the ones in use. */
-export function Glyph({ name, size, color }: Props): ReactNode {
-  return (
-    <span aria-hidden className="glyph" style={{ fontSize: size, color }}>
-      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </span>
-  );
+/** The build writes the icons in use into the page's style sheet. The library's component would fetch all 1,300. */
+function BuiltGlyph({ name, size, color }: { name: string; size: number; color: string }): ReactNode {
+  return <span aria-hidden data-icon={name} style={{ fontSize: size, color }} />;
 }
+
+export const Glyph = __DEV__ ? lazy(() => import('@expo/vector-icons/Ionicons')) : BuiltGlyph;

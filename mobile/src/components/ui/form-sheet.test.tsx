@@ -1,9 +1,10 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 import { fakeServer, renderScreen } from '../../../test';
-import { FormMoney, FormSheet, FormText, useZodForm } from '.';
+import { FormMoney, FormSheet, FormText, changesIn, useZodForm } from '.';
 
 const onSubmit = jest.fn();
 const onClose = jest.fn();
@@ -53,4 +54,38 @@ test('Enter saves, but not offline', async () => {
   server.goOffline();
   await fireEventAsync(screen.getByLabelText('Name'), 'submitEditing');
   expect(onSubmit.mock.calls).toEqual([[{ name: 'Sand' }]]);
+});
+
+test('an edit sends only what differs once it is cleaned up', async () => {
+  function EditSheet() {
+    const form = useZodForm(z.object({ name: z.string().trim(), price: z.number() }), {
+      name: 'Sand',
+      price: 4000,
+    });
+    return (
+      <FormSheet
+        form={form}
+        title="Court"
+        submitLabel="Save"
+        onSubmit={(values) => onSubmit(changesIn(form, values))}
+        onClose={onClose}
+      >
+        <FormText form={form} name="name" label="Name" />
+        <FormMoney form={form} name="price" label="Price" />
+      </FormSheet>
+    );
+  }
+  await renderScreen(<EditSheet />);
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Sand ');
+  fireEvent.changeText(screen.getByLabelText('Price'), '45');
+  await press('Save');
+  expect(onSubmit.mock.calls).toEqual([[{ price: 4500 }]]);
+});
+
+test("stands on Android's keyboard, and leaves iOS's to the sheet's own input", async () => {
+  jest
+    .mocked(useKeyboardState)
+    .mockImplementation((read) => read!({ isVisible: true, height: 300 } as never));
+  await renderScreen(<NameSheet />);
+  expect(screen.UNSAFE_getByType(BottomSheet).props.bottomInset).toBe(Platform.OS === 'android' ? 300 : 0);
 });
