@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { serialize } from 'node:v8';
 import { build } from 'esbuild';
 import { MODEL_FILE } from '../server/src/assistant/understand/trained-model';
-import { whenChanged } from './when-changed';
+import { filesUnder, whenChanged } from './when-changed';
 
 const MODEL = relative('.', fileURLToPath(MODEL_FILE));
 
@@ -15,7 +15,8 @@ async function trainAssistant(): Promise<void> {
 }
 
 export async function bundleServer(outdir: string): Promise<void> {
-  await whenChanged([dirname(MODEL)], MODEL, trainAssistant);
+  const examples = filesUnder('server/src/assistant/abilities').filter((file) => file.endsWith('.txt'));
+  await whenChanged([dirname(MODEL), ...examples], MODEL, trainAssistant);
   await build({
     entryPoints: ['server/src/main.ts', 'server/src/**/*.worker.ts'],
     // Flat, so that a worker's file is beside whichever module starts it.

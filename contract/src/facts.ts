@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { chatText } from './assistant';
 import { byId, done, id, line, pageOf, text } from './fields';
 import { defineRoutes } from './route';
 
@@ -20,6 +21,17 @@ export const fact = factFields.extend({
 });
 export type Fact = z.output<typeof fact>;
 
+/** `ids` holds the fact that answers, or the two that are close, or none. */
+export const factFinding = z.object({ verdict: z.enum(['sure', 'close', 'none']), ids: z.array(id) });
+export type FactFinding = z.output<typeof factFinding>;
+
+export const encoderState = z.object({
+  state: z.enum(['ready', 'loading', 'missing', 'off']),
+  /** Why it is missing. */
+  reason: z.string().nullable(),
+});
+export type EncoderState = z.output<typeof encoderState>;
+
 export const factRoutes = defineRoutes({
   list: {
     method: 'GET',
@@ -27,6 +39,21 @@ export const factRoutes = defineRoutes({
     summary: 'What the assistant knows about the complex',
     access: 'staff',
     reply: pageOf(fact),
+  },
+  find: {
+    method: 'GET',
+    path: '/admin/facts/find',
+    summary: 'Which fact answers a question',
+    access: 'staff',
+    query: z.object({ question: chatText }),
+    reply: factFinding,
+  },
+  encoder: {
+    method: 'GET',
+    path: '/admin/encoder',
+    summary: 'Whether the assistant has the model with which it reads meaning',
+    access: 'staff',
+    reply: encoderState,
   },
   create: {
     method: 'POST',

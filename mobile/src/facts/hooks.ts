@@ -1,5 +1,12 @@
-import { type Fact, type FactFields, type Page, factRoutes } from '@sports-complex/contract';
-import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
+import {
+  type EncoderState,
+  type Fact,
+  type FactFields,
+  type FactFinding,
+  type Page,
+  factRoutes,
+} from '@sports-complex/contract';
+import { type UseMutationResult, type UseQueryResult, skipToken, useQuery } from '@tanstack/react-query';
 import { call, useWrite } from '@/api';
 
 type Writing<Variables, Reply = unknown> = UseMutationResult<Reply, Error, Variables>;
@@ -10,6 +17,25 @@ export function useFacts(): UseQueryResult<Fact[]> {
     queryFn: () => call(factRoutes.list),
     select: ({ items }) => items,
   });
+}
+
+export function useFinding(question: string): UseQueryResult<FactFinding> {
+  return useQuery({
+    queryKey: ['facts', 'finding', question],
+    queryFn: question ? () => call(factRoutes.find, { query: { question } }) : skipToken,
+    gcTime: 0,
+  });
+}
+
+const LOADING_POLL = 3000;
+
+export function useEncoderState(): EncoderState | undefined {
+  return useQuery({
+    queryKey: ['facts', 'encoder'],
+    queryFn: () => call(factRoutes.encoder),
+    staleTime: 0,
+    refetchInterval: ({ state }) => state.data?.state === 'loading' && LOADING_POLL,
+  }).data;
 }
 
 export function useAddFact({ silent }: { silent?: boolean } = {}): Writing<

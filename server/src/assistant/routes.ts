@@ -2,14 +2,15 @@ import { DONE, assistantRoutes, factRoutes } from '@sports-complex/contract';
 import { write } from '../core/write';
 import { onePage } from '../db/paging';
 import type { Feature } from '../http/feature';
-import { warmUp } from './built-in';
 import { createFact, createFacts, listFacts, removeFact, updateFact } from './facts';
+import { encoderState, findFact, startReading, stopReading } from './reading';
 import { answerChat, clearThread, inTurn, listThread } from './thread';
 
 export const assistantFeature: Feature = {
   name: 'assistant',
   socketHandlers: [answerChat],
-  extend: async () => warmUp(),
+  start: async (services) => void startReading(services),
+  extend: async (scope, services) => void scope.addHook('onClose', () => stopReading(services)),
   routes(route, services) {
     route(assistantRoutes.thread, ({ actor, query }) => listThread(services.db, actor.id, query));
     route(assistantRoutes.clear, async ({ actor }) => {
@@ -17,6 +18,8 @@ export const assistantFeature: Feature = {
       return DONE;
     });
     route(factRoutes.list, async () => onePage(await listFacts(services.db)));
+    route(factRoutes.find, ({ query }) => findFact(services, query.question));
+    route(factRoutes.encoder, async () => encoderState(services));
     route(factRoutes.create, ({ body }) => write(services, (tx) => createFact(tx, body)));
     route(factRoutes.createMany, async ({ body }) =>
       onePage(await write(services, (tx) => createFacts(tx, body.items))),

@@ -11,6 +11,8 @@ export const routes = {
   'GET /chat': [MEMBERS],
   'DELETE /chat': [MEMBERS],
   'GET /admin/facts': [STAFF],
+  'GET /admin/facts/find': [STAFF, { query: { question: 'Is there parking?' } }],
+  'GET /admin/encoder': [STAFF],
   'POST /admin/facts': [STAFF, { body: fact }],
   'PATCH /admin/facts/:id': [STAFF, { id: 'fact', body: fact }],
   'DELETE /admin/facts/:id': [STAFF, { id: 'fact' }],

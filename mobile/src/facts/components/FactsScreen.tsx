@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import { invalidate } from '@/api';
 import { Button, ListRow, QueryState, Screen, Text } from '@/components/ui';
 import { useFacts } from '../hooks';
+import { EncoderNotice } from './EncoderNotice';
 import { FactSheet } from './FactSheet';
+import { TryQuestion } from './TryQuestion';
 
 export function FactsScreen(): ReactElement {
   const facts = useFacts();
@@ -20,6 +22,8 @@ export function FactsScreen(): ReactElement {
       <Text variant="small" tone="muted">
         The assistant answers from these at once. It already knows the hours, prices and house rules.
       </Text>
+      <EncoderNotice />
+      {!!facts.data?.length && <TryQuestion facts={facts.data} />}
       <Button
         variant="secondary"
         size="small"

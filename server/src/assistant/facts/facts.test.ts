@@ -28,6 +28,14 @@ it('applies an added, changed or removed fact at once', async () => {
   expect((await staff.patch(`/admin/facts/${id}`, {})).status).toBe(404);
 });
 
+it('shows staff which fact answers a question, and that the encoder is off', async () => {
+  const { id } = (await staff.post('/admin/facts', { topic: 'Parking', text: 'Behind the gate.' })).body;
+  const find = async (question) => (await staff.get(`/admin/facts/find?question=${question}`)).body;
+  expect(await find('any+PARKING')).toEqual({ verdict: 'sure', ids: [id] });
+  expect(await find('sauna')).toEqual({ verdict: 'none', ids: [] });
+  expect((await staff.get('/admin/encoder')).body).toEqual({ state: 'off', reason: null });
+});
+
 it('passes no question to staff that the member did not send', async () => {
   await ask(ana, 'Is there a sauna?');
   expect((await staff.get('/admin/desk-messages')).body.items).toEqual([]);

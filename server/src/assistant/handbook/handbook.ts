@@ -1,11 +1,12 @@
+import type { FactFinding } from '@sports-complex/contract';
 import type { Encoder } from '../encoder';
 import { Examiner, chancesOf } from './evidence';
 import fitted from './fitted.json' with { type: 'json' };
 import type { Passage } from './passage';
 import { openPhrasebook } from './phrasebook';
 
-/** `ids` holds the passage that answers, or the two that are close, or none. */
-export type Finding = { verdict: 'sure' | 'close' | 'none'; ids: string[]; confidence: number };
+/** `confidence` is the chance that the best passage answers. */
+export type Finding = FactFinding & { confidence: number };
 
 const SURE = 0.4;
 /** A runner-up with more than this share of the best one's chance makes it a close call. */
