@@ -27,7 +27,7 @@ export const routes = {
   'GET /admin/users.csv': [STAFF],
   'POST /admin/users': [STAFF, { body: { name: 'Nina', email: 'nina@example.com', phone: '555 0100' } }],
   'POST /admin/users/import': [STAFF, { file: 'Name,Credit\nNina,5' }],
-  'POST /admin/users/suspend': [STAFF, { body: (w) => ({ user_ids: [w.owner.id] }) }],
+  'POST /admin/users/suspend': [STAFF, { body: async (w) => ({ user_ids: [await w.id('unclaimed')] }) }],
   'POST /admin/users/:id/merge': [STAFF, { id: 'unclaimed', body: (w) => ({ into_id: w.owner.id }) }],
   'PATCH /admin/users/:id': [STAFF, { id: 'member', body: { suspended: false } }],
   'POST /admin/users/:id/code': [STAFF, { id: 'member' }],

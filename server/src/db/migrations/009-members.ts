@@ -1,6 +1,5 @@
 export const members = `
 alter table users
-  drop column name_words,
   add column member_number bigserial not null,
   add column phone text,
   add column claimed boolean not null default true,
