@@ -61,11 +61,14 @@ function take(h, bill, { cents, method }, payer_id) {
   );
 }
 
-function setClock(h, moment) {
-  const now = Math.min(moment, LAST_MOMENT);
+/** The drawer's day only ever moves on: at midnight, or at closing time if that is later. */
+function closeDays(h) {
   const endOf = (day) => Date.parse(at(shiftDate(day, 1), h.closes < '16:00' ? h.closes : '00:00'));
-  while (now >= endOf(h.today)) h.today = shiftDate(h.today, 1);
-  return attempt(h.server.setClock(now));
+  while (h.server.clock.now() >= endOf(h.today)) h.today = shiftDate(h.today, 1);
+}
+
+function setClock(h, moment) {
+  return attempt(h.server.setClock(Math.min(moment, LAST_MOMENT)), () => closeDays(h));
 }
 
 const book = (h, caller, order) => attempt(caller.post('/bookings', order), (made) => h.bookings.push(made));
@@ -159,7 +162,7 @@ const STEPS = {
       closes: h.closes,
       slot_minutes: 60,
     }));
-    return attempt(h.staff.put('/admin/hours?cancel_affected=true', { items }));
+    return attempt(h.staff.put('/admin/hours?cancel_affected=true', { items }), () => closeDays(h));
   },
   wait: (h, { pick }) => setClock(h, h.server.clock.now() + [4, 11, 300][pick % 3] * MINUTE),
   passMidnight(h) {
