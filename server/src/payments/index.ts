@@ -4,7 +4,6 @@ export { grantCredit, listLedger, mergeMoney, prepaidBy, recordTopUp, writeOffCr
 export { creditPayments } from './credit-payments';
 export { listDebts, listDebtsOf, sumDebts } from './debts';
 export { type Payer, listPayments, payersOf, splitPaid } from './history';
-export { creditChangeFor, postToLedger } from './ledger';
 export { closeEarlierDays, hasMovements } from './movements';
 export { payInApp } from './pay-in-app';
 export {
