@@ -72,7 +72,7 @@ test('check 9: a pair is invited until the partner accepts, and then both are li
   await expectUprightAndSmall(inviting.getByAltText('Photo by Bo Reis'));
 
   await invited.goto('/settings');
-  await button(invited, /Name and photo/).click();
+  await button(invited, /Name, photo/).click();
   await addPhoto(invited);
   await expect(button(invited, 'Change photo')).toBeVisible();
   await button(invited, 'Save').click();

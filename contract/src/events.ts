@@ -188,6 +188,9 @@ export const eventRoutes = defineRoutes({
   },
 });
 
+/** Any other fee answers 409 `price_changed`. */
+const feeShown = z.object({ expected_fee_cents: z.int().nullish() });
+
 const onRegistration = { params: byId, reply: registration };
 
 export const registrationRoutes = defineRoutes({
@@ -196,7 +199,7 @@ export const registrationRoutes = defineRoutes({
     path: '/events/:id/registrations',
     summary: 'Register, or join the waitlist of a full event',
     social: true,
-    body: z.object({ partner_id: id.nullish() }),
+    body: feeShown.extend({ partner_id: id.nullish() }),
     ...onRegistration,
   },
   read: { method: 'GET', path: '/registrations/:id', summary: 'One registration', ...onRegistration },
@@ -213,6 +216,7 @@ export const registrationRoutes = defineRoutes({
     path: '/registrations/:id/accept',
     summary: 'Accept an invite; in a single event, the reply is a registration of your own',
     social: true,
+    body: feeShown,
     ...onRegistration,
   },
   decline: {

@@ -107,8 +107,11 @@ export const debt = z.object({
   type: billType,
   /** The booking's or the registration's. */
   id,
+  /** The name of the court, kiosk or event. */
+  title: z.string(),
   description: z.string(),
   starts_at: instant,
+  ends_at: instant,
   price_cents: z.int(),
   due_cents: z.int(),
   /** Null for a walk-in. */

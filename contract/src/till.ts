@@ -60,11 +60,17 @@ export const moneyReport = z.object({
   staff: z.array(z.object({ id: id.nullable(), name: z.string().nullable(), taken_cents: taken })),
   court_use: z.array(hourUse),
   owed_cents: z.int(),
+  /** The part of it for games and events that have started. */
+  overdue_cents: z.int(),
   to_pay_back_cents: z.int(),
   to_pay_back: z.array(payBack),
   credit_held_cents: z.int(),
 });
 export type MoneyReport = z.output<typeof moneyReport>;
+
+/** `expected_cents` is the amount that staff were shown; any other answers 409 `price_changed`. */
+const handOver = z.object({ method: tillMethod.nullish(), expected_cents: z.int().nullish() });
+export type HandOver = z.output<typeof handOver>;
 
 const byMethod = z.object({ method: newPayment.shape.method.nullish() });
 
@@ -108,7 +114,7 @@ export const tillRoutes = defineRoutes({
     summary: 'Hand a walk-in their refund, by default the way that they paid',
     access: 'staff',
     params: byId,
-    body: z.object({ method: tillMethod.nullish() }),
+    body: handOver,
     reply: staffBooking,
   },
   markFeePaid: {

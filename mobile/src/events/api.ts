@@ -35,11 +35,12 @@ export const eventsApi = {
 };
 
 export const registrationsApi = {
-  create: (eventId: string, partner_id?: string): Promise<Registration> =>
-    call(registrationRoutes.create, { params: { id: eventId }, body: { partner_id } }),
+  create: ({ id, fee_cents }: ListedEvent, partner_id?: string): Promise<Registration> =>
+    call(registrationRoutes.create, { params: { id }, body: { partner_id, expected_fee_cents: fee_cents } }),
   invite: (id: string, partner_id: string): Promise<Registration> =>
     call(registrationRoutes.invite, { params: { id }, body: { partner_id } }),
-  accept: (id: string): Promise<Registration> => call(registrationRoutes.accept, { params: { id } }),
+  accept: (id: string, expected_fee_cents: number): Promise<Registration> =>
+    call(registrationRoutes.accept, { params: { id }, body: { expected_fee_cents } }),
   decline: (id: string): Promise<Registration> => call(registrationRoutes.decline, { params: { id } }),
   cancel: (id: string, body: { expects_refund: boolean }): Promise<Registration> =>
     call(registrationRoutes.cancel, { params: { id }, body }),

@@ -47,8 +47,8 @@ export function useRegistrants(id: string): PagedQuery<Registration> {
   return usePagedQuery(['events', 'registrants', id], (cursor) => registrationsApi.listAll(id, cursor));
 }
 
-export function useRegister(eventId: string): Writing<string | undefined> {
-  return useWrite((partnerId) => registrationsApi.create(eventId, partnerId), {
+export function useRegister(event: ListedEvent): Writing<string | undefined> {
+  return useWrite((partnerId) => registrationsApi.create(event, partnerId), {
     outdates,
     onSuccess: announce,
   });
@@ -61,8 +61,8 @@ export function useInvitePartner(id: string): Writing<string> {
   });
 }
 
-export function useAcceptInvite(): Writing<string> {
-  return useWrite(registrationsApi.accept, { outdates, onSuccess: announce });
+export function useAcceptInvite({ fee_cents }: ListedEvent): Writing<string> {
+  return useWrite((id) => registrationsApi.accept(id, fee_cents), { outdates, onSuccess: announce });
 }
 
 export function useDeclineInvite(): Writing<string> {

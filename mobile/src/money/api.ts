@@ -3,6 +3,7 @@ import {
   type DayRange,
   type Debts,
   type DeskBill,
+  type HandOver,
   type LedgerEntry,
   type Member,
   type MoneyReport,
@@ -11,7 +12,6 @@ import {
   type Page,
   type Payment,
   type PaymentOutcome,
-  type TillMethod,
   type TopUp,
   paymentRoutes,
   tillRoutes,
@@ -32,8 +32,8 @@ export const tillApi = {
   bill: (query: BillRef): Promise<DeskBill> => call(tillRoutes.bill, { query }),
   take: (body: NewPayment): Promise<Payment> => call(tillRoutes.take, { body }),
   reverse: (id: string): Promise<Payment> => call(tillRoutes.reverse, { params: { id } }),
-  payBack: (id: string, method?: TillMethod): Promise<unknown> =>
-    call(tillRoutes.payBack, { params: { id }, body: { method } }),
+  payBack: (id: string, body: HandOver): Promise<unknown> =>
+    call(tillRoutes.payBack, { params: { id }, body }),
   topUp: (id: string, body: TopUp): Promise<Member> => call(tillRoutes.topUp, { params: { id }, body }),
   ledger: (id: string, cursor?: string): Promise<Page<LedgerEntry>> =>
     call(tillRoutes.ledger, { params: { id }, query: { cursor } }),

@@ -4,6 +4,7 @@ import type {
   Debt,
   Debts,
   DeskBill,
+  HandOver,
   LedgerEntry,
   Member,
   MoneyReport,
@@ -11,7 +12,6 @@ import type {
   OwnBill,
   Payment,
   PaymentOutcome,
-  TillMethod,
   TopUp,
   Topic,
 } from '@sports-complex/contract';
@@ -77,8 +77,8 @@ export function useUndoPayment(): Writing<Payment, string> {
   return useWrite(tillApi.reverse, { outdates, success: 'Payment undone' });
 }
 
-export function usePayBack(bookingId: string): Writing<unknown, TillMethod | undefined> {
-  return useWrite((method) => tillApi.payBack(bookingId, method), { outdates, success: 'Paid back' });
+export function usePayBack(bookingId: string): Writing<unknown, HandOver> {
+  return useWrite((handOver) => tillApi.payBack(bookingId, handOver), { outdates, success: 'Paid back' });
 }
 
 export function useTopUp(memberId: string): Writing<Member, TopUp> {

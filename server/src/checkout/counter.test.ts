@@ -154,6 +154,7 @@ describe('a refund', () => {
     expect(await report()).toMatchObject({ to_pay_back_cents: 3600, to_pay_back: [{ name: 'Wes' }] });
 
     await server.setClock(at('2027-03-11', '09:00'));
+    expect((await payBack({ expected_cents: 400 })).status).toBe(409);
     await payBack();
 
     expect((await payBack()).body.payment_status).toBe('refunded');

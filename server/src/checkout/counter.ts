@@ -1,8 +1,8 @@
 import {
+  type HandOver,
   type NewPayment,
   type Payment,
   type PaymentMethod,
-  type TillMethod,
   formatMoney,
 } from '@sports-complex/contract';
 import { loadBooking } from '../bookings';
@@ -11,7 +11,15 @@ import { missing, refused } from '../core/errors';
 import type { Write } from '../core/write';
 import { readMember } from '../members';
 import { notify } from '../notifications';
-import { type Bill, dueOn, handBack, listPayments, reversePayments, takePayments } from '../payments';
+import {
+  type Bill,
+  checkAsShown,
+  dueOn,
+  handBack,
+  listPayments,
+  reversePayments,
+  takePayments,
+} from '../payments';
 import { type BillKey, type OpenBill, keyOf, openBill } from './bills';
 
 type Terms = Pick<NewPayment, 'amount_cents' | 'method' | 'payer_id'>;
@@ -109,10 +117,12 @@ export async function payBack(
   tx: Write,
   staffId: string,
   id: string,
-  method?: TillMethod | null,
+  { method, expected_cents }: HandOver,
 ): Promise<void> {
-  const { refunded_cents } = await loadBooking(tx.db, id, tx.now);
+  const { refunded_cents, to_pay_back_cents } = await loadBooking(tx.db, id, tx.now);
   if (refunded_cents === 0) throw refused('nothing_owed', 'Nothing is owed for this booking.');
+  if (to_pay_back_cents === 0) return;
+  await checkAsShown(tx, to_pay_back_cents, expected_cents);
   const { bill, changed } = await openBill(tx, { type: 'booking', id });
   await handBack(tx, bill, method, staffId);
   await changed();

@@ -41,7 +41,7 @@ export async function readMoneyReport(services: Services, range: DayRange): Prom
     },
     staff: byStaff(lines),
     court_use: await readCourtUse(db, catalog, range),
-    owed_cents: await sumDebts(services),
+    ...(await sumDebts(services)),
     to_pay_back_cents: owedBack.reduce((sum, { to_pay_back_cents }) => sum + to_pay_back_cents, 0),
     to_pay_back: owedBack.map((booking) => ({
       booking_id: booking.id,

@@ -43,7 +43,7 @@ function serveDesk(route: Router, services: Services): void {
   );
   route(tillRoutes.payBack, ({ actor, params: { id }, body }) =>
     write(services, async (tx) => {
-      await payBack(tx, actor.id, id, body.method);
+      await payBack(tx, actor.id, id, body);
       return loadBooking(tx.db, id, tx.now);
     }),
   );

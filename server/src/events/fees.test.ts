@@ -189,6 +189,16 @@ test('a lowered fee is refunded from the latest payments', async () => {
   ]);
 });
 
+test('nobody is entered at a fee that they were not shown', async () => {
+  const event = await club.addEvent({ fee_cents: 5000 });
+  const invite = await register(club.ana, event, club.bo);
+  for (const path of [`/events/${event.id}/registrations`, `/registrations/${invite.id}/accept`])
+    expect(await club.bo.post(path, { expected_fee_cents: 3000 })).toMatchObject({
+      status: 409,
+      body: { code: 'price_changed' },
+    });
+});
+
 test('a raised fee binds only new registrations', async () => {
   const event = await club.addEvent({ fee_cents: 3000, capacity: 1 });
   const [unpaid, waiting] = [await register(club.ana, event), await register(club.bo, event)];

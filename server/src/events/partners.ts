@@ -7,6 +7,7 @@ import type { Actor } from '../core/services';
 import type { Write } from '../core/write';
 import type { Db } from '../db/schema';
 import { type Notice, notify } from '../notifications';
+import { checkAsShown } from '../payments';
 import { completePair, enter, registrationClosed, requireNotEntered, requirePartner } from './entering';
 import { noticeTo, noticeToInviter, noticesToInvitee } from './notices';
 import { lapseInvites } from './places';
@@ -70,14 +71,22 @@ async function requireInviteTo(tx: Write, actor: Actor, id: string): Promise<Ent
 }
 
 /** Answers with the registration that the partner is now in: the pair's, or their own in a single event. */
-export async function acceptInvite(tx: Write, actor: Actor, id: string): Promise<Entry> {
+export async function acceptInvite(
+  tx: Write,
+  actor: Actor,
+  id: string,
+  shownFee?: number | null,
+): Promise<Entry> {
   const entry = await requireInviteTo(tx, actor, id);
   const joined = entry.partner_accepted && (await findEntryOf(tx.db, entry.event_id, actor.id));
   if (joined) return joined;
   requireInviteOpen(tx, entry);
   await requireNotEntered(tx, entry.event_id, actor.id);
   const event = await requireEvent(tx.db, entry.event_id);
-  if (event.format === 'single') return enter(tx, event, actor.id);
+  if (event.format === 'single') {
+    await checkAsShown(tx, event.fee_cents, shownFee);
+    return enter(tx, event, actor.id);
+  }
   await completePair(tx, event, entry, actor.id);
   await notify(tx, [noticeToInviter(entry, `accepted your invite to ${entry.title}`)]);
   return requireEntry(tx.db, id);

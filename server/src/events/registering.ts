@@ -2,6 +2,7 @@ import { isRefundable, isRegistrationOpen } from '@sports-complex/contract';
 import { conflict, forbidden, refused } from '../core/errors';
 import type { Actor } from '../core/services';
 import type { Write } from '../core/write';
+import { checkAsShown } from '../payments';
 import { alreadyRegistered, enter, registrationClosed } from './entering';
 import { acceptInvite, invitePartner } from './partners';
 import { lapseInvites, releasePlaces } from './places';
@@ -15,9 +16,9 @@ import {
   requireOwnEntry,
 } from './records';
 
-type Request = { actor: Actor; eventId: string; partnerId?: string | null };
+type Request = { actor: Actor; eventId: string; partnerId?: string | null; shownFee?: number | null };
 
-export async function register(tx: Write, { actor, eventId, partnerId }: Request): Promise<Entry> {
+export async function register(tx: Write, { actor, eventId, partnerId, shownFee }: Request): Promise<Entry> {
   await lapseInvites(tx);
   const event = await requireEvent(tx.db, eventId);
   const earlier = await findEntryOf(tx.db, eventId, actor.id);
@@ -35,6 +36,7 @@ export async function register(tx: Write, { actor, eventId, partnerId }: Request
   }
   if (!isRegistrationOpen(event, tx.now)) throw registrationClosed();
   if (earlier) throw alreadyRegistered('You are');
+  await checkAsShown(tx, event.fee_cents, shownFee);
   const entry = await enter(tx, event, actor.id);
   return partnerId ? invitePartner(tx, actor, entry.id, partnerId) : entry;
 }

@@ -51,7 +51,14 @@ function serveEvents(route: Router, services: Services): void {
 function serveRegistrations(route: Router, services: Services): void {
   route(registrationRoutes.create, async ({ actor, params, body }) => {
     if (body.partner_id) await throttleInvites(services, actor.id);
-    return write(services, (tx) => register(tx, { actor, eventId: params.id, partnerId: body.partner_id }));
+    return write(services, (tx) =>
+      register(tx, {
+        actor,
+        eventId: params.id,
+        partnerId: body.partner_id,
+        shownFee: body.expected_fee_cents,
+      }),
+    );
   });
   route(registrationRoutes.read, ({ actor, params }) =>
     actor.role === 'staff'
@@ -62,8 +69,8 @@ function serveRegistrations(route: Router, services: Services): void {
     await throttleInvites(services, actor.id);
     return write(services, (tx) => invitePartner(tx, actor, params.id, body.partner_id));
   });
-  route(registrationRoutes.accept, ({ actor, params }) =>
-    write(services, (tx) => acceptInvite(tx, actor, params.id)),
+  route(registrationRoutes.accept, ({ actor, params, body }) =>
+    write(services, (tx) => acceptInvite(tx, actor, params.id, body.expected_fee_cents)),
   );
   route(registrationRoutes.decline, ({ actor, params }) =>
     write(services, (tx) => declineInvite(tx, actor, params.id)),

@@ -17,8 +17,6 @@ import { readCursor, toPage } from '../db/paging';
 
 const pageKey = z.tuple([instant, id]);
 
-type Row = Omit<Debt, 'description'> & { title: string; ends_at: string };
-
 /** A hold is no debt, nor are a standing booking's weeks after the next. */
 function owing(now: number, userId?: string): RawBuilder<unknown> {
   const whose = userId ? sql`user_id = ${userId}` : sql`true`;
@@ -36,10 +34,15 @@ function owing(now: number, userId?: string): RawBuilder<unknown> {
   ) as debt`;
 }
 
-export async function sumDebts({ db, clock }: Services, userId?: string): Promise<number> {
-  const { rows } = await sql<{ cents: number | null }>`
-    select sum(due_cents) as cents from ${owing(clock.now(), userId)}`.execute(db);
-  return rows[0]?.cents ?? 0;
+/** All that is owed, and the part of it for games and events that have started. */
+export async function sumDebts(
+  { db, clock }: Services,
+  userId?: string,
+): Promise<{ owed_cents: number; overdue_cents: number }> {
+  const { rows } = await sql<Record<'owed' | 'overdue', number | null>>`
+    select sum(due_cents) as owed, sum(due_cents) filter (where starts_at <= ${toInstant(clock.now())}) as overdue
+    from ${owing(clock.now(), userId)}`.execute(db);
+  return { owed_cents: rows[0]?.owed ?? 0, overdue_cents: rows[0]?.overdue ?? 0 };
 }
 
 /** What one member owes, or everyone, oldest first. */
@@ -48,10 +51,10 @@ export async function listDebts(
   { user_id, cursor, limit }: PageQuery & { user_id?: string },
 ): Promise<Debts> {
   const after = readCursor(cursor, pageKey);
-  const [{ calendar }, total_cents, { rows }] = await Promise.all([
+  const [{ calendar }, { owed_cents }, { rows }] = await Promise.all([
     readCatalog(services),
     sumDebts(services, user_id),
-    sql<Row>`
+    sql<Omit<Debt, 'description'>>`
       select type, id, user_id, starts_at, ends_at, price_cents, due_cents,
         coalesce(title, (select name from resources where resources.id = resource_id)) as title,
         coalesce(walk_in_name, (select name from users where users.id = user_id)) as name
@@ -61,12 +64,11 @@ export async function listDebts(
         order by starts_at, id limit ${limit + 1}
       ) as page order by starts_at, id`.execute(services.db),
   ]);
-  const items = rows.map(({ title, ends_at, ...debt }) => ({
+  const items = rows.map((debt) => ({
     ...debt,
-    description:
-      debt.type === 'booking' ? `${title} on ${formatSpan(calendar, { ...debt, ends_at })}` : title,
+    description: debt.type === 'booking' ? `${debt.title} on ${formatSpan(calendar, debt)}` : debt.title,
   }));
-  return { ...toPage(items, limit, (debt) => [debt.starts_at, debt.id]), total_cents };
+  return { ...toPage(items, limit, (debt) => [debt.starts_at, debt.id]), total_cents: owed_cents };
 }
 
 export function listDebtsOf(services: Services, user_id: string): Promise<Debts> {

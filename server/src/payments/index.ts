@@ -15,5 +15,5 @@ export {
   refundPayers,
   reversePayments,
 } from './refund';
-export { type Taking, notEnoughCredit, takePayments } from './take';
+export { type Taking, checkAsShown, notEnoughCredit, takePayments } from './take';
 export { type ListedMovement, type TillLine, listMovements, readTaken, readTill, sumByMethod } from './till';

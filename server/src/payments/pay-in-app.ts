@@ -1,12 +1,12 @@
-import { type PaymentOutcome, formatMoney } from '@sports-complex/contract';
+import type { PaymentOutcome } from '@sports-complex/contract';
 import { catalogIn } from '../complex';
-import { conflict } from '../core/errors';
 import type { Bill } from '../core/payment-service';
 import type { Write } from '../core/write';
 import { notify } from '../notifications';
 import { dueOn } from './balance';
 import { type BillPayment, latestFirst, listPayments, sumLeft } from './history';
 import { refund, refundNote } from './refund';
+import { checkAsShown } from './take';
 
 /** Each player's own share. A walk-in owner's is under null. */
 type Shares = ReadonlyMap<string | null, number>;
@@ -58,12 +58,7 @@ export async function payInApp(
     ? (shares.get(payer_id) ?? 0) - paidBy(await listPayments(tx.db, bill.id), payer_id)
     : dueOn(bill);
   if (amount_cents <= 0) return { status: 'paid' };
-  if ((expected_cents ?? amount_cents) !== amount_cents) {
-    const amount = formatMoney(amount_cents, (await catalogIn(tx)).currency);
-    throw conflict('price_changed', `The amount to pay is now ${amount}. Nothing was taken.`, {
-      amount_cents,
-    });
-  }
+  await checkAsShown(tx, amount_cents, expected_cents);
   const is_share = shares !== undefined && amount_cents < bill.price_cents;
   const outcome = await tx.services.payments.pay(tx, { bill, payer_id, amount_cents, is_share });
   if (shares && outcome.status === 'paid' && amount_cents > dueOn(bill)) {

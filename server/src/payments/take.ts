@@ -1,6 +1,6 @@
 import { type PaymentMethod, formatMoney } from '@sports-complex/contract';
 import { catalogIn } from '../complex';
-import { type ApiError, refused } from '../core/errors';
+import { type ApiError, conflict, refused } from '../core/errors';
 import type { Bill } from '../core/payment-service';
 import type { Write } from '../core/write';
 import { dueOn } from './balance';
@@ -19,6 +19,19 @@ export type Taking = Pick<Movement, 'id' | 'reason'> & {
 export function notEnoughCredit(currency: string, creditCents: number, amountCents: number): ApiError {
   const [credit, amount] = [creditCents, amountCents].map((cents) => formatMoney(cents, currency));
   return refused('not_enough_credit', `That takes ${amount} of credit, and the balance is ${credit}.`);
+}
+
+/** Nobody agrees to an amount that they weren't shown. A caller that shows none gives none. */
+export async function checkAsShown(
+  tx: Write,
+  amount_cents: number,
+  shownCents?: number | null,
+): Promise<void> {
+  if ((shownCents ?? amount_cents) === amount_cents) return;
+  const amount = formatMoney(amount_cents, (await catalogIn(tx)).currency);
+  throw conflict('price_changed', `The amount has changed to ${amount}. Check it and try again.`, {
+    amount_cents,
+  });
 }
 
 function moreThanDue(currency: string, dueCents: number): ApiError {

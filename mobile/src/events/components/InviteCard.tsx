@@ -16,7 +16,7 @@ function whatAcceptingMeans(event: ListedEvent, invite: Registration, fee: strin
 }
 
 export function InviteCard({ event, invite }: { event: ListedEvent; invite: Registration }): ReactElement {
-  const accept = useAcceptInvite();
+  const accept = useAcceptInvite(event);
   const decline = useDeclineInvite();
   const money = useMoney();
   return (

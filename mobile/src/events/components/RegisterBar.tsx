@@ -11,7 +11,7 @@ export function RegisterBar({ event, partnerId }: { event: ListedEvent; partnerI
   const suggested = useSuggestedPartner(partnerId === me.id ? undefined : partnerId);
   const [picked, setPicked] = useState<Player | null>();
   const partner = picked === undefined ? (suggested.data ?? null) : picked;
-  const register = useRegister(event.id);
+  const register = useRegister(event);
   const isPair = event.format === 'pair';
   // An invite to a pair already holds a place, so registering again makes sense only with someone else.
   const inviters = isPair ? event.invites.map(({ user }) => user) : [];

@@ -1,11 +1,13 @@
-import { type Calendar, type Debt, formatDate } from '@sports-complex/contract';
+import { type Calendar, type Debt, formatEventTimes } from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import type { PagedQuery } from '@/api';
-import { useCalendar, useMoney } from '@/complex';
+import { useCalendar, useMoney, useToday } from '@/complex';
 import { Badge, ListRow, LoadMore, QueryState, Section, Skeleton } from '@/components/ui';
 
-function describeDebt({ type, description, starts_at }: Debt, calendar: Calendar): string {
-  return type === 'booking' ? description : `${description} on ${formatDate(calendar.dateOf(starts_at))}`;
+/** A debt can be old enough for its year to matter. */
+function describeWhen(debt: Debt, calendar: Calendar, today: string): string {
+  const year = calendar.dateOf(debt.starts_at).slice(0, 4);
+  return formatEventTimes(calendar, debt) + (today.startsWith(year) ? '' : ` (${year})`);
 }
 
 type Props = { title: string; debts: PagedQuery<Debt>; withNames?: boolean; onOpen(debt: Debt): void };
@@ -14,6 +16,7 @@ type Props = { title: string; debts: PagedQuery<Debt>; withNames?: boolean; onOp
 export function DebtList({ title, debts, withNames, onOpen }: Props): ReactElement | null {
   const calendar = useCalendar();
   const money = useMoney();
+  const today = useToday();
   if (debts.data?.length === 0) return null;
   return (
     <Section title={title}>
@@ -22,16 +25,15 @@ export function DebtList({ title, debts, withNames, onOpen }: Props): ReactEleme
           items.map((debt) => {
             const paid = debt.price_cents - debt.due_cents;
             const lines = [
-              withNames && debt.name,
-              describeDebt(debt, calendar),
+              (withNames ? `${debt.title} · ` : '') + describeWhen(debt, calendar, today),
               paid > 0 && `${money(paid)} of ${money(debt.price_cents)} is paid`,
-            ].filter((line) => typeof line === 'string');
+            ].filter(Boolean);
             return (
               <ListRow
                 key={debt.id}
                 dense
-                title={lines[0] ?? ''}
-                subtitle={lines.slice(1).join('\n')}
+                title={withNames ? debt.name : debt.title}
+                subtitle={lines.join('\n')}
                 trailing={<Badge label={money(debt.due_cents)} tone="gold" />}
                 onPress={() => onOpen(debt)}
               />

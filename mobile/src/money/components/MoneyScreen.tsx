@@ -58,7 +58,7 @@ export function MoneyScreen({ from, to = from }: Partial<DayRange>): ReactElemen
     faultIn(range.to) ?? (range.to < range.from ? 'The last day is before the first' : undefined);
   return (
     <Screen wide title="Money" backTo="/admin" onRefresh={() => invalidate('money')}>
-      <ChipRow>
+      <ChipRow wrap>
         {(Object.keys(NAMED_RANGES) as RangeName[]).map((name) => (
           <Chip key={name} label={name} selected={choice === name} onPress={() => setChoice(name)} />
         ))}

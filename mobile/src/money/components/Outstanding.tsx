@@ -12,11 +12,18 @@ import { type OpenBill, TakeSheet } from './TakeSheet';
 export function Outstanding({ report }: { report: MoneyReport }): ReactElement {
   const money = useMoney();
   const [open, setOpen] = useState<OpenBill>();
+  const aheadCents = report.owed_cents - report.overdue_cents;
   return (
     <>
       <Section title="As of now">
         <Card>
-          <AmountLine label="Owed to you" cents={report.owed_cents} />
+          <AmountLine
+            label="Owed to you"
+            cents={report.owed_cents}
+            detail={
+              aheadCents > 0 ? `${money(aheadCents)} of it is for games and events still to come` : undefined
+            }
+          />
           <AmountLine label="To pay back" cents={report.to_pay_back_cents} />
           <AmountLine label="Credit held" cents={report.credit_held_cents} />
         </Card>

@@ -19,7 +19,7 @@ export function PayBack({ bookingId, payments }: { bookingId: string; payments: 
   async function ask(how: string, method?: TillMethod): Promise<void> {
     const message = "It comes out of today's till, and can't be undone.";
     if (await confirm({ title: `Have you paid back ${how}?`, message, confirmLabel: 'Yes, paid back' }))
-      payBack.mutate(method);
+      payBack.mutate({ method, expected_cents: amount_cents });
   }
 
   return (

@@ -7,16 +7,22 @@ import { usePay } from '../hooks';
 
 export type Payable = { bill: BillRef; amountCents: number; share?: boolean };
 
-type Props = Payable & Pick<ComponentProps<typeof Button>, 'variant' | 'size'> & { onPaid?(): void };
+type Props = Payable &
+  Pick<ComponentProps<typeof Button>, 'variant' | 'size'> & {
+    /** It stands beside a button for the share. */
+    isAll?: boolean;
+    onPaid?(): void;
+  };
 
 /** Pays the amount that it shows, or nothing. It is off while the member has too little credit. */
-export function PayButton({ bill, amountCents, share, onPaid, ...look }: Props): ReactElement {
+export function PayButton({ bill, amountCents, share, isAll, onPaid, ...look }: Props): ReactElement {
   const money = useMoney();
   const pay = usePay(onPaid);
+  const part = (share && 'my share · ') || (isAll ? 'all · ' : '');
   return (
     <Button
       {...look}
-      label={share ? `Pay my share · ${money(amountCents)}` : `Pay ${money(amountCents)}`}
+      label={`Pay ${part}${money(amountCents)}`}
       writes
       disabled={useMe().credit_cents < amountCents}
       loading={pay.isPending}

@@ -24,7 +24,7 @@ export function PayScreen({ bill }: { bill: BillRef }): ReactElement {
   const footer = first ? (
     <>
       <PayButton {...first} onPaid={leave} />
-      {second && <PayButton {...second} variant="secondary" onPaid={leave} />}
+      {second && <PayButton {...second} isAll variant="secondary" onPaid={leave} />}
     </>
   ) : (
     query.data && <Button label="Done" variant="secondary" onPress={leave} />

@@ -1,7 +1,7 @@
 import type { BillRef, DeskBill, PaymentMethod } from '@sports-complex/contract';
 import { type ReactElement, useState } from 'react';
 import { useMoney } from '@/complex';
-import { Chip, ChipRow, Field, MoneyField, Section } from '@/components/ui';
+import { Chip, ChipRow, Field, MoneyField, Notice, Section } from '@/components/ui';
 import { PlayerPicker } from '@/players';
 import { useTakePayment } from '../hooks';
 import { MethodChips } from './MethodChips';
@@ -43,12 +43,21 @@ export function TakeControls({ bill, standing: { due_cents, owner }, shares }: P
   // A refund goes to whoever paid, so the last share is its own player's, not the owner's.
   const likelyPayer = owing.length === 1 && shareCents === due_cents ? share : ownerPays;
   const payer = part === 'share' ? share : (chosenPayer ?? likelyPayer);
+  // A share can be paid while it is chosen: in the app, or by a tap whose reply was lost.
+  const settled =
+    chosenPart === 'share' && chosenPayer && !isSame(chosenPayer, share) ? chosenPayer : undefined;
   const payers = withoutRepeats<Payer>(part === 'share' ? owing : [ownerPays, ...shares, payer]);
+
+  function choose(next: Part): void {
+    setPart(next);
+    setPayer(undefined);
+  }
 
   function takeBy(method: PaymentMethod): void {
     const amount_cents = { share: shareCents, all: due_cents, other: typedCents ?? 0 }[part];
     if (amount_cents <= 0) return setFault('Give an amount such as 40 or 40.50');
     if (amount_cents > due_cents) return setFault(`Only ${money(due_cents)} is due`);
+    setPayer(payer);
     take.mutate({ ...bill, amount_cents, method, payer_id: payer?.payer_id });
   }
 
@@ -58,12 +67,16 @@ export function TakeControls({ bill, standing: { due_cents, owner }, shares }: P
         {offersShare && (
           <Chip
             label={`A share, ${money(shareCents)}`}
-            selected={part === 'share'}
-            onPress={() => setPart('share')}
+            selected={!settled && part === 'share'}
+            onPress={() => choose('share')}
           />
         )}
-        <Chip label={`All, ${money(due_cents)}`} selected={part === 'all'} onPress={() => setPart('all')} />
-        <Chip label="Other" selected={part === 'other'} onPress={() => setPart('other')} />
+        <Chip
+          label={`All, ${money(due_cents)}`}
+          selected={!settled && part === 'all'}
+          onPress={() => choose('all')}
+        />
+        <Chip label="Other" selected={part === 'other'} onPress={() => choose('other')} />
       </ChipRow>
       {part === 'other' && (
         <MoneyField
@@ -77,30 +90,38 @@ export function TakeControls({ bill, standing: { due_cents, owner }, shares }: P
           }}
         />
       )}
-      {(part !== 'all' || (payer && !isSame(payer, ownerPays) && shares.length > 1)) && (
-        <Field label="From">
-          <ChipRow wrap>
-            {payers.map((one) => (
-              <Chip
-                key={`${one.payer_id} ${one.name}`}
-                label={one.name}
-                accessibilityLabel={`From ${one.name}`}
-                selected={isSame(one, payer)}
-                onPress={() => setPayer(one)}
-              />
-            ))}
-            {part === 'other' && (
-              <PlayerPicker
-                label="Another member"
-                excludeIds={payers.flatMap(({ payer_id }) => payer_id ?? [])}
-                onPick={({ id, name }) => setPayer({ payer_id: id, name })}
-                opener={(open) => <Chip label="Another member" icon="add" onPress={open} />}
-              />
-            )}
-          </ChipRow>
-        </Field>
+      {settled && (
+        <Notice tone="success" message={`${settled.name}'s share is paid. Choose what to take next.`} />
       )}
-      <MethodChips hasCredit={Boolean(payer?.payer_id)} disabled={take.isPending} onChange={takeBy} />
+      {!settled &&
+        (part !== 'all' || (likelyPayer && !isSame(likelyPayer, ownerPays) && shares.length > 1)) && (
+          <Field label="From">
+            <ChipRow wrap>
+              {payers.map((one) => (
+                <Chip
+                  key={`${one.payer_id} ${one.name}`}
+                  label={one.name}
+                  accessibilityLabel={`From ${one.name}`}
+                  selected={isSame(one, payer)}
+                  onPress={() => setPayer(one)}
+                />
+              ))}
+              {part === 'other' && (
+                <PlayerPicker
+                  label="Another member"
+                  excludeIds={payers.flatMap(({ payer_id }) => payer_id ?? [])}
+                  onPick={({ id, name }) => setPayer({ payer_id: id, name })}
+                  opener={(open) => <Chip label="Another member" icon="add" onPress={open} />}
+                />
+              )}
+            </ChipRow>
+          </Field>
+        )}
+      <MethodChips
+        hasCredit={Boolean(payer?.payer_id)}
+        disabled={take.isPending || Boolean(settled)}
+        onChange={takeBy}
+      />
     </Section>
   );
 }
