@@ -12,9 +12,3 @@
   position: relative;
   font: 1em / normal ionicons;
 }
-
-/* A field that takes the focus brings its label and its error into view. */
-input,
-textarea {
-  scroll-margin: 56px 0;
-}

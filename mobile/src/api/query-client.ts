@@ -1,7 +1,7 @@
 import { DAY, type Topic } from '@sports-complex/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { type Query, QueryClient } from '@tanstack/react-query';
-import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type { PersistQueryClientOptions, PersistedClient } from '@tanstack/react-query-persist-client';
 import { deviceStorage } from '@/lib/device-storage';
 import { RELEASE } from '@/lib/release';
 import { isApiError } from './errors';
@@ -37,8 +37,23 @@ const persister = createAsyncStoragePersister({
   serialize: serializeReplies,
 });
 
+const SAVE_AFTER_MS = 1000;
+let unsaved: PersistedClient | undefined;
+
+/** Writing the cache out is slow, so it waits until no screen is loading. */
+function saveWhenQuiet(): void {
+  if (queryClient.isFetching() > 0) return void setTimeout(saveWhenQuiet, SAVE_AFTER_MS);
+  if (unsaved) void persister.persistClient(unsaved);
+  unsaved = undefined;
+}
+
+function persistClient(client: PersistedClient): void {
+  if (!unsaved) setTimeout(saveWhenQuiet, SAVE_AFTER_MS);
+  unsaved = client;
+}
+
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister,
+  persister: { ...persister, persistClient },
   maxAge: KEPT_FOR,
   buster: RELEASE,
   dehydrateOptions: {
@@ -48,21 +63,22 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   },
 };
 
-async function refetch(predicate: (query: Query) => boolean): Promise<void> {
-  // Invalidating leaves a first load running, though its answer may predate the change.
-  await queryClient.cancelQueries({
-    type: 'active',
-    predicate: (query) => predicate(query) && query.state.data === undefined,
-  });
-  await queryClient.invalidateQueries({ predicate });
+function isUnloaded({ state }: Query): boolean {
+  return state.data === undefined;
 }
 
 function isAbout(topics: Topic[], { queryKey }: Query): boolean {
   return topics.some((topic) => topic === queryKey[0]);
 }
 
-export function invalidate(...topics: Topic[]): Promise<void> {
-  return refetch((query) => isAbout(topics, query));
+export async function invalidate(...topics: Topic[]): Promise<void> {
+  const predicate = (query: Query): boolean => isAbout(topics, query);
+  // Invalidating leaves a first load running, though its answer may predate the change.
+  await queryClient.cancelQueries({
+    type: 'active',
+    predicate: (query) => predicate(query) && isUnloaded(query),
+  });
+  await queryClient.invalidateQueries({ predicate });
 }
 
 /** A bare list, a page of one, or the pages loaded so far. */
@@ -82,8 +98,11 @@ export function forgetEmptyLists(topics: Topic[]): void {
   }
 }
 
-export function invalidateAll(): Promise<void> {
-  return refetch(() => true);
+/** For when anything may have changed. A first load is left to fill its screen, and is then repeated. */
+export async function invalidateAll(): Promise<void> {
+  const firstLoads = queryClient.getQueryCache().findAll({ fetchStatus: 'fetching', predicate: isUnloaded });
+  await queryClient.invalidateQueries();
+  await queryClient.invalidateQueries({ predicate: (query) => firstLoads.includes(query) });
 }
 
 export function forgetAccountData(): void {

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { type ComponentProps, type ReactNode, useDeferredValue } from 'react';
 import { errorMessage, isApiError, useIsOnline } from '@/api';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -12,6 +12,16 @@ type Props<T> = {
   children: (data: T) => ReactNode;
 };
 
+const SCREENFUL = 9;
+
+/** Draws the rows that can be seen, and then the rest in the background. */
+function ScreenfulFirst<T>({
+  rows,
+  children,
+}: { rows: T & unknown[] } & Pick<Props<T>, 'children'>): ReactNode {
+  return children(useDeferredValue(true, false) ? rows : (rows.slice(0, SCREENFUL) as T));
+}
+
 /** Cached data is shown whatever went wrong since, unless the server says that the thing is gone. */
 export function QueryState<T>({ query, skeleton = <SkeletonList />, empty, children }: Props<T>): ReactNode {
   const online = useIsOnline();
@@ -23,6 +33,8 @@ export function QueryState<T>({ query, skeleton = <SkeletonList />, empty, child
     return <EmptyState icon="search-outline" title="Not found" message="Check the link that led here." />;
   }
   if (empty && Array.isArray(data) && data.length === 0) return <EmptyState {...empty} />;
+  if ('hasNextPage' in query && Array.isArray(data))
+    return <ScreenfulFirst<T> rows={data}>{children}</ScreenfulFirst>;
   if (data !== undefined) return children(data);
   if (!online) {
     return (

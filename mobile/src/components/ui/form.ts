@@ -11,6 +11,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { asOneAction, errorMessage, isApiError } from '@/api';
+import { revealFocusedField } from './reveal-field';
 
 const schemas = new WeakMap<object, z.ZodType<FieldValues>>();
 
@@ -57,8 +58,9 @@ export function submitForm<Input extends FieldValues, Output>(
           { message: errorMessage(error) },
           { shouldFocus: isShown },
         );
+        revealFocusedField();
       }
-    })();
+    }, revealFocusedField)();
 }
 
 export function useIsSubmitting<Input extends FieldValues, Output>(
