@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { clearChangeLog } from '@/availability/change-log';
 import { remember } from '@/lib/preferences';
-import { BRUNA, CAIO, COMPLEX, GAME, ME, refusal, renderScreen } from '../../test';
+import { BRUNA, CAIO, COMPLEX, GAME, refusal, renderScreen } from '../../test';
 import { BOOKING, PADEL_2, SLOT, club, freeGrid, gate } from '../../test/club';
 import { ConfirmScreen } from '.';
 
@@ -208,8 +208,8 @@ describe('Booking Confirm', () => {
   });
 
   it('offers a suspended member no Book', async () => {
-    club().server.me = { ...ME, suspended: true };
-    await renderScreen(<ConfirmScreen params={SLOT} />);
+    club();
+    await renderScreen(<ConfirmScreen params={SLOT} />, { me: { suspended: true } });
     expect(await screen.findByText('Your account is suspended')).toBeVisible();
     expect(screen.queryByRole('button', { name: /Book/ })).toBeNull();
   });

@@ -28,7 +28,7 @@ const heldFor = (minutes: number) => ({
 function emptyClub() {
   const { server, announce } = club();
   server.on(bookingRoutes.suggestions, NO_HABIT);
-  for (const route of [challengeRoutes.open, eventRoutes.list, matchRoutes.list, gameRoutes.open])
+  for (const route of [challengeRoutes.open, eventRoutes.list, matchRoutes.unsettled, gameRoutes.open])
     server.on(route, pageOf<never>());
   server.on(paymentRoutes.debts, { ...pageOf<never>(), total_cents: 0 });
   return { server, announce };
@@ -112,9 +112,8 @@ test("open games leave out one that clashes with the member's own", async () => 
 
 test('a suspended member is told so, and offered no game', async () => {
   const { server } = emptyClub();
-  server.me = { ...ME, suspended: true };
   server.on(gameRoutes.open, pageOf(OPEN_GAME));
-  await renderScreen(<HomeScreen />);
+  await renderScreen(<HomeScreen />, { me: { suspended: true } });
   await screen.findByText('Your account is suspended');
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   expect(screen.queryByRole('button', { name: /See free courts|^Join/ })).toBeNull();

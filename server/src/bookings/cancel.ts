@@ -3,7 +3,7 @@ import { catalogIn } from '../complex';
 import type { Actor } from '../core/services';
 import type { Write } from '../core/write';
 import { notify } from '../notifications';
-import { type Refund, refundAll } from '../payments';
+import { type Refund, bookingBalance, refundAll } from '../payments';
 import { authorOf, billOf, bookingChanged, describe, noticesOf, vacate } from './changes';
 import { hasIdAmong, loadBooking, readBooking } from './queries';
 import { checkAllowed } from './scene';
@@ -78,5 +78,12 @@ export async function cancelBooking(tx: Write, actor: Actor, id: string): Promis
   const ownReason = booking.status === 'held' ? 'hold_dropped' : 'player';
   const reason = part === 'owner' || part === 'opponent' ? ownReason : 'staff';
   await cancelBookings(tx, [booking], { by: actor.id, reason });
-  return loadBooking(tx.db, id, tx.now);
+  if (booking.paid_cents > 0) return loadBooking(tx.db, id, tx.now);
+  const cancelled = {
+    ...booking,
+    status: 'cancelled',
+    cancel_reason: reason,
+    hold_expires_at: null,
+  } as const;
+  return { ...cancelled, ...bookingBalance(cancelled) };
 }
