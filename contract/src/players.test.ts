@@ -20,3 +20,8 @@ test('a walk-in counts as the owner', () => {
   const shares = sharesOf({ ...game, user_id: null, players: [{ id: 'friend' }] }, 'USD');
   expect([shares.get(null), shares.get('friend')]).toEqual([133_334, 133_333]);
 });
+
+test("a kiosk's guests have no share", () => {
+  const kiosk = { ...game, sport: null, players: [{ id: 'owner' }], guests: ['Gil'], open_spots: 0 };
+  expect(sharesOf(kiosk, 'USD').get('owner')).toBe(game.price_cents);
+});

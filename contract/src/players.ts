@@ -26,17 +26,17 @@ export function roomIn(game: Party & { sport: Sport | null }): number {
   return gameSizeOf(game.sport) - peopleIn(game) - game.open_spots;
 }
 
-/** The share of everyone but the owner. */
-export function equalShareOf(game: Party & { price_cents: number }, currency: string): number {
+type Priced = Party & { price_cents: number; sport?: Sport | null };
+
+/** The share of everyone but the owner. A kiosk, which has no sport, is all its owner's. */
+export function equalShareOf(game: Priced, currency: string): number {
+  if (game.sport === null) return 0;
   const unit = smallestUnitCents(currency);
   return Math.floor(game.price_cents / (peopleIn(game) + game.open_spots) / unit) * unit;
 }
 
 /** Each member's share, and under null a walk-in's. The owner's takes what the division leaves. */
-export function sharesOf(
-  game: Party & { price_cents: number },
-  currency: string,
-): Map<string | null, number> {
+export function sharesOf(game: Priced, currency: string): Map<string | null, number> {
   const share = equalShareOf(game, currency);
   const ownersShare = game.price_cents - share * (peopleIn(game) + game.open_spots - 1);
   return new Map<string | null, number>(game.players.map(({ id }) => [id, share])).set(

@@ -20,8 +20,18 @@ export type LineUpEditor = {
   add(player: Player): void;
 };
 
-/** `seated` are the members who are in the game already. */
-export function useLineUp(sport: Sport | null, opening: LineUp, seated: Player[] = []): LineUpEditor {
+type Company = {
+  /** The members who are in the game already. */
+  seated?: Player[];
+  /** False for staff who edit another's game, where their own partners are of no use. */
+  isOwn?: boolean;
+};
+
+export function useLineUp(
+  sport: Sport | null,
+  opening: LineUp,
+  { seated = [], isOwn = true }: Company = {},
+): LineUpEditor {
   const [chosen, setChosen] = useState(opening);
   const [atFirst] = useState({ ids: opening.player_ids, seated });
   const [searched, setSearched] = useState<Player[]>([]);
@@ -30,7 +40,7 @@ export function useLineUp(sport: Sport | null, opening: LineUp, seated: Player[]
   );
 
   const offered = (partners ?? []).filter(
-    ({ id }, index) => index < PARTNERS_OFFERED || atFirst.ids.includes(id),
+    ({ id }, index) => (isOwn && index < PARTNERS_OFFERED) || atFirst.ids.includes(id),
   );
   const members = [
     ...new Map([...atFirst.seated, ...offered, ...searched].map((player) => [player.id, player])).values(),

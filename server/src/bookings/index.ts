@@ -3,7 +3,7 @@ export { billOf, bookingChanged, describe, noticesOf, seatPlayers, updateBooking
 export { recentPartners, usualHabit } from './habits';
 export { forgetBookingsOf, mergeBookingsOf, takeOutOfGames } from './members';
 export { checkNotCancelled, payForBooking, paymentChanged } from './pay';
-export { placeBooking, placeBookingOnAny, placeBookings } from './place';
+export { placeBooking, placeBookings, placeChallengeGame } from './place';
 export { checkFreeToPlay } from './player-rules';
 export { changePlayers } from './players';
 export { findBookings, hasIdAmong, isUpcomingAt, listBookings, loadBooking, readBooking } from './queries';
@@ -11,4 +11,4 @@ export { bookingsFeature } from './routes';
 export { type Scene, readScene, sceneIn, tryOut } from './scene';
 export { type StoredBooking, shownTo } from './stored-booking';
 export { whyNotBookable, whyNotMovable, whyPlayersCannotChange } from './trials';
-export { findBooking } from './legacy';
+export { placeBookingOnAny } from './legacy';

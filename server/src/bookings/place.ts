@@ -1,11 +1,4 @@
-import {
-  MINUTE,
-  SLOT_TAKEN_MESSAGE,
-  judgeOrder,
-  lengthsOf,
-  openingDateOf,
-  toInstant,
-} from '@sports-complex/contract';
+import { type Place, SLOT_TAKEN_MESSAGE, judgeOrder } from '@sports-complex/contract';
 import { sql } from 'kysely';
 import { type Occupant, announceCells, loadSurroundings } from '../availability';
 import { type Catalog, catalogIn } from '../complex';
@@ -143,25 +136,16 @@ export async function placeBooking(tx: Write, order: Order): Promise<StoredBooki
   return outcome;
 }
 
-type ChallengeOrder = { actor: Actor; opponent_id: string; courts: { id: string }[]; starts_at: string };
+type ChallengeOrder = { actor: Actor; opponent_id: string; places: Place[] };
 
-/** Books a challenge's game, to pay at the desk, on the first of these courts that fits its usual length. */
-export async function placeBookingOnAny(
+/** Books a challenge's game, to pay at the desk, on the first of these places that is free. */
+export async function placeChallengeGame(
   tx: Write,
-  { actor, opponent_id, courts, starts_at }: ChallengeOrder,
+  { actor, opponent_id, places: offered }: ChallengeOrder,
 ): Promise<StoredBooking> {
   const scene = await sceneIn(tx);
   const { catalog, now } = scene;
-  const places = catalog.courts
-    .filter((court) => courts.some(({ id }) => id === court.id))
-    .map((court) => {
-      const [minutes = 0] = lengthsOf(catalog, court, openingDateOf(catalog, starts_at));
-      return {
-        resource_id: court.id,
-        starts_at,
-        ends_at: toInstant(Date.parse(starts_at) + minutes * MINUTE),
-      };
-    });
+  const places = offered.map(({ resource_id, starts_at, ends_at }) => ({ resource_id, starts_at, ends_at }));
   const { occupants } = await loadSurroundings(tx.db, places, now);
   // With none free, the first is still tried, so that a rule's refusal comes before the conflict.
   const place =

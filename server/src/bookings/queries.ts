@@ -115,7 +115,7 @@ export function upcomingOnly(now: number): Expression<SqlBool>[] {
 
 function isAmongNextWeeks(weeks: number, now: number): Expression<SqlBool> {
   return sql`(standing_id is null or ${weeks} > (
-    select count(*) from public.bookings as earlier
+    select count(*) from bookings as earlier
     where earlier.standing_id = bookings.standing_id and earlier.starts_at < bookings.starts_at and ${isUpcomingAt(now)}
       and (earlier.user_id = member_id
         or exists (select from booking_players where booking_id = earlier.id and user_id = member_id))))`;

@@ -29,7 +29,7 @@ async function findGame({ db, now }: Scene, actor: Actor, { id, code }: Approach
   const isAhead = game.status === 'confirmed' && game.starts_at > toInstant(now);
   if (isAhead && game.open_spots > 0) return game;
   // It was listed a moment ago, so saying why it has gone gives nothing away.
-  if (isAhead && game.seated.some(({ entry }) => entry === 'open_spot'))
+  if (isAhead && !code && game.seated.some(({ entry }) => entry === 'open_spot'))
     throw conflict('spot_taken', 'The last spot in this game has just been taken.');
   throw missing('booking');
 }

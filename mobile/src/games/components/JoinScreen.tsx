@@ -12,8 +12,8 @@ import { GameBanner } from './GameBanner';
 import { OpenSeat, Seat } from './Seat';
 
 function whyGone(error: unknown, { code }: GameAddress): { title: string; message: string } | null {
-  if (isApiError(error, 'spot_taken') && !code) return { title: 'Spot just taken', message: error.message };
-  if (!isApiError(error, 'spot_taken') && !isApiError(error, 'not_found')) return null;
+  if (isApiError(error, 'spot_taken')) return { title: 'Spot just taken', message: error.message };
+  if (!isApiError(error, 'not_found')) return null;
   return code
     ? { title: 'This link no longer works', message: 'Ask someone in the game to send it again.' }
     : { title: 'This game is no longer open', message: 'It has filled up, started or been cancelled.' };

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { errorMessage } from '@/api';
 import { useMoney } from '@/complex';
 import { Button, Notice, Sheet, Text, confirm } from '@/components/ui';
+import { useMe } from '@/session';
 import { useChangePlayers } from '../hooks';
 import { changesBetween, lineUpOf, withChanges } from '../line-up-changes';
 import { useLineUp } from '../useLineUp';
@@ -30,7 +31,10 @@ function confirmLosingOpponent(): Promise<boolean> {
 function OpenPlayersSheet({ booking, proposal = {}, onClose }: Props): ReactElement {
   const money = useMoney();
   const [before] = useState(() => lineUpOf(booking));
-  const editor = useLineUp(booking.sport, withChanges(before, proposal), booking.players);
+  const editor = useLineUp(booking.sport, withChanges(before, proposal), {
+    seated: booking.players,
+    isOwn: useMe().id === booking.user_id,
+  });
   const save = useChangePlayers(booking.id, onClose);
   const changes = changesBetween(before, editor.value);
   const removed = booking.players.filter(({ id }) => changes.remove_ids?.includes(id));
