@@ -72,7 +72,7 @@ test('a double tap on the timeline neither takes money nor lifts a block', async
   const page = await club.open(club.staff, '/admin/desk');
   const [booking, block] = [
     button(page, 'Padel 1, 09:00–14:00, Zed, Owes $200'),
-    button(page, 'Padel 1, 16:00, blocked, Class'),
+    button(page, 'Padel 1, 16:00, Class, blocked'),
   ];
   for (const tile of [booking, block]) {
     await doubleTap(tile);

@@ -127,7 +127,7 @@ test('a complex moves in, runs a wet Saturday, and closes on a till that equals 
     await page.reload();
     for (const name of ['Block courts', 'Rain, 2 hours', /^Block ·/]) await button(page, name).click();
     await button(page, `Cancel ${rainedOff.length} bookings and go ahead`).click();
-    await expect(button(page, /^Sand 1, .*blocked, Rain/)).toBeVisible();
+    await expect(button(page, /^Sand 1, .*Rain, blocked/)).toBeVisible();
     await expectAccessible(page);
     for (const { name, pays, price } of rainedOff.filter((game) => game.name.startsWith('Zed'))) {
       await button(page, `Told ${name}`).click();

@@ -106,7 +106,7 @@ test("shows bookings off today's slots and hours, under a block, and on a court 
   await openDesk({ bookings: [ZED, { ...DESK_BOOKING, ...gone }], blocks: [block] });
   for (const name of [
     /^Padel 1, 09:00–11:00, Zé/,
-    'Padel 1, 11:00, blocked, Rain',
+    'Padel 1, 11:00, Rain, blocked',
     /^Old court, 22:30–23:45/,
   ])
     expect(await button(name)).toBeTruthy();

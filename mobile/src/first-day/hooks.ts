@@ -4,8 +4,12 @@ import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { fetchFirstDay } from './api';
 
-function stepsLeftIn({ done }: FirstDay): number {
-  return FIRST_DAY_STEPS.length - done.length;
+/** Those of a new complex, or of one where nothing can be booked. */
+function stepsToPointOut(firstDay?: FirstDay): number {
+  if (!firstDay) return 0;
+  const { done, is_new } = firstDay;
+  const canBeBooked = done.includes('courts') && done.includes('hours');
+  return is_new || !canBeBooked ? FIRST_DAY_STEPS.length - done.length : 0;
 }
 
 /** Its steps are done on other screens, so it looks again whenever staff move between them. */
@@ -13,17 +17,13 @@ export function useFirstDay(): UseQueryResult<FirstDay> {
   const query = useQuery({ queryKey: ['complex', 'first-day'], queryFn: fetchFirstDay });
   const { data, refetch } = query;
   const pathname = usePathname();
-  const isWorthALook = pathname.startsWith('/admin') && (!data || stepsLeftIn(data) > 0);
+  const isWorthALook = pathname.startsWith(stepsToPointOut(data) > 0 ? '/admin' : '/admin/first-day');
   useEffect(() => {
     if (isWorthALook) void refetch({ cancelRefetch: false });
   }, [pathname, isWorthALook, refetch]);
   return query;
 }
 
-/** How many steps to point out: those of a new complex, or of one where nothing can be booked. */
 export function useStepsLeft(): number {
-  const { data } = useFirstDay();
-  if (!data) return 0;
-  const canBeBooked = data.done.includes('courts') && data.done.includes('hours');
-  return data.is_new || !canBeBooked ? stepsLeftIn(data) : 0;
+  return stepsToPointOut(useFirstDay().data);
 }

@@ -3,6 +3,7 @@ import {
   type Place,
   type Span,
   type StaffBooking,
+  bookingAsOf,
   formatTimes,
   hoursOn,
   overlaps,
@@ -107,7 +108,7 @@ function destinationTiles(canvas: Canvas, { booking, grabbedAt }: Lifted): Tile[
   });
 }
 
-function bookingTile({ catalog, column, scale, money }: Canvas, booking: StaffBooking): Tile {
+function bookingTile({ catalog, now, column, scale, money }: Canvas, booking: StaffBooking): Tile {
   const detail = paymentNote(booking, money);
   const repeat = booking.standing_id ? ', every week' : '';
   return {
@@ -117,7 +118,7 @@ function bookingTile({ catalog, column, scale, money }: Canvas, booking: StaffBo
     label: `${column.name}, ${formatTimes(catalog.calendar, booking)}, ${partyName(booking)}, ${detail}${repeat}`,
     title: partyName(booking),
     detail,
-    subject: { kind: 'booking', booking },
+    subject: { kind: 'booking', booking: bookingAsOf(booking, now) },
   };
 }
 
@@ -130,7 +131,7 @@ function blockTiles({ catalog, column, scale }: Canvas, block: Block, bookings: 
       ...frameOf(scale, piece),
       key: `${block.id} ${piece.starts_at}`,
       look: 'blocked',
-      label: `${column.name}, ${shownFrom(piece)}, blocked, ${block.reason}`,
+      label: `${column.name}, ${shownFrom(piece)}, ${block.reason}, blocked`,
       title: block.reason,
       detail: 'Blocked',
       subject: { kind: 'block', block },
