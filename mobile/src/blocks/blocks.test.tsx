@@ -5,7 +5,8 @@ import {
   eventRoutes,
   newBlock,
 } from '@sports-complex/contract';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { COMPLEX, DESK_BOOKING, ME, fakeServer, refusal, renderScreen } from '../../test';
 import { BlockSheet, BlocksScreen, LiftBlockSheet } from '.';
@@ -115,4 +116,24 @@ test("an event's block takes its times and its title, however long", async () =>
   expect(server.calls(blockRoutes.create)).toMatchObject([
     { body: { reason: title, event_id: ME.id, ...span } },
   ]);
+});
+
+test('when the reply to going ahead is lost, the next try is the same call', async () => {
+  const server = fakeServer();
+  server.on(blockRoutes.create, ({ query, body }) =>
+    query.shown
+      ? { ...newBlock.parse(body), id: ME.id }
+      : refusal(409, 'bookings_affected', 'In the way.', { shown: 'one', bookings: [DESK_BOOKING] }),
+  );
+  await renderScreen(<BlockSheet date="2027-03-10" onClose={jest.fn()} />, STAFF);
+  for (const name of ['Holiday', 'All courts', 'Block']) await press(name);
+  await screen.findByText('This affects 1 booking');
+  server.repliesToLose = 1;
+  await press('Cancel 1 booking and go ahead');
+  await screen.findAllByText(/Can't reach the server/);
+  act(() => onlineManager.setOnline(true));
+  await press('Block');
+  await waitFor(() => expect(server.calls(blockRoutes.create)).toHaveLength(3));
+  const [, lost, again] = server.calls(blockRoutes.create);
+  expect(again).toEqual(lost);
 });

@@ -9,6 +9,7 @@ import {
   weeksClashDetails,
 } from '@sports-complex/contract';
 import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { isApiError, useWrite } from '@/api';
 import { confirm } from '@/components/ui';
 import * as api from './api';
@@ -25,35 +26,46 @@ export function useStandingBooking(id: string): UseQueryResult<StandingBooking &
   return useQuery({ queryKey: ['desk', 'standing', id], queryFn: () => api.fetchOne(id), gcTime: 0 });
 }
 
-/** Lists the weeks that clash, and skips just those if staff agree. Null if they don't. */
-async function skippingClashes<Order extends { skip_dates?: string[] }>(
+function askToSkip(dates: string[]): Promise<boolean> {
+  return confirm({
+    title: `${countOf(dates.length, 'week')} can't be booked`,
+    message: `Taken, blocked or closed:\n${dates.map(formatDate).join(', ')}`,
+    confirmLabel: `Skip ${dates.length === 1 ? 'it' : 'them'} and book the rest`,
+    cancelLabel: 'Book nothing',
+  });
+}
+
+/** Lists the weeks that clash, and skips just those if staff agree. Gives null if they don't. */
+function useSkippingClashes<Order extends { skip_dates?: string[] }>(
   send: (order: Order) => Promise<StandingWeeks>,
-  order: Order,
-): Promise<StandingWeeks | null> {
-  try {
-    return await send(order);
-  } catch (error) {
-    if (!isApiError(error) || error.code !== 'weeks_clash') throw error;
-    const { dates } = weeksClashDetails.parse(error.body);
-    const agreed = await confirm({
-      title: `${countOf(dates.length, 'week')} can't be booked`,
-      message: `Taken, blocked or closed:\n${dates.map(formatDate).join(', ')}`,
-      confirmLabel: `Skip ${dates.length === 1 ? 'it' : 'them'} and book the rest`,
-      cancelLabel: 'Book nothing',
-    });
-    return agreed ? skippingClashes(send, { ...order, skip_dates: dates }) : null;
-  }
+): (order: Order) => Promise<StandingWeeks | null> {
+  // It outlives a lost reply, so that the next try is the very same call.
+  const skipped = useRef<string[]>(undefined);
+  return async (order) => {
+    for (;;) {
+      try {
+        const weeks = await send({ ...order, skip_dates: skipped.current });
+        skipped.current = undefined;
+        return weeks;
+      } catch (error) {
+        if (!isApiError(error) || error.code !== 'weeks_clash') throw error;
+        const { dates } = weeksClashDetails.parse(error.body);
+        skipped.current = (await askToSkip(dates)) ? dates : undefined;
+        if (!skipped.current) return null;
+      }
+    }
+  };
 }
 
 export function useStartStanding(): UseMutationResult<StandingWeeks | null, Error, api.StandingOrder> {
-  return useWrite((order: api.StandingOrder) => skippingClashes(api.start, order), {
+  return useWrite(useSkippingClashes(api.start), {
     ...FROM_A_FORM,
     onSuccess: (_weeks, { until }) => rememberUntil(until),
   });
 }
 
 export function useRenewStanding(): UseMutationResult<StandingWeeks | null, Error, api.Renewal> {
-  return useWrite((renewal: api.Renewal) => skippingClashes(api.renew, renewal), FROM_A_FORM);
+  return useWrite(useSkippingClashes(api.renew), FROM_A_FORM);
 }
 
 export function useEndStanding(): UseMutationResult<StandingWeeks, Error, { id: string; from: string }> {

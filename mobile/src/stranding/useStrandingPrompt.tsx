@@ -1,5 +1,5 @@
 import { type StaffBooking, bookingsAffectedDetails } from '@sports-complex/contract';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { isApiError } from '@/api';
 import { StrandingSheet } from './StrandingSheet';
 
@@ -19,19 +19,23 @@ type Question = { bookings: StaffBooking[]; shown: string; isAgain: boolean; ans
 export function useStrandingPrompt(): StrandingPrompt {
   const [question, setQuestion] = useState<Question>();
 
+  // It outlives a lost reply, so that the next try is the very same call.
+  const consent = useRef<Consent>({});
+
   async function guard<T>(change: Change<T>): Promise<T | null> {
-    let consent: Consent = {};
     for (;;) {
       try {
-        return await change(consent);
+        const reply = await change(consent.current);
+        consent.current = {};
+        return reply;
       } catch (error) {
         if (!isApiError(error) || error.code !== 'bookings_affected') throw error;
         const affected = bookingsAffectedDetails.parse(error.body);
-        const isAgain = consent.shown !== undefined;
+        const isAgain = consent.current.shown !== undefined;
         const goAhead = await new Promise<boolean>((answer) => setQuestion({ ...affected, isAgain, answer }));
         setQuestion(undefined);
+        consent.current = goAhead ? { cancel_affected: 'true', shown: affected.shown } : {};
         if (!goAhead) return null;
-        consent = { cancel_affected: 'true', shown: affected.shown };
       }
     }
   }
