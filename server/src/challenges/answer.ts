@@ -1,5 +1,5 @@
 import { type Challenge, countOf } from '@sports-complex/contract';
-import { type Scene, type StoredBooking, placeBookingOnAny, sceneIn } from '../bookings';
+import { type Scene, type StoredBooking, placeChallengeGame, sceneIn } from '../bookings';
 import { catalogIn } from '../complex';
 import { ApiError, forbidden, refused } from '../core/errors';
 import type { Actor, Services } from '../core/services';
@@ -62,12 +62,11 @@ function toldToAccepter(error: ApiError, { from, court_name }: Challenge, { cata
 async function bookFor(tx: Write, challenge: StoredChallenge): Promise<StoredBooking> {
   const scene = await sceneIn(tx);
   try {
-    return await placeBookingOnAny(tx, {
+    return await placeChallengeGame(tx, {
       // Staff who challenge do so as players, under the players' limits.
       actor: { id: challenge.from_id, role: 'player', suspended: false },
       opponent_id: challenge.to_id,
-      courts: gamesFor(scene, challenge).map(({ resource_id }) => ({ id: resource_id })),
-      starts_at: challenge.proposed_start,
+      places: gamesFor(scene, challenge),
     });
   } catch (error) {
     throw error instanceof ApiError ? toldToAccepter(error, challenge, scene) : error;
