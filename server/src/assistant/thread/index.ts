@@ -1,3 +1,4 @@
 export { answerChat } from './converse';
-export { addDeskLine, clearThread, forgetChatOf, listThread } from './messages';
+export { forgetChatOf } from './forget';
+export { addDeskLine, clearThread, listThread } from './messages';
 export { inTurn } from './turns';

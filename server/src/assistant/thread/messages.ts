@@ -9,7 +9,8 @@ import type {
 import type { Write } from '../../core/write';
 import { pageByPosition } from '../../db/paging';
 import type { Db } from '../../db/schema';
-import { forgetQuestionsOf } from '../facts';
+
+export const NO_ACTION = JSON.stringify({ cards: [], understood: null, prompts: [] });
 
 export function listThread(db: Db, userId: string, page: PageQuery): Promise<Page<ChatMessage>> {
   return pageByPosition(
@@ -64,9 +65,7 @@ export async function addDeskLine(
   line: { text: string } & ({ id: string } | { reply_to: string }),
 ): Promise<void> {
   const author =
-    'reply_to' in line
-      ? { role: 'assistant' as const, action: JSON.stringify({ cards: [], understood: null, prompts: [] }) }
-      : { role: 'user' as const };
+    'reply_to' in line ? { role: 'assistant' as const, action: NO_ACTION } : { role: 'user' as const };
   await tx.db
     .insertInto('chat_messages')
     .values({ ...line, ...author, user_id: userId, desk: true, created_at: tx.instant })
@@ -96,9 +95,4 @@ export async function clearThread(tx: Write, userId: string): Promise<void> {
   await tx.db.deleteFrom('chat_messages').where('user_id', '=', userId).execute();
   await tx.db.deleteFrom('chat_memories').where('user_id', '=', userId).execute();
   tx.outdate({ user_id: userId }, 'chat');
-}
-
-export async function forgetChatOf(tx: Write, userId: string): Promise<void> {
-  await clearThread(tx, userId);
-  await forgetQuestionsOf(tx, userId);
 }

@@ -4,7 +4,8 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { at, openComplex } from '../../../test/complex';
 import { useServer } from '../../../test/server';
 import { write } from '../../core/write';
-import { forgetChatOf } from './messages';
+import { forgetChatOf } from './forget';
+import { storeExchange } from './messages';
 
 const SEARCH = 'free padel courts tomorrow evening';
 
@@ -88,6 +89,27 @@ describe('the thread', () => {
       message: expect.stringContaining(message),
     });
     expect((await ana.get('/chat')).body.items).toEqual([]);
+  });
+
+  it("blanks others' replies that name a deleted member, by first name only among friends", async () => {
+    const [gone, stranger] = [await server.addUser('Zoë O’Neill (Jr.)'), await server.addUser('Sam')];
+    await ana.put(`/friends/${gone.id}`);
+    const texts = ['Zoë O’Neill (Jr.) leads.', 'You beat Zoë.', 'You beat Zoëlla.'];
+    await write(server.services, async (tx) => {
+      for (const { id } of [ana, stranger])
+        for (const text of texts)
+          await storeExchange(
+            tx,
+            id,
+            { id: crypto.randomUUID(), text: 'Who?' },
+            { text, cards: [], understood: null, prompts: [] },
+          );
+      await forgetChatOf(tx, gone.id);
+    });
+    const keptBy = async (member) =>
+      (await member.get('/chat')).body.items.map(({ text }) => text).filter((text) => texts.includes(text));
+    expect(await keptBy(ana)).toEqual(['You beat Zoëlla.']);
+    expect(await keptBy(stranger)).toEqual(['You beat Zoëlla.', 'You beat Zoë.']);
   });
 
   it("deletes a member's messages and memory", async () => {

@@ -19,4 +19,5 @@ create index desk_messages_waiting on desk_messages (position) where status = 'w
 insert into desk_messages (id, asker_ids, text, times_asked, created_at)
 select id, asker_ids, text, times_asked, last_asked_at from unanswered_questions order by position;
 drop table unanswered_questions;
+alter table users drop column name_words;
 `;
