@@ -1,7 +1,9 @@
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { useServer } from '../../test/server';
+import { START, useServer } from '../../test/server';
 import { write } from '../core/write';
-import { notify, notifyPlayers } from './notify';
+import { PLAYERS_PER_WRITE, notifyPlayers } from './announcements';
+import { notify } from './notify';
 
 const server = useServer();
 
@@ -58,4 +60,16 @@ test('a kind that is switched off is never unread, also when it goes to every pl
     });
   expect((await ana.get('/notifications/unread')).body).toEqual({ count: 0 });
   expect((await bo.get('/notifications/unread')).body).toEqual({ count: 1 });
+});
+
+test('a notice to every player of a large club reaches each once', async () => {
+  const { db } = server.services;
+  const players = 2 * PLAYERS_PER_WRITE + 1;
+  await sql`insert into users (name, search_name, created_at)
+    select n, n, ${START} from generate_series(1, ${players}::int) as n`.execute(db);
+  await write(server.services, (tx) => notifyPlayers(tx, noticeFor({}, 'A new cup')));
+  await server.setClock(START);
+  const told =
+    await sql`select count(*) as notices, count(distinct user_id) as players from notifications`.execute(db);
+  expect(told.rows).toEqual([{ notices: players, players }]);
 });

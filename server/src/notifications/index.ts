@@ -1,4 +1,5 @@
-export { type Notice, notify, notifyPlayers, notifyStaff } from './notify';
+export { notifyPlayers } from './announcements';
+export { type Notice, notify, notifyStaff } from './notify';
 export { notificationsFeature } from './routes';
 export { sendMailNow } from './send-mail';
 export { dismissUnsentMail, listUnsentMail, retryUnsentMail } from './unsent';

@@ -50,28 +50,6 @@ export async function notify(tx: Write, notices: Notice[]): Promise<void> {
   }
 }
 
-/** Their ids and the message must fit one signal. */
-const PLAYERS_PER_MESSAGE = 150;
-
-/** One statement and a few messages, however many players there are. It sends no e-mail. */
-export async function notifyPlayers(
-  tx: Write,
-  { kind, text, link }: Pick<Notice, 'kind' | 'text' | 'link'>,
-): Promise<void> {
-  const notification = { id: crypto.randomUUID(), kind, text, link, created_at: tx.instant };
-  const { rows } = await sql<{ muted: boolean; user_ids: string[] }>`
-    with player as (select id, ${kind} = any(muted_kinds) as muted from users where role = 'player' and not hidden),
-    stored as (
-      insert into notifications (id, user_id, kind, text, link, read, created_at)
-      select ${notification.id}, id, ${kind}, ${text}, ${JSON.stringify(link)}, muted, ${tx.instant} from player
-    )
-    select muted, json_agg(id) as user_ids
-    from (select *, row_number() over () / ${sql.lit(PLAYERS_PER_MESSAGE)} as batch from player) as numbered
-    group by muted, batch`.execute(tx.db);
-  for (const { muted, user_ids } of rows)
-    tx.send({ user_ids }, { type: 'notification', notification: { ...notification, read: muted }, muted });
-}
-
 /** For what joins one of their queues. `except` have been told already, or did it themselves. */
 export async function notifyStaff(
   tx: Write,

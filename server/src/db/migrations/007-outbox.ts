@@ -10,6 +10,12 @@ create table outbox (
   foreign key (user_id, position) references notifications on update cascade on delete cascade
 );
 
+create table announcements (
+  position bigserial primary key,
+  notice jsonb not null,
+  last_told uuid not null
+);
+
 create table retry_keys (
   id text primary key,
   sealed text not null,

@@ -1,4 +1,4 @@
-import type { NotificationKind, NotificationLink } from '@sports-complex/contract';
+import type { Notification, NotificationKind, NotificationLink } from '@sports-complex/contract';
 import type { Generated, JSONColumnType } from 'kysely';
 
 type NotificationsTable = {
@@ -28,6 +28,12 @@ type OutboxTable = {
 
 export type CoreTables = {
   outbox: OutboxTable;
+  /** A notice to every player, on its way through them in the order of their ids. */
+  announcements: {
+    position: Generated<number>;
+    notice: JSONColumnType<Omit<Notification, 'read'>>;
+    last_told: string;
+  };
   retry_keys: { id: string; sealed: string; created_at: string };
   troubles: { service: 'mail' | 'backups'; fault: string; since: string };
   revision: { value: number; clock_seen_at: string | null; times_from_node: boolean };
