@@ -26,8 +26,13 @@ import { serveSockets } from './realtime/gateway';
 import { clockFeature } from './stand-in/clock-route';
 
 const MAX_BODY_BYTES = 100 * 1024;
-/** A call ends when nothing has moved for this long, or when it has taken this long to arrive. */
-const STALL_LIMITS = { connectionTimeout: 45_000, requestTimeout: 120_000 };
+const STALL_LIMITS = {
+  /** For all of a request to arrive. The app gives an upload a minute. */
+  requestTimeout: 70_000,
+  /** For a download that nobody reads. */
+  connectionTimeout: 300_000,
+  http: { connectionsCheckingInterval: 1000 },
+};
 
 export type AppOptions = {
   settings: Settings;

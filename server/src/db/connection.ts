@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect, type PostgresPool, sql } from 'kysely';
 import pg from 'pg';
+import { nameIfBusy } from './busy-statements';
 import type { Db, Tables } from './schema';
 
 export const SIGNAL_CHANNEL = 'signals';
@@ -53,7 +54,7 @@ export function builderOn(
       const limit = patience();
       const timer = limit ? setTimeout(dropConnection, limit, client) : undefined;
       try {
-        return await client.query(text, values);
+        return await client.query({ text, values, name: limit ? nameIfBusy(text) : undefined });
       } catch (error) {
         if (error instanceof pg.DatabaseError && !AWAY_STATES.test(error.code ?? '')) throw error;
         return away(error as Error);
