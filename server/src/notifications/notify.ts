@@ -1,4 +1,4 @@
-import type { NotificationKind, NotificationLink } from '@sports-complex/contract';
+import type { Notification, NotificationKind, NotificationLink } from '@sports-complex/contract';
 import { sql } from 'kysely';
 import type { Write } from '../core/write';
 
@@ -19,35 +19,24 @@ export type Notice = {
  */
 export async function notify(tx: Write, notices: Notice[]): Promise<void> {
   if (notices.length === 0) return;
-  const recipients = await tx.db
-    .selectFrom('users')
-    .select(['id', 'email', 'muted_kinds'])
-    .where('id', '=', sql<string>`any(${notices.map(({ user_id }) => user_id)}::uuid[])`)
-    .where('deleted', '=', false)
-    .execute();
-  const recipientOf = new Map(recipients.map((recipient) => [recipient.id, recipient]));
-  const rows = notices.flatMap(({ urgent = false, named_user_ids = [], ...notice }) => {
-    const recipient = recipientOf.get(notice.user_id);
-    if (!recipient) return [];
-    const read = recipient.muted_kinds.includes(notice.kind);
-    const by_mail = urgent && !read && recipient.email !== null && tx.services.mailer !== null;
-    return { ...notice, id: crypto.randomUUID(), named_user_ids, read, by_mail };
-  });
-  const toMail = rows.filter(({ by_mail }) => by_mail).map(({ id }) => id);
-  await sql`
+  const given = notices.map((notice) => ({ ...notice, id: crypto.randomUUID() }));
+  const toMail = tx.services.mailer ? given.filter(({ urgent }) => urgent).map(({ id }) => id) : [];
+  const { rows } = await sql<Notification & { user_id: string }>`
     with stored as (
       insert into notifications (id, user_id, named_user_ids, kind, text, link, read, created_at)
-      select id, user_id, named_user_ids, kind, text, link, read, ${tx.instant}
-      from json_populate_recordset(null::notifications, ${JSON.stringify(rows)})
-      returning id, user_id, position, created_at
+      select id, user_id, coalesce(named_user_ids, '{}'), kind, text, link, kind = any(muted_kinds), ${tx.instant}
+      from json_populate_recordset(null::notifications, ${JSON.stringify(given)}),
+        lateral (select muted_kinds from users where users.id = user_id and not deleted offset 0) as recipient
+      returning *
+    ),
+    mailed as (
+      insert into outbox (user_id, position, due_at)
+      select user_id, position, created_at from stored
+      where id = any(${toMail}::uuid[]) and (select email is not null from users where users.id = user_id)
     )
-    insert into outbox (user_id, position, due_at)
-    select user_id, position, created_at from stored where id = any(${toMail}::uuid[])`.execute(tx.db);
-
-  for (const { id, user_id, kind, text, link, read } of rows) {
-    const notification = { id, kind, text, link, read, created_at: tx.instant };
-    tx.send({ user_id }, { type: 'notification', notification, muted: read });
-  }
+    select user_id, id, kind, text, link, read, created_at from stored`.execute(tx.db);
+  for (const { user_id, ...notification } of rows)
+    tx.send({ user_id }, { type: 'notification', notification, muted: notification.read });
 }
 
 /** For what joins one of their queues. `except` have been told already, or did it themselves. */
