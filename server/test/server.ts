@@ -113,6 +113,6 @@ export function useServer(options = undefined) {
   const server = {};
   beforeAll(async () => void Object.assign(server, await startServer(options)));
   beforeEach(() => server.wipe());
-  afterAll(() => server.close());
+  afterAll(() => server.close?.());
   return server;
 }
