@@ -32,7 +32,8 @@ export async function notify(tx: Write, notices: Notice[]): Promise<void> {
     mailed as (
       insert into outbox (user_id, position, due_at)
       select user_id, position, created_at from stored
-      where id = any(${toMail}::uuid[]) and (select email is not null from users where users.id = user_id)
+      where id = any(${toMail}::uuid[]) and not read
+        and (select email is not null from users where users.id = user_id)
     )
     select user_id, id, kind, text, link, read, created_at from stored`.execute(tx.db);
   for (const { user_id, ...notification } of rows)
