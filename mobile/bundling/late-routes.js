@@ -3,7 +3,8 @@
 const path = require('node:path');
 
 const ROUTES = path.join(__dirname, '../app');
-const AT_ONCE = /^(?!\(app\))|^\(app\)\/(_layout|book|\(tabs\)\/(_layout|index|courts))\.tsx$/;
+const AT_ONCE =
+  /^(?!\(app\))|^\(app\)\/(_layout|book|bookings\/index|\(tabs\)\/(_layout|index|courts))\.tsx$/;
 
 function resolveLateRoute({ originModulePath }, request) {
   if (!originModulePath.startsWith(`${ROUTES}?`)) return undefined;

@@ -18,6 +18,6 @@ export { ApiError, isApiError } from './errors';
 export type { FileToSend } from './file-to-send';
 export { type PagedQuery, usePagedQuery, useServerStatus, useWrite } from './hooks';
 export { newId } from './ids';
-export { invalidate, invalidateAll, persistOptions, queryClient } from './query-client';
+export { invalidate, invalidateAll, persistOptions, queryClient, whenQuiet } from './query-client';
 export { asOneAction } from './retry-keys';
 export { isSigningOut, signOut } from './sign-out';

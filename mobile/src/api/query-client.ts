@@ -1,6 +1,6 @@
 import { DAY, type Topic } from '@sports-complex/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type Query, QueryClient } from '@tanstack/react-query';
+import { type Query, QueryClient, focusManager } from '@tanstack/react-query';
 import type { PersistQueryClientOptions, PersistedClient } from '@tanstack/react-query-persist-client';
 import { deviceStorage } from '@/lib/device-storage';
 import { RELEASE } from '@/lib/release';
@@ -37,20 +37,30 @@ const persister = createAsyncStoragePersister({
   serialize: serializeReplies,
 });
 
-const SAVE_AFTER_MS = 1000;
+const QUIET_CHECK_MS = 1000;
+
+/** Puts off work that can wait, until no screen is loading. Returns a function that calls it off. */
+export function whenQuiet(work: () => void): () => void {
+  let timer = setTimeout(function check() {
+    if (queryClient.isFetching() === 0) work();
+    else timer = setTimeout(check, QUIET_CHECK_MS);
+  }, QUIET_CHECK_MS);
+  return () => clearTimeout(timer);
+}
+
 let unsaved: PersistedClient | undefined;
 
-/** Writing the cache out is slow, so it waits until no screen is loading. */
-function saveWhenQuiet(): void {
-  if (queryClient.isFetching() > 0) return void setTimeout(saveWhenQuiet, SAVE_AFTER_MS);
+function save(): void {
   if (unsaved) void persister.persistClient(unsaved);
   unsaved = undefined;
 }
 
+/** Writing the cache out is slow, so it waits for a quiet moment, or for the member to leave. */
 function persistClient(client: PersistedClient): void {
-  if (!unsaved) setTimeout(saveWhenQuiet, SAVE_AFTER_MS);
+  if (!unsaved) whenQuiet(save);
   unsaved = client;
 }
+focusManager.subscribe((isFocused) => isFocused || save());
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister: { ...persister, persistClient },

@@ -1,13 +1,11 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, startTransition, useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { whenQuiet } from '@/api';
 import { classes } from '@/lib/classes';
 import { RouteFolder } from './late/scripts';
 
 export const MOUNTS_ON_FIRST_VISIT = false;
-
-/** The open tab has the processor and the network to itself for so long. */
-const HEAD_START_MS = 1000;
 
 /**
  * Draws the other tabs in the background, so that a first visit is as quick as a later one.
@@ -19,10 +17,7 @@ export function TabScene({ children }: { children: ReactElement }): ReactNode {
   const [isIdle, setIsIdle] = useState(false);
   const [wasOpen, setWasOpen] = useState(isOpen);
   if (isOpen && !wasOpen) setWasOpen(true);
-  useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setIsIdle(true)), HEAD_START_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useEffect(() => whenQuiet(() => startTransition(() => setIsIdle(true))), []);
   // A new tab must be laid out, for its lists to fill. After that the browser can set it aside whole.
   const hidden = wasOpen ? '[content-visibility:hidden]' : 'invisible';
   return (

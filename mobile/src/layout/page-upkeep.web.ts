@@ -1,9 +1,12 @@
 import { useEffect } from 'react';
+import { whenQuiet } from '@/api';
 import { RELEASE } from '@/lib/release';
 import { onReady } from '@/realtime';
 
-/** The first screen's own calls go first. */
-const COPY_AFTER_MS = 1000;
+/** Without the copy the app still works, as long as it is opened online. */
+function keepCopy(): void {
+  if (RELEASE) navigator.serviceWorker?.register('/service-worker.js').catch(() => undefined);
+}
 
 async function reloadIfOutdated(): Promise<void> {
   const page = await fetch('/').then((response) => response.text());
@@ -17,12 +20,5 @@ navigator.serviceWorker?.addEventListener('message', ({ ports }) => ports[0]?.po
 /** Keeps a copy that opens offline, and moves to a new release once the server has restarted with one. */
 export function usePageUpkeep(): void {
   useEffect(() => onReady(() => void reloadIfOutdated().catch(() => undefined)), []);
-  useEffect(() => {
-    if (!RELEASE) return;
-    // Without the copy the app still works, as long as it is opened online.
-    const keepCopy = (): unknown =>
-      navigator.serviceWorker?.register('/service-worker.js').catch(() => undefined);
-    const timer = setTimeout(keepCopy, COPY_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useEffect(() => whenQuiet(keepCopy), []);
 }
