@@ -11,4 +11,3 @@ export { bookingsFeature } from './routes';
 export { type Scene, readScene, sceneIn, tryOut } from './scene';
 export { type StoredBooking, shownTo } from './stored-booking';
 export { whyNotBookable, whyNotMovable, whyPlayersCannotChange } from './trials';
-export { placeBookingOnAny } from './legacy';
