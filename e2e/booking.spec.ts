@@ -25,7 +25,7 @@ test('check 2: a court booked at the desk shows as booked on a second device @in
   const ana = await club.player('Ana Lima');
   const page = await club.open(ana, '/courts');
   const second = await club.open(await club.player('Bruno Reis'), '/courts');
-  await expect(button(second, 'Padel 1, 18:00, free')).toBeVisible();
+  await button(second, 'Padel 1, 18:00, free').waitFor();
   await expect(shown(second, /^Live$/)).toBeVisible();
   await expectAccessible(second);
 

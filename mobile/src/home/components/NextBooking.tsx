@@ -30,7 +30,7 @@ export function NextBooking({ booking }: { booking: Booking }): ReactElement {
               ? `Held for ${countdownText(hold_expires_at, now)}`
               : `Next booking · ${startsInText(calendar, booking.starts_at, now)}`}
           </Text>
-          <Text {...COMPACT} numberOfLines={1} variant="title" tone="inverse">
+          <Text {...COMPACT} variant="title" tone="inverse">
             {booking.resource_name}
           </Text>
           <Text {...COMPACT} variant="small" tone="inverse" tabular>
