@@ -93,12 +93,15 @@ describe('taking money', () => {
     expect(screen.getByRole('button', { name: 'Cash' })).toBeDisabled();
   });
 
-  test('more than is due is stopped at the field', async () => {
+  test.each([
+    ['36,01', 'Only $36 is due'],
+    ['1.200', 'Leave the dot out for thousands, or give two decimals'],
+  ])('"%s" is stopped at the field', async (typed, message) => {
     const server = await openBill();
     await press('Other');
-    fireEvent.changeText(screen.getByLabelText('Amount'), '36,01');
+    fireEvent.changeText(screen.getByLabelText('Amount'), typed);
     await press('Cash');
-    expect(screen.getByText('Only $36 is due')).toBeOnTheScreen();
+    expect(screen.getByText(message)).toBeOnTheScreen();
     expect(server.calls(tillRoutes.take)).toEqual([]);
   });
 

@@ -34,17 +34,21 @@ function addTo(week: Week, start: number, minutes: number, times = 1): void {
 }
 
 async function readBooked(db: Db, catalog: Catalog, range: DayRange): Promise<Week> {
+  const { dateOf, timeOf } = catalog.calendar;
   const week = emptyWeek();
   for (const { from, to } of stretchesOf(range)) {
     const span = daySpan(catalog, from, to);
-    const { rows } = await sql<{ millis: number; minutes: number; courts: number }>`
-      select date_part('epoch', starts_at) * 1000 as millis, date_part('epoch', ends_at - starts_at) / 60 as minutes, count(*) as courts
-      from bookings
-      where status <> 'cancelled' and status <> 'held' and sport is not null and ends_at > ${span.starts_at} and ends_at <= ${span.ends_at}
-      group by starts_at, ends_at`.execute(db);
-    for (const { millis, minutes, courts } of rows) {
-      const { dateOf, timeOf } = catalog.calendar;
-      addTo(week, weekdayOf(dateOf(millis)) * DAY_MINUTES + minutesOfDay(timeOf(millis)), minutes, courts);
+    // As one value, since the embedded database sends thousands of rows slower than it counts them.
+    const { rows } = await sql<{ games: [seconds: number, minutes: number, courts: number][] | null }>`
+      select json_agg(array[date_part('epoch', starts_at), date_part('epoch', ends_at - starts_at) / 60, courts]) as games
+      from (
+        select ends_at, starts_at, count(*) as courts from bookings
+        where status = 'confirmed' and sport is not null and ends_at > ${span.starts_at} and ends_at <= ${span.ends_at}
+        group by ends_at, starts_at
+      ) as game`.execute(db);
+    for (const [seconds, minutes, courts] of rows[0]?.games ?? []) {
+      const start = seconds * 1000;
+      addTo(week, weekdayOf(dateOf(start)) * DAY_MINUTES + minutesOfDay(timeOf(start)), minutes, courts);
     }
   }
   return week;

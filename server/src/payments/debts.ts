@@ -24,7 +24,7 @@ function owing(now: number, userId?: string): RawBuilder<unknown> {
     select 'booking' as type, id, user_id, walk_in_name, resource_id, null as title,
       starts_at, ends_at, price_cents, price_cents - paid_cents as due_cents
     from bookings
-    where status <> 'cancelled' and paid_cents < price_cents and status <> 'held' and ${whose}
+    where status = 'confirmed' and paid_cents < price_cents and ${whose}
       and (standing_id is null or starts_at <= ${toInstant(now + 7 * DAY)})
     union all
     select 'registration', registrations.id, user_id, null, null, title,

@@ -9,13 +9,19 @@ export type NumberFieldProps = Omit<TextFieldProps, 'value' | 'onChange'> & {
   onChange: (value: number | null) => void;
 };
 
-type Notation = { parse: (typed: string) => number | null; format: (value: number) => string };
+type Notation = {
+  parse: (typed: string) => number | null;
+  format: (value: number) => string;
+  /** Why this text gave no value, where the form's own message wouldn't say. */
+  explain?: (typed: string) => string | false;
+};
 
 function ParsedField({
   value = null,
   onChange,
   parse,
   format,
+  explain,
   ...field
 }: NumberFieldProps & Notation): ReactNode {
   const [typed, setTyped] = useState('');
@@ -24,6 +30,7 @@ function ParsedField({
   return (
     <TextField
       {...field}
+      error={field.error && ((value === null && explain?.(typed)) || field.error)}
       value={parse(typed) === value ? typed : formatted}
       onChangeText={(text) => {
         setTyped(text);
@@ -35,6 +42,10 @@ function ParsedField({
 
 function formatAmount(cents: number): string {
   return (cents / 100).toFixed(cents % 100 === 0 ? 0 : 2);
+}
+
+function explainAmount(typed: string): string | false {
+  return /^\D*\d{1,3}\.\d{3}\D*$/.test(typed) && 'Leave the dot out for thousands, or give two decimals';
 }
 
 function parseWhole(typed: string): number | null {
@@ -56,6 +67,7 @@ export function MoneyField(field: NumberFieldProps): ReactNode {
       hint={[reading, field.hint].filter(Boolean).join(' ')}
       parse={(typed) => parseMoney(typed, currency)}
       format={formatAmount}
+      explain={explainAmount}
     />
   );
 }

@@ -27,14 +27,13 @@ function describePartner({ event, registration }: Props, myId: string): string |
   return `You play with ${user.id === myId ? partner.name : user.name}.`;
 }
 
-function describePlace(
-  { hold_expires_at, waitlist_position }: Registration,
-  calendar: Calendar,
-): string | null {
+function describePlace({ event, registration }: Props, calendar: Calendar, now: number): string | null {
+  const { hold_expires_at, waitlist_position } = registration;
   if (hold_expires_at) return `The place is held until ${formatInstant(calendar, hold_expires_at)}.`;
-  return waitlist_position
-    ? `Number ${waitlist_position} in line. You'll get a notice if a place opens up.`
-    : null;
+  if (!waitlist_position) return null;
+  return Date.parse(event.starts_at) <= now
+    ? 'It has started, so ask at the desk whether a place is free.'
+    : `Number ${waitlist_position} in line. You'll get a notice if a place opens up.`;
 }
 
 /** What cancelling does, with what becomes of the reader's own money. */
@@ -64,7 +63,7 @@ export function RegistrationCard(props: Props & { asksToPay?: boolean }): ReactE
   const cancel = useCancelRegistration(registration.id);
   const details = [
     describePartner(props, me.id),
-    !isOver(event, now) && describePlace(registration, calendar),
+    !isOver(event, now) && describePlace(props, calendar, now),
   ].filter(Boolean);
 
   async function askToCancel(): Promise<void> {

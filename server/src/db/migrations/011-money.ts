@@ -40,6 +40,7 @@ with by_credit as (
     min(description) as description, min(created_at) as first_at
   from ledger where subject_id is not null group by subject_id
 ),
+-- A zone that this PostgreSQL doesn't know must not stop the upgrade.
 zone as materialized (
   select coalesce((select min(name) from pg_timezone_names where lower(name) = lower(time_zone)), 'UTC') as name from complex
 ),
@@ -123,7 +124,8 @@ create unique index movements_reverse_once on movements (reverses_id) where reve
 create trigger movements_are_append_only before update or delete on movements
   for each statement execute function refuse_change();
 
-create index bookings_owing on bookings (starts_at) where status <> 'cancelled' and paid_cents < price_cents;
+create index bookings_owing on bookings (starts_at) where status = 'confirmed' and paid_cents < price_cents;
+create index bookings_on_courts on bookings (ends_at, starts_at) where status = 'confirmed' and sport is not null;
 create index bookings_to_pay_back on bookings (starts_at) where to_pay_back_cents > 0;
 create index registrations_owing on registrations (user_id)
   where status in ('invited', 'confirmed') and paid_cents < price_cents;
