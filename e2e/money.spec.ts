@@ -38,6 +38,8 @@ test('the desk takes part of a debt and undoes a slip, the member pays the rest,
   await expect(visibleText(member, 'To pay · $27.50')).toBeVisible();
   await expectAccessible(member);
   await button(member, /Padel 1/).click();
+  await expect(button(member, 'Pay $27.50')).toBeEnabled();
+  await expectAccessible(member);
   await button(member, 'Pay $27.50').click();
   await expect(line(member, 'Your balance')).toContainText('$22.50');
 

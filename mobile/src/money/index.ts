@@ -1,6 +1,5 @@
 export { CreditScreen } from './components/CreditScreen';
 export { MemberMoney } from './components/MemberMoney';
-export { MethodChips } from './components/MethodChips';
 export { MoneyScreen } from './components/MoneyScreen';
 export { OwedCard } from './components/OwedCard';
 export { PayButton } from './components/PayButton';
@@ -8,4 +7,4 @@ export { PayPrompt } from './components/PayPrompt';
 export { PayScreen } from './components/PayScreen';
 export { TakePayment } from './components/TakePayment';
 export { TakeSheet } from './components/TakeSheet';
-export { useBill, useOwnBill, usePay } from './hooks';
+export { useBill, useOwnBill } from './hooks';

@@ -55,7 +55,7 @@ export async function writeOffCredit(tx: Write, userId: string, madeBy: string |
   await record(tx, [writeOff(userId, await readCredit(tx.db, userId), madeBy)]);
 }
 
-/** Moves an account's credit to another, which from then on also counts as having made its payments. */
+/** Moves an account's credit to another. Its payments follow by `users.merged_into`. */
 export async function mergeMoney(
   tx: Write,
   { from, into }: { from: string; into: string },
@@ -67,7 +67,6 @@ export async function mergeMoney(
     creditMovement({ user_id: from, amount_cents: -cents, description }, madeBy),
     creditMovement({ user_id: into, amount_cents: cents, description }, madeBy),
   ]);
-  await sql`update users set merged_into = ${into} where ${from} in (id, merged_into)`.execute(tx.db);
   tx.outdate({ user_id: into }, 'money');
   tx.outdate('staff', 'money');
 }

@@ -120,7 +120,7 @@ export function TakeControls({ bill, standing: { due_cents, owner }, shares }: P
       <MethodChips
         hasCredit={Boolean(payer?.payer_id)}
         disabled={take.isPending || Boolean(settled)}
-        onChange={takeBy}
+        onTake={takeBy}
       />
     </Section>
   );
