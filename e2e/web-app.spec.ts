@@ -139,4 +139,5 @@ test("a page left open under release 1.0's worker moves to this release", async 
   }, staff.token);
   await expect(visibleText(page, 'No events scheduled')).toBeVisible({ timeout: 30_000 });
   expect(await page.evaluate(() => caches.keys())).toEqual([expect.stringMatching(/^app-/)]);
+  expect(await page.evaluate(async () => (await caches.match('/'))?.text())).toContain('data-release');
 });

@@ -41,7 +41,7 @@ function stampRelease(fonts: WebFonts): void {
       .replaceAll('.js"', `.js?${id}"`),
   );
   const files = [
-    ...(page.match(/\/_expo\/[^"]+/g) ?? []),
+    ...new Set(page.match(/\/_expo\/[^"]+/g)),
     ...readdirSync(`${WEB_BUILD}${SCRIPTS}`).flatMap((name) =>
       /^member-.*\.js$/.test(name) ? `${SCRIPTS}/${name}` : [],
     ),
