@@ -43,5 +43,5 @@ test('staff paste a page, check its facts, and try a question', async ({ club })
 
   await page.getByRole('textbox', { name: 'Try a question' }).fill('can I get a towel');
   await button(page, 'Try it').click();
-  await expect(shown(page, 'Answered by Do you lend towels?')).toBeVisible();
+  await expect(shown(page, 'Answered by “Do you lend towels?”')).toBeVisible();
 });

@@ -63,7 +63,8 @@ export function playersState(card: CardOf<'change_players'>, present: Present): 
   const after = [...new Set([...before, ...card.add_ids])].filter((id) => !card.remove_ids.includes(id));
   const game = `${booking.resource_name}, ${formatSpan(present.catalog.calendar, booking)}`;
   const href = pageOf(booking);
-  if (after.join() === before.join() && booking.open_spots === card.open_spots)
+  const namesPeople = card.add_ids.length + card.remove_ids.length > 0;
+  if (namesPeople ? after.join() === before.join() : booking.open_spots === card.open_spots)
     return { stage: 'done', detail: `Done · ${game}`, href };
   const players = after.map((id) => ({ id }));
   if (!leaves && roomIn({ ...booking, players, open_spots: card.open_spots }) < 0)

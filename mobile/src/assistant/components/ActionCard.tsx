@@ -83,7 +83,7 @@ function EventCard({ card }: Props<'open_event'>): ReactElement {
     ? STATUS_HEADLINES[event.my_registration.status]
     : formatAvailability(event, now);
   const detail = `${formatInstant(calendar, event.starts_at)} · ${event.fee_cents ? money(event.fee_cents) : 'Free'} · ${place}`;
-  return <StatefulCard card={card} state={{ stage: 'open', detail }} />;
+  return <StatefulCard card={card} title={event.title} state={{ stage: 'open', detail }} />;
 }
 
 function ChallengeCard({ card }: Props<'challenge'>): ReactElement {

@@ -12,6 +12,7 @@ export function Welcome({ onAsk }: { onAsk(text: string): void }): ReactElement 
     ...(kiosks.some(({ active }) => active) ? ['A barbecue for 10 on Saturday'] : []),
     'When are my games?',
     'Any events coming up?',
+    'Talk to a person',
   ];
   return (
     <View className="items-center gap-3 py-8">

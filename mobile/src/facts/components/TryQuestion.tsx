@@ -10,7 +10,7 @@ function Outcome({ finding, facts }: { finding: FactFinding; facts: Fact[] }): R
     return (
       <Notice tone="warning" title="No fact answers that" message="The member can send it to the desk." />
     );
-  if (!second) return <Notice tone="success" title={`Answered by ${first.topic}`} message={first.text} />;
+  if (!second) return <Notice tone="success" title={`Answered by “${first.topic}”`} message={first.text} />;
   return (
     <Notice
       title="Two facts are close"
