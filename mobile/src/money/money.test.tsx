@@ -174,7 +174,7 @@ test('the pay screen offers the share and the whole, until nothing is due', asyn
   server.on(paymentRoutes.bill, { description: DEBT.description, due_cents: 3600, share_due_cents: 1200 });
   await renderScreen(<PayScreen bill={GAME} />, { me: { credit_cents: 2000 } });
   expect(await screen.findByRole('button', { name: 'Pay my share · $12' })).toBeEnabled();
-  expect(screen.getByRole('button', { name: 'Pay $36' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Pay all · $36' })).toBeDisabled();
 
   server.on(paymentRoutes.bill, { description: DEBT.description, due_cents: 0, share_due_cents: 0 });
   await act(async () => server.push({ type: 'changed', topics: ['money'] }));

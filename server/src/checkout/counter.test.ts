@@ -166,7 +166,9 @@ describe('a refund', () => {
     const game = await book({ user_id: ana.id, player_ids: [bo.id, cy.id], guests: ['Leo'] });
     await take(game, 2000, 'cash', cy);
     await take(game, 2000, 'cash', ana);
-    for (const _ of [1, 2]) await bo.post('/payments', { booking_id: game.id, share: true });
+    const payShare = () => bo.post('/payments', { booking_id: game.id, share: true });
+    await payShare();
+    await payShare();
     expect(await credits(ana, bo, cy)).toEqual([10_000, 9000, 11_000]);
     expect((await billOf(game)).paid_cents).toBe(4000);
   });

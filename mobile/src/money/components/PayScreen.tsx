@@ -41,7 +41,7 @@ export function PayScreen({ bill }: { bill: BillRef }): ReactElement {
               <CreditCheck amountCents={first.amountCents} />
             </>
           ) : (
-            <Notice tone="success" title="Nothing to pay" message={description} />
+            <Notice title="Nothing to pay" message={description} />
           )
         }
       </QueryState>
