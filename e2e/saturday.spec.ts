@@ -65,7 +65,7 @@ test('a complex moves in, runs a wet Saturday, and closes on a till that equals 
     for (const [label, value] of Object.entries(details))
       await page.getByLabel(label, { exact: true }).fill(value);
     await button(page, 'Open the complex').click();
-    await button(page, /^Members, to do/).click();
+    await button(page, /^To do: Members/).click();
     const rows = Array.from(
       { length: SIZE.members },
       (_, index) => `${memberName(index)};555 ${1000 + index};25`,
@@ -76,7 +76,7 @@ test('a complex moves in, runs a wet Saturday, and closes on a till that equals 
     await (await chooser).setFiles({ name: 'members.csv', mimeType: 'text/csv', buffer });
     await button(page, `Add ${SIZE.members} members`).click();
     await button(page, 'Done').click();
-    await expect(button(page, /^Members, done/)).toBeVisible();
+    await expect(button(page, /^Done: Members/)).toBeVisible();
 
     const call = caller(blank.url, (await blank.call(accountRoutes.logIn, { body: OWNER })).token);
     for (const name of SIZE.moreCourts)

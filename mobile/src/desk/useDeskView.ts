@@ -12,8 +12,6 @@ export type DeskView = {
   chosenId?: string;
   showDay(date: string): void;
   choose(booking: StaffBooking | null): void;
-  /** Chooses a booking that is not on the shown day, and shows its own. */
-  reveal(booking: StaffBooking): void;
 };
 
 /** A new address redraws every navigator, so it waits until staff pause. */
@@ -40,9 +38,5 @@ export function useDeskView(link: DeskLink): DeskView {
     chosenId,
     showDay,
     choose: (booking) => setChosenId(booking?.id),
-    reveal(booking) {
-      setChosenId(booking.id);
-      if (booking.status !== 'cancelled') showDay(openingDateOf(catalog, booking.starts_at));
-    },
   };
 }

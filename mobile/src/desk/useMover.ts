@@ -36,7 +36,7 @@ export function useMover(): Mover {
 
   return {
     lifted,
-    landing,
+    landing: change.isPending ? landing : undefined,
     last,
     isBusy: change.isPending,
     lift: (lifted) => setState((state) => ({ ...state, lifted: lifted ?? undefined })),
@@ -45,18 +45,19 @@ export function useMover(): Mover {
       setState({ landing: to });
       change.mutate(
         { id: before.id, ...placeOf(to), expected_price_cents: to.price_cents },
-        { onSettled: (after) => setState({ last: after && { before, after } }) },
+        { onSuccess: (after) => setState((state) => ({ ...state, last: { before, after } })) },
       );
     },
     undo() {
       if (!last) return;
       const { before } = last;
+      setState({ last, landing: before });
       const resource = catalog.resources.get(before.resource_id);
       // Going back is priced anew, and the rates may have changed since it was booked.
       const isListPrice = resource && quoteOf(catalog, resource, before).price_cents === before.price_cents;
       change.mutate(
         { id: before.id, ...placeOf(before), price_cents: isListPrice ? undefined : before.price_cents },
-        { onSuccess: () => setState({}) },
+        { onSuccess: () => setState({ landing: before }) },
       );
     },
   };

@@ -11,8 +11,8 @@ test('ticks what is done, counts a phone that got here as reaching it, and leads
   fakeServer().on(firstDayRoutes.read, { done: ['courts'], is_new: true, public_url: null });
   await renderScreen(<FirstDayScreen />, STAFF);
   await screen.findByText('2 of 7 done');
-  expect(screen.getByRole('button', { name: /^How phones reach it, done/ })).toBeTruthy();
-  fireEvent.press(screen.getByRole('button', { name: /^Members, to do/ }));
+  expect(screen.getByRole('button', { name: /^Done: How phones reach it/ })).toBeTruthy();
+  fireEvent.press(screen.getByRole('button', { name: /^To do: Members/ }));
   expect(router.push).toHaveBeenCalledWith('/admin/members/import');
 });
 

@@ -1,4 +1,4 @@
-import type { Block, Place, StaffBooking } from '@sports-complex/contract';
+import { type Block, type Place, type StaffBooking, openingDateOf } from '@sports-complex/contract';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
@@ -24,6 +24,9 @@ import { DayPicker } from './DayPicker';
 import { MoveBar } from './MoveBar';
 import { NewBookingSheet } from './NewBookingSheet';
 
+/** In less, the day's figures go under the timeline. */
+const ROOMY_TOOLBAR = 900;
+
 type Task =
   | { kind: 'book'; place: Place }
   | { kind: 'block'; place?: Place }
@@ -34,7 +37,8 @@ export function DeskScreen(link: DeskLink): ReactElement {
   const [catalog, now, isLive, isWide] = [useCatalog(), useNow(), useIsLive(), useIsWide()];
   const isFocused = useIsFocused();
   const width = useWindowDimensions().width - (isWide ? SIDE_MENU_WIDTH + PANEL_WIDTH : 0);
-  const { date, today, chosenId, showDay, choose, reveal } = useDeskView(link);
+  const hasRoomyToolbar = isWide && width >= ROOMY_TOOLBAR;
+  const { date, today, chosenId, showDay, choose } = useDeskView(link);
   const dayQuery = useDeskDay(date);
   const day = dayQuery.data;
   const scene = day && { catalog, day, now };
@@ -53,10 +57,15 @@ export function DeskScreen(link: DeskLink): ReactElement {
   }
 
   function open(booking: StaffBooking): void {
-    (day?.bookings.some(({ id }) => id === booking.id) ? choose : reveal)(booking);
+    choose(booking);
     if (filter !== (booking.sport ?? 'kiosk')) setFilter('all');
     setTyped('');
     close();
+  }
+
+  function openFound(booking: StaffBooking): void {
+    showDay(openingDateOf(catalog, booking.starts_at));
+    open(booking);
   }
 
   function press(subject: Subject): void {
@@ -109,11 +118,11 @@ export function DeskScreen(link: DeskLink): ReactElement {
           {isWide && (
             <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 px-4 py-2">
               {picker}
-              <View className="min-w-[170px] flex-1">
-                <SearchField typed={typed} onType={setTyped} onOpen={open} />
+              <View className="grow basis-[150px]">
+                <SearchField typed={typed} onType={setTyped} onOpen={openFound} />
               </View>
               {!isLive && <LiveDot live={false} />}
-              {day && <DayFigures day={day} />}
+              {day && hasRoomyToolbar && <DayFigures day={day} />}
               <Button label="Block courts" size="small" variant="secondary" onPress={() => block()} />
             </View>
           )}
@@ -135,12 +144,14 @@ export function DeskScreen(link: DeskLink): ReactElement {
             </View>
           )}
           <MoveBar mover={mover} />
-          {!isWide && day && <DayBar day={day} onPress={() => setTask({ kind: 'lists' })} />}
+          {day && !hasRoomyToolbar && (
+            <DayBar day={day} onPress={() => (isWide ? choose(null) : setTask({ kind: 'lists' }))} />
+          )}
         </View>
         {isWide &&
           (typed.trim() ? (
             <SidePanel title="On all days" onClose={() => setTyped('')}>
-              <SearchResults typed={typed} onOpen={open} />
+              <SearchResults typed={typed} onOpen={openFound} />
             </SidePanel>
           ) : (
             <SidePanel
@@ -162,7 +173,7 @@ export function DeskScreen(link: DeskLink): ReactElement {
           {lists}
         </Sheet>
       )}
-      {task?.kind === 'search' && <SearchSheet onOpen={open} onClose={close} />}
+      {task?.kind === 'search' && <SearchSheet onOpen={openFound} onClose={close} />}
       {task?.kind === 'book' && scene && resource && (
         <NewBookingSheet
           scene={scene}

@@ -5,7 +5,9 @@ import {
   formatSpan,
   lengthsOf,
   minutesIn,
+  orBlank,
   paymentMethod,
+  phoneNumber,
 } from '@sports-complex/contract';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -28,12 +30,11 @@ import {
 import { UntilField, useStartStanding, usualUntil } from '@/standing';
 import { useBook } from '../hooks';
 import { type PricedPlace, type Scene, lengthsFrom, placeOf } from '../moves';
-import { optionalPhone } from '../phone-field';
 import { LengthChoice } from './LengthChoice';
 import { PlayerChoice, type PlayerDraft } from './PlayerChoice';
 
 const terms = z.object({
-  walk_in_phone: optionalPhone,
+  walk_in_phone: orBlank(phoneNumber),
   paid_by: paymentMethod.nullable(),
   weekly: z.boolean(),
   until: z.string(),

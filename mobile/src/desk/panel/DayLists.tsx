@@ -26,8 +26,8 @@ function Balances({ day, onOpen }: Props): ReactElement {
             {day.bookings.length > 0 ? 'Nobody owes for this day.' : 'Nothing is booked on this day.'}
           </Text>
         ) : (
-          <ShortList key={day.date} items={owing} first={FIRST_LISTED}>
-            {(booking) => <BookingRow key={booking.id} booking={booking} onOpen={onOpen} />}
+          <ShortList items={owing} first={FIRST_LISTED}>
+            {(booking) => <BookingRow key={owing.indexOf(booking)} booking={booking} onOpen={onOpen} />}
           </ShortList>
         )}
       </Section>

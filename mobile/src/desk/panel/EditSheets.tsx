@@ -1,11 +1,17 @@
-import { type StaffBooking, cents, deskNote, newBooking } from '@sports-complex/contract';
+import {
+  type StaffBooking,
+  cents,
+  deskNote,
+  newBooking,
+  orBlank,
+  phoneNumber,
+} from '@sports-complex/contract';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useMoney } from '@/complex';
 import { FormMoney, FormSheet, FormText, Notice, changesIn, useZodForm } from '@/components/ui';
 import { useEditBooking } from '../hooks';
-import { optionalPhone } from '../phone-field';
 
 type Props = { booking: StaffBooking; onClose(): void };
 
@@ -13,7 +19,7 @@ const noteForm = z.object({ note: deskNote });
 const priceForm = z.object({ price_cents: cents });
 const walkInForm = z.object({
   walk_in_name: newBooking.shape.walk_in_name.unwrap(),
-  walk_in_phone: optionalPhone,
+  walk_in_phone: orBlank(phoneNumber),
 });
 
 export function NoteSheet({ booking, onClose }: Props): ReactElement {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ComponentProps, type ReactElement } from 'react';
+import { type ComponentProps, type ReactElement, memo } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipRow, EmptyState, useIsWide } from '@/components/ui';
 import { type ColumnFilter, columnsOf, filtersFor, passes, scaleOf } from './layout';
@@ -26,6 +26,12 @@ function NothingToDraw({ hasCourts }: { hasCourts: boolean }): ReactElement {
   );
 }
 
+type FilterChipProps = Pick<Props, 'filter' | 'onFilter'> & { value: ColumnFilter; label: string };
+
+const FilterChip = memo(function FilterChip({ value, label, filter, onFilter }: FilterChipProps) {
+  return <Chip label={label} selected={value === filter} onPress={() => onFilter(value)} />;
+});
+
 /** The timeline, under a choice of sports when the courts don't all fit. */
 export function DayBoard({ filter: wanted, onFilter, ...timeline }: Props): ReactElement {
   const { catalog, day } = timeline.scene;
@@ -41,7 +47,7 @@ export function DayBoard({ filter: wanted, onFilter, ...timeline }: Props): Reac
       {offersChoice && (
         <ChipRow className="px-4 pt-2 lg:pt-0">
           {filters.map(({ value, label }) => (
-            <Chip key={value} label={label} selected={value === filter} onPress={() => onFilter(value)} />
+            <FilterChip key={value} value={value} label={label} filter={filter} onFilter={onFilter} />
           ))}
         </ChipRow>
       )}

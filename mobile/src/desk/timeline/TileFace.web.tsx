@@ -6,7 +6,7 @@ import { TileMarks } from './TileMarks';
 import { TILE_LOOKS, type TileFaceProps, movableIn, titleLinesOf } from './tiles';
 
 const BOX =
-  'absolute inset-x-0.5 flex cursor-pointer flex-col overflow-clip rounded-[10px] py-1 pl-1.5 pr-0.5 text-left font-body-semibold text-[12px] leading-[15px]';
+  'absolute inset-x-0.5 flex cursor-pointer flex-col overflow-clip [contain:size_layout] rounded-[10px] py-1 pl-1.5 pr-0.5 text-left font-body-semibold text-[12px] leading-[15px]';
 /** A free tile has no children, which keeps hundreds of them cheap. */
 const FREE =
   "hover:bg-primary-tint max-lg:before:m-auto max-lg:before:text-primary-outline max-lg:before:content-['+'] lg:hover:before:content-[attr(data-title)] lg:focus-visible:before:content-[attr(data-title)]";
@@ -57,8 +57,9 @@ function gesturesOf({ tile, onPress, onLift, onAim }: TileFaceProps): ComponentP
   };
 }
 
-/** As few plain elements as will do: a change of day redraws hundreds of tiles. */
+/** As few plain elements as will do: a change of day redraws hundreds of tiles, and leaves nothing to memoise. */
 export function TileFace(props: TileFaceProps): ReactElement {
+  'use no memo';
   const { tile, isChosen, onPress } = props;
   const { look, title, detail } = tile;
   const { box, ink } = TILE_LOOKS[look];

@@ -57,7 +57,7 @@ function StepRow({ step, isDone }: { step: FirstDayStep; isDone: boolean }): Rea
       dense
       title={title}
       subtitle={isDone ? done : toDo}
-      accessibilityLabel={`${title}, ${isDone ? 'done' : 'to do'}. ${isDone ? done : toDo}`}
+      accessibilityLabel={isDone ? `Done: ${title}. ${done}` : `To do: ${title}. ${toDo}`}
       variant={isDone ? 'plain' : 'outline'}
       leading={
         <Icon
