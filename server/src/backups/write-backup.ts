@@ -1,6 +1,8 @@
-import { existsSync } from 'node:fs';
+import { createWriteStream, existsSync } from 'node:fs';
 import { mkdir, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
 import { toInstant } from '@sports-complex/contract';
 import { sql } from 'kysely';
 import { create } from 'tar';
@@ -55,11 +57,12 @@ export async function writeBackup({ snapshot, settings, clock }: BackupSource, f
     }));
     await writeFile(join(draft, MANIFEST_FILE), JSON.stringify(manifest));
     const archive = join(draft, 'archive');
-    await create({ file: archive, cwd: draft, gzip: true, portable: true, strict: true, mode: 0o600 }, [
-      MANIFEST_FILE,
-      TABLES_FOLDER,
-      PHOTOS_FOLDER,
-    ]);
+    await pipeline(
+      create({ cwd: draft, portable: true, strict: true }, [MANIFEST_FILE, TABLES_FOLDER, PHOTOS_FOLDER]),
+      // tar's own gzip would run on this thread.
+      createGzip(),
+      createWriteStream(archive, { mode: 0o600 }),
+    );
     await syncToDisk(archive);
     await rename(archive, file);
     await syncToDisk(dirname(file));
