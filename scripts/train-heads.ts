@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { deserialize, serialize } from 'node:v8';
 import { format } from 'prettier';
-import { loadEncoder, obtainEncoder } from '../server/src/assistant/encoder';
+import { type Meaning, loadEncoder, obtainEncoder } from '../server/src/assistant/encoder';
 import { readExamples } from '../server/src/assistant/understand/training/examples';
 import { trainHeads } from '../server/src/assistant/understand/training/train-heads';
 
@@ -10,12 +10,12 @@ const HEADS_FILE = 'server/src/assistant/understand/meaning-heads.json';
 const MEANINGS_FILE = 'dist/example-meanings.bin';
 
 const encoder = await loadEncoder(await obtainEncoder({ ownFolder: process.env.ENCODER_DIR }));
-const meanings: Map<string, Float32Array> = existsSync(MEANINGS_FILE)
+const meanings: Map<string, Meaning> = existsSync(MEANINGS_FILE)
   ? deserialize(readFileSync(MEANINGS_FILE))
   : new Map();
 
 const heads = await trainHeads(readExamples(), async (text) => {
-  if (!meanings.has(text)) meanings.set(text, (await encoder.read(text)).vector);
+  if (!meanings.has(text)) meanings.set(text, await encoder.read(text));
   return meanings.get(text)!;
 });
 

@@ -2,6 +2,9 @@ import { resolve } from 'node:path';
 import { Command, Option } from 'commander';
 import { obtainEncoder } from '../src/assistant/encoder';
 import { type Case, readCases, readSplit } from './cases';
+import { askHandbooks } from './handbook-runner';
+import { readHandbooks } from './handbooks/handbooks';
+import { formatTable, tableOf } from './handbooks/table';
 import { type Club, type Result, type Runner, startRunner } from './runner';
 
 /** The least share that must be helped, and the most that may be wrong, for the command to pass. */
@@ -51,7 +54,7 @@ const command = new Command('eval:assistant')
   .option(
     '--only <parts>',
     'what to run, with commas between',
-    [...Object.keys(SETS), 'files', 'speed'].join(),
+    [...Object.keys(SETS), 'handbooks/dev', 'handbooks/unseen', 'files', 'speed'].join(),
   )
   .addOption(new Option('--encoder <use>').choices(['on', 'off', 'both']).default('both'))
   .addOption(
@@ -121,6 +124,10 @@ async function evaluate(encoder: boolean): Promise<void> {
       await run(options.club, readCases(resolve(process.env.INIT_CWD ?? '.', file))),
       FILE_FLOOR,
       options.showMisses,
+    );
+  for (const split of (['dev', 'unseen'] as const).filter((name) => parts.includes(`handbooks/${name}`)))
+    console.log(
+      formatTable(`Handbooks, ${split}`, tableOf(await askHandbooks(readHandbooks(split), { encoder }))),
     );
   if (parts.includes('speed')) {
     runners.get('large')?.takeTimes();

@@ -1,4 +1,4 @@
-import type { Span } from '@sports-complex/contract';
+import type { FactFields, Span } from '@sports-complex/contract';
 import { openComplex, readCatalog } from '../../src/complex';
 import { write } from '../../src/core/write';
 import { type Seeded, addUser } from '../seed';
@@ -9,7 +9,10 @@ import { receptionClub as club } from './club';
 const OPENING_DAY = '2027-04-26T13:00:00.000Z';
 
 /** Builds the club through the API, with the clock moved on so that its past games are played in turn. */
-export async function seedReceptionClub({ services, call, setClock }: EvalServer): Promise<Seeded> {
+export async function seedReceptionClub(
+  { services, call, setClock }: EvalServer,
+  { facts }: { facts: readonly FactFields[] } = club,
+): Promise<Seeded> {
   const { name, time_zone, currency, address, phone, askers } = club;
   setClock(OPENING_DAY);
   const names = [askers.regular.name, askers.newcomer.name, ...askers.regular.friends, ...club.strangers];
@@ -40,7 +43,7 @@ export async function seedReceptionClub({ services, call, setClock }: EvalServer
     court_ids: club.courts.filter((court) => court.sport === sport).map((court) => resources.get(court.name)),
   }));
   await asStaff('PUT /admin/prices', { items });
-  for (const fact of club.facts) await asStaff('POST /admin/facts', fact);
+  for (const fact of facts) await asStaff('POST /admin/facts', fact);
   for (const { reason, ...block } of club.blocks) {
     const resource_ids =
       block.resources === 'all' ? [...resources.values()] : block.resources.map((one) => resources.get(one));
@@ -100,5 +103,5 @@ export async function seedReceptionClub({ services, call, setClock }: EvalServer
     if (asker.credit_cents > 0)
       await asStaff(`POST /admin/users/${idOf(key)}/credit`, { amount_cents: asker.credit_cents });
   }
-  return { players, bookings, events, facts: club.facts.map(({ text }) => text), secrets: ['Wanda', 'Ruiz'] };
+  return { players, bookings, events, facts: facts.map(({ text }) => text), secrets: ['Wanda', 'Ruiz'] };
 }

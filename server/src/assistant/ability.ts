@@ -1,4 +1,4 @@
-import type { AssistantReply, Booking, Fact, Understood } from '@sports-complex/contract';
+import type { AssistantReply, Booking, Fact, OpenGame, Understood } from '@sports-complex/contract';
 import type { Catalog } from '../complex';
 import type { Actor, Services } from '../core/services';
 import type { EventOutline } from '../events';
@@ -17,6 +17,8 @@ export type Context = {
   memory: Memory;
   /** The member's upcoming bookings. */
   bookings: Booking[];
+  /** Others' games that need players. */
+  games: OpenGame[];
   people: Scene['people'];
   facts: Fact[];
   events: EventOutline[];

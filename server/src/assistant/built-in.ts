@@ -5,13 +5,14 @@ import type { Answer, Desk } from './ability';
 import { openDesk, readClauses } from './context';
 import { type Memory, advance } from './dialogue/memory';
 import { requestsOf } from './dialogue/routing';
-import type { Clause } from './understand';
+import { type Clause, oddsOf } from './understand';
 import { deskCard } from './wording/cards';
 import { sentences } from './wording/phrases';
 
 export type BuiltInReply = AssistantReply & { memory: Memory };
 
 const MAX_PROMPTS = 4;
+const MAY_NEED_A_PERSON = 0.2;
 const MAX_MET = 16;
 const STARTING_PROMPTS = [
   'Free courts tomorrow evening',
@@ -31,9 +32,7 @@ function join(desk: Desk, answers: Answer[]): AssistantReply {
     .join('\n\n');
   const cards = answers.flatMap((answer) => answer.cards ?? []);
   const isStuck =
-    text === desk.memory.reply &&
-    !answers.some(({ understood }) => understood) &&
-    !cards.some(({ type }) => type === 'message_desk');
+    text === desk.memory.reply && cards.every(({ type }) => type === 'open_screen' || type === 'open_event');
   return {
     text: isStuck ? `That's all I have, but the desk may know more. ${text}` : text,
     cards: distinct(isStuck ? [...cards, deskCard(desk)] : cards, (card) =>
@@ -61,7 +60,15 @@ export async function answerClauses(desk: Desk, clauses: Clause[]): Promise<Buil
         ...answer
       } = await answerOf({ ...desk, memory }, request);
       const opening = clause.isYesNo && verdict !== undefined && (verdict ? 'Yes.' : 'No.');
-      answers.push({ ...answer, text: sentences(opening, answer.text) });
+      const wayOut =
+        oddsOf(clause, 'needs_staff') + oddsOf(clause, 'facility') > MAY_NEED_A_PERSON && !clause.isFragment
+          ? [deskCard(desk)]
+          : [];
+      answers.push({
+        ...answer,
+        text: sentences(opening, answer.text),
+        cards: [...(answer.cards ?? []), ...wayOut],
+      });
       memory = advance(
         memory,
         { message: desk.message, request: settled, thread, focus },
@@ -84,5 +91,3 @@ export async function replyBuiltIn(
   const desk = await openDesk(services, actor, text, stored);
   return answerClauses(desk, await readClauses(desk, text));
 }
-
-export function warmUp(): void {}

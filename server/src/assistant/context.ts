@@ -3,6 +3,7 @@ import { listBookings, recentPartners } from '../bookings';
 import { readCatalog } from '../complex';
 import type { Actor, Services } from '../core/services';
 import { readEventOutlines } from '../events';
+import { listOpenGames } from '../games';
 import { searchPlayers } from '../ranking';
 import type { Desk } from './ability';
 import { inFocus, recall } from './dialogue/memory';
@@ -33,7 +34,7 @@ export async function openDesk(
   message: string,
   stored: unknown,
 ): Promise<Desk> {
-  const [catalog, facts, events, { items: bookings }, [known, others]] = await Promise.all([
+  const [catalog, facts, events, { items: bookings }, { items: open }, [known, others]] = await Promise.all([
     readCatalog(services),
     listFacts(services.db),
     readEventOutlines(services),
@@ -42,13 +43,17 @@ export async function openDesk(
       limit: MAX_BOOKINGS,
       standing_weeks: STANDING_WEEKS,
     }),
+    listOpenGames(services, { limit: MAX_BOOKINGS }),
     findPeople(services, actor, message),
   ]);
   const now = services.clock.now();
   const memory = recall(stored, now);
+  const games = open.filter(({ players }) => !players.some(({ id }) => id === actor.id));
   const close = [...known, ...bookings.flatMap(({ players }) => players)];
   const people = new Map([
-    ...[...others, ...memory.met].map(({ id, name }) => [id, { id, name, close: false }] as const),
+    ...[...others, ...memory.met, ...games.flatMap(({ players }) => players)].map(
+      ({ id, name }) => [id, { id, name, close: false }] as const,
+    ),
     ...close.map(({ id, name }) => [id, { id, name, close: true }] as const),
   ] as [string, Desk['people'][number]][]);
   people.delete(actor.id);
@@ -62,6 +67,7 @@ export async function openDesk(
     message,
     memory,
     bookings,
+    games,
     facts,
     events,
     people: [...people.values()],

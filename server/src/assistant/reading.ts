@@ -1,8 +1,9 @@
+import type { EncoderState } from '@sports-complex/contract';
 import type { Services } from '../core/services';
 import { readEventOutlines } from '../events';
 import { listFacts } from './facts';
 import type { Finding } from './handbook';
-import { type EncoderState, type Scene, readingThreadOf } from './understand';
+import { type Scene, readingThreadOf } from './understand';
 
 async function writingsOf(services: Services): Promise<Pick<Scene, 'facts' | 'events'>> {
   return { facts: await listFacts(services.db), events: await readEventOutlines(services) };
@@ -11,6 +12,14 @@ async function writingsOf(services: Services): Promise<Pick<Scene, 'facts' | 'ev
 /** Fetches and loads the encoder. Nothing need wait for it, and it never rejects. */
 export const startReading = (services: Services): Promise<void> =>
   readingThreadOf(services).loadEncoder(() => writingsOf(services));
+
+/** Has the encoder read what staff have just written, so that no member waits for that. It never rejects. */
+export async function readAhead(services: Services): Promise<void> {
+  if (encoderState(services).state !== 'ready') return;
+  await writingsOf(services)
+    .then((writings) => readingThreadOf(services).run('prepare', writings))
+    .catch((error: unknown) => services.log.debug(error, 'The facts were not read ahead'));
+}
 
 export const stopReading = (services: Services): Promise<void> => readingThreadOf(services).stop();
 

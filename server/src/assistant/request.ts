@@ -82,6 +82,7 @@ const FIELDS = {
     /** The days of the game to repeat, if that isn't the usual one. */
     like: z.array(localDate).default([]),
     preferred_court: optional(id),
+    priced: flag,
   },
   find_kiosk: {
     ...about('search', 'info'),
@@ -91,7 +92,11 @@ const FIELDS = {
     order,
   },
   watch_slot: { ...about('watch', 'mine'), ...when, sport: where.sport },
-  my_bookings: { ...about('list', 'check', 'who', 'cost', 'covered', 'past'), which, covered },
+  my_bookings: {
+    ...about('list', 'check', 'who', 'cost', 'covered', 'past'),
+    which /** What a "yes" would mean: covered, paid or booked; null if that isn't clear. */,
+    expects: optional(z.boolean()),
+  },
   cancel_booking: { which, all: flag },
   cancel_policy: { which: optional(bookingFilter) },
   move_booking: { ...about('place', 'length'), which, to: moveTarget.prefault({}) },
@@ -119,7 +124,7 @@ const FIELDS = {
     /** It asks about the cards on offer. */
     offered: flag,
   },
-  hours: { dates: when.dates, ...where, asks: optional(z.enum(['closed', 'closing', 'holiday'])) },
+  hours: { dates: when.dates, ...where, asks: optional(z.enum(['closed', 'closing', 'moment', 'holiday'])) },
   venue: {
     ...about('sports', 'covered', 'address', 'phone'),
     ...where,

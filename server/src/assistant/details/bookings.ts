@@ -100,11 +100,7 @@ export function filterOf(clause: Clause, details: Detail[], context: Context): B
     resource_ids: places.length > 0 ? places.flat() : null,
     people: details.flatMap((detail) => (detail.kind === 'person' ? [detail.value] : [])),
     owner_ids: details.flatMap((detail) =>
-      detail.kind === 'person' &&
-      clause.words[detail.to - 1]!.endsWith('s') &&
-      clause.words[detail.from - 1] !== 'with'
-        ? detail.value
-        : [],
+      detail.kind === 'person' && detail.mark === 'PERSONS' ? detail.value : [],
     ),
     type: says(clause, 'kiosk') ? 'kiosk' : says(clause, 'game') ? 'court' : null,
   };

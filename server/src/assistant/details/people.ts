@@ -1,16 +1,18 @@
 import { formatChoices } from '@sports-complex/contract';
 import type { Answer, Context } from '../ability';
 import { inFocus } from '../dialogue/memory';
-import { type Clause, says, valuesOf } from '../understand';
+import { type Clause, detailsOf, says, valuesOf } from '../understand';
 
 /** Those named now, and before. A fuller name replaces the one that fitted several. */
 export function peopleOf(clause: Clause, before: string[][] = []): string[][] {
-  const named = valuesOf(clause, 'person').map((ids) => {
+  const named = detailsOf(clause, 'person').flatMap(({ value: ids, from }) => {
+    if (['2', 'both'].includes(clause.words[from - 1]!)) return ids.map((id) => [id]);
     const narrowed = ids.filter((id) => before.flat().includes(id));
-    return narrowed.length > 0 ? narrowed : ids;
+    return [narrowed.length > 0 ? narrowed : ids];
   });
   const replaced = [...named, ...valuesOf(clause, 'person', 'excluded')].flat();
-  const all = [...before.filter((ids) => !ids.some((id) => replaced.includes(id))), ...named];
+  const standing = named.length > 0 && says(clause, 'meant') ? before.slice(0, -1) : before;
+  const all = [...standing.filter((ids) => !ids.some((id) => replaced.includes(id))), ...named];
   return [...new Map(all.map((ids) => [ids.join(), ids])).values()];
 }
 

@@ -1,6 +1,6 @@
 import { type Resource, type Sport, resourcesFor } from '@sports-complex/contract';
 import type { Context } from '../ability';
-import { type Clause, says, valuesOf } from '../understand';
+import { type Clause, detailsOf, says, valuesOf } from '../understand';
 
 export type CourtWish = { sport: Sport | null; resource_ids: string[] | null; covered?: boolean | null };
 
@@ -17,7 +17,14 @@ export function courtsOf(
   { catalog }: Context,
   likely: Sport | null = null,
 ): Required<CourtWish> {
-  const named = valuesOf(clause, 'court');
+  const byNumber = detailsOf(clause, 'number')
+    .filter(
+      ({ from }) =>
+        clause.words[from - 1] === 'number' ||
+        (clause.words[from - 1] === 'the' && clause.when.time?.kind === 'at'),
+    )
+    .map(({ value }) => catalog.courts.filter(({ name }) => name.endsWith(` ${value}`)).map(({ id }) => id));
+  const named = [...valuesOf(clause, 'court'), ...byNumber.filter((ids) => ids.length > 0)];
   const courts = named.flat().map((id) => catalog.resources.get(id)!);
   const ofSport = courts.filter(({ sport }) => sport === (sportOf(clause) ?? likely));
   const meant = ofSport.length > 0 || (sportOf(clause) && courts.length > 1) ? ofSport : courts;

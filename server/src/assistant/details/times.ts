@@ -18,6 +18,7 @@ import {
   says,
   settleTime,
   timeAfter,
+  valuesOf,
 } from '../understand';
 
 /** "A court for 4" counts players; "a court for 7" names the hour. */
@@ -36,9 +37,10 @@ const LEADS_TO_A_COUNT = [
   'only',
   'top',
   'other',
+  'number',
 ];
 const FOLLOWS_AN_HOUR =
-  /^(?:[.,?]|then|please|instead|if|is|would|works?|suits?|ok|on|for|with|one|and|or|but|so|too|rather|maybe|though|to|thanks|not|i|we|same|free|sharp|actually|padel|tennis|beach|game|slot|booking|that|this|at|in|$)$/;
+  /^(?:[.,?]|then|please|instead|if|is|would|works?|suits?|ok|on|for|with|one|and|or|but|so|too|rather|maybe|though|to|thanks|not|i|we|same|free|sharp|actually|padel|tennis|beach|game|slot|booking|that|this|at|in|only|even|alright|fine|good|possible|any|available|better|sounds|will|ish|now|$)$/;
 
 /** Minutes since the midnight before the complex opened: 01:00 comes after 23:00 when hours run that late. */
 export function minutesIntoDay({ hours }: Timetable, date: string, time: string): number {
@@ -65,11 +67,17 @@ export function distanceFrom(
 }
 
 /** A bare number as a time, unless its neighbours show that it counts something: "my kid is 9". */
-export function hourOf({ words }: Clause, { value, from, to }: Detail<'number'>): TimeWish | null {
+export function hourOf({ words, details }: Clause, { value, from, to }: Detail<'number'>): TimeWish | null {
   const before = words[from - 1] ?? '';
   const counts =
     (LEADS_TO_A_COUNT.includes(before) && from > 1) || (before === 'for' && value <= MAX_PLAYERS);
-  if (value < 1 || value > 23 || counts || !FOLLOWS_AN_HOUR.test(words[to] ?? '')) return null;
+  if (
+    value < 1 ||
+    value > 23 ||
+    counts ||
+    !(FOLLOWS_AN_HOUR.test(words[to] ?? '') || details.some((next) => next.from === to))
+  )
+    return null;
   return { kind: 'at', from: { minutes: value * 60, settled: value >= 12 }, to: null };
 }
 
@@ -106,6 +114,9 @@ export function settled(
 export function lengthOf(clause: Clause, start: string | null, current: number): number | null {
   const { minutes, time } = clause.when;
   if (minutes) return minutes + (says(clause, 'extra') ? current : 0);
+  const [hours = 0] = valuesOf(clause, 'number');
+  if (hours > 0 && hours < MAX_PLAYERS && detailsOf(clause, 'length', 'unable', 'aside').length > 0)
+    return hours * 60;
   if (says(clause, 'double')) return 2 * current;
   const end = says(clause, 'until') && (time?.kind === 'at' ? time.from : !time?.from && time?.to);
   const length = start && end ? timeAfter(minutesOfDay(start), end).minutes - minutesOfDay(start) : 0;

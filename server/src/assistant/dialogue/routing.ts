@@ -12,6 +12,7 @@ const SURE = 0.6;
 const BEYOND_DOUBT = 0.85;
 /** "Off topic" wins even when another reading is this many times likelier, since it then offers the desk. */
 const OFF_TOPIC_WEIGHT = { alone: 3, inThread: 0.8, withOurNouns: 0.3 };
+const MORE_ON_WEIGHT = 1.5;
 /** A fragment changes a side question only straight after it, but a task also from further back. */
 const REACH_OF_TASKS = 5;
 
@@ -26,7 +27,14 @@ export function threadsOf({ turns }: Memory): string[] {
 function weightOf(label: string, clause: Clause, context: Context): number {
   const { turns } = context.memory;
   if (isIntent(label)) return abilityOf(label).weigh?.(clause, context) ?? 1;
-  if (label === 'more_on') return Number(turns[0]?.thread === 'facility');
+  if (label === 'more_on')
+    return (
+      MORE_ON_WEIGHT *
+      Number(
+        turns[0]?.thread === 'facility' &&
+          !turns.some(({ message, thread }) => message === turns[0]!.message && thread === 'events'),
+      )
+    );
   if (label !== 'off_topic') return 1;
   if (names(clause, 'sport', 'court', 'kiosk', 'event', 'person', 'score'))
     return OFF_TOPIC_WEIGHT.withOurNouns;
@@ -87,17 +95,24 @@ export function requestsOf(clause: Clause, context: Context): AssistantRequest[]
   if (clause.isFragment && !(opens && best.intent === 'move_booking'))
     return [followUp(clause, context)].flat();
   const { verdict, ids, confidence } = clause.fact;
-  const fact = request('facility', { fact_ids: ids });
+  const fact = request('facility', { fact_ids: ids, manner: verdict === 'close' ? 'close' : 'quote' });
   const hasDetails = names(clause, 'day', 'time', 'length', 'court', 'person', 'event');
   const isDoubtful = Math.max(best.odds, best.score) < SURE_ENOUGH;
   if (isDoubtful && hasDetails && oddsOf(clause, 'find_court') + oddsOf(clause, 'follow_up') > best.odds)
     return [followUp(clause, context)].flat();
-  if (isDoubtful) return [verdict === 'sure' ? fact : request('talk', { about: 'unclear' })];
+  if ((isDoubtful || best.intent === 'off_topic') && clause.passage && verdict !== 'sure')
+    return [
+      request('events', { about: 'list', event_id: clause.passage.event_id, passage: clause.passage.text }),
+    ];
+  if (isDoubtful) return [verdict !== 'none' ? fact : request('talk', { about: 'unclear' })];
 
   const own = [readAs(best, clause, context)].flat();
   if (verdict !== 'sure' || own.some((one) => 'fact_ids' in one) || names(clause, 'event')) return own;
   if (best.intent === 'off_topic') return confidence > best.odds ? [fact] : own;
-  if (best.odds < SURE && !hasDetails) return best.odds < confidence / 2 ? [fact] : [fact, ...own];
+  if (best.odds < SURE && !hasDetails && !names(clause, 'sport'))
+    return best.odds < confidence / 2 ? [fact] : [fact, ...own];
   const isBesideThePoint = own.some(({ intent }) => abilityOf(intent).isTask || intent === 'talk');
-  return isBesideThePoint || (best.odds > BEYOND_DOUBT && confidence < BEYOND_DOUBT) ? own : [fact, ...own];
+  return isBesideThePoint || confidence < Math.min(BEYOND_DOUBT, best.odds) || names(clause, 'day', 'time')
+    ? own
+    : [fact, ...own];
 }

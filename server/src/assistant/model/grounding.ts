@@ -1,4 +1,10 @@
-import { type AssistantReply, type Calendar, type ChatCard, text } from '@sports-complex/contract';
+import {
+  type AssistantReply,
+  type Calendar,
+  type ChatCard,
+  tellingWords,
+  text,
+} from '@sports-complex/contract';
 import { searchKey } from '../../db/search-key';
 
 const modelText = text('The reply', 1200).min(1);
@@ -17,6 +23,7 @@ const DAY_NAME = /\b(today|tomorrow|(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(
 export type Evidence = {
   calendar: Calendar;
   resources: { id: string; name: string }[];
+  question: string;
   found: AssistantReply;
 };
 
@@ -80,10 +87,20 @@ export function faultIn(reply: string, evidence: Evidence): string | null {
   if (CLAIMS_A_CHANGE.test(words)) return 'claims to have changed something';
 
   const { text: told, cards, understood } = evidence.found;
-  if (REFUSES.test(plain(told)) && !REFUSES.test(words)) return 'leaves out a refusal';
+  if (REFUSES.test(plain(told)) !== REFUSES.test(words))
+    return 'says yes where the look-up says no, or no where it says yes';
   const isSearch = understood !== null;
   if (isSearch && !keepsToOffers(words, evidence)) return 'names a court or time that was not offered';
   const everything = plain([told, ...cards.map(({ label }) => label)].join('\n'));
+  const [used, given] = [tellingWords(words), tellingWords(`${everything} ${evidence.question}`)];
+  if (used.filter((word) => !given.includes(word)).length > Math.max(2, used.length / 3))
+    return 'strays from the look-up';
+  if (
+    /\d/.test(told) &&
+    !/\d/.test(words) &&
+    cards.every(({ type }) => type === 'open_screen' || type === 'pay')
+  )
+    return 'leaves out the answer';
   if (!isAmong(daysIn(words), daysIn(everything))) return 'names a day that no look-up returned';
   if (!isSearch && !isAmong(timesIn(words), timesIn(everything)))
     return 'names a time that no look-up returned';

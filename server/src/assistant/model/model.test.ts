@@ -103,6 +103,8 @@ it.each([
   ['a court that was not offered', [SEARCH, { say: 'Padel 2 is free at 18:00.' }]],
   ['another day', [SEARCH, { say: 'Tennis 1 is free on Sunday at 18:00.' }]],
   ['a made-up price', [SEARCH, { say: 'Tennis 1 is free at 18:00 for $17.' }]],
+  ['an excuse', [{ say: "I'm sorry, but I'm not equipped to answer that." }]],
+  ['made-up prose', [{ say: 'Lovely choice, the weather looks sunny and our coach is waiting.' }]],
   ['a claim to have booked', [SEARCH, { say: 'I’ve booked Tennis 1 at 18:00.' }]],
   ['tool calls without end', [SEARCH, SEARCH, SEARCH, SEARCH, SEARCH]],
   ['a tool that does not exist', [{ tool: 'book', input: {} }, { say: 'Your booking is confirmed.' }]],

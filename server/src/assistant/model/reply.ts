@@ -12,6 +12,7 @@ import { type LookUp, createTools } from './tools';
 const MAX_STEPS = 3;
 const MAX_OUTPUT_TOKENS = 400;
 const MAX_LOOK_UPS = 2;
+const GAVE_UP = /^(?:Sorry|I don't know)/;
 const REASONING = /<think>.*?<\/think>/gs;
 
 type Turn = { actor: Actor; text: string; memory: unknown; history: ChatMessage[] };
@@ -77,7 +78,9 @@ export async function replyWithModel(
     lookUp(services, turn, wanted),
     readCatalog(services),
   ]);
-  const fault = faultIn(words, { calendar, resources: [...resources.values()], found });
+  // With nothing found there is nothing to word, and a small model would make something up.
+  if (GAVE_UP.test(found.text)) return found;
+  const fault = faultIn(words, { calendar, resources: [...resources.values()], question: turn.text, found });
   if (fault) throw new Error(`The reply ${fault}`);
   return { ...found, text: words };
 }

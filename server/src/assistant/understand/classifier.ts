@@ -47,13 +47,10 @@ export function predict({ labels, weights }: Regression, { rows, values }: Vecto
   return scores;
 }
 
-export function oddsOf(regression: Regression, vector: Vector): Odds {
-  const predicted = predict(regression, vector);
-  return new Map(regression.labels.map((label, index) => [label, predicted[index]!]));
+export function classify(classifier: Classifier, features: Features): Odds {
+  const predicted = predict(classifier, vectorOf(classifier, features));
+  return new Map(classifier.labels.map((label, index) => [label, predicted[index]!]));
 }
-
-export const classify = (classifier: Classifier, features: Features): Odds =>
-  oddsOf(classifier, vectorOf(classifier, features));
 
 /** The weighted geometric mean of several opinions, over the labels of the first. */
 export function pooled(opinions: [Odds, number][]): Odds {

@@ -1,16 +1,22 @@
+import { LRUCache } from 'lru-cache';
 import type { Features } from './classifier';
 import { CLASSES, isIn, isMark, isPause, isTelling, stem } from './words';
 
 /** How often the examples use a stem: off topic, and in all. */
 export type Usage = [offTopic: number, all: number];
 
-/** A word has a dozen character n-grams, which would otherwise drown it. */
-const WEIGHTS = { characters: 0.4, pair: 0.8, farPair: 0.5, word: 1, class: 1.3, thread: 0.7, strange: 2 };
+/** A word has several character 4-grams, which would otherwise drown it. */
+const WEIGHTS = { characters: 0.6, pair: 0.8, farPair: 0.5, word: 1, class: 1.3, thread: 0.7, strange: 2 };
 const MOSTLY = 0.75;
 const CLASS_OF_MARK = new Map([
   ['EVENT', 'event'],
   ['KIOSK', 'party'],
 ]);
+
+const pieces = new LRUCache<string, string[]>({
+  max: 10_000,
+  memoMethod: (word) => Array.from({ length: word.length - 1 }, (_, at) => `<${word}>`.slice(at, at + 4)),
+});
 
 /** The words that count, without pauses or the chatter that opens a message. */
 export function gistOf(shape: string[]): string[] {
@@ -21,7 +27,7 @@ export function gistOf(shape: string[]): string[] {
 }
 
 /**
- * Words, their classes and their character 3–5-grams; neighbours; each class with each mark; each word with
+ * Words, their classes and their character 4-grams; neighbours; each class with each mark; each word with
  * what the last answer was about; and how many words are unknown, or known only from off-topic examples.
  */
 export function featuresOf(
@@ -47,11 +53,7 @@ export function featuresOf(
     if (group !== root) features.set(group, WEIGHTS.class);
     for (const mark of marks) if (mark !== word) features.set(`${group}&${mark}`, WEIGHTS.farPair);
     if (isMark(word)) continue;
-    const padded = `<${word}>`;
-    for (let size = 3; size <= 5; size++) {
-      for (let at = 0; at + size <= padded.length; at++)
-        features.set(padded.slice(at, at + size), WEIGHTS.characters);
-    }
+    for (const piece of pieces.get(word) ?? pieces.memo(word)) features.set(piece, WEIGHTS.characters);
     const [offTopic, all] = usageOf(root)[1] > 0 ? usageOf(root) : usageOf(group);
     const kind = all === 0 ? 'unknown' : offTopic >= MOSTLY * all && 'foreign';
     if (kind && isTelling(word)) features.set(`?${kind} ${++strange[kind]}`, WEIGHTS.strange);

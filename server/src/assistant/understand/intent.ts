@@ -1,14 +1,14 @@
-import type { Encoder } from '../encoder';
-import { type Classifier, type Odds, classify, oddsOf, pooled } from './classifier';
+import type { Encoder, Meaning } from '../encoder';
+import { type Classifier, type Odds, classify, pooled } from './classifier';
 import { featuresOf } from './features';
-import { HEADS, HEAD_THREADS, INTENTS_HEAD, inPlainEnglish, meaningVector } from './meaning';
+import { HEADS, INTENTS_HEAD, classifyMeaning, inPlainEnglish } from './meaning';
 import { trainedModel, usageOf } from './trained-model';
 import { isMark } from './words';
 
 export type Guess = { intent: string; about: string | null; odds: number };
 
 /** A wording of a message, and what the encoder makes of it. */
-type View = { shape: string[]; meaning?: Float32Array };
+type View = { shape: string[]; meaning?: Meaning };
 
 const MEANING_WEIGHT = 1;
 const WORTH_A_LOOK = 0.02;
@@ -20,8 +20,7 @@ function ask(classifier: Classifier, headName: string, views: View[], thread: st
   const opinions: [Odds, number][] = [];
   for (const { shape, meaning } of views) {
     opinions.push([classify(classifier, featuresOf(shape, thread, usageOf)), 1]);
-    if (head && meaning)
-      opinions.push([oddsOf(head, meaningVector(meaning, thread, HEAD_THREADS)), MEANING_WEIGHT]);
+    if (head && meaning) opinions.push([classifyMeaning(head, meaning, thread), MEANING_WEIGHT]);
   }
   return pooled(opinions);
 }
@@ -36,8 +35,7 @@ export async function guessIntents(
 ): Promise<Guess[]> {
   const { intents, facets } = trainedModel();
   const views: View[] = [];
-  for (const shape of shapes)
-    views.push({ shape, meaning: (await encoder?.read(inPlainEnglish(shape)))?.vector });
+  for (const shape of shapes) views.push({ shape, meaning: await encoder?.read(inPlainEnglish(shape)) });
   const [last = null, subject] = threads;
   const odds = ask(intents, INTENTS_HEAD, views, last);
   if (subject) {

@@ -1,15 +1,14 @@
-import { DIMENSIONS } from '../encoder';
-import type { Regression, Vector } from './classifier';
+import { DIMENSIONS, type Meaning, similarity } from '../encoder';
+import type { Odds, Regression } from './classifier';
 import { gistOf } from './features';
 import heads from './meaning-heads.json' with { type: 'json' };
 
-/** A regression over the encoder's vector, with a signed byte in base 64 for each weight. */
+/** For each label, weights on the whole meaning, on a word's, and on each thread, as signed bytes in base 64. */
 export type StoredHead = { labels: string[]; scale: number; weights: string };
 /** `npm run train:assistant` fits these. They are kept in the source, so that a build needs no encoder. */
 export type StoredHeads = { threads: string[]; heads: Record<string, StoredHead> };
 
 export const INTENTS_HEAD = 'intents';
-const THREAD_WEIGHT = 0.4;
 
 /** The encoder knows English and no marks, so each mark is given to it as a typical value. */
 const TYPICAL: Record<string, string> = {
@@ -24,6 +23,7 @@ const TYPICAL: Record<string, string> = {
   KIOSK: 'barbecue kiosk',
   EVENT: 'tournament',
   PERSON: 'john',
+  PERSONS: "john's",
   SCORE: '6-4 6-3',
   PEOPLE: '8 people',
   NUMBER: '2',
@@ -37,18 +37,33 @@ export const inPlainEnglish = (shape: string[]): string =>
     .map((word) => (Object.hasOwn(TYPICAL, word) ? TYPICAL[word] : word))
     .join(' ');
 
-/** The meaning, then a row for each thread, the first for none. */
-export function meaningVector(meaning: Float32Array, thread: string | null, threads: string[]): Vector {
-  const rows = Int32Array.from({ length: DIMENSIONS + 1 }, (_, row) => row);
-  rows[DIMENSIONS]! += 1 + threads.indexOf(thread ?? '');
-  const values = new Float32Array(DIMENSIONS + 1).fill(THREAD_WEIGHT);
-  values.set(meaning);
-  return { rows, values };
+/**
+ * A label's score is what the whole meaning says for it, what the thread does, and what the word that speaks
+ * most for it does, so that a long story can't drown the few words that ask. `attention` is each word's part in that.
+ */
+export function weighMeaning(
+  { labels, weights }: Regression,
+  { vector, words }: Meaning,
+  thread: number,
+): { odds: number[]; attention: number[][] } {
+  const size = weights.length / labels.length;
+  const softened = (scores: number[]): number[] => {
+    const total = scores.reduce((sum, score) => sum + score, 0);
+    return scores.map((score) => score / total);
+  };
+  const attention: number[][] = [];
+  const scores = labels.map((_, label) => {
+    const [whole, byWord] = [weights.subarray(label * size), weights.subarray(label * size + DIMENSIONS)];
+    const votes = words.map((word) => Math.exp(similarity(byWord, word.vector)));
+    attention.push(softened(votes));
+    const loudest = votes.reduce((sum, vote) => sum + vote, Number(votes.length === 0));
+    return loudest * Math.exp(similarity(whole, vector) + whole[2 * DIMENSIONS + 1 + thread]!);
+  });
+  return { odds: softened(scores), attention };
 }
 
 const stored: StoredHeads = heads;
 
-export const HEAD_THREADS = stored.threads;
 export const HEADS = new Map(
   Object.entries(stored.heads).map(([name, { labels, scale, weights }]): [string, Regression] => [
     name,
@@ -58,3 +73,8 @@ export const HEADS = new Map(
     },
   ]),
 );
+
+export function classifyMeaning(head: Regression, meaning: Meaning, thread: string | null): Odds {
+  const { odds } = weighMeaning(head, meaning, stored.threads.indexOf(thread ?? ''));
+  return new Map(head.labels.map((label, index) => [label, odds[index]!]));
+}

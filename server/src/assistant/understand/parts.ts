@@ -1,9 +1,9 @@
 import { classify } from './classifier';
 import { featuresOf } from './features';
-import { type Span, isOneOf, overlap, shapeOf } from './tagging';
+import { type Span, isOneOf, shapeOf } from './tagging';
 import { trainedModel, usageOf } from './trained-model';
 import type { Stretch } from './when';
-import { isIn, isMark, isPause } from './words';
+import { CLASSES, isIn, isMark, isPause, stem } from './words';
 
 /** A stretch of a message. Its shape leaves out the words that join it to its neighbours. */
 export type Part = Stretch & { shape: string[] };
@@ -13,7 +13,7 @@ export const LIKELY_STORY = 0.5;
 const JOINS = '. , ? so but because since anyway also plus btw and';
 /** Dictation has no punctuation, but a request still opens like one. */
 const OPENS_REQUEST =
-  /(?<!\b(?:when|where|what|how|much|many|long|far|late|early|time|who|which|courts?|how \w+ \w+)) (?:(?:can|could) (?:i|we|you)|if not|is there|do you|have you|any chance)$/;
+  /(?<!\b(?:when|where|what|how|much|many|long|far|late|early|time|who|which|courts?|how \w+ \w+)) (?:(?:can|could) (?:i|we|you)|if not|then (?:the|an?)|is there|do you|have you|any chance)$/;
 
 /** Cuts a message wherever its subject might change. A part ends with its own punctuation. */
 export function splitParts(words: string[], spans: Span[]): Part[] {
@@ -23,7 +23,10 @@ export function splitParts(words: string[], spans: Span[]): Part[] {
   for (const [at, { word, from, to }] of shape.entries()) {
     const [before = '', after] = [said[at - 1], said[at + 1]];
     const isList = isMark(before) ? after === before : isOneOf(before, 'me') && after === 'PERSON';
-    const joins = isOneOf(word, JOINS) && !isList && !(before === 'PERSON' && after === 'i');
+    const joins =
+      isOneOf(word, JOINS) &&
+      !isList &&
+      !((before === 'PERSON' || CLASSES.get(stem(before)) === 'companion') && after === 'i');
     const isExcepting = word === 'but' && isOneOf(before, 'anything anytime time day all');
     const last = parts.at(-1);
     const opens = isPause(word)

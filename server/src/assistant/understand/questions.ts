@@ -40,6 +40,7 @@ async function leadOf(part: Part, words: string[], threads: string[]): Promise<L
   const { shape, from, to } = part;
   const namesSearch = shape.includes('SPORT') && shape.some((word) => isOneOf(word, 'DAY TIME PART'));
   if (isFragment(shape)) {
+    if (shape.includes('KIOSK')) return { intent: 'find_kiosk', about: null, odds: 1, shape };
     const isWhole = namesSearch || (shape.includes('DAY') && shape.includes('TIME') && words[from] === 'and');
     return isWhole ? { intent: 'find_court', about: null, odds: 1, shape } : null;
   }
@@ -60,9 +61,13 @@ function isSameQuestion(a: Lead, b: Lead): boolean {
   const bothName = (...marks: string[]): boolean =>
     marks.every((mark) => a.shape.includes(mark) && b.shape.includes(mark));
   if (a.intent !== b.intent)
-    return isOneOf(a.intent, SPOKEN_IN_STEPS[b.intent] ?? '') && !/DAY.* to|my/.test(b.shape.join(' '));
+    return (
+      isOneOf(a.intent, SPOKEN_IN_STEPS[b.intent] ?? '') &&
+      (!bothName('DAY') || b.shape.some((word) => isOneOf(word, 'it that instead do')))
+    );
   if (a.intent === 'find_court') return !bothName('SPORT', 'DAY') && !bothName('DAY', 'TIME');
-  if (isOneOf(a.intent, 'events pay venue standing')) return a.about === b.about && !bothName('EVENT');
+  if (isOneOf(a.intent, 'events pay venue standing booking_rules'))
+    return a.about === b.about && !bothName('EVENT');
   return a.intent !== 'facility';
 }
 
@@ -80,7 +85,12 @@ export async function splitQuestions({ words, parts }: Tagged, threads: string[]
   }
   if (questions.length < 2) return whole;
   const [overall] = await guessIntents([parts.flatMap(({ shape }) => shape)], threads, null);
-  const steps = (overall && overall.odds > SURE && SPOKEN_IN_STEPS[overall.intent]) || '';
+  const steps =
+    (overall &&
+      overall.odds > SURE &&
+      !questions.some(({ from }) => isOneOf(words[from], 'and also')) &&
+      SPOKEN_IN_STEPS[overall.intent]) ||
+    '';
   return questions.every(({ lead }) => isOneOf(lead.intent, steps))
     ? whole
     : questions.slice(0, MAX_QUESTIONS);

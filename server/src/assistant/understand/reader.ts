@@ -8,10 +8,10 @@ import type { Scene } from './scene';
 import { correctSpelling } from './spelling';
 import { SURE_STORY, type Tagged, stancesOf } from './stance';
 import { findCues, isOneOf, isTemporal, overlap, shapeOf, tag, whenOf } from './tagging';
-import { isOrdinary } from './trained-model';
+import { rarityOf } from './trained-model';
 import { withDigits } from './when';
 import { isPause, isTelling, wordsOf, wordsOfName } from './words';
-import { factsDated, findKindred, findPassage, passagesOf } from './writings';
+import { factsDated, findFact, findPassage, passagesOf } from './writings';
 
 const MAX_NAMES = 3;
 /** A question that names no event is held against the texts of the next few. */
@@ -25,12 +25,14 @@ function spelled(text: string, { resources, events, people, facts }: Scene): str
   const titles = [...events.map(({ title }) => title), ...facts.map(({ topic }) => topic)];
   const own = new Set([...names, ...titles].flatMap(wordsOfName));
   const isKnown = (word: string): boolean =>
-    isOrdinary(word) || own.has(word) || facts.some((fact) => wordsOfName(fact.text).includes(word));
+    rarityOf(word) !== 'unknown' ||
+    own.has(word) ||
+    facts.some((fact) => wordsOfName(fact.text).includes(word));
   return withDigits(correctSpelling(wordsOf(text), [...own], isKnown));
 }
 
 function tagged(words: string[], scene: Scene): Tagged {
-  const spans = tag(words, scene, isOrdinary);
+  const spans = tag(words, scene, rarityOf);
   const parts = splitParts(words, spans).map((part, _, all) => ({
     ...part,
     story: all.length > 1 ? storyOdds(part) : 0,
@@ -58,8 +60,14 @@ export class Reader {
 
   /** The words that could name a member who isn't in the scene yet. */
   async possibleNames({ text }: { text: string }): Promise<string[]> {
+    const capitalised = wordsOf(text.match(/(?<=\w )\p{Lu}\p{Ll}+/gu)?.join(' ') ?? '');
     return [...new Set(wordsOf(text))]
-      .filter((word) => isTelling(word) && !isOrdinary(word))
+      .filter(
+        (word) =>
+          isTelling(word) &&
+          rarityOf(word) !== 'common' &&
+          (rarityOf(word) === 'unknown' || capitalised.includes(word)),
+      )
       .slice(0, MAX_NAMES);
   }
 
@@ -100,7 +108,7 @@ export class Reader {
         ? [shape, asked.flatMap((part) => part.shape)]
         : [shape];
     const unread = marked.filter(({ word, from, to }, at) => {
-      const isStrange = isTelling(word) ? !isOrdinary(word) : /\d[:/]\d/.test(word);
+      const isStrange = isTelling(word) ? rarityOf(word) === 'unknown' : /\d[:/]\d/.test(word);
       const mayBeName = isOneOf(shape[at - 1], 'with and my im its friend');
       return isStrange && !mayBeName && !stories.some((part) => overlap(part, { from, to }));
     });
@@ -109,13 +117,10 @@ export class Reader {
     const eventId = spans.find((span) => span.kind === 'event')?.value ?? scene.eventInFocus;
     const events = scene.events.filter(({ id }) => id === (eventId ?? id)).slice(0, EVENTS_SEARCHED);
     const ofEvent = marked.flatMap(({ word, from, to }) =>
-      word === 'EVENT' || isPause(word) ? [] : words.slice(from, to),
+      isOneOf(word, 'EVENT DAY PART') || isPause(word) ? [] : words.slice(from, to),
     );
     const guesses = await guessIntents(shapes, scene.threads, hasWords ? this.encoder : null);
-    const fact = hasWords
-      ? await this.#handbook.find(typed ?? question.join(' '), scene.facts)
-      : NOTHING_FOUND;
-    const isAboutComplex = isOneOf(guesses[0]?.intent, 'facility more_on venue');
+    const strange = unread.map(({ word }) => word);
     return {
       words,
       details,
@@ -126,8 +131,14 @@ export class Reader {
       guesses,
       isFragment: isFragment(shape),
       isYesNo: isYesNo(message),
-      unread: unread.map(({ word }) => word),
-      fact: (fact.verdict !== 'sure' && isAboutComplex && findKindred(question, scene.facts)) || fact,
+      unread: strange,
+      fact: hasWords
+        ? await findFact(
+            this.#handbook,
+            { text: typed ?? question.join(' '), words: question, strange, guesses },
+            scene.facts,
+          )
+        : NOTHING_FOUND,
       datedFactIds: factsDated(when.dates, scene),
       passage: hasWords ? await findPassage(this.#handbook, ofEvent, events) : null,
     };

@@ -1,10 +1,11 @@
+import { type EncoderState, MINUTE } from '@sports-complex/contract';
 import Tinypool from 'tinypool';
 import { type Services, perServer } from '../../core/services';
 import { obtainEncoder } from '../encoder';
 import type { Reader } from './reader';
 import type { Job, Task } from './reader.worker';
 
-export type EncoderState = { state: 'ready' | 'loading' | 'missing' | 'off'; reason: string | null };
+const RETRY_AFTER = 10 * MINUTE;
 
 type ReadAhead = () => Promise<Task<'prepare'>['input']>;
 
@@ -28,15 +29,16 @@ class ReadingThread {
     return this.#pool.run({ folder, job, input } satisfies Task<J>) as ReturnType<Reader[J]>;
   }
 
-  /** Fetches and loads the encoder, once. It never throws: `encoder` says how it went. */
+  /** Fetches and loads the encoder. It never throws: `encoder` says how it went, and a failure is tried again later. */
   loadEncoder(readAhead: ReadAhead): Promise<void> {
     return (this.#loading ??= this.#load(readAhead));
   }
 
   async #load(readAhead: ReadAhead): Promise<void> {
     const { settings, log } = this.services;
-    if (settings.ENCODER === 'off') return;
-    this.encoder = { state: 'loading', reason: null };
+    if (settings.ENCODER === 'off' || this.#stopping.signal.aborted) return;
+    const isRetry = this.encoder.state === 'missing';
+    if (!isRetry) this.encoder = { state: 'loading', reason: null };
     try {
       const folder = await obtainEncoder({ ownFolder: settings.ENCODER_DIR, stop: this.#stopping.signal });
       await this.run('prepare', await readAhead(), folder);
@@ -44,7 +46,8 @@ class ReadingThread {
     } catch (error) {
       if (this.#stopping.signal.aborted) return;
       this.encoder = { state: 'missing', reason: (error as Error).message };
-      log.warn(this.encoder, 'The assistant has no sentence encoder, and goes by words alone');
+      setTimeout(() => this.#load(readAhead), RETRY_AFTER).unref();
+      if (!isRetry) log.warn(this.encoder, 'The assistant has no sentence encoder, and goes by words alone');
     }
   }
 

@@ -1,5 +1,5 @@
 import { LIKELY_STORY, type Part } from './parts';
-import { type Cue, type FoundCue, type Kind, type Span, overlap } from './tagging';
+import { type Cue, type FoundCue, type Kind, type Span, isOneOf, overlap } from './tagging';
 import type { Stretch } from './when';
 import { isIn } from './words';
 
@@ -38,7 +38,13 @@ function statedStance(span: Span, { words, spans, cues }: Tagged): Stance {
     between.some((word) => word.length > 3 || word === 'no') &&
     (areRivals(span, next!) || (next!.kind === 'number' && span.kind === 'people'));
   if (follows('not') && !['if', 'why'].includes(words[span.from - 2]!)) return 'excluded';
-  if (isTakenBack) return 'aside';
+  const isLandmark =
+    span.kind === 'sport' &&
+    isOneOf(words[span.from - 1], 'after before') &&
+    spans.some((other) => areRivals(span, other));
+  const isJourney =
+    span.kind === 'length' && cues.some((found) => found.cue === 'journey' && found.from === span.to);
+  if (isTakenBack || isLandmark || isJourney) return 'aside';
   const isRefused =
     (follows('cannot') && !span.mark.startsWith('until')) ||
     cues.some((found) => found.cue === 'no_good' && adjoins(span, found));
@@ -47,7 +53,7 @@ function statedStance(span: Span, { words, spans, cues }: Tagged): Stance {
 
 /** A story's day or sport fills a gap when nothing contradicts it. Its hour is more often that of something else. */
 export function stancesOf(tagged: Tagged): Stance[] {
-  const { spans, cues, parts } = tagged;
+  const { words, spans, cues, parts } = tagged;
   const stated = spans.map((span) => statedStance(span, tagged));
   const partOf = (span: Span): Tagged['parts'][number] => parts.find((part) => overlap(part, span))!;
   const says = (span: Span, cue: Cue): boolean =>
@@ -64,7 +70,9 @@ export function stancesOf(tagged: Tagged): Stance[] {
     return rivals.some((rival) =>
       doubtOf(span) > Math.max(LIKELY_STORY, doubtOf(rival) + CLEAR_LEAD)
         ? true
-        : rival.from > span.from && says(rival, 'settles') && doubtOf(rival) < doubtOf(span) + CLEAR_LEAD,
+        : rival.from > span.from &&
+          (says(rival, 'settles') || ['so', 'but'].includes(words[partOf(rival).from]!)) &&
+          doubtOf(rival) < doubtOf(span) + CLEAR_LEAD,
     );
   }
 
@@ -73,9 +81,10 @@ export function stancesOf(tagged: Tagged): Stance[] {
     const { story, shape } = partOf(span);
     const day = spans.find((other) => other.kind === 'day' && other.to === span.from);
     const isStrayHour =
-      ['time', 'number', 'length'].includes(span.kind) &&
+      ['time', 'number'].includes(span.kind) &&
       story > SURE_STORY &&
       hasRequest &&
+      shape.length > 3 &&
       !shape.includes('SPORT');
     const isStray = span.mark === 'PART' && day ? givesWay(day) : isStrayHour;
     return isStray || givesWay(span) ? 'aside' : 'wanted';

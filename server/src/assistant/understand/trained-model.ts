@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { deserialize } from 'node:v8';
 import type { Classifier } from './classifier';
 import type { Usage } from './features';
+import { isIn, stem } from './words';
 
 /** All that is learned from the examples' words. */
 export type Model = {
@@ -19,6 +20,8 @@ export type Model = {
 /** The build trains it, and puts a copy beside the bundle. */
 export const MODEL_FILE = new URL('trained-model.bin', import.meta.url);
 
+const COMMON_FROM = 4;
+
 let model: Model | undefined;
 
 export function trainedModel(): Model {
@@ -26,4 +29,9 @@ export function trainedModel(): Model {
 }
 
 export const usageOf = (root: string): Usage => trainedModel().usages.get(root) ?? [0, 0];
-export const isOrdinary = (word: string): boolean => trainedModel().vocabulary.has(word);
+
+export function rarityOf(word: string): 'unknown' | 'rare' | 'common' {
+  if (isIn('name_words', word)) return 'common';
+  if (!trainedModel().vocabulary.has(word)) return 'unknown';
+  return usageOf(stem(word))[1] < COMMON_FROM ? 'rare' : 'common';
+}

@@ -163,7 +163,11 @@ export const changePlayers: Ability<'change_players'> = {
   thread: 'bookings',
   isTask: true,
   weigh: (clause, context) =>
-    context.bookings.length === 0 ? 0.4 : names(clause, 'person') && namesOwnDay(clause, context) ? 2 : 1,
+    context.bookings.length === 0 || (names(clause, 'day') && !namesOwnDay(clause, context))
+      ? 0.5
+      : names(clause, 'person') && namesOwnDay(clause, context)
+        ? 2
+        : 1,
   follows: (clause, context) =>
     namesOnly(clause, 'person', 'number', 'spots') || picksBooking(clause, context),
 

@@ -5,7 +5,7 @@ import { askWhichPerson, membersOf, peopleOf } from '../../details/people';
 import { sportOf } from '../../details/places';
 import { inFocus } from '../../dialogue/memory';
 import { type RequestOf, request } from '../../request';
-import { type Clause, names, namesOnly, says, valuesOf } from '../../understand';
+import { type Clause, names, namesOnly, oddsOf, says, valuesOf } from '../../understand';
 import { screenCard } from '../../wording/cards';
 import { daysPhrase, sentences, sportName } from '../../wording/phrases';
 import { canPartner, wordEvent, wordOwnEntry } from './wording';
@@ -106,7 +106,14 @@ function answerSeveral(
 export const events: Ability<'events'> = {
   purpose: 'Events, clinics and tournaments: their times, fees, places, rules and players.',
   thread: 'events',
-  weigh: (clause) => (names(clause, 'event') ? 1.5 : 1),
+  weigh: (clause, { memory }) =>
+    names(clause, 'event')
+      ? 1.5
+      : memory.turns[0]?.thread === 'events' &&
+          !names(clause, 'sport', 'day') &&
+          !says(clause, 'game', 'kiosk')
+        ? 2
+        : 1,
   follows: (clause) =>
     namesOnly(clause, 'choice', 'person') ||
     namesOnly(clause, 'sport') ||
@@ -124,20 +131,29 @@ export const events: Ability<'events'> = {
     const spokenOf =
       choice !== undefined
         ? shown.at(choice)
-        : shown.length === 1 && (!isOpenEnded || names(clause, 'person'))
+        : shown.length === 1 &&
+            (!isOpenEnded || names(clause, 'person') || (says(clause, 'refers') && about !== 'list'))
           ? shown[0]
           : undefined;
     const event_id =
       named ??
       spokenOf ??
       (about === 'mine' || (about === 'list' && shown.length > 0) ? null : clause.passage?.event_id);
+    if (
+      !named &&
+      !spokenOf &&
+      !filter.type &&
+      clause.fact.verdict === 'sure' &&
+      oddsOf(clause, 'facility') > 0.15
+    )
+      return request('facility', { fact_ids: clause.fact.ids });
     const isPicked = before && (choice !== undefined || before.about === 'list');
     return request('events', {
       ...filter,
       about:
         before && names(clause, 'person') && about !== 'who'
           ? 'enter'
-          : isPicked && event_id
+          : (isPicked && event_id) || (named && about === 'list')
             ? 'about'
             : about,
       event_id,

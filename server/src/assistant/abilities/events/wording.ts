@@ -145,7 +145,9 @@ export function wordEvent(
     case 'leave':
       return {
         text: sentences(
-          own ? `You can withdraw from ${title} on its page.` : wordOwnEntry(context, event),
+          own
+            ? `You can withdraw from ${title} on its page.`
+            : `${wordOwnEntry(context, event)} ${places(context, event)}`,
           event.fee_cents > 0 &&
             `A fee is refunded as credit until ${own?.refund_until && own.refund_until > event.registration_closes ? formatInstant(calendar, own.refund_until) : `registration closes, on ${closes}`}.`,
         ),
@@ -159,7 +161,8 @@ export function wordEvent(
         : { text: `You need no partner for ${title}: each person registers alone.` };
     case 'ask':
       if (passage) return { text: `${title}: ${passage}`, cards: [deskCard(context)] };
-      if (!page || page.length > MAX_QUOTED || context.memory.reply.includes(page)) return dontKnow(context);
+      if (!page || page.length > MAX_QUOTED || context.memory.reply.endsWith(`says: ${page}`))
+        return dontKnow(context);
       return {
         text: `I don't know for sure, but the desk will. The event's page says: ${page}`,
         cards: [deskCard(context)],

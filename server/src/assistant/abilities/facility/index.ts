@@ -29,20 +29,28 @@ export function isAboutSomethingElse(clause: Clause): boolean {
 export const facility: Ability<'facility'> = {
   purpose: 'Look up what staff wrote on anything else about the complex.',
   thread: 'facility',
-  weigh: ({ fact }) => (fact.verdict === 'sure' ? 1 + 2 * fact.confidence : 1),
+  weigh: (clause) =>
+    clause.fact.verdict === 'sure' && !names(clause, 'day', 'time') && !says(clause, 'covered')
+      ? 1 + 2 * clause.fact.confidence
+      : 1,
 
   read(clause, reading) {
     const { memory } = reading;
     const { fact, passage } = clause;
+    const [spoken] = inFocus(memory, 'event_ids', 1)?.length === 1 ? inFocus(memory, 'event_ids')! : [];
+    const lacksSubject =
+      fact.verdict !== 'sure' && clause.unread.length === 0 && oddsOf(clause, 'more_on') > 0.1;
+    if (lacksSubject && memory.turns[0]?.thread === 'facility') return moreOnFacts(clause, reading);
     const isOfEvent =
       names(clause, 'event') ||
-      (passage && (fact.verdict !== 'sure' || inFocus(memory, 'event_ids', 1)?.length === 1));
+      (passage && (fact.verdict !== 'sure' || spoken)) ||
+      (spoken && fact.verdict !== 'sure' && says(clause, 'refers'));
     // An event's own rules and description come before what holds for the whole complex.
     const ofEvent = isOfEvent
       ? [
           request('events', {
-            about: 'ask',
-            event_id: valuesOf(clause, 'event')[0] ?? passage?.event_id,
+            about: names(clause, 'event') || spoken ? 'ask' : 'list',
+            event_id: valuesOf(clause, 'event')[0] ?? passage?.event_id ?? spoken,
             passage: passage?.text,
           }),
         ]

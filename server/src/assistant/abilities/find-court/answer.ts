@@ -193,6 +193,10 @@ async function offer(desk: Desk, asked: CourtSearch): Promise<Answer> {
       minutes !== asked.minutes &&
         `A game lasts ${formatChoices(lengths.map(formatLength))}${asked.minutes! > minutes! ? ' at most' : ''}.`,
       fits && !refusal && headline(desk, search, findings),
+      fits &&
+        search.priced &&
+        search.order !== 'cheapest' &&
+        `It costs ${formatChoices([...new Set(offers.map((one) => money(desk, one.price_cents)))])}.`,
       own && `You already have ${describe(desk, own)}.`,
       !fits && search.courts > 1 && `I looked for ${search.courts} courts together.`,
       !isOwnCourt && why,

@@ -24,14 +24,18 @@ export async function asUsual(
   const games = [...played, ...bookings].filter(
     (game) =>
       game.sport &&
-      (search.like.length > 0
-        ? search.like.includes(dateOf(game))
-        : game.sport === (search.sport ?? game.sport)),
+      (search.like.length === 0 || search.like.includes(dateOf(game))) &&
+      game.sport === (search.sport ?? game.sport),
   );
   const isUsual = (game: Booking): boolean =>
     weekdayOf(dateOf(game)) === habit?.usual.weekday &&
     catalog.calendar.timeOf(game.starts_at) === habit.usual.time;
-  const model = games.find(isUsual) ?? games[0];
+  const model =
+    (search.like.length > 1 && search.dates.length === 1
+      ? games.find((game) => weekdayOf(dateOf(game)) === weekdayOf(search.dates[0]!))
+      : undefined) ??
+    games.find(isUsual) ??
+    games[0];
   if (!model) return null;
   const isItsDay = (date: string): boolean => weekdayOf(date) === weekdayOf(dateOf(model));
   const time = catalog.calendar.timeOf(model.starts_at);

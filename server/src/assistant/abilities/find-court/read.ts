@@ -30,15 +30,19 @@ import {
   type TimeWish,
   detailsOf,
   names,
+  oddsOf,
   says,
   toTime,
   valuesOf,
 } from '../../understand';
+import { openGames } from '../open-games';
 
 /** A slot that began this recently is still what "at 6" means at five past. */
 const GRACE_MINUTES = 30;
 const SHORTEST_GAME = 30;
 const WEEK = 7;
+/** Someone who may be after a game to join is shown those too. */
+const WORTH_SHOWING = 0.15;
 /** A long message can hold a rare word and still be understood. */
 const TELLING_SHARE = 0.1;
 
@@ -173,16 +177,21 @@ function searchToChange(clause: Clause, { before, memory }: Reading<'find_court'
 export function searchOf(clause: Clause, reading: Reading<'find_court'>): CourtSearch {
   const { catalog, memory, today, now } = reading;
   const days = detailsOf(clause, 'day');
-  const models = days.filter(({ from, mark }) => mark.startsWith('PAST') || clause.words[from - 1] === 'as');
-  const repeats = (reading.about === 'usual' && !reading.before) || says(clause, 'usual', 'same_players');
+  const models = detailsOf(clause, 'day', 'wanted', 'aside').filter(
+    ({ from, mark }) => mark.includes('PAST') || clause.words[from - 1] === 'as',
+  );
+  const repeats =
+    (reading.about === 'usual' && !reading.before) ||
+    says(clause, 'usual', 'same_players') ||
+    (says(clause, 'same') && models.some(({ mark }) => mark.includes('PAST')));
   const changed = searchToChange(clause, reading);
   const before = changed ?? request('find_court', {});
-  const courts = courtsWanted(clause, reading, before);
+  const courts = repeats && !changed ? courtsOf(clause, reading) : courtsWanted(clause, reading, before);
   const [court] = courtsFor(reading, courts);
   const lengths = lengthsFor(catalog, courts, today);
   const current = before.minutes ?? (court ? lengthsOf(catalog, court, today)[0]! : 60);
   const asked = lengthOf(clause, before.time?.kind === 'at' ? before.time.from : null, current);
-  const staysOn = asked !== null && !clause.when.minutes && says(clause, 'until');
+  const staysOn = asked !== null && !clause.when.minutes && !says(clause, 'double');
   const shiftsWithinPart =
     before.time?.kind === 'at' &&
     says(clause, 'earlier', 'later') &&
@@ -195,7 +204,9 @@ export function searchOf(clause: Clause, reading: Reading<'find_court'>): CourtS
     order === 'soonest' && (reading.before ? names(clause, 'day') : !says(clause, 'carries_on'));
   const isFresh = !changed || memory.turns[0]?.request !== changed;
   const spoken =
-    (says(clause, 'that_day') || (!changed && (wish || says(clause, 'refers')))) && isFresh
+    (says(clause, 'that_day') ||
+      (!changed && (wish || (order && lastRequest(memory, 'hours', 1)) || says(clause, 'refers')))) &&
+    isFresh
       ? inFocus(memory, 'dates', 2)
       : undefined;
   const stated =
@@ -221,7 +232,9 @@ export function searchOf(clause: Clause, reading: Reading<'find_court'>): CourtS
   const open = bookableDates(catalog, now)
     .slice(0, WEEK)
     .filter((date) => !isRuledOut(clause, date));
-  const keepsTime = !startsOver && (reading.before || !names(clause, 'day') || says(clause, 'carries_on'));
+  const isDearTime = order === 'cheapest' && catalog.prices.length > 0 && !says(clause, 'other_court');
+  const keepsTime =
+    !startsOver && !isDearTime && (reading.before || !names(clause, 'day') || says(clause, 'carries_on'));
   const whole = wish?.isWhole && time?.from && time.to ? minutesOfDay(time.to) - minutesOfDay(time.from) : 0;
   const model =
     isFresh && says(clause, 'same') && inFocus(memory, 'booking_ids', 1)?.length === 1
@@ -247,11 +260,12 @@ export function searchOf(clause: Clause, reading: Reading<'find_court'>): CourtS
       lengths.find((length) => length === whole) ??
       resized ??
       before.minutes ??
-      (model && minutesIn(model)),
+      (model ? minutesIn(model) : lastRequest(memory, 'prices', 1)?.minutes),
     order: order ?? (before.order === 'cheapest' ? 'cheapest' : 'spread'),
     courts: valuesOf(clause, 'courts')[0] ?? before.courts,
     people: peopleOf(clause, before.people),
     like: models.length > 0 ? datesIn(models) : model ? [openingDateOf(catalog, model.starts_at)] : [],
+    priced: says(clause, 'cost') || (before.priced && !!reading.before),
     preferred_court: model?.resource_id ?? before.preferred_court,
     ...(changed && !wish && !beside && relativeTo(before, clause, reading)),
   });
@@ -276,6 +290,9 @@ export function readSearches(clause: Clause, reading: Reading<'find_court'>): As
   }));
   return [
     ...(sports.length > 1 ? each : [clause]).map((one) => searchOf(one, reading)),
+    ...(oddsOf(clause, 'open_games') > WORTH_SHOWING && reading.games.length > 0
+      ? [openGames.read(clause, { ...reading, before: undefined, about: 'find' })].flat()
+      : []),
     ...(clause.datedFactIds.length > 0 ? [request('facility', { fact_ids: clause.datedFactIds })] : []),
     ...(says(clause, 'every') && !says(clause, 'usual')
       ? [request('needs_staff', { about: 'standing', text: reading.message })]

@@ -76,7 +76,11 @@ async function answerWeek(desk: Desk, question: Question): Promise<Answer> {
   const notes = sentences(...closed.slice(0, MAX_DAYS_WORDED).map(({ sentence }) => sentence));
   if (question.asks !== 'holiday') return { text: [wordWeek(desk), notes].filter(Boolean).join('\n') };
   return {
-    text: sentences(notes, `I don't know the hours on ${notes ? 'other ' : ''}holidays, but the desk will.`),
+    text: sentences(
+      notes,
+      `I don't know the hours on ${notes ? 'other ' : ''}holidays, but the desk will.`,
+      !notes && `\n${wordWeek(desk)}`,
+    ),
     cards: [deskCard(desk)],
   };
 }
@@ -94,7 +98,7 @@ export const hours: Ability<'hours'> = {
         ? clause.fact.ids
         : clause.datedFactIds;
     if (written.length > 0) return request('facility', { fact_ids: written });
-    if (!isHoliday && isAboutSomethingElse(clause))
+    if (!isHoliday && !says(clause, 'closed') && isAboutSomethingElse(clause))
       return facility.read(clause, { ...reading, before: undefined });
     const last = clause.words.includes('hours')
       ? undefined
@@ -118,7 +122,9 @@ export const hours: Ability<'hours'> = {
             ? 'closed'
             : says(clause, 'closing')
               ? 'closing'
-              : null,
+              : clause.when.time || says(clause, 'now')
+                ? 'moment'
+                : null,
     });
   },
 
@@ -135,11 +141,7 @@ export const hours: Ability<'hours'> = {
       return { ...(await answerWeek(desk, question)), ...rest };
     const days = await Promise.all(dates.map((date) => wordDay(desk, question, date)));
     const [isOpen, ...differing] = new Set(days.map((day) => day.isOpen));
-    const isClear =
-      isOpen !== undefined &&
-      differing.length === 0 &&
-      asks !== 'closing' &&
-      !/\d ?(?:[ap]m|:)|\b(?:now|still|late|early)\b/i.test(desk.message);
+    const isClear = isOpen !== undefined && differing.length === 0 && asks !== 'closing' && asks !== 'moment';
     return {
       text: sentences(...days.map(({ text }) => text)),
       verdict: isClear ? isOpen !== (asks === 'closed') : undefined,

@@ -19,7 +19,7 @@ import { whyNotMovable } from '../../../bookings';
 import type { Ability, Answer, Context, Desk } from '../../ability';
 import { askWhichBooking, focusOn, noSuchBooking, tooLateTo } from '../../answer/bookings';
 import { findFitting, understoodOf } from '../../answer/finding';
-import { matching, namesOwnDay } from '../../details/bookings';
+import { matching, namesOwnDay, spokenOf } from '../../details/bookings';
 import { courtsFor } from '../../details/places';
 import { type MoveTarget, request } from '../../request';
 import { names, says } from '../../understand';
@@ -177,7 +177,11 @@ export const moveBooking: Ability<'move_booking'> = {
   purpose: 'Offer cards to move, extend or shorten a booking.',
   thread: 'bookings',
   isTask: true,
-  weigh: (clause, context) => (says(clause, 'changes') && namesOwnDay(clause, context) ? 2.5 : 1),
+  weigh(clause, context) {
+    if (clause.details.length > 0 && clause.details.every(({ stance }) => stance === 'unable')) return 0.4;
+    if (namesOwnDay(clause, context)) return says(clause, 'changes') ? 2.5 : 1;
+    return names(clause, 'sport') && names(clause, 'day') && spokenOf(context).length === 0 ? 0.4 : 1;
+  },
   follows: (clause) =>
     !(names(clause, 'sport') && names(clause, 'day') && names(clause, 'time')) && !says(clause, 'kiosk'),
   read: readMove,

@@ -52,7 +52,11 @@ function withRangesSplit(clause: Clause, { bookings, catalog }: Context): Detail
 }
 
 /** Parts the details into those that name a booking which the member has, and those that say where it should go. */
-function parted(clause: Clause, details: Detail[], context: Context): { source: Detail[]; target: Detail[] } {
+function parted(
+  clause: Clause,
+  details: Detail[],
+  context: Reading<'move_booking'>,
+): { source: Detail[]; target: Detail[] } {
   const wordsBefore = ({ from }: Detail): string => clause.words.slice(Math.max(0, from - 4), from).join(' ');
   const turn =
     details.find((detail) => detail.stance === 'wanted' && LEADS_TO_TARGET.test(wordsBefore(detail)))?.from ??
@@ -68,6 +72,7 @@ function parted(clause: Clause, details: Detail[], context: Context): { source: 
     (detail) =>
       NAMING_KINDS.includes(detail.kind) &&
       (detail.stance !== 'wanted' ||
+        (detail.kind === 'day' && context.about === 'length') ||
         (detail.from < turn && !isAboutIt) ||
         /\b(?:from|my|our|for)$/.test(wordsBefore(detail))),
   );

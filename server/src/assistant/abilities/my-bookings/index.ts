@@ -85,7 +85,7 @@ async function wordUpcoming(desk: Desk, question: Question, meant: Booking[]): P
       text: each((booking) => cost(desk, booking)),
       cards: await payCards(desk, meant),
       verdict:
-        /\bpaid|settled/i.test(desk.message) && which.people.length === 0
+        question.expects !== null && which.people.length === 0
           ? meant.every(({ due_cents }) => due_cents === 0)
           : undefined,
     };
@@ -95,7 +95,7 @@ async function wordUpcoming(desk: Desk, question: Question, meant: Booking[]): P
         (booking) =>
           `${describe(desk, booking)} is ${isCovered(booking) ? 'covered' : 'outdoors, not covered'}.`,
       ),
-      verdict: meant.every(isCovered) === (question.covered ?? true),
+      verdict: meant.every(isCovered) === (question.expects ?? true),
       prompts: meant.every(isCovered) ? [] : ['Move it to a covered court'],
     };
   if (about === 'who')
@@ -108,9 +108,11 @@ async function wordUpcoming(desk: Desk, question: Question, meant: Booking[]): P
     text:
       sentences(
         `You have${meant.length > 1 ? ` ${meant.length} bookings` : ''}${listed(desk, meant)}`,
-        others && `It's with ${others}.`,
+        about === 'check' && meant.every(({ status }) => status === 'confirmed') && meant.length === 1
+          ? `It's confirmed${others && `, with ${others}`}.`
+          : others && `It's with ${others}.`,
       ) + (await alsoEntered(desk, question)),
-    verdict: about === 'check' && !/cancel/i.test(desk.message) ? isExact : undefined,
+    verdict: about === 'check' && question.expects ? isExact : undefined,
   };
 }
 
@@ -135,7 +137,11 @@ export const myBookings: Ability<'my_bookings'> = {
     const booking_ids = isNew || reading.about === 'past' ? null : which.booking_ids;
     return request('my_bookings', {
       about: reading.about,
-      covered: coverOf(clause),
+      expects:
+        { covered: coverOf(clause), cost: (says(clause, 'paid') && !says(clause, 'now', 'left')) || null }[
+          reading.about ?? ''
+        ] ??
+        ((reading.about === 'check' && !says(clause, 'doubts')) || null),
       which: { ...which, dates, booking_ids },
     });
   },

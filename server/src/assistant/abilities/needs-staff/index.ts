@@ -16,6 +16,9 @@ const TEXTS = {
 export const needsStaff: Ability<'needs_staff'> = {
   purpose: 'Offer a message to the desk, for whatever needs a person.',
   thread: 'staff',
+  // A statement straight after the card goes on with the message.
+  weigh: ({ words }, { memory }) =>
+    memory.turns[0]?.thread === 'staff' && ['it', 'its'].includes(words[0]!) ? 10 : 1,
 
   read({ fact }, { about, message, memory }) {
     const [last] = memory.turns;

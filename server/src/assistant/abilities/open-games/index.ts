@@ -1,16 +1,10 @@
-import {
-  type ChatCard,
-  MAX_PAGE_SIZE,
-  type OpenGame,
-  countOf,
-  formatInstant,
-} from '@sports-complex/contract';
-import { listOpenGames, whyNotJoinable } from '../../../games';
+import { type ChatCard, type OpenGame, countOf, formatInstant } from '@sports-complex/contract';
+import { whyNotJoinable } from '../../../games';
 import type { Ability, Context } from '../../ability';
-import { filterOf, isSpecific, matching } from '../../details/bookings';
+import { filterOf, isSpecific, matching, matchingExactly } from '../../details/bookings';
 import { inFocus } from '../../dialogue/memory';
 import { request } from '../../request';
-import { namesOnly, valuesOf } from '../../understand';
+import { names, namesOnly, says, valuesOf } from '../../understand';
 import { screenCard } from '../../wording/cards';
 import { describe, money, namesOf, sentences, sportName, whenPhrase } from '../../wording/phrases';
 
@@ -39,6 +33,24 @@ export const openGames: Ability<'open_games'> = {
   purpose: "Other members' games that need players, to join.",
   thread: 'games',
   isTask: true,
+  weigh(clause, context) {
+    const which = filterOf(
+      clause,
+      clause.details.filter(({ stance }) => stance === 'wanted'),
+      context,
+    );
+    if (!isSpecific(which)) return context.memory.turns[0]?.thread === 'games' ? 2.5 : 1;
+    const isTheirs =
+      matchingExactly(context, context.bookings, which).length === 0 &&
+      matchingExactly(context, context.games, which).length > 0;
+    return isTheirs
+      ? names(clause, 'person')
+        ? 12
+        : 2
+      : says(clause, 'latest', 'soonest', 'cheapest')
+        ? 0.3
+        : 0.8;
+  },
   follows: (clause) => namesOnly(clause, 'day', 'sport', 'choice'),
 
   read(clause, reading) {
@@ -58,9 +70,7 @@ export const openGames: Ability<'open_games'> = {
   },
 
   async answer(desk, { which, about }) {
-    const { services, actor } = desk;
-    const { items } = await listOpenGames(services, { limit: MAX_PAGE_SIZE });
-    const all = items.filter(({ players }) => !players.some(({ id }) => id === actor.id));
+    const { services, actor, games: all } = desk;
     const withNamed = matching(desk, all, which);
     const fitting = withNamed.length > 0 ? withNamed : matching(desk, all, { ...which, people: [] });
     const shown = (fitting.length > 0 ? fitting : all).slice(0, MAX_CARDS);

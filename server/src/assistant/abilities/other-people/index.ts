@@ -19,7 +19,7 @@ export const otherPeople: Ability<'other_people'> = {
       which.owner_ids.includes(user_id ?? ''),
     );
     if (isOwnToo && says(clause, 'game')) return request('my_bookings', { which });
-    return request('other_people', { people: says(clause, 'game') ? peopleOf(clause) : [] });
+    return request('other_people', { people: says(clause, 'private') ? [] : peopleOf(clause) });
   },
 
   answer(desk, { people }) {

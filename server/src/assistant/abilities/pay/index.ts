@@ -169,9 +169,13 @@ export const pay: Ability<'pay'> = {
         cards: [screenCard('bookings')],
       };
     if (about === 'methods') {
-      const written = writtenOn(desk, 'pay');
+      const written = writtenOn(desk, 'to pay', 'payment', 'paying');
       return {
-        text: sentences(written?.text, 'You can pay at the desk, or in the app from your credit.'),
+        text: sentences(
+          written?.text,
+          'You can pay at the desk, or in the app from your credit.',
+          `You have ${money(desk, await creditOf(desk))}.`,
+        ),
         cards: [deskCard(desk)],
       };
     }

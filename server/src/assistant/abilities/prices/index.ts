@@ -25,7 +25,7 @@ import { courtsFor, courtsOf } from '../../details/places';
 import { settled, timeWishOf } from '../../details/times';
 import { inFocus, lastRequest } from '../../dialogue/memory';
 import { type RequestOf, request } from '../../request';
-import { MIDNIGHT, names, namesOnly, says, valuesOf } from '../../understand';
+import { MIDNIGHT, detailsOf, names, namesOnly, says, valuesOf } from '../../understand';
 import { bullets, money, namesOf, sentences, sportName, whenPhrase } from '../../wording/phrases';
 import { facility, isAboutSomethingElse } from '../facility';
 import { noSuchSport, searchOf } from '../find-court';
@@ -76,7 +76,7 @@ function wordRates(context: Context, question: Question, court: Court): string {
   const lengths = lengthsOf(catalog, court, dates[0] ?? today);
   const longEnough = lengths.filter((length) => length >= (question.minutes ?? Infinity));
   const minutes = longEnough.length > 0 ? Math.min(...longEnough) : (question.minutes ?? lengths[0] ?? 60);
-  if (dates.length === 1 && time?.kind === 'at') {
+  if (dates.length === 1 && time?.kind === 'at' && question.about !== 'peak') {
     const starts_at = catalog.calendar.instantOf(dates[0]!, time.from!);
     const { price_cents, lines } = quoteOf(catalog, court, {
       starts_at,
@@ -163,6 +163,7 @@ export const prices: Ability<'prices'> = {
     const isOwn =
       (names(clause, 'day') || which.booking_ids) &&
       about !== 'peak' &&
+      detailsOf(clause, 'day').length < 2 &&
       !reading.before &&
       !names(clause, 'length') &&
       (says(clause, 'own') || !names(clause, 'sport'));
@@ -220,7 +221,12 @@ export const prices: Ability<'prices'> = {
         valuesOf(clause, 'people')[0] ??
         (about === 'each' || says(clause, 'each') ? valuesOf(clause, 'number')[0] : null),
     });
-    const wantsToPlay = sport && names(clause, 'day', 'time') && dates.length > 0 && about !== 'peak';
+    if (search?.intent === 'find_court' && says(clause, 'off_peak', 'cheapest'))
+      return [question, { ...search, time: null, order: 'cheapest' }];
+    const wantsToPlay =
+      sport &&
+      dates.length > 0 &&
+      (about === 'peak' ? says(clause, 'cheapest') : names(clause, 'day', 'time'));
     const before = request('find_court', { sport, dates, time, minutes: question.minutes });
     return wantsToPlay ? [question, searchOf(clause, { ...reading, before, about: null })] : question;
   },

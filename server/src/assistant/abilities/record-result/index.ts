@@ -27,6 +27,8 @@ import { sidesOf } from './sides';
 
 type Report = RequestOf<'record_result'>;
 
+const SET_NAMES = ['first', 'second', 'third', '1st', '2nd', '3rd'];
+
 /** The sides as they were told, with the booking's other players on whichever side is left for them. */
 function seated(
   booking: Booking,
@@ -134,6 +136,7 @@ export const recordResult: Ability<'record_result'> = {
       !last.opponents.flat().includes(opponents[0]![0]!);
     const isNamed = partners.length + opponents.length > 0 && !namesPartner;
     const spoken = inFocus(memory, 'dates', 1)?.filter((date) => date <= today);
+    const corrected = clause.cues.find(({ cue }) => cue === 'ordinal_set');
     const [choice] = valuesOf(clause, 'choice');
     return request('record_result', {
       about: sets.length > 0 ? 'record' : about,
@@ -149,7 +152,12 @@ export const recordResult: Ability<'record_result'> = {
       },
       partners: namesPartner ? opponents : isNamed ? partners : last?.partners,
       opponents: isNamed && opponents.length > 0 ? opponents : last?.opponents,
-      sets: sets.length > 0 ? sets : last?.sets,
+      sets:
+        last && corrected && sets.length === 1
+          ? last.sets.toSpliced(SET_NAMES.indexOf(clause.words[corrected.from]!) % 3, 1, sets[0]!)
+          : sets.length > 0
+            ? sets
+            : last?.sets,
       won: won ?? last?.won,
     });
   },

@@ -47,6 +47,7 @@ function wordCover(desk: Context, question: Question): Answer {
         : sentences(`${are(covered)} covered.`, isMixed && 'The others are outdoors.'),
     verdict: isMixed || question.covered === null ? undefined : (bare.length === 0) === question.covered,
     prompts: ['A covered court tomorrow'],
+    focus: { sport: question.sport ?? covered[0]!.sport },
   };
 }
 
@@ -61,7 +62,7 @@ export const venue: Ability<'venue'> = {
       names(clause, 'day') &&
       matchingExactly(reading, reading.bookings, which).length > 0;
     const courts = courtsOf(clause, reading);
-    if (isOwn) return request('my_bookings', { about: 'covered', which, covered: courts.covered });
+    if (isOwn) return request('my_bookings', { about: 'covered', which, expects: courts.covered });
     const isWritten =
       reading.about === 'address' && !reading.catalog.address && clause.fact.verdict === 'sure';
     if (isWritten) return request('facility', { fact_ids: clause.fact.ids });

@@ -1,7 +1,7 @@
 import type { Names } from '../scene';
 import { type Moment, type When, readWhen } from '../when';
 import { tagChoices, tagCounts, tagNumbers, tagScores } from './amounts';
-import { type IsOrdinary, tagEvents, tagPeople, tagPlaces, tagSports } from './names';
+import { type Rarity, tagEvents, tagPeople, tagPlaces, tagSports } from './names';
 import { type Span, isOneOf, overlap, span } from './span';
 
 export { type Cue, type FoundCue, findCues } from './cues';
@@ -47,7 +47,7 @@ function tagTimes(words: string[], others: Span[], now: Moment): Span[] {
 }
 
 /** Each tagger reads the same words. Where two claim a word, the longer span has it, and then the one listed first. */
-export function tag(words: string[], names: Names, isOrdinary: IsOrdinary): Span[] {
+export function tag(words: string[], names: Names, rarityOf: Rarity): Span[] {
   const spans: Span[] = [];
   const keep = (claims: Span[]): void => {
     for (const claim of claims.sort((a, b) => b.to - b.from - (a.to - a.from))) {
@@ -55,7 +55,7 @@ export function tag(words: string[], names: Names, isOrdinary: IsOrdinary): Span
     }
   };
   const taggers = [tagEvents, tagScores, tagCounts, tagPlaces, tagSports, tagPeople, tagChoices];
-  keep(taggers.flatMap((tagger) => tagger(words, names, isOrdinary)));
+  keep(taggers.flatMap((tagger) => tagger(words, names, rarityOf)));
   keep(tagTimes(words, spans, names.now));
   keep(tagNumbers(words));
   return spans.sort((a, b) => a.from - b.from);

@@ -14,8 +14,8 @@ const NO_SPORT = ['a paddle .', 'a paddle ?', 'my paddle', 'sand socks', 'to the
 /** After one of these, the number in "padel 2" is no court's. */
 const UNITS = 'am pm h hour hours oclock people players days weeks courts of -';
 
-/** Whether a word is ordinary English, as far as the examples show. */
-export type IsOrdinary = (word: string) => boolean;
+/** How ordinary a word is, as far as the examples show. */
+export type Rarity = (word: string) => 'unknown' | 'rare' | 'common';
 
 function find(words: string[], phrase: string[], make: (at: number) => Span | []): Span[] {
   return words.includes(phrase[0]!)
@@ -27,7 +27,7 @@ const isWordOf = (name: string[], word = ''): boolean =>
   name.includes(word) || (word.endsWith('s') && name.includes(word.slice(0, -1)));
 
 /** A run of a title's words names its event, unless it could as well describe a search or several events. */
-export function tagEvents(words: string[], { events }: Names, isOrdinary: IsOrdinary): Span[] {
+export function tagEvents(words: string[], { events }: Names, rarityOf: Rarity): Span[] {
   const titles = events.map(({ title }) => wordsOfName(title));
   return titles.flatMap((title, index) =>
     (words.some((word) => isWordOf(title, word)) ? words : []).flatMap((first, from) => {
@@ -46,7 +46,9 @@ export function tagEvents(words: string[], { events }: Names, isOrdinary: IsOrdi
         new Set(titles.filter((other) => isWordOf(other, own)).map(String)).size === 1;
       const isName = own
         ? more.length > 0 ||
-          (isEventNoun ? isOneEvent || run.length > 1 : !isOrdinary(own) || (afterThe && run.at(-1) === own))
+          (isEventNoun
+            ? isOneEvent || run.length > 1
+            : rarityOf(own) === 'unknown' || (afterThe && run.at(-1) === own))
         : afterThe && run.length > 1 && run.length === title.length;
       return isName ? span('event', events[index]!.id, start, run.length) : [];
     }),
@@ -57,7 +59,8 @@ export function tagEvents(words: string[], { events }: Names, isOrdinary: IsOrdi
 export function tagPlaces(words: string[], { resources }: Names): Span[] {
   const isCounting = (at: number): boolean =>
     !!Number(words[at - 1]) &&
-    (isOneOf(words[at], UNITS) || (words[at] === 'to' && !!parseInt(words[at + 1]!)));
+    (isOneOf(words[at], UNITS) ||
+      (isOneOf(words[at], 'to until') && !words.includes('move') && !!parseInt(words[at + 1]!)));
   const named = resources.flatMap(({ id, name, type }) => {
     const full = wordsOfName(name);
     if (!full.some((word) => words.includes(word))) return [];
@@ -112,7 +115,7 @@ export function tagSports(words: string[], { resources }: Names): Span[] {
 }
 
 /** A name that is also a word, such as Will or May, needs a word before it that leads to a person. */
-export function tagPeople(words: string[], { people }: Names, isOrdinary: IsOrdinary): Span[] {
+export function tagPeople(words: string[], { people }: Names, rarityOf: Rarity): Span[] {
   const mentioned = people.filter(({ name }) =>
     wordsOfName(name).some((own) => words.includes(own) || words.includes(`${own}s`)),
   );
@@ -127,10 +130,14 @@ export function tagPeople(words: string[], { people }: Names, isOrdinary: IsOrdi
       'with add remove invite challenge against versus beat replace swap',
     );
     const isAlone = isPause(words[at - 1]) && isPause(words[at + 1]);
-    if (fitting.length === 0 || (inFull.length === 0 && isOrdinary(word) && !isLedTo && !isAlone)) return [];
+    if (fitting.length === 0 || (inFull.length === 0 && rarityOf(word) === 'common' && !isLedTo && !isAlone))
+      return [];
     const meant = inFull.length > 0 ? inFull : fitting;
     const close = meant.filter((person) => person.close);
     const ids = (close.length > 0 ? close : meant).map(({ id }) => id);
-    return span('person', ids, at, inFull.length > 0 ? 2 : 1);
+    const length = inFull.length > 0 ? 2 : 1;
+    const isPossessive =
+      words[at + length - 1]!.length > 1 && !wordsOfName(meant[0]!.name).includes(words[at + length - 1]!);
+    return span('person', ids, at, length, isPossessive ? 'PERSONS' : 'PERSON');
   });
 }

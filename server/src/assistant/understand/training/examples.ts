@@ -5,6 +5,7 @@ import type { Names } from '../scene';
 import { type Span, shapeOf, tag } from '../tagging';
 import { withDigits } from '../when';
 import { wordsOf } from '../words';
+import { shuffled } from './fit';
 
 export type Example = {
   text: string;
@@ -15,6 +16,7 @@ export type Example = {
   /** With its story and without, since some stories are never set apart. */
   shapes: string[][];
   parts: (Part & { isStory: boolean })[];
+  isCopy?: boolean;
 };
 
 const ABILITIES = join(import.meta.dirname, '../../abilities');
@@ -28,6 +30,9 @@ export const EXAMPLE_PEOPLE =
   'ana anna ben bea carla carlos caio dan dave emma gabi hugo ivan jake joao john kate laura leo lucas luis maria marco marta mike nina omar paul pedro priya rita sam sarah silva smith tom vera yuki zoe'.split(
     ' ',
   );
+
+const LENDERS = ['find_court', 'my_bookings', 'events', 'prices', 'hours', 'follow_up'];
+const STORIES_LENT = 30;
 
 /** The names that the examples use. */
 const NAMES: Names = {
@@ -52,7 +57,12 @@ const STORY = /(\[.*?\])/g;
 
 function tagged(text: string): [string[], Span[]] {
   const words = withDigits(wordsOf(text));
-  return [words, tag(words, NAMES, (word) => !EXAMPLE_PEOPLE.some((name) => word.startsWith(name)))];
+  return [
+    words,
+    tag(words, NAMES, (word) =>
+      EXAMPLE_PEOPLE.some((name) => word.startsWith(name)) ? 'unknown' : 'common',
+    ),
+  ];
 }
 
 function readExample(text: string): Pick<Example, 'shapes' | 'parts'> {
@@ -69,16 +79,34 @@ function readExample(text: string): Pick<Example, 'shapes' | 'parts'> {
   };
 }
 
+/** An intent with few stories of its own borrows some, or else any story would point to the intents that have many. */
+function withStoriesLent(examples: Example[]): Example[] {
+  const stories = examples.flatMap(({ text, intent }) =>
+    LENDERS.includes(intent) && text.startsWith('[') ? text.match(STORY)![0] : [],
+  );
+  const plain = examples.filter(
+    ({ text, thread, intent }) => !thread && !text.includes('[') && intent !== 'talk',
+  );
+  const counts = new Map<string, number>();
+  return shuffled(plain, 0).flatMap((example, index) => {
+    const label = `${example.intent}.${example.about}`;
+    counts.set(label, (counts.get(label) ?? 0) + 1);
+    const text = `${stories[index % stories.length]} ${example.text}`;
+    return counts.get(label)! > STORIES_LENT ? [] : { ...example, text, ...readExample(text), isCopy: true };
+  });
+}
+
 /** Under a heading such as `## events.fee after events`, each line is a message with that intent, facet and thread. */
 export function readExamples(): Example[] {
-  const examples = EXAMPLE_FILES.flatMap((file) => readFileSync(file, 'utf8').split('## ').slice(1)).flatMap(
-    (section) => {
-      const [heading = '', ...lines] = section.split('\n').map((line) => line.trim());
-      const [label = '', thread = null] = heading.split(' after ');
-      const [intent = '', about = null] = label.split('.');
-      return lines.filter(Boolean).map((text) => ({ text, intent, about, thread, ...readExample(text) }));
-    },
-  );
+  const examples: Example[] = EXAMPLE_FILES.flatMap((file) =>
+    readFileSync(file, 'utf8').split('## ').slice(1),
+  ).flatMap((section) => {
+    const [heading = '', ...lines] = section.split('\n').map((line) => line.trim());
+    const [label = '', thread = null] = heading.split(' after ');
+    const [intent = '', about = null] = label.split('.');
+    return lines.filter(Boolean).map((text) => ({ text, intent, about, thread, ...readExample(text) }));
+  });
+  examples.push(...withStoriesLent(examples));
   // Some examples that stand alone are put in each thread, which teaches that members change the subject.
   const threads = [...new Set(examples.flatMap(({ thread }) => thread ?? []))].sort();
   return examples.map((one, index) => ({

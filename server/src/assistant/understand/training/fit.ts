@@ -7,14 +7,15 @@ import {
   vectorOf,
 } from '../classifier';
 
-export type Lesson = { vector: Vector; label: string };
-export type Schedule = { runs: number; epochs: number; rate: number };
+type Lesson = { vector: Vector; label: string };
 
-const FOR_WORDS: Schedule = { runs: 2, epochs: 5, rate: 4.5 };
+const RUNS = 2;
+const EPOCHS = 4;
+const LEARNING_RATE = 5;
 const NEGLIGIBLE_ERROR = 0.004;
 
 /** A fixed shuffle, so that every machine trains the same model. */
-function shuffled<T>(items: T[], round: number): T[] {
+export function shuffled<T>(items: T[], round: number): T[] {
   const keyOf = (index: number): number => Math.sin((index + 1) * (round + 12.9898)) * 43758.5453;
   const keyed = items.map((item, index) => ({ item, key: keyOf(index) - Math.floor(keyOf(index)) }));
   return keyed.sort((a, b) => a.key - b.key).map(({ item }) => item);
@@ -37,20 +38,16 @@ function learn(regression: Regression, { vector, label: target }: Lesson, rate: 
  * Stochastic gradient descent from zero, at a rate that falls to zero. It gives the mean of several runs, so
  * that a close call doesn't hang on the order of the examples.
  */
-export function fitRegression(
-  lessons: Lesson[],
-  rowCount: number,
-  { runs, epochs, rate }: Schedule,
-): Regression {
+function fitRegression(lessons: Lesson[], rowCount: number): Regression {
   const labels = [...new Set(lessons.map(({ label }) => label))].sort();
   const mean = new Float32Array(rowCount * labels.length);
-  for (let run = 0; run < runs; run++) {
+  for (let run = 0; run < RUNS; run++) {
     const regression = { labels, weights: new Float32Array(mean.length) };
-    const steps = Array.from({ length: epochs }, (_, epoch) =>
-      shuffled(lessons, run * epochs + epoch),
+    const steps = Array.from({ length: EPOCHS }, (_, epoch) =>
+      shuffled(lessons, run * EPOCHS + epoch),
     ).flat();
-    steps.forEach((lesson, step) => learn(regression, lesson, rate * (1 - step / steps.length)));
-    for (let at = 0; at < mean.length; at++) mean[at]! += regression.weights[at]! / runs;
+    steps.forEach((lesson, step) => learn(regression, lesson, LEARNING_RATE * (1 - step / steps.length)));
+    for (let at = 0; at < mean.length; at++) mean[at]! += regression.weights[at]! / RUNS;
   }
   return { labels, weights: mean };
 }
@@ -68,5 +65,5 @@ export function fitClassifier(documents: { features: Features; label: string }[]
     unseenRarity: rarityOf(0),
   };
   const lessons = documents.map(({ features, label }) => ({ vector: vectorOf(space, features), label }));
-  return { ...space, ...fitRegression(lessons, counts.size, FOR_WORDS) };
+  return { ...space, ...fitRegression(lessons, counts.size) };
 }

@@ -46,14 +46,14 @@ function wordsKnownFrom(examples: Example[]): Pick<Model, 'vocabulary' | 'freque
 
 /** Everything that is learned from words. It needs no encoder, and takes seconds. */
 export function trainModel(examples = readExamples()): Model {
-  const usages = tallyUsages(examples);
+  const usages = tallyUsages(examples.filter(({ isCopy }) => !isCopy));
 
   /** An example's words look as they would in a new message: those that only it uses are unknown. */
   function usageWithout(example: Example): (root: string) => Usage {
     const own = rootsOf(example);
     return (root) => {
       const [offTopic, all] = usages.get(root) ?? [0, 0];
-      return own.has(root) ? [offTopic - Number(isOffTopic(example)), all - 1] : [offTopic, all];
+      return own.has(root) ? [offTopic - Number(isOffTopic(example)), Math.max(0, all - 1)] : [offTopic, all];
     };
   }
 
@@ -67,7 +67,7 @@ export function trainModel(examples = readExamples()): Model {
       ),
     );
   const stories = examples
-    .filter((example) => !isOffTopic(example) || example.shapes.length > 1)
+    .filter((example) => !example.isCopy && (!isOffTopic(example) || example.shapes.length > 1))
     .flatMap((example) =>
       example.parts.map(({ shape, isStory }) => ({
         features: featuresOf(shape, null, usageWithout(example)),

@@ -85,7 +85,7 @@ function takeCalendarDates(phrase: Phrase, today: string): string[] {
     ),
     // "Wednesday 17" is a date when the 17th is a Wednesday, and otherwise an hour.
     ...phrase.take(
-      `(${WEEKDAY}) (1[3-9]|[23]\\d)(?! ?(?:h|oclock|-|to|until|\\.?\\d\\d)(?![a-z:]))`,
+      `(${WEEKDAY}) (1[3-9]|[23]\\d)(?! ?(?:h|oclock|-|to(?! \\d+ ?[ap]m)|until|\\.?\\d\\d)(?![a-z:]))`,
       'DAY',
       ([name, day]) => {
         const date = readDayOfMonth(Number(day), undefined, today);

@@ -50,9 +50,9 @@ export function takeLengths(phrase: Phrase): Lengths {
     'TIME',
     amount,
   );
-  const isSooner = phrase.has('earlier|sooner|forward|bring|advance');
+  const isSooner = phrase.has('earlier|more early|sooner|forward|bring|advance');
   const [shift] = phrase.take(
-    `${MINUTES}(?= (?:later|earlier|sooner))|(?<=\\b(?:by|back|forward|(?:push|delay|postpone)(?: [a-zA-Z]+){1,3}(?<! to| for)) )${MINUTES}`,
+    `${MINUTES}(?= (?:later|earlier|sooner|more (?:early|late)))|(?<=\\b(?:by|back|forward|(?:push|delay|postpone)(?: [a-zA-Z]+){1,3}(?<! to| for)) )${MINUTES}`,
     'LENGTH',
     amount,
   );

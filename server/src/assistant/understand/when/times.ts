@@ -147,7 +147,6 @@ export function takeTime(phrase: Phrase): TimeWish | null {
       ([isLoose, ...ends]) => ({ ...range(ends), isWhole: !isLoose }),
     ),
   ];
-  if (between) return between;
   const [after] = phrase.take(
     `(?:after|from|past|since) ${ABOUT}${CLOCK}(?: on(?:wards?)?(?! DAY))?|${CLOCK} (?:onwards?|or later|or after|and later)`,
     'TIME',
@@ -158,14 +157,7 @@ export function takeTime(phrase: Phrase): TimeWish | null {
     'TIME',
     clock,
   );
-  if (after || before) {
-    const from =
-      after ??
-      (before && (part?.from ?? 0) * 60 < before.minutes && before.settled ? hour(part?.from) : null);
-    return { kind: 'range', from, to: before ?? null };
-  }
   const [either] = phrase.take(`(?:at )?${CLOCK} or (?:at )?${CLOCK}`, 'TIME', range);
-  if (either?.to) return { ...either, to: { ...either.to, minutes: either.to.minutes + 60 } };
   const [at] = [
     ...phrase.take(`${ABOUT}(${HOUR}(?::[0-5]\\d(?:am|pm|h)?|am|pm|h))`, 'TIME', clock),
     ...phrase.take(`(?:at|around) ${ABOUT}${CLOCK}`, 'TIME', clock),
@@ -175,6 +167,14 @@ export function takeTime(phrase: Phrase): TimeWish | null {
       clock,
     ),
   ];
+  if (between) return between;
+  if (after || before) {
+    const from =
+      after ??
+      (before && (part?.from ?? 0) * 60 < before.minutes && before.settled ? hour(part?.from) : null);
+    return { kind: 'range', from, to: before ?? null };
+  }
+  if (either?.to) return { ...either, to: { ...either.to, minutes: either.to.minutes + 60 } };
   if (at) return { kind: 'at', from: at, to: null };
   return part ? { kind: 'range', from: hour(part.from), to: hour(parts.at(-1)?.to) } : null;
 }
