@@ -47,7 +47,7 @@ const tariffOn = perDay((catalog: Catalog, date) => {
   const ends = new Map<number, string>();
   return {
     starts: slotsOn(catalog, 'court', date).map((slot) => ({ slot, start: Date.parse(slot.starts_at) })),
-    rates: new Map(catalog.courts.map((court) => [court.id, ratesOf(court)])),
+    ratesOf,
     instantAt(millis: number): string {
       const instant = ends.get(millis) ?? toInstant(millis);
       ends.set(millis, instant);
@@ -81,7 +81,8 @@ function offersOf(catalog: Catalog, occupied: Occupied, resource: Resource, sear
       .map((period) => offerOf(resource, period, { date, ends_at: period.ends_at, price_cents }));
   }
 
-  const { starts, rates, instantAt } = tariffOn(catalog, date);
+  const { starts, ratesOf, instantAt } = tariffOn(catalog, date);
+  const rates = ratesOf(resource);
   const lengths = wantedLengths(catalog, resource, search);
   const fitOf = fitterOf(catalog, resource, { date, taken, now });
   const offers: DayOffer[] = [];
@@ -91,7 +92,7 @@ function offersOf(catalog: Catalog, occupied: Occupied, resource: Resource, sear
       const fit = fitOf(start, minutes);
       if (fit.obstacle && !(fit.obstacle === 'gap' && search.despiteGaps)) continue;
       const end = start + minutes * MINUTE;
-      const price_cents = costOf(rates.get(resource.id) ?? [], { from: start, to: end }, catalog.currency);
+      const price_cents = costOf(rates, { from: start, to: end }, catalog.currency);
       if (price_cents > MAX_AMOUNT_CENTS) continue;
       const { wasted_minutes } = fit;
       offers.push(offerOf(resource, slot, { date, ends_at: instantAt(end), price_cents, wasted_minutes }));

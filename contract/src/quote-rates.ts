@@ -1,4 +1,4 @@
-import { MINUTE, type Span, minutesOfDay, weekdayOf } from './calendar';
+import { MINUTE, type Span, minutesIn, minutesOfDay, weekdayOf } from './calendar';
 import type { Catalog, Court, PriceRow } from './complex';
 import { coversTime } from './house-rules';
 import { smallestUnitCents } from './money';
@@ -26,12 +26,15 @@ function piecesOf({ calendar, prices }: Catalog, span: Span): (Interval & { time
   const [start, end] = [Date.parse(span.starts_at), Date.parse(span.ends_at)];
   if (prices.length === 0) return [{ from: start, to: end, time: '00:00' }];
   const edges = prices.flatMap(({ from, to }) => [minutesOfDay(from), minutesOfDay(to)]);
+  const wallMinutes = minutesOfDay(calendar.timeOf(end)) - minutesOfDay(calendar.timeOf(start));
+  const clocksChange = (minutesIn(span) - wallMinutes) % MINUTES_IN_DAY !== 0;
   const pieces = [];
   for (let from = start; from < end;) {
     const time = calendar.timeOf(from);
     const minute = minutesOfDay(time);
     const waits = edges.map((edge) => (edge > minute ? edge : edge + MINUTES_IN_DAY) - minute);
-    const to = Math.min(end, from + Math.min(...waits) * MINUTE, from - (from % QUARTER_HOUR) + QUARTER_HOUR);
+    const limit = clocksChange ? Math.min(end, from - (from % QUARTER_HOUR) + QUARTER_HOUR) : end;
+    const to = Math.min(limit, from + Math.min(...waits) * MINUTE);
     pieces.push({ from, to, time });
     from = to;
   }

@@ -62,7 +62,7 @@ export function useShownDate(type: ResourceType, linked?: string): [string, (dat
 export function useDayState(kind: GridKind, date: string, filter: OfferFilter, enabled: boolean): DayState {
   const catalog = useCatalog();
   const now = useNow();
-  const select = (grid: Grid): DayState => dayStateOf(catalog, grid, now, filter);
+  const select = (grid: Grid): DayState => (enabled ? dayStateOf(catalog, grid, now, filter) : 'open');
   return useQuery({ ...gridQuery(kind, date), enabled, select }).data ?? 'open';
 }
 

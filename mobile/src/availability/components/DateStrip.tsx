@@ -1,5 +1,5 @@
 import { type DayState, type Sport, formatDate, formatWeekday } from '@sports-complex/contract';
-import { type ReactElement, memo, useEffect, useRef, useState } from 'react';
+import { type ReactElement, memo, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { type NativeScrollEvent, ScrollView } from 'react-native';
 import { Pressable, Text } from '@/components/ui';
 import { useToday } from '@/complex';
@@ -80,9 +80,10 @@ type Props = Wanted & {
 export function DateStrip({ date, onChange, type = 'court', ...wanted }: Props): ReactElement {
   const dates = useBookableDates();
   const today = useToday();
-  // The other days wait for the one that is shown first.
+  // The other days wait until the first has been loaded and drawn.
   const [hasFirst, setHasFirst] = useState(false);
   if (useGrid(type, date).isSuccess && !hasFirst) setHasFirst(true);
+  const loads = useDeferredValue(hasFirst, false);
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const index = dates.indexOf(date);
@@ -118,7 +119,7 @@ export function DateStrip({ date, onChange, type = 'court', ...wanted }: Props):
           isToday={day === today}
           type={type}
           {...wanted}
-          loads={hasFirst}
+          loads={loads}
           selected={day === date}
           onPick={onChange}
         />
