@@ -1,5 +1,6 @@
+import { subHours } from 'date-fns/subHours';
 import { z } from 'zod';
-import { HOUR, MINUTE, toInstant } from './calendar';
+import { MINUTE, toInstant } from './calendar';
 import { line, localTime } from './fields';
 import { countOf } from './wording';
 
@@ -63,7 +64,7 @@ export const DEFAULT_RULES: HouseRules = {
  */
 export function cancelUntil(rules: HouseRules, startsAt: string, madeAt?: number): string {
   const start = Date.parse(startsAt);
-  const byNotice = start - rules.cancel_notice_hours * HOUR;
+  const byNotice = subHours(start, rules.cancel_notice_hours).getTime();
   if (madeAt === undefined || rules.undo_minutes === 0) return toInstant(byNotice);
   return toInstant(Math.max(byNotice, Math.min(start, madeAt + rules.undo_minutes * MINUTE)));
 }

@@ -11,14 +11,14 @@ import {
   weekdayOf,
 } from './calendar';
 import type { OpeningHours, ResourceType } from './complex';
-import { DEFAULT_RULES, type HouseRules } from './house-rules';
+import type { HouseRules } from './house-rules';
 
 export type Slot = Readonly<Span & { time: string }>;
 
 export type Timetable = {
   readonly calendar: Calendar;
   readonly hours: readonly OpeningHours[];
-  readonly rules?: HouseRules;
+  readonly rules: HouseRules;
 };
 
 const MAX_KEPT_DAYS = 800;
@@ -88,7 +88,7 @@ const courtSlotsOn = perDay((timetable: Timetable, date): readonly Slot[] => {
 /** The kiosk periods that overlap a day's opening hours, in order. */
 export const periodsOn = perDay((timetable: Timetable, date): readonly (Slot & { name: string })[] => {
   const open = openSpan(timetable, date);
-  return (timetable.rules ?? DEFAULT_RULES).kiosk_periods
+  return timetable.rules.kiosk_periods
     .map(({ name, from, to }) => ({ ...spanOn(timetable, date, from, to), time: from, name }))
     .filter((period) => open && overlaps(period, open) && minutesIn(period) > 0)
     .filter((period) => openingDateOf(timetable, period.starts_at) === date)
@@ -100,7 +100,7 @@ export function slotsOn(timetable: Timetable, type: ResourceType, date: string):
 }
 
 export function lastBookableDate({ calendar, rules }: Timetable, now: number): string {
-  return shiftDate(calendar.dateOf(now), (rules ?? DEFAULT_RULES).days_ahead);
+  return shiftDate(calendar.dateOf(now), rules.days_ahead);
 }
 
 /** The days that players can book, first the one whose hours run now. */

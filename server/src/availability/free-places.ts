@@ -16,8 +16,6 @@ import { readCourtGrid, readKioskGrid } from './grids';
 const NEARBY_COUNT = 3;
 const NEARBY_DAYS = [0, 1, -1, 2];
 
-export type FreePlace = DayOffer;
-
 /** What a member could book now on some days, in time order. It reads the cached grids. */
 export async function findFreePlaces(
   services: Services,

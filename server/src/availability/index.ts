@@ -1,6 +1,6 @@
 export { acceptOrder } from './accept';
 export { announceCells, announceEffectOf, announceVacated } from './announce';
-export { type FreePlace, findFreePlaces, nearestFreePlaces } from './free-places';
+export { findFreePlaces, nearestFreePlaces } from './free-places';
 export { readCourtGrid, readKioskGrid } from './grids';
 export { type Occupancy, type Occupant, loadOccupancy, loadSurroundings } from './occupancy';
 export { availabilityFeature } from './routes';
