@@ -46,14 +46,16 @@ export type CellView = {
   disabled?: boolean;
 };
 
-export type CellFaceProps = CellView & {
+export type ColumnFaceProps = {
+  cells: CellView[];
+  left: number;
   width: number;
-  /** Each new number above zero highlights the cell for a moment. */
-  highlight: number;
+  /** Each new number above zero highlights a cell for a moment. */
+  highlightOf: (cell: CellView) => number;
   onPress: (row: number) => void;
 };
 
-export function frameOf({ row, rows, width }: CellFaceProps): Record<'top' | 'width' | 'height', number> {
+export function frameOf({ row, rows }: CellView, width: number): Record<'top' | 'width' | 'height', number> {
   return { top: row * ROW_HEIGHT, width: width - GAP, height: rows * ROW_HEIGHT - GAP };
 }
 
@@ -64,5 +66,5 @@ export function linesOf({ look, detail, rows }: CellView): number {
 
 /** A cell this tall may be partly out of view, so its words go at its top. */
 export function isTall({ rows }: CellView): boolean {
-  return rows > 3;
+  return rows > 6;
 }

@@ -20,13 +20,21 @@ export function columnWidthFor(viewportWidth: number, columns: number, longestTe
   return Math.min(Math.max(share, MIN_COLUMN_WIDTH, longestText * CHARACTER_WIDTH), MAX_COLUMN_WIDTH);
 }
 
-type Window = { first: number; viewportWidth: number; columnWidth: number; columns: number };
+/** Indexes of columns or rows; `to` is the first one past it. */
+export type Range = { from: number; to: number };
 
-/** Whether a column is in view, near enough to be drawn, or neither. `first` is the one at the left edge. */
-export function placeInWindow(index: number, window: Window): 'in_view' | 'near' | 'away' {
-  const span = Math.ceil((window.viewportWidth - TIME_COLUMN_WIDTH) / window.columnWidth);
-  const first = Math.max(0, Math.min(window.first, window.columns - span));
-  const distance = Math.max(first - index, index - first - span);
-  if (distance <= 0) return 'in_view';
-  return distance <= MARGIN || window.columns <= WHOLE_GRID_COLUMNS ? 'near' : 'away';
+/** Those that can be in view while `first` is at the edge. */
+export function rangeInView(first: number, fitting: number, count: number): Range {
+  const from = Math.max(0, Math.min(first, count - Math.ceil(fitting)));
+  return { from, to: Math.min(count, from + Math.ceil(fitting) + 1) };
+}
+
+export function columnsToDraw({ from, to }: Range, count: number): Range {
+  return count <= WHOLE_GRID_COLUMNS
+    ? { from: 0, to: count }
+    : { from: Math.max(0, from - MARGIN), to: to + MARGIN };
+}
+
+export function isIn({ from, to }: Range, index: number): boolean {
+  return from <= index && index < to;
 }

@@ -4,7 +4,8 @@ import { Icon, Pressable } from '@/components/ui';
 import { colors } from '@/theme';
 import {
   CELL_BOX,
-  type CellFaceProps,
+  type CellView,
+  type ColumnFaceProps,
   DETAIL_TYPE,
   LOOKS,
   MAX_GRID_FONT_SCALE,
@@ -30,7 +31,9 @@ function Highlight(): ReactElement {
   );
 }
 
-export const CellFace = memo(function CellFace(cell: CellFaceProps) {
+type CellProps = CellView & Pick<ColumnFaceProps, 'width' | 'onPress'> & { highlight: number };
+
+const Cell = memo(function Cell(cell: CellProps) {
   const { box, ink, type, tone } = LOOKS[cell.look];
   return (
     <Pressable
@@ -38,7 +41,7 @@ export const CellFace = memo(function CellFace(cell: CellFaceProps) {
       aria-label={cell.label}
       disabled={cell.disabled}
       onPress={() => cell.onPress(cell.row)}
-      style={frameOf(cell)}
+      style={frameOf(cell, cell.width)}
       className={`items-center overflow-hidden ${isTall(cell) ? 'pt-3' : 'justify-center'} ${CELL_BOX} ${box}`}
     >
       {cell.highlight > 0 && <Highlight key={cell.highlight} />}
@@ -64,3 +67,13 @@ export const CellFace = memo(function CellFace(cell: CellFaceProps) {
     </Pressable>
   );
 });
+
+export function ColumnFace({ cells, left, width, highlightOf, onPress }: ColumnFaceProps): ReactElement {
+  return (
+    <View style={{ position: 'absolute', top: 0, bottom: 0, left, width }}>
+      {cells.map((cell) => (
+        <Cell key={cell.row} {...cell} width={width} highlight={highlightOf(cell)} onPress={onPress} />
+      ))}
+    </View>
+  );
+}

@@ -8,6 +8,8 @@ import { useBookableDates, useDayState, useGrid } from '../hooks';
 
 /** A complex may sell a year ahead, so days are drawn and loaded this many at a time. */
 const BATCH = 15;
+/** The strip glides to a picked day only once that day has been drawn. */
+const GLIDE_DELAY = 200;
 const DAY_WIDTH = 56;
 const GAP = 6;
 const MARGIN = 20;
@@ -95,8 +97,13 @@ export function DateStrip({ date, onChange, type = 'court', ...wanted }: Props):
   }
 
   useEffect(() => {
+    if (width === 0) return;
     const centre = MARGIN + index * (DAY_WIDTH + GAP) + DAY_WIDTH / 2;
-    if (width > 0) scroller.current?.scrollTo({ x: Math.max(0, centre - width / 2) });
+    const timer = setTimeout(
+      () => scroller.current?.scrollTo({ x: Math.max(0, centre - width / 2) }),
+      GLIDE_DELAY,
+    );
+    return () => clearTimeout(timer);
   }, [index, width]);
 
   return (

@@ -1,8 +1,8 @@
 import type { SlotStatus } from '@sports-complex/contract';
 import { type ReactElement, memo, useState } from 'react';
-import { View } from 'react-native';
 import type { CellView } from '../cell-view';
-import { CellFace } from './CellFace';
+import type { Range } from '../grid-window';
+import { ColumnFace } from './ColumnFace';
 
 export type ColumnView = {
   cells: CellView[];
@@ -25,37 +25,45 @@ function useLatestChange({ statuses, startsAt }: ColumnView): Changes {
   return change;
 }
 
+/** Cells in the rows on show, with whatever was there before around them. */
+function amongEarlier(cells: CellView[], earlier: CellView[], { from, to }: Range): CellView[] {
+  const shown = cells.filter(({ row, rows }) => row < to && row + rows > from);
+  const firstRow = shown[0]?.row ?? from;
+  return [
+    ...earlier.filter(({ row, rows }) => row + rows <= firstRow),
+    ...shown,
+    ...earlier.filter(({ row }) => row >= to),
+  ];
+}
+
 type Props = {
   id: string;
   left: number;
   width: number;
-  viewOf: (id: string) => ColumnView;
+  view: ColumnView;
+  /** Set while the grid catches up with a change: only these rows are drawn anew. */
+  urgentRows?: Range;
+  earlier?: ColumnView;
   onPress: (id: string, row: number) => void;
 };
 
-function Cells({
-  view,
+export const GridColumn = memo(function GridColumn({
   id,
-  width,
+  view,
+  urgentRows,
+  earlier,
   onPress,
-}: Omit<Props, 'left' | 'viewOf'> & { view: ColumnView }): ReactElement[] {
+  ...frame
+}: Props): ReactElement {
   const change = useLatestChange(view);
-  const press = (row: number): void => onPress(id, row);
-  return view.cells.map((cell) => (
-    <CellFace
-      key={cell.row}
-      {...cell}
-      width={width}
-      highlight={change.rows.some((row) => cell.row <= row && row < cell.row + cell.rows) ? change.count : 0}
-      onPress={press}
-    />
-  ));
-}
-
-export const GridColumn = memo(function GridColumn({ id, left, width, viewOf, onPress }: Props) {
   return (
-    <View style={{ position: 'absolute', top: 0, bottom: 0, left, width }}>
-      <Cells view={viewOf(id)} id={id} width={width} onPress={onPress} />
-    </View>
+    <ColumnFace
+      {...frame}
+      cells={urgentRows ? amongEarlier(view.cells, earlier?.cells ?? [], urgentRows) : view.cells}
+      highlightOf={({ row: first, rows }) =>
+        change.rows.some((row) => first <= row && row < first + rows) ? change.count : 0
+      }
+      onPress={(row) => onPress(id, row)}
+    />
   );
 });

@@ -2,73 +2,62 @@ import type { Slot } from '@sports-complex/contract';
 import {
   type ReactElement,
   type ReactNode,
-  memo,
+  startTransition,
   useCallback,
-  useDeferredValue,
+  useEffect,
   useLayoutEffect,
+  useMemo,
   useRef,
   useState,
 } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { useNow } from '@/api';
-import { Text } from '@/components/ui';
-import { MAX_GRID_FONT_SCALE } from '../cell-view';
-import { END_PADDING, type Offset, ROW_HEIGHT, columnWidthFor, placeInWindow } from '../grid-window';
+import {
+  END_PADDING,
+  type Offset,
+  ROW_HEIGHT,
+  type Size,
+  TIME_COLUMN_WIDTH,
+  columnWidthFor,
+  columnsToDraw,
+  isIn,
+  rangeInView,
+} from '../grid-window';
 import { useOpeningScroll } from '../useOpeningScroll';
 import { type ColumnView, GridColumn } from './GridColumn';
+import { ColumnHeading, type Heading, RowHeadings, tallestOf } from './GridHeadings';
 import { GridScroller } from './GridScroller';
 
 const ROWS_ABOVE_WANTED = 3;
+/** After a change, what is out of view waits this long, so that what is in view is on screen first. */
+const CATCH_UP_MILLIS = 150;
 
-const ColumnHeading = memo(function ColumnHeading({
-  name,
-  caption,
-  width,
-}: {
-  name: string;
-  caption?: string;
-  width: number;
-}) {
-  return (
-    <View style={{ width }} className="items-center pb-2 pr-1.5 pt-1">
-      <Text
-        variant="small"
-        weight="bold"
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-        className="text-center"
-      >
-        {name}
-      </Text>
-      {caption ? (
-        <Text
-          variant="caption"
-          tone="muted"
-          tabular
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-          className="text-center"
-        >
-          {caption}
-        </Text>
-      ) : null}
-    </View>
-  );
-});
+type Views = { of(id: string): ColumnView };
 
-const RowHeading = memo(function RowHeading({ time }: { time: string }) {
-  return (
-    <View style={{ height: ROW_HEIGHT }} className="items-center justify-center pb-1.5 pl-1">
-      <Text variant="small" weight="bold" tone="muted" tabular maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
-        {time}
-      </Text>
-    </View>
-  );
-});
+/** Works each column out once, and only if it is asked for. */
+function viewsBy(viewOf: Views['of']): Views {
+  const known = new Map<string, ColumnView>();
+  return {
+    of(id) {
+      const view = known.get(id) ?? viewOf(id);
+      known.set(id, view);
+      return view;
+    },
+  };
+}
+
+function useSettled(views: Views): Views | undefined {
+  const [settled, setSettled] = useState<Views>();
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setSettled(views)), CATCH_UP_MILLIS);
+    return () => clearTimeout(timer);
+  }, [views]);
+  return settled;
+}
 
 type Props = {
   label: string;
-  columns: { id: string; name: string; caption?: string }[];
+  columns: Heading[];
   slots: Slot[];
   /** An instant to open at, in place of now, if it is on this day. */
   opensAt?: string;
@@ -94,18 +83,21 @@ export function SlotGrid({
 }: Props): ReactElement {
   const now = useNow();
   const screen = useWindowDimensions();
-  const [measured, setMeasured] = useState<number>();
-  const viewportWidth = measured ?? screen.width;
-  const columnWidth = columnWidthFor(viewportWidth, columns.length, longestText);
+  const [measured, setMeasured] = useState<Size>();
+  const viewport = measured ?? screen;
+  const width = columnWidthFor(viewport.width, columns.length, longestText);
   const currentRow = slots.findIndex(({ ends_at }) => Date.parse(ends_at) > now);
   const wantedRow = slots.findIndex(({ starts_at }) => starts_at === opensAt);
-  const openingY = ROW_HEIGHT * Math.max(0, currentRow, wantedRow - ROWS_ABOVE_WANTED);
+  const openingRow = Math.max(0, currentRow, wantedRow - ROWS_ABOVE_WANTED);
+  const openingY = openingRow * ROW_HEIGHT;
 
   const offset = useRef<Offset>({ x: 0, y: openingY });
-  const [first, setFirst] = useState(0);
+  const [firstColumn, setFirstColumn] = useState(0);
+  const [firstRow, setFirstRow] = useState(openingRow);
   function follow(moved: Partial<Offset>): void {
     offset.current = { ...offset.current, ...moved };
-    setFirst(Math.floor(offset.current.x / columnWidth));
+    setFirstColumn(Math.floor(offset.current.x / width));
+    setFirstRow(Math.floor(offset.current.y / ROW_HEIGHT));
   }
   const scroller = useOpeningScroll(slots, openingY, offset);
 
@@ -116,45 +108,56 @@ export function SlotGrid({
   });
   const press = useCallback((id: string, row: number) => latest.current(id, row), []);
 
-  // Columns out of view catch up once those in view are drawn.
-  const laterViewOf = useDeferredValue<Props['viewOf'] | null>(viewOf, null);
-  const sources = { in_view: viewOf, near: laterViewOf, away: null };
+  const views = useMemo(() => viewsBy(viewOf), [viewOf]);
+  const settled = useSettled(views);
+  const urgentRows =
+    settled === views ? undefined : rangeInView(firstRow, viewport.height / ROW_HEIGHT, slots.length);
+  const inView = rangeInView(firstColumn, (viewport.width - TIME_COLUMN_WIDTH) / width, columns.length);
+  const drawn = columnsToDraw(inView, columns.length);
+  const tallest = tallestOf(columns);
 
   return (
     // A hidden tab measures zero, which says nothing about the room that it will have.
     <View
       className="flex-1"
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(layout.width)}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(layout)}
     >
       <GridScroller
         label={label}
-        content={{ width: columns.length * columnWidth, height: slots.length * ROW_HEIGHT }}
+        content={{ width: columns.length * width, height: slots.length * ROW_HEIGHT }}
         ref={scroller}
         openingY={openingY}
         onScroll={follow}
-        heading={columns.map(({ id, name, caption }) => (
-          <ColumnHeading key={id} name={name} caption={caption} width={columnWidth} />
-        ))}
-        times={slots.map(({ time }, row) => (
-          <RowHeading key={row} time={time} />
-        ))}
-        footer={footer && <View style={{ width: viewportWidth - END_PADDING }}>{footer}</View>}
+        heading={columns.map(
+          (column, index) =>
+            (isIn(drawn, index) || column === tallest) && (
+              <ColumnHeading
+                key={column.id}
+                {...column}
+                left={index * width}
+                width={width}
+                setsHeight={column === tallest}
+              />
+            ),
+        )}
+        times={<RowHeadings times={slots.map(({ time }) => time).join(' ')} />}
+        footer={footer && <View style={{ width: viewport.width - END_PADDING }}>{footer}</View>}
       >
         {columns.map(({ id }, index) => {
-          const source =
-            sources[placeInWindow(index, { first, viewportWidth, columnWidth, columns: columns.length })];
-          return (
-            source && (
+          if (!isIn(drawn, index)) return null;
+          const column = { id, left: index * width, width, onPress: press };
+          const earlier = settled?.of(id);
+          if (urgentRows && isIn(inView, index))
+            return (
               <GridColumn
                 key={id}
-                id={id}
-                left={index * columnWidth}
-                width={columnWidth}
-                viewOf={source}
-                onPress={press}
+                {...column}
+                view={views.of(id)}
+                urgentRows={urgentRows}
+                earlier={earlier}
               />
-            )
-          );
+            );
+          return earlier && <GridColumn key={id} {...column} view={earlier} />;
         })}
       </GridScroller>
     </View>
