@@ -29,6 +29,8 @@ import { ColumnHeading, type Heading, RowHeadings, tallestOf } from './GridHeadi
 import { GridScroller } from './GridScroller';
 
 const ROWS_ABOVE_WANTED = 3;
+/** Scrolling down is followed in steps of this many rows, so that most of it redraws nothing. */
+const ROW_STEP = 3;
 /** After a change, what is out of view waits this long, so that what is in view is on screen first. */
 const CATCH_UP_MILLIS = 150;
 
@@ -97,7 +99,7 @@ export function SlotGrid({
   function follow(moved: Partial<Offset>): void {
     offset.current = { ...offset.current, ...moved };
     setFirstColumn(Math.floor(offset.current.x / width));
-    setFirstRow(Math.floor(offset.current.y / ROW_HEIGHT));
+    setFirstRow(Math.floor(offset.current.y / ROW_HEIGHT / ROW_STEP) * ROW_STEP);
   }
   const scroller = useOpeningScroll(slots, openingY, offset);
 
@@ -111,7 +113,9 @@ export function SlotGrid({
   const views = useMemo(() => viewsBy(viewOf), [viewOf]);
   const settled = useSettled(views);
   const urgentRows =
-    settled === views ? undefined : rangeInView(firstRow, viewport.height / ROW_HEIGHT, slots.length);
+    settled === views
+      ? undefined
+      : rangeInView(firstRow, viewport.height / ROW_HEIGHT + ROW_STEP - 1, slots.length);
   const inView = rangeInView(firstColumn, (viewport.width - TIME_COLUMN_WIDTH) / width, columns.length);
   const drawn = columnsToDraw(inView, columns.length);
   const tallest = tallestOf(columns);
