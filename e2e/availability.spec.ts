@@ -1,4 +1,4 @@
-import { bookingRoutes, complexRoutes, deskRoutes, shiftDate } from '@sports-complex/contract';
+import { blockRoutes, bookingRoutes, complexRoutes, shiftDate } from '@sports-complex/contract';
 import { FRIDAY, TODAY, book, button, hourOn, shown } from './booking-steps';
 import { expect, setUpClub, test } from './fixtures';
 import { startCommand } from './servers';
@@ -35,7 +35,7 @@ test("the grid catches up with staff's changes, a silently dead socket and midni
   await club.court('Padel 2');
   await expect(button(page, 'Padel 2, 12:00, free')).toBeVisible();
   const { resource_id, ...span } = hourOn(court, TODAY, '12:00');
-  await club.staff.call(deskRoutes.createBlock, {
+  await club.staff.call(blockRoutes.create, {
     query: {},
     body: { resource_ids: [resource_id], ...span, reason: 'Rain' },
   });

@@ -3,7 +3,7 @@ import { expect, expectAccessible, test, visibleText } from './fixtures';
 
 test('staff add a court, with the price as they type it', async ({ club }) => {
   const page = await club.open(club.staff, '/admin');
-  await page.getByRole('button', { name: 'Add a court' }).click();
+  await page.getByRole('button', { name: /^Courts/ }).click();
   await expect(visibleText(page, 'No courts yet')).toBeVisible();
   await page.getByRole('button', { name: 'Add a court' }).click();
   await page.getByRole('button', { name: 'Save court' }).click();

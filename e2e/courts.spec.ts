@@ -55,9 +55,9 @@ test('an owner sets up 90-minute padel with a peak beside hourly tennis, and a m
   await button(page, 'Padel, 18:00, $60, Peak').click();
   await button(page, 'Book · $60').click();
   await expectMyBookings(page);
-  // On Padel 1 the second game would have left half an hour that nobody could book.
+  // Her first game made Padel 1 her usual court.
   expect(await upcomingOf(ana)).toMatchObject([
     { resource_name: 'Padel 1', ends_at: `${FRIDAY}T17:30:00.000Z`, price_cents: 4800 },
-    { resource_name: 'Padel 2', ends_at: `${FRIDAY}T19:30:00.000Z`, price_cents: 6000 },
+    { resource_name: 'Padel 1', ends_at: `${FRIDAY}T19:30:00.000Z`, price_cents: 6000 },
   ]);
 });

@@ -19,8 +19,8 @@ import { sport } from './sports';
 export * from './complex-catalog';
 
 export const MAX_RESOURCES = 200;
-export const MAX_PRICE_ROWS = 100;
-export const MAX_LENGTHS = 8;
+const MAX_PRICE_ROWS = 100;
+const MAX_LENGTHS = 8;
 
 /** Left empty, it is stored as null. */
 function optionalLine(label: string, maxLength: number): z.ZodNullable<z.ZodString> {

@@ -15,8 +15,8 @@ export function coversTime({ from, to }: { from: string; to: string }, time: str
 }
 
 /** Ending at or before its start means ending on the next day. */
-export const kioskPeriod = z.object({ name: line("The period's name", 30), from: localTime, to: localTime });
-export type KioskPeriod = z.output<typeof kioskPeriod>;
+const kioskPeriod = z.object({ name: line("The period's name", 30), from: localTime, to: localTime });
+type KioskPeriod = z.output<typeof kioskPeriod>;
 
 export const MAX_KIOSK_PERIODS = 8;
 

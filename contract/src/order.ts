@@ -49,7 +49,7 @@ export type OrderRefusal = {
 };
 
 export type AcceptedOrder = { refusal: null; resource: Resource; date: string } & Quote;
-export type OrderVerdict = AcceptedOrder | { refusal: OrderRefusal };
+type OrderVerdict = AcceptedOrder | { refusal: OrderRefusal };
 
 function refuse(
   code: OrderRefusal['code'],

@@ -36,7 +36,7 @@ export type GridScene = {
 type Column = CourtGrid['courts'][number];
 
 /** What a tap on a cell leads to: its offer, the member's booking, or else a watch on its time. */
-export type CourtCell = CellView & { offer?: DayOffer; booking?: Booking; span: Span };
+type CourtCell = CellView & { offer?: DayOffer; booking?: Booking; span: Span };
 
 /** One slot's part of a cell. Neighbours that say the same are joined, unless they are offers. */
 type Face = Omit<CourtCell, 'row' | 'rows' | 'span'>;

@@ -44,10 +44,10 @@ export class Occupancy {
     return this.#byResource.get(resourceId) ?? [];
   }
 
-  statusOf(resourceId: string, span: Span, ignoredId?: string): SlotStatus {
+  statusOf(resourceId: string, span: Span): SlotStatus {
     let status: SlotStatus = 'free';
     for (const occupant of this.on(resourceId)) {
-      if (occupant.id === ignoredId || !overlaps(occupant, span)) continue;
+      if (!overlaps(occupant, span)) continue;
       if (PRECEDENCE.indexOf(occupant.status) > PRECEDENCE.indexOf(status)) status = occupant.status;
     }
     return status;
