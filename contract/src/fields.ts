@@ -87,7 +87,7 @@ export const idempotencyHeader = z.looseObject({
 export const queryFlag = z.enum(['true', 'false']).optional();
 
 export const pageQuery = z.object({
-  cursor: z.string().max(300).optional(),
+  cursor: z.string().max(300).describe('The `next_cursor` of the page before').optional(),
   limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(PAGE_SIZE),
 });
 export type PageQuery = z.output<typeof pageQuery>;

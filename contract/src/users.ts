@@ -29,7 +29,8 @@ export const emailAddress = z
   .overwrite(asOneLine)
   .toLowerCase()
   .max(254, EMAIL_MESSAGE)
-  .regex(EMAIL, EMAIL_MESSAGE);
+  .refine((address) => EMAIL.test(address), EMAIL_MESSAGE)
+  .meta({ format: 'email' });
 
 const PHONE_MESSAGE = 'Enter a phone number such as +1 555 010 0199';
 

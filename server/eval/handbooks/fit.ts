@@ -9,6 +9,7 @@ import {
 } from '../../src/assistant/encoder';
 import { type Evidence, Examiner, chancesOf, readPassage } from '../../src/assistant/handbook/evidence';
 import { type PackedPhrasebook, openPhrasebook, pack } from '../../src/assistant/handbook/phrasebook';
+import { stemsOf } from '../../src/assistant/handbook/words';
 import { readHandbooks, readSubjects } from './handbooks';
 
 const FITTED = new URL('../../src/assistant/handbook/fitted.json', import.meta.url);
@@ -16,7 +17,8 @@ const [ROUNDS, STEP] = [60, 1];
 
 async function makePhrasebook(encoder: Encoder): Promise<PackedPhrasebook> {
   const [written, asked]: [Vector[], Vector[]] = [[], []];
-  for (const subject of readSubjects()) {
+  const subjects = readSubjects();
+  for (const subject of subjects) {
     const questions: Vector[] = [];
     for (const question of subject.questions) questions.push((await encoder.read(question)).vector);
     asked.push(weightedSum(questions));
@@ -27,6 +29,9 @@ async function makePhrasebook(encoder: Encoder): Promise<PackedPhrasebook> {
     centres: pack([anyQuestion, anyFact]),
     written: pack(written.map((vector) => blend([vector, anyFact], [1, -1]))),
     asked: pack(asked.map((vector) => blend([vector, anyQuestion], [1, -1]))),
+    stems: subjects.map(({ topic, text, questions }) =>
+      [`${topic} ${text}`, ...questions].flatMap(stemsOf).sort().join(' '),
+    ),
   };
 }
 

@@ -2,13 +2,13 @@ import { tellingWords } from '@sports-complex/contract';
 import { LRUCache } from 'lru-cache';
 import { type Encoder, type Meaning, type Vector, blend, similarity } from '../encoder';
 import type { Passage } from './passage';
-import type { Phrasebook } from './phrasebook';
-import { indexWords } from './words';
+import type { Phrasebook, Phrased } from './phrasebook';
+import { indexWords, stemsOf } from './words';
 
 /** Signs, by name, that a passage answers a question. */
 export type Evidence = Record<string, number>;
 
-type ReadPassage = { asAsked: Vector; asWritten: Vector; words: Vector[] };
+type ReadPassage = { asAsked: Phrased; asWritten: Vector; words: Vector[] };
 
 /** A longer question is less like any one fact, up to about this many words. */
 const LONG_QUESTION = 5;
@@ -67,7 +67,7 @@ export class Examiner {
     if (!this.encoder || passages.length === 0) return byWords;
 
     const meaning = await this.encoder.read(question);
-    const { vector, bestPossible } = this.phrasebook.asQuestion(meaning.vector);
+    const { vector, subjects, bestPossible } = this.phrasebook.asQuestion(meaning.vector, stemsOf(question));
     const askedWords = tellingVectors(meaning);
     const evidence: Evidence[] = [];
     for (const [index, passage] of passages.entries()) {
@@ -75,7 +75,8 @@ export class Examiner {
       const nearest = askedWords.map((asked) => Math.max(...words.map((word) => similarity(asked, word))));
       evidence.push({
         ...byWords[index],
-        asAsked: similarity(vector, asAsked),
+        asAsked: similarity(vector, asAsked.vector),
+        usualWords: subjects.reduce((sum, share, subject) => sum + share * asAsked.subjects[subject]!, 0),
         asWritten: similarity(meaning.vector, asWritten),
         bestPossible,
         nearestWord: Math.max(...nearest),

@@ -2,7 +2,7 @@ import { DIMENSIONS, type Vector, blend, similarity } from '../encoder';
 
 /**
  * How far apart staff's words and members' are, over many subjects: "First aid" is asked as "she's twisted her ankle".
- * Each field is vectors in base64, a signed byte for each number.
+ * Vectors are in base64, a signed byte for each number.
  */
 export type PackedPhrasebook = {
   /** What all questions share, then what all facts share. Neither tells them apart. */
@@ -11,14 +11,18 @@ export type PackedPhrasebook = {
   written: string;
   /** For each subject, the centre of what members ask on it. */
   asked: string;
+  /** For each subject, the stems of its questions and its fact. The encoder knows little slang and few brands. */
+  stems: string[];
 };
 
 const BYTE_SCALE = 400;
 /** How quickly a subject counts for less as it is less alike. */
-const SHARPNESS = 15;
+const SHARPNESS = 20;
 /** A fact that is no more like any subject than this borrows little from them. */
 const UNRELATED = 0.35;
-const BORROWED_WEIGHT = 2;
+const BORROWED_WEIGHT = 4;
+/** Keeps a question of one common word from counting as fully covered. */
+const LEAST_RARITY = 3;
 
 export function pack(vectors: Vector[]): string {
   const numbers = vectors.flatMap((vector) => [...vector]);
@@ -38,27 +42,60 @@ function unpack(packed: string): Vector[] {
   );
 }
 
+/** A meaning in members' terms, and how much it has to do with each subject. */
+export type Phrased = { vector: Vector; subjects: number[] };
+
 export type Phrasebook = {
-  /** A fact's meaning, drawn toward the way that members ask about facts like it. */
-  asAsked(fact: Vector): Vector;
-  /** A question's meaning, to compare with that, and how well the likeliest subject of all would answer it. */
-  asQuestion(question: Vector): { vector: Vector; bestPossible: number };
+  /** A fact, drawn toward the way that members ask about facts like it. */
+  asAsked(fact: Vector): Phrased;
+  /** A question, to compare with that, and how well the likeliest subject of all would answer it. */
+  asQuestion(question: Vector, stems: string[]): Phrased & { bestPossible: number };
 };
+
+/** For each stem, how often each subject has it. */
+function usesOf(subjects: string[]): Map<string, Map<number, number>> {
+  const uses = new Map<string, Map<number, number>>();
+  for (const [subject, stems] of subjects.entries()) {
+    for (const stem of stems.split(' ')) {
+      const counts = uses.get(stem) ?? new Map<number, number>();
+      uses.set(stem, counts.set(subject, (counts.get(subject) ?? 0) + 1));
+    }
+  }
+  return uses;
+}
 
 export function openPhrasebook(packed: PackedPhrasebook): Phrasebook {
   const [anyQuestion, anyFact] = unpack(packed.centres) as [Vector, Vector];
-  const [written, asked] = [unpack(packed.written), unpack(packed.asked)];
-  const subjects = written.map((vector, index) => blend([vector, asked[index]!], [1, BORROWED_WEIGHT]));
+  const [written, asked, uses] = [unpack(packed.written), unpack(packed.asked), usesOf(packed.stems)];
+  const ideals = written.map((vector, index) => blend([vector, asked[index]!], [1, BORROWED_WEIGHT]));
+
+  /** The share of these stems that each subject has, the rarer weighing more. */
+  function coverageOf(stems: string[]): number[] {
+    const found = written.map(() => 0);
+    let total = LEAST_RARITY;
+    for (const counts of stems.flatMap((stem) => uses.get(stem) ?? [])) {
+      const rarity = Math.log(written.length / counts.size);
+      total += rarity;
+      for (const [subject, count] of counts) found[subject]! += (rarity * count) / (count + 1);
+    }
+    return found.map((weight) => weight / total);
+  }
+
   return {
     asAsked(fact) {
       const own = blend([fact, anyFact], [1, -1]);
       const odds = written.map((subject) => Math.exp(SHARPNESS * (similarity(own, subject) - UNRELATED)));
       const total = odds.reduce((sum, value) => sum + value, 1);
-      return blend([own, ...asked], [1, ...odds.map((value) => (BORROWED_WEIGHT * value) / total)]);
+      const subjects = odds.map((value) => value / total);
+      return {
+        vector: blend([own, ...asked], [1, ...subjects.map((share) => BORROWED_WEIGHT * share)]),
+        subjects,
+      };
     },
-    asQuestion(question) {
+    asQuestion(question, stems) {
       const vector = blend([question, anyQuestion], [1, -1]);
-      return { vector, bestPossible: Math.max(...subjects.map((subject) => similarity(vector, subject))) };
+      const bestPossible = Math.max(...ideals.map((ideal) => similarity(vector, ideal)));
+      return { vector, subjects: coverageOf(stems), bestPossible };
     },
   };
 }

@@ -15,7 +15,9 @@ export type WordMatch = {
 
 const SHORTEST_MISTYPED = 6;
 
-const stemsOf = (text: string): string[] => [...new Set(tellingWords(text).map((word) => stemmer(word)))];
+export const stemsOf = (text: string): string[] => [
+  ...new Set(tellingWords(text).map((word) => stemmer(word))),
+];
 
 export function indexWords(passages: readonly Passage[]): (question: string) => WordMatch[] {
   const index = new MiniSearch({
