@@ -90,15 +90,16 @@ test('a double tap on the timeline neither takes money nor lifts a block', async
   ]);
 });
 
-test('the poster prints alone, with the address at which staff reach the complex @insecure', async ({
-  club,
-  host,
-}) => {
+test('the poster waits for a public address, and then prints alone', async ({ club }) => {
   const page = await club.open(club.staff, '/admin/poster');
-  if (host === '127.0.0.1') return expect(visibleText(page, 'No address for phones yet')).toBeVisible();
-  await page.evaluate(() => (window.print = () => {}));
+  await expect(visibleText(page, 'No address for phones yet')).toBeVisible();
+
+  const json = { done: ['phones'], is_new: true, public_url: 'https://arena.example' };
+  await page.route('**/api/v1/admin/first-day', (route) => route.fulfill({ json }));
+  await page.reload();
+  await page.evaluate(() => void (window.print = () => {}));
   await button(page, 'Print').click();
   await page.emulateMedia({ media: 'print' });
   await expect(button(page, 'Print')).toBeHidden();
-  await expect(visibleText(page, new URL(page.url()).origin)).toBeVisible();
+  await expect(visibleText(page, 'arena.example')).toBeVisible();
 });

@@ -7,11 +7,11 @@ import { FirstDayScreen, PosterScreen } from '.';
 
 const STAFF = { me: { role: 'staff' } } as const;
 
-test('ticks what is done, counts a phone that got here as reaching it, and leads to the rest', async () => {
+test('ticks what is done, does not count a plain HTTP address, and leads to the rest', async () => {
   fakeServer().on(firstDayRoutes.read, { done: ['courts'], is_new: true, public_url: null });
   await renderScreen(<FirstDayScreen />, STAFF);
-  await screen.findByText('2 of 7 done');
-  expect(screen.getByRole('button', { name: /^Done: How phones reach it/ })).toBeTruthy();
+  await screen.findByText('1 of 7 done');
+  expect(screen.getByRole('button', { name: /^To do: How phones reach it/ })).toBeTruthy();
   fireEvent.press(screen.getByRole('button', { name: /^To do: Members/ }));
   expect(router.push).toHaveBeenCalledWith('/admin/members/import');
 });

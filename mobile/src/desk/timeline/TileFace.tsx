@@ -31,10 +31,10 @@ export function TileFace({ tile, isChosen, onPress, onLift }: TileFaceProps): Re
       </Text>
       {tile.detail !== undefined && (
         <View className="flex-row gap-0.5">
-          <TileMarks tile={tile} />
           <Text {...type} className="shrink">
             {tile.detail}
           </Text>
+          <TileMarks tile={tile} />
         </View>
       )}
     </Pressable>

@@ -93,9 +93,9 @@ export function TileFace(props: TileFaceProps): ReactElement {
           <span className="line-clamp-1 break-words" style={{ WebkitLineClamp: titleLinesOf(tile) }}>
             {title}
           </span>
-          <span className="block font-body text-[11px] [&>*]:mr-0.5 [&>*]:align-[-2px]">
-            <TileMarks tile={tile} />
+          <span className="block font-body text-[11px] [&>*]:ml-0.5 [&>*]:!inline-block [&>*]:align-[-2px]">
             {detail}
+            <TileMarks tile={tile} />
           </span>
         </span>
       )}

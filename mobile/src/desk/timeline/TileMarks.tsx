@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Icon } from '@/components/ui';
 import type { Tile } from './tiles';
 
-/** Small signs before a booking's balance: it repeats weekly, or has a note. */
+/** Small signs after a booking's balance: it repeats weekly, or has a note. */
 export function TileMarks({ tile: { subject, look } }: { tile: Tile }): ReactNode {
   if (subject.kind !== 'booking' || !(subject.booking.standing_id || subject.booking.note)) return null;
   const tone = look === 'owing' ? 'gold' : 'primary';

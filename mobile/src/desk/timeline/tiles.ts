@@ -154,10 +154,12 @@ export function tilesOf(canvas: Canvas, lifted?: Lifted): Tile[] {
 /** Pixels that a line of a tile's text takes, and its padding. */
 const LINE = 15;
 const PADDING = 10;
+const LETTERS_IN_LINE = 13;
 
-/** How many lines its title may have, leaving one for the detail where there is room. */
-export function titleLinesOf({ height }: Tile): number {
-  return Math.min(3, Math.max(1, Math.floor((height - PADDING) / LINE) - 1));
+/** How many lines its title may have, leaving room for all of what is owed. */
+export function titleLinesOf({ height, detail = '' }: Tile): number {
+  const detailLines = Math.ceil(detail.length / LETTERS_IN_LINE);
+  return Math.min(3, Math.max(1, Math.floor((height - PADDING) / LINE) - detailLines));
 }
 
 export function movableIn({ subject }: Tile): StaffBooking | null {
