@@ -20,24 +20,30 @@ const SETS: Record<string, CaseSet> = {
   dev: {
     name: 'Booking conversations, development',
     club: 'arena',
-    floors: [{ helped: 0.9 }, { helped: 0.9 }],
+    floors: [{ helped: 0.92 }, { helped: 0.92 }],
     quickStride: 8,
   },
   unseen: {
     name: 'Booking conversations, unseen',
     club: 'arena',
-    floors: [{ helped: 0.9 }, { helped: 0.9 }],
+    floors: [{ helped: 0.92 }, { helped: 0.92 }],
   },
   'reception/dev': {
     name: 'Reception conversations, development',
     club: 'reception',
-    floors: [{ helped: 0.85 }, { helped: 0.85 }],
+    floors: [
+      { helped: 0.94, wrong: 0.04 },
+      { helped: 0.9, wrong: 0.08 },
+    ],
     quickStride: 3,
   },
   'reception/unseen': {
     name: 'Reception conversations, unseen',
     club: 'reception',
-    floors: [{ helped: 0.85 }, { helped: 0.85 }],
+    floors: [
+      { helped: 0.92, wrong: 0.08 },
+      { helped: 0.85, wrong: 0.12 },
+    ],
   },
 };
 const FILE_FLOOR = { helped: 0.95 };

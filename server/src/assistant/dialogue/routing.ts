@@ -7,7 +7,7 @@ import { type Clause, type Guess, names, oddsOf, says } from '../understand';
 import type { Memory } from './memory';
 
 /** Below this, the best reading is only the least bad one. */
-const SURE_ENOUGH = 0.27;
+const SURE_ENOUGH = 0.34;
 const SURE = 0.6;
 const BEYOND_DOUBT = 0.85;
 /** "Off topic" wins even when another reading is this many times likelier, since it then offers the desk. */
@@ -97,10 +97,16 @@ export function requestsOf(clause: Clause, context: Context): AssistantRequest[]
   const { verdict, ids, confidence } = clause.fact;
   const fact = request('facility', { fact_ids: ids, manner: verdict === 'close' ? 'close' : 'quote' });
   const hasDetails = names(clause, 'day', 'time', 'length', 'court', 'person', 'event');
-  const isDoubtful = Math.max(best.odds, best.score) < SURE_ENOUGH;
+  const isDoubtful =
+    Math.max(best.odds, best.score / weighed.reduce((sum, { score, odds }) => sum + score - odds, 1)) <
+      SURE_ENOUGH && best.intent !== 'off_topic';
   if (isDoubtful && hasDetails && oddsOf(clause, 'find_court') + oddsOf(clause, 'follow_up') > best.odds)
     return [followUp(clause, context)].flat();
-  if ((isDoubtful || best.intent === 'off_topic') && clause.passage && verdict !== 'sure')
+  if (
+    (isDoubtful || (best.intent === 'off_topic' && best.odds < BEYOND_DOUBT)) &&
+    clause.passage &&
+    verdict !== 'sure'
+  )
     return [
       request('events', { about: 'list', event_id: clause.passage.event_id, passage: clause.passage.text }),
     ];
@@ -108,7 +114,8 @@ export function requestsOf(clause: Clause, context: Context): AssistantRequest[]
 
   const own = [readAs(best, clause, context)].flat();
   if (verdict !== 'sure' || own.some((one) => 'fact_ids' in one) || names(clause, 'event')) return own;
-  if (best.intent === 'off_topic') return confidence > best.odds ? [fact] : own;
+  if (best.intent === 'off_topic')
+    return confidence > (best.odds < SURE ? best.odds : Math.max(best.odds, 0.8)) ? [fact] : own;
   if (best.odds < SURE && !hasDetails && !names(clause, 'sport'))
     return best.odds < confidence / 2 ? [fact] : [fact, ...own];
   const isBesideThePoint = own.some(({ intent }) => abilityOf(intent).isTask || intent === 'talk');

@@ -18,6 +18,8 @@ const MAX_NAMES = 3;
 const EVENTS_SEARCHED = 8;
 /** Past these, a message is a list or noise, and reading each detail again would only cost time. */
 const MAX_DETAILS_READ_ALONE = 8;
+/** A wish for a day or time that is this clear isn't held against what staff wrote. */
+const PLAIN = 0.9;
 const NOTHING_FOUND: Finding = { verdict: 'none', ids: [], confidence: 0 };
 
 function spelled(text: string, { resources, events, people, facts }: Scene): string[] {
@@ -27,6 +29,7 @@ function spelled(text: string, { resources, events, people, facts }: Scene): str
   const isKnown = (word: string): boolean =>
     rarityOf(word) !== 'unknown' ||
     own.has(word) ||
+    (word.endsWith('s') && own.has(word.slice(0, -1))) ||
     facts.some((fact) => wordsOfName(fact.text).includes(word));
   return withDigits(correctSpelling(wordsOf(text), [...own], isKnown));
 }
@@ -120,6 +123,12 @@ export class Reader {
       isOneOf(word, 'EVENT DAY PART') || isPause(word) ? [] : words.slice(from, to),
     );
     const guesses = await guessIntents(shapes, scene.threads, hasWords ? this.encoder : null);
+    const isPlainWish =
+      guesses[0]!.odds > PLAIN &&
+      spans.some(isTemporal) &&
+      !isOneOf(guesses[0]!.intent, 'facility needs_staff events off_topic');
+    const consults = hasWords && !isPlainWish;
+    const text = typed ?? question.join(' ');
     const strange = unread.map(({ word }) => word);
     return {
       words,
@@ -132,15 +141,17 @@ export class Reader {
       isFragment: isFragment(shape),
       isYesNo: isYesNo(message),
       unread: strange,
-      fact: hasWords
-        ? await findFact(
-            this.#handbook,
-            { text: typed ?? question.join(' '), words: question, strange, guesses },
-            scene.facts,
-          )
+      fact: consults
+        ? await findFact(this.#handbook, { text, words: question, strange, guesses }, scene.facts)
         : NOTHING_FOUND,
       datedFactIds: factsDated(when.dates, scene),
-      passage: hasWords ? await findPassage(this.#handbook, ofEvent, events) : null,
+      passage: consults
+        ? await findPassage(
+            this.#handbook,
+            { text: eventId ? ofEvent.join(' ') : text, words: ofEvent },
+            events,
+          )
+        : null,
     };
   }
 }

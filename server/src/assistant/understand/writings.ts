@@ -68,7 +68,7 @@ function findKindred(words: string[], facts: Passage[], confidence: number, enou
 
 type Question = Pick<Clause, 'words' | 'guesses'> & { text: string; strange: string[] };
 
-/** The encoder knows kinds of words better than the classes do, so with it a fact must hold the question's own words. */
+/** The encoder knows kinds of words better than the classes do, so with it a fact must hold the question's own words or be its first choice. */
 export async function findFact(
   handbook: Handbook,
   { text, words, strange, guesses }: Question,
@@ -89,7 +89,10 @@ export async function findFact(
       asked.filter(({ root }) => roots.includes(root)).length >= asked.length * (isAboutComplex ? 0.5 : 1)
     );
   };
-  const candidates = isAboutComplex && !handbook.encoder ? facts : facts.filter(holdsItsWords);
+  const candidates =
+    isAboutComplex && !handbook.encoder
+      ? facts
+      : facts.filter((fact) => holdsItsWords(fact) || (isAboutComplex && fact === best));
   return (
     findKindred(strange, candidates, RARE_WORD_CONFIDENCE) ??
     findKindred(words, candidates, KINDRED_CONFIDENCE) ??
@@ -99,11 +102,11 @@ export async function findFact(
 
 export async function findPassage(
   handbook: Handbook,
-  words: string[],
+  { text: question, words }: Pick<Question, 'text' | 'words'>,
   events: Scene['events'],
 ): Promise<Clause['passage']> {
   const passages = events.flatMap(passagesOf);
-  const finding = await handbook.find(words.join(' '), passages);
+  const finding = await handbook.find(question, passages);
   // Which event is meant takes two words in common.
   const { ids = [] } =
     (finding.confidence >= PASSAGE_CONFIDENCE

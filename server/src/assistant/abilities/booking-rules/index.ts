@@ -17,7 +17,7 @@ import { dontKnow } from '../../answer/facts';
 import { sportOf } from '../../details/places';
 import { inFocus } from '../../dialogue/memory';
 import { type RequestOf, request } from '../../request';
-import { namesOnly } from '../../understand';
+import { namesOnly, says } from '../../understand';
 import { deskCard, screenCard } from '../../wording/cards';
 import { bullets, sentences, sportName, sportsOnOffer } from '../../wording/phrases';
 import { wordPolicy } from '../cancel-policy';
@@ -65,12 +65,19 @@ export const bookingRules: Ability<'booking_rules'> = {
   thread: 'rules',
   follows: (clause, { memory }) =>
     namesOnly(clause, 'sport') && (memory.turns[0]?.request as Question).about === 'length',
-  read: (clause, { about, memory }) =>
-    request('booking_rules', {
+  read(clause, reading) {
+    const { about, memory } = reading;
+    const [event_id, other] = inFocus(memory, 'event_ids', 1) ?? [];
+    if (about === 'guests' && event_id && !other && !says(clause, 'game'))
+      return request('events', { about: 'ask', event_id, passage: clause.passage?.text });
+    if (about === 'other' && clause.fact.verdict === 'sure')
+      return request('facility', { fact_ids: clause.fact.ids });
+    return request('booking_rules', {
       about,
       sport: sportOf(clause) ?? inFocus(memory, 'sport', 1),
       dates: clause.when.dates,
-    }),
+    });
+  },
 
   answer(desk, question) {
     const { about } = question;

@@ -138,7 +138,9 @@ export const events: Ability<'events'> = {
     const event_id =
       named ??
       spokenOf ??
-      (about === 'mine' || (about === 'list' && shown.length > 0) ? null : clause.passage?.event_id);
+      (about === 'mine' || about === 'enter' || about === 'leave' || (about === 'list' && shown.length > 0)
+        ? null
+        : clause.passage?.event_id);
     if (
       !named &&
       !spokenOf &&

@@ -239,7 +239,7 @@ export async function answerSearch(desk: Desk, asked: CourtSearch): Promise<Answ
     !asked.covered &&
     asked.except.length + asked.dates.length === 0 &&
     asked.order === 'spread';
-  const sport = isVague ? await usualSport(desk) : asked.sport;
+  const sport = isVague || (asked.courts > 1 && !asked.sport) ? await usualSport(desk) : asked.sport;
   if (isVague && !sport) return askForSport(desk);
   const search = asked.about === 'quiet' ? await atQuietest(desk, asked) : { ...asked, sport };
   return {

@@ -1,113 +1,19 @@
-import {
-  bookableDates,
-  lengthsFor,
-  lengthsOf,
-  minutesIn,
-  minutesOfDay,
-  openingDateOf,
-  shiftDate,
-} from '@sports-complex/contract';
+import { lengthsFor, lengthsOf, minutesIn, minutesOfDay, openingDateOf } from '@sports-complex/contract';
 import type { Context, Reading } from '../../ability';
-import { occasionOf } from '../../details/bookings';
 import { peopleOf } from '../../details/people';
 import { type CourtWish, courtsFor, courtsOf } from '../../details/places';
-import {
-  datesAfter,
-  datesIn,
-  isRuledOut,
-  lengthOf,
-  minutesIntoDay,
-  orderOf,
-  settled,
-  timeWishOf,
-} from '../../details/times';
+import { datesIn, lengthOf, orderOf, timeWishOf } from '../../details/times';
 import { inFocus, lastRequest } from '../../dialogue/memory';
-import { type AssistantRequest, type CourtSearch, type TimeWindow, request } from '../../request';
-import {
-  type Clause,
-  MIDNIGHT,
-  NOON,
-  type TimeWish,
-  detailsOf,
-  names,
-  oddsOf,
-  says,
-  toTime,
-  valuesOf,
-} from '../../understand';
+import { type AssistantRequest, type CourtSearch, request } from '../../request';
+import { type Clause, detailsOf, names, oddsOf, says, valuesOf } from '../../understand';
 import { openGames } from '../open-games';
+import { relativeTo, whenWanted } from './when';
 
-/** A slot that began this recently is still what "at 6" means at five past. */
-const GRACE_MINUTES = 30;
 const SHORTEST_GAME = 30;
-const WEEK = 7;
 /** Someone who may be after a game to join is shown those too. */
 const WORTH_SHOWING = 0.15;
 /** A long message can hold a rare word and still be understood. */
 const TELLING_SHARE = 0.1;
-
-type When = Pick<CourtSearch, 'dates' | 'time'>;
-
-const range = (from: string | null, to: string | null): TimeWindow => ({ kind: 'range', from, to });
-
-/** A time with no day is today's, or tomorrow's once it has gone. */
-function datesAndTime(dates: string[], wish: TimeWish | null, near: string | null, context: Context): When {
-  const { catalog, now } = context;
-  if (!wish || dates.length > 0) return { dates, time: settled(wish, context, dates, near) };
-  const today = openingDateOf(catalog, now);
-  const time = settled(wish, context, [today], near)!;
-  const last = time.kind === 'at' ? time.from : time.to;
-  const minutesNow = minutesOfDay(catalog.calendar.timeOf(now)) + (today === context.today ? 0 : MIDNIGHT);
-  const hasGone =
-    last && minutesIntoDay(catalog, today, last) + (time.kind === 'at' ? GRACE_MINUTES : 0) <= minutesNow;
-  return hasGone ? datesAndTime([shiftDate(today, 1)], wish, near, context) : { dates: [today], time };
-}
-
-/** "Later", "earlier" and "others" are relative to what was asked for, or else to what was offered. */
-function relativeTo(
-  { time, skip }: CourtSearch,
-  clause: Clause,
-  { memory, catalog }: Context,
-): Partial<CourtSearch> {
-  const { shiftMinutes } = clause.when;
-  const changed = (change: (minutes: number) => number): Partial<CourtSearch> => ({
-    time: {
-      ...time!,
-      from: toTime(change(minutesOfDay(time!.from!))),
-      to: time!.to && toTime(change(minutesOfDay(time!.to))),
-    },
-  });
-  if (shiftMinutes && time?.from) return changed((minutes) => minutes + (shiftMinutes % MIDNIGHT) + MIDNIGHT);
-  if (time?.from && says(clause, 'am', 'pm'))
-    return changed((minutes) => (minutes % NOON) + (says(clause, 'am') ? 0 : NOON));
-  const offered =
-    memory.offer?.cards.flatMap((card) => (card.type === 'book_court' ? card.starts_at : [])) ?? [];
-  if (says(clause, 'later') && !says(clause, 'next_day', 'week_on')) {
-    const last =
-      time?.kind === 'at'
-        ? time.from
-        : (offered
-            .map((start) => catalog.calendar.timeOf(start))
-            .sort()
-            .at(-1) ?? time?.from);
-    const step = Math.min(...catalog.hours.map(({ slot_minutes }) => slot_minutes), 60);
-    return {
-      time: range(time?.to ?? (last ? toTime(minutesOfDay(last) + step) : null), null),
-      order: 'soonest',
-    };
-  }
-  // With no start asked for, the cards already begin with the first free time.
-  if (says(clause, 'earlier') && !says(clause, 'previous_day', 'week_back'))
-    return time?.from ? { time: range(null, time.from), order: 'latest' } : { order: 'soonest' };
-  if (says(clause, 'any_time')) return { time: null };
-  const wantsOthers =
-    says(clause, 'other') &&
-    clause.details.length === 0 &&
-    !says(clause, 'next_day', 'week_on', 'any_day', 'any_sport', 'other_court', 'longer');
-  return wantsOthers
-    ? { skip: [...skip, ...offered], resource_ids: null, time: time?.kind === 'at' ? null : time }
-    : {};
-}
 
 function courtsWanted(
   clause: Clause,
@@ -143,30 +49,6 @@ function courtsWanted(
   };
 }
 
-/** "After the clinic", "before my game", "the same time as tonight". */
-function besideOccasion(
-  clause: Clause,
-  context: Context,
-  models: Clause['details'],
-  minutes: number,
-): When | null {
-  const { catalog } = context;
-  if (
-    !says(clause, 'afterwards', 'beforehand', 'same_time') ||
-    says(clause, 'next_day', 'previous_day', 'week_on', 'week_back')
-  )
-    return null;
-  const occasion = occasionOf(
-    clause,
-    context,
-    says(clause, 'same_time') ? detailsOf(clause, 'day').filter((day) => models.includes(day)) : undefined,
-  );
-  if (!occasion) return null;
-  const start = Date.parse(occasion.starts_at) - (says(clause, 'beforehand') ? minutes * 60_000 : 0);
-  const from = catalog.calendar.timeOf(says(clause, 'afterwards') ? occasion.ends_at : start);
-  return { dates: [openingDateOf(catalog, occasion.starts_at)], time: { kind: 'at', from, to: null } };
-}
-
 /** A message that names both a sport and a day is a new search. Anything less changes the last one. */
 function searchToChange(clause: Clause, { before, memory }: Reading<'find_court'>): CourtSearch | undefined {
   if (says(clause, 'carries_on') || !names(clause, 'sport', 'court'))
@@ -175,15 +57,14 @@ function searchToChange(clause: Clause, { before, memory }: Reading<'find_court'
 }
 
 export function searchOf(clause: Clause, reading: Reading<'find_court'>): CourtSearch {
-  const { catalog, memory, today, now } = reading;
-  const days = detailsOf(clause, 'day');
+  const { catalog, memory, today } = reading;
   const models = detailsOf(clause, 'day', 'wanted', 'aside').filter(
     ({ from, mark }) => mark.includes('PAST') || clause.words[from - 1] === 'as',
   );
   const repeats =
     (reading.about === 'usual' && !reading.before) ||
     says(clause, 'usual', 'same_players') ||
-    (says(clause, 'same') && models.some(({ mark }) => mark.includes('PAST')));
+    (says(clause, 'same') && models.some(({ mark }) => mark.includes('PAST') || !says(clause, 'same_time')));
   const changed = searchToChange(clause, reading);
   const before = changed ?? request('find_court', {});
   const courts = repeats && !changed ? courtsOf(clause, reading) : courtsWanted(clause, reading, before);
@@ -199,45 +80,17 @@ export function searchOf(clause: Clause, reading: Reading<'find_court'>): CourtS
     clause.when.time?.kind === 'range';
   const wish = staysOn || shiftsWithinPart ? null : timeWishOf(clause);
 
-  const order = orderOf(clause);
-  const startsOver =
-    order === 'soonest' && (reading.before ? names(clause, 'day') : !says(clause, 'carries_on'));
-  const isFresh = !changed || memory.turns[0]?.request !== changed;
-  const spoken =
-    (says(clause, 'that_day') ||
-      (!changed && (wish || (order && lastRequest(memory, 'hours', 1)) || says(clause, 'refers')))) &&
-    isFresh
-      ? inFocus(memory, 'dates', 2)
-      : undefined;
-  const stated =
-    models.length > 0 && (repeats || says(clause, 'same'))
-      ? { ...clause.when, dates: datesIn(days.filter((day) => !models.includes(day))) }
-      : clause.when;
-  const dates = datesAfter(
-    clause,
-    spoken?.filter((date) => date >= today) ?? (startsOver ? [] : before.dates),
-    stated,
-  );
-  const isModelsPart = stated !== clause.when && !names(clause, 'time', 'number');
-  const { time, ...when } = datesAndTime(
-    dates,
-    isModelsPart ? null : wish,
-    before.time?.from ?? null,
-    reading,
-  );
-  const beside =
-    time?.kind === 'at' || (changed && !isFresh && !says(clause, 'own') && models.length === 0)
-      ? null
-      : besideOccasion(clause, reading, models, asked ?? current);
-  const open = bookableDates(catalog, now)
-    .slice(0, WEEK)
-    .filter((date) => !isRuledOut(clause, date));
-  const isDearTime = order === 'cheapest' && catalog.prices.length > 0 && !says(clause, 'other_court');
-  const keepsTime =
-    !startsOver && !isDearTime && (reading.before || !names(clause, 'day') || says(clause, 'carries_on'));
+  const copied = repeats || says(clause, 'same') ? models : [];
+  const { dates, time } = whenWanted(clause, reading, {
+    changed,
+    wish,
+    models: copied,
+    minutes: asked ?? current,
+  });
+
   const whole = wish?.isWhole && time?.from && time.to ? minutesOfDay(time.to) - minutesOfDay(time.from) : 0;
   const model =
-    isFresh && says(clause, 'same') && inFocus(memory, 'booking_ids', 1)?.length === 1
+    says(clause, 'same') && inFocus(memory, 'booking_ids', 1)?.length === 1
       ? inFocus(memory, 'occasion', 1)
       : undefined;
   const resized = says(clause, 'longer')
@@ -248,26 +101,21 @@ export function searchOf(clause: Clause, reading: Reading<'find_court'>): CourtS
   return request('find_court', {
     ...courts,
     about: repeats ? 'usual' : reading.about === 'quiet' && !wish ? 'quiet' : 'search',
-    dates:
-      beside && stated.dates.length === 0
-        ? beside.dates
-        : when.dates.length === 0 && detailsOf(clause, 'day', 'excluded', 'unable').length > 0
-          ? open
-          : when.dates,
-    time: beside?.time ?? time ?? (keepsTime ? before.time : null),
+    dates,
+    time,
     minutes:
       (asked && asked >= SHORTEST_GAME ? asked : null) ??
       lengths.find((length) => length === whole) ??
       resized ??
       before.minutes ??
       (model ? minutesIn(model) : lastRequest(memory, 'prices', 1)?.minutes),
-    order: order ?? (before.order === 'cheapest' ? 'cheapest' : 'spread'),
+    order: orderOf(clause) ?? (before.order === 'cheapest' ? 'cheapest' : 'spread'),
     courts: valuesOf(clause, 'courts')[0] ?? before.courts,
     people: peopleOf(clause, before.people),
     like: models.length > 0 ? datesIn(models) : model ? [openingDateOf(catalog, model.starts_at)] : [],
     priced: says(clause, 'cost') || (before.priced && !!reading.before),
     preferred_court: model?.resource_id ?? before.preferred_court,
-    ...(changed && !wish && !beside && relativeTo(before, clause, reading)),
+    ...(changed && !wish && (!time || time === before.time) && relativeTo(before, clause, reading)),
   });
 }
 

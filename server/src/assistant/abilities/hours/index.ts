@@ -58,7 +58,7 @@ async function wordDay(
       ? `We close at ${day.closes} ${when}, having opened at ${day.opens}.`
       : `${subject} open ${day.opens}–${day.closes} ${when}.`;
   return {
-    text: sentences(open, closed),
+    text: sentences(open, (question.asks !== 'closing' || whole) && closed),
     isOpen: whole || (closures.length > 0 && question.asks === 'closed') ? undefined : true,
   };
 }

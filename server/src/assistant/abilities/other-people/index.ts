@@ -18,6 +18,8 @@ export const otherPeople: Ability<'other_people'> = {
     const isOwnToo = matching(reading, reading.bookings, which).some(({ user_id }) =>
       which.owner_ids.includes(user_id ?? ''),
     );
+    const playsWithThem = which.people.length > 0 && matching(reading, reading.bookings, which).length > 0;
+    if (playsWithThem && says(clause, 'paid')) return request('my_bookings', { about: 'cost', which });
     if (isOwnToo && says(clause, 'game')) return request('my_bookings', { which });
     return request('other_people', { people: says(clause, 'private') ? [] : peopleOf(clause) });
   },

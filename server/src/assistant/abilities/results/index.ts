@@ -5,6 +5,7 @@ import {
   formatSets,
   otherSide,
   playersOn,
+  shiftDate,
   sideOf,
   whyNoResult,
 } from '@sports-complex/contract';
@@ -60,7 +61,15 @@ export const results: Ability<'results'> = {
   read(clause, reading) {
     const spoken = inFocus(reading.memory, 'dates', 1)?.filter((date) => date <= reading.today);
     const dates = names(clause, 'day', 'person') ? pastDates(clause.when, reading.today) : spoken;
-    return request('results', { dates, sport: sportOf(clause), people: peopleMeant(clause, reading) });
+    // "Two weeks ago" is some day of that week.
+    const isRough = clause.words.includes('ago') && clause.words.some((word) => word.startsWith('week'));
+    return request('results', {
+      dates: isRough
+        ? dates?.flatMap((date) => [-3, -2, -1, 0, 1, 2, 3].map((days) => shiftDate(date, days)))
+        : dates,
+      sport: sportOf(clause),
+      people: peopleMeant(clause, reading),
+    });
   },
 
   async answer(desk, { dates, sport, people }) {
