@@ -21,7 +21,7 @@ import { invitationText } from './booking-text';
 import { openConfirmAgain } from './links';
 import { useQuitPrompt } from './useQuitPrompt';
 
-export type Action = {
+type Action = {
   label: string;
   accessibilityLabel?: string;
   icon?: IconName;

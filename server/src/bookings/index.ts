@@ -1,5 +1,5 @@
 export { cancelBookings } from './cancel';
-export { billOf, bookingChanged, describe, noticesOf, seatPlayers, updateBooking } from './changes';
+export { billOf, describe, noticesOf, seatPlayers, updateBooking } from './changes';
 export { recentPartners, usualHabit } from './habits';
 export { forgetBookingsOf, mergeBookingsOf, takeOutOfGames } from './members';
 export { checkNotCancelled, payForBooking, paymentChanged } from './pay';

@@ -22,12 +22,19 @@ type Account = Omit<Seated, 'entry'> & { credit_cents: number };
 /** A member, with those of their own recent and upcoming bookings that the limits count. */
 export type Booker = Account & { bookings: Counted[] };
 
-export async function loadBookers(db: Db, userIds: string[], now: number): Promise<Map<string, Booker>> {
+/** The limits bind only `owners`, so the bookings of mere `players` are not read. */
+export async function loadBookers(
+  db: Db,
+  { owners = [], players = [] }: { owners?: string[]; players?: string[] },
+  now: number,
+): Promise<Map<string, Booker>> {
+  const ownerIds = new Set(owners);
+  const userIds = [...new Set([...ownerIds, ...players])];
   const bookers = new Map<string, Booker>();
   if (userIds.length === 0) return bookers;
   const { rows } = await sql<{ account: Account } & (Counted | { id: null })>`
     select to_json(account) as account, counted.*
-    from unnest(${[...new Set(userIds)]}::uuid[]) as wanted (id),
+    from unnest(${userIds}::uuid[]) with ordinality as wanted (id, turn),
     lateral (
       select id, name, photo_url, phone, hidden, suspended, credit_cents
       from users where users.id = wanted.id and not deleted offset 0
@@ -35,7 +42,7 @@ export async function loadBookers(db: Db, userIds: string[], now: number): Promi
     left join lateral (
       select id, resource_id, starts_at, ends_at, sport, status, cancel_reason, hold_expires_at
       from bookings
-      where user_id = account.id and starts_at > ${earliestLiveStart(now)}
+      where turn <= ${ownerIds.size} and user_id = account.id and starts_at > ${earliestLiveStart(now)}
         and (standing_id is null or sport is null) and coalesce(cancel_reason, '') not in ('player', 'staff')
       offset 0
     ) as counted on true`.execute(db);

@@ -77,7 +77,7 @@ export async function judgeMove(
     );
   const [occupancy, bookers] = await Promise.all([
     loadSurroundings(db, [move], now),
-    loadBookers(db, asStaff ? [] : [actor.id], now),
+    loadBookers(db, { owners: asStaff ? [] : [actor.id] }, now),
   ]);
   const price_cents = priceSetBy(actor, booking, move);
   const order = { ...move, price_cents, resource_type: booking.resource_type, moving: booking };

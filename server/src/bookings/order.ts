@@ -22,7 +22,7 @@ export type Order = {
   quiet?: boolean;
 };
 
-export type Surroundings = { occupancy: Occupancy; bookers: Map<string, Booker> };
+type Surroundings = { occupancy: Occupancy; bookers: Map<string, Booker> };
 type Known = Surroundings & { catalog: Catalog; now: number };
 
 function ownerOf({ actor, booking }: Order): string | null {
@@ -44,11 +44,11 @@ export function hashOf({ booking }: Order): string {
 
 /** All that `decide` needs for these orders, in a fixed number of queries. */
 export async function surveyFor(db: Db, orders: Order[], now: number): Promise<Surroundings> {
-  const userIds = orders.flatMap((order) => [ownerOf(order), ...othersOf(order)]).filter((id) => id !== null);
+  const owners = orders.map(ownerOf).filter((id) => id !== null);
   const places = orders.map(({ booking }) => booking);
   const [occupancy, bookers] = await Promise.all([
     loadSurroundings(db, places, now),
-    loadBookers(db, userIds, now),
+    loadBookers(db, { owners, players: orders.flatMap(othersOf) }, now),
   ]);
   return { occupancy, bookers };
 }

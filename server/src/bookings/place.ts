@@ -52,7 +52,8 @@ function noticesOfMaking(catalog: Catalog, { order, booking }: Made): Notice[] {
 async function store(tx: Write, made: Made[]): Promise<void> {
   if (made.length === 0) return;
   const rows = made.map(({ row }) => row);
-  await sql`insert into bookings select * from json_populate_recordset(null::bookings, ${JSON.stringify(rows)})`.execute(
+  const columns = rows.map(({ seated, payers, ...row }) => row);
+  await sql`insert into bookings select * from json_populate_recordset(null::bookings, ${JSON.stringify(columns)})`.execute(
     tx.db,
   );
   await seatPlayers(

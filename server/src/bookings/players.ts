@@ -81,7 +81,7 @@ export async function judgePlayerChanges(
 
   const newIds = [...new Set(add_ids)].filter((id) => !booking.seated.some((member) => member.id === id));
   if (newIds.length > 0 || open_spots > booking.open_spots || changes.open_note) checkMayTakePart(actor);
-  const members = await loadBookers(db, newIds, now);
+  const members = await loadBookers(db, { players: newIds }, now);
   const added = newIds.map((id) => seatFor(members.get(id), 'added'));
   const players = [...booking.seated.filter((member) => !removed.includes(member)), ...added];
   checkRoom({ ...booking, players, guests, open_spots });
