@@ -7,7 +7,6 @@ import {
   HOUR,
   MINUTE,
   type Player,
-  type Span,
   cancelUntil,
   countOf,
   daysBetween,

@@ -7,8 +7,8 @@ import { whyNotMovable } from '.';
 const server = useServer();
 const [TODAY, THURSDAY, SATURDAY] = ['2027-03-10', '2027-03-11', '2027-03-13'];
 const AT_ONCE = { pay_method: 'app', paid_by: 'credit' };
-let club, staff, ana, bia, padel1, padel2, tennis1;
-beforeEach(async () => void ({ staff, ana, bia, padel1, padel2, tennis1 } = club = await openClub(server)));
+let staff, ana, bia, padel1, padel2, tennis1;
+beforeEach(async () => void ({ staff, ana, bia, padel1, padel2, tennis1 } = await openClub(server)));
 
 const book = (terms = {}, user = ana) => bookGame(user, padel1, FRIDAY, '18:00', '19:00', terms);
 const setRules = async (rules) => expect((await staff.patch('/admin/rules', rules)).status).toBe(200);
