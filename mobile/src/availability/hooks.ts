@@ -7,7 +7,6 @@ import {
   type OfferFilter,
   type Place,
   type ResourceType,
-  type Sport,
   bookableDates,
   dayStateOf,
   hasOffer,
