@@ -12,3 +12,11 @@
   position: relative;
   font: 1em / normal ionicons;
 }
+
+/* A screen under another keeps its layout. At no size its lists would redraw, and again on the way back. */
+@supports (content-visibility: hidden) {
+  #root [aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    content-visibility: hidden;
+  }
+}

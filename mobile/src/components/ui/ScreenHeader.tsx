@@ -77,7 +77,7 @@ export function ScreenHeader({
                   role="heading"
                   variant={tab ? tabVariant : besideMenu ? 'title' : 'heading'}
                   tone={brand ? 'gold' : 'default'}
-                  numberOfLines={brand ? 3 : 2}
+                  numberOfLines={brand ? undefined : 2}
                   className={classes('shrink', isCentred ? 'text-center' : 'pr-1')}
                 >
                   {title}

@@ -1,5 +1,5 @@
 import { type ReactNode, createContext, use } from 'react';
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { classes } from '@/lib/classes';
 import { type Tone, useToneColor } from './Surface';
 
@@ -51,7 +51,8 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={maxScale}
       className={classes(size, weight ? WEIGHTS[weight] : font, className)}
-      style={[{ color }, tabular && TABULAR, style]}
+      // NativeWind adds its classes to a list of styles in place, and the compiler keeps that list between renders.
+      style={StyleSheet.flatten([{ color }, tabular && TABULAR, style])}
       {...props}
     />
   );
