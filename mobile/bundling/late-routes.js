@@ -2,7 +2,7 @@
 // LateRoute, which draws it from a script for members or from one for staff.
 const path = require('node:path');
 
-const ROUTES = path.join(__dirname, '../app');
+const ROUTES = path.dirname(require.resolve('../app/_layout.tsx'));
 const AT_ONCE =
   /^(?!\(app\))|^\(app\)\/(_layout|book|bookings\/index|\(tabs\)\/(_layout|index|courts))\.tsx$/;
 
