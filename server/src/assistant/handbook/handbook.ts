@@ -8,9 +8,9 @@ import { openPhrasebook } from './phrasebook';
 /** `confidence` is the chance that the best passage answers. */
 export type Finding = FactFinding & { confidence: number };
 
-const SURE = 0.4;
+const SURE = 0.5;
 /** A runner-up with more than this share of the best one's chance makes it a close call. */
-const RIVAL = 0.5;
+const RIVAL = 1 / 3;
 const WORTH_ASKING = 0.35;
 
 export function findingOf(passages: readonly Passage[], chances: number[]): Finding {
