@@ -211,6 +211,7 @@ export const bookingRoutes = defineRoutes({
     method: 'POST',
     path: '/bookings/:id/cancel',
     summary: 'Cancel a booking or drop a hold',
+    headers: idempotencyHeader,
     params: byId,
     reply: booking,
   },

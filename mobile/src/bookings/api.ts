@@ -51,7 +51,7 @@ export function changeBooking(id: string, body: BookingChanges): Promise<Booking
 }
 
 export function cancelBooking(id: string): Promise<Booking> {
-  return call(bookingRoutes.cancel, { params: { id } });
+  return call(bookingRoutes.cancel, { headers: {}, params: { id } });
 }
 
 export function leaveGame(id: string, user_id: string): Promise<Booking> {

@@ -43,7 +43,7 @@ export function changeBooking({ id, ...body }: BookingChanges & { id: string }):
 }
 
 export function cancelBooking(id: string): Promise<Booking> {
-  return call(bookingRoutes.cancel, { params: { id } });
+  return call(bookingRoutes.cancel, { headers: {}, params: { id } });
 }
 
 export function markNoShow({ id, no_show }: { id: string; no_show: boolean }): Promise<StaffBooking> {

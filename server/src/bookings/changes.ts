@@ -6,7 +6,7 @@ import type { Write } from '../core/write';
 import type { Tables } from '../db/schema';
 import type { Notice } from '../notifications';
 import { type Bill, type Refund, refundNote } from '../payments';
-import { fireWatches } from '../watches';
+import { type GivenUp, fireWatches } from '../watches';
 import { loadBooking } from './queries';
 import type { StoredBooking } from './stored-booking';
 
@@ -89,8 +89,8 @@ export function authorOf(
 }
 
 /** Tells grids and watchers that bookings have left these places. Whoever gave them up isn't told that they are free. */
-export async function vacate(tx: Write, places: Place[], by: string | null): Promise<void> {
-  await fireWatches(tx, await announceVacated(tx, places), by);
+export async function vacate(tx: Write, places: GivenUp[]): Promise<void> {
+  await fireWatches(tx, await announceVacated(tx, places), places);
 }
 
 /** Null when the booking is made too late for a reminder to be of use. */

@@ -161,7 +161,7 @@ export async function moveBooking(
     ]);
 
   const moved = await afterChange(tx, booking);
-  await vacate(tx, [booking], actor.id);
+  await vacate(tx, [{ ...booking, by: actor.id }]);
   announceCells(tx, [{ ...place, status: 'booked' }]);
   const text = newsOf(catalog, booking, moved);
   await notify(

@@ -1,29 +1,32 @@
 import { ApiError } from '../core/errors';
-import { perServer } from '../core/services';
-import { write } from '../core/write';
-import type { Order } from './order';
+import { type Services, perServer } from '../core/services';
+import { type Write, write } from '../core/write';
+import { cancelAsAsked } from './cancel';
 import { placeBookings } from './place';
 import type { StoredBooking } from './stored-booking';
 
 const MAX_BATCH = 200;
 
-type Waiting = { order: Order; resolve(booking: StoredBooking): void; reject(error: unknown): void };
+type Waiting<Order> = { order: Order; resolve(booking: StoredBooking): void; reject(error: unknown): void };
 
 /**
  * Orders that arrive while a write is under way share the next transaction, and so one sync to disk.
  * A lone order waits for nothing.
  */
-export const orderQueue = perServer((services) => {
-  let gathering: Waiting[] | null = null;
+function queueFor<Order>(
+  services: Services,
+  carryOut: (tx: Write, orders: Order[]) => Promise<(StoredBooking | ApiError)[]>,
+): { submit(order: Order): Promise<StoredBooking> } {
+  let gathering: Waiting<Order>[] | null = null;
 
-  function openBatch(): Waiting[] {
-    const batch: Waiting[] = [];
+  function openBatch(): Waiting<Order>[] {
+    const batch: Waiting<Order>[] = [];
     const close = (): void => {
       if (gathering === batch) gathering = null;
     };
     write(services, (tx) => {
       close();
-      return placeBookings(
+      return carryOut(
         tx,
         batch.map(({ order }) => order),
       );
@@ -47,4 +50,7 @@ export const orderQueue = perServer((services) => {
         gathering.push({ order, resolve, reject });
       }),
   };
-});
+}
+
+export const orderQueue = perServer((services) => queueFor(services, placeBookings));
+export const cancelQueue = perServer((services) => queueFor(services, cancelAsAsked));

@@ -6,9 +6,8 @@ import { write } from '../core/write';
 import type { Feature } from '../http/feature';
 import { amendBooking, placeIn } from './amend';
 import { calendarFileOf } from './calendar-file';
-import { cancelBooking } from './cancel';
 import { bookingsRemind, holdsLapse } from './deadlines';
-import { orderQueue } from './order-queue';
+import { cancelQueue, orderQueue } from './order-queue';
 import { listBookings, readBooking } from './queries';
 import { shownTo } from './stored-booking';
 import { suggestGames } from './suggestions';
@@ -45,7 +44,7 @@ export const bookingsFeature: Feature = {
       ),
     );
     route(bookingRoutes.cancel, async ({ actor, params }) =>
-      shownTo(actor, await write(services, (tx) => cancelBooking(tx, actor, params.id))),
+      shownTo(actor, await cancelQueue(services).submit({ actor, id: params.id })),
     );
     route(bookingRoutes.calendarFile, async ({ actor, params }) => {
       const now = clock.now();

@@ -17,6 +17,12 @@ import { type Catalog, catalogIn } from '../complex';
 import type { Write } from '../core/write';
 import { type Notice, notify } from '../notifications';
 
+export type GivenUp = Place & { by: string | null };
+
+function touchesAny(places: Place[], game: Place): boolean {
+  return places.some((place) => place.resource_id === game.resource_id && overlaps(place, game));
+}
+
 /** The games of any length that a member could now book in some of the freed time. */
 async function gamesIn(tx: Write, catalog: Catalog, freed: Place[]): Promise<DayOffer[]> {
   const byDate = new Map<string, Place[]>();
@@ -35,7 +41,7 @@ async function gamesIn(tx: Write, catalog: Catalog, freed: Place[]): Promise<Day
   const { occupants } = await loadOccupancy(tx.db, courtDays, tx.now);
   return days.flatMap(({ date, places, resource_ids }) =>
     offersOn(catalog, occupants, { date, now: tx.now, resource_ids, minutes: 'all' }).filter((game) =>
-      places.some((place) => place.resource_id === game.resource_id && overlaps(place, game)),
+      touchesAny(places, game),
     ),
   );
 }
@@ -51,8 +57,8 @@ function suits(catalog: Catalog, watch: Watch, game: DayOffer): boolean {
     : watch.starts_at <= game.starts_at && minutesIn(game) === lengths[0];
 }
 
-/** Tells each watcher, once, of a game that fits in time that has just become free. */
-export async function fireWatches(tx: Write, freed: Place[], exceptUserId?: string | null): Promise<void> {
+/** Tells each watcher, once, of a game that fits in time that has just become free, unless they gave it up. */
+export async function fireWatches(tx: Write, freed: Place[], givenUp: GivenUp[] = []): Promise<void> {
   const catalog = await catalogIn(tx);
   const sportOf = ({ resource_id }: Place): string | null | undefined =>
     catalog.resources.get(resource_id)?.sport;
@@ -68,7 +74,6 @@ export async function fireWatches(tx: Write, freed: Place[], exceptUserId?: stri
     .selectAll()
     .where('ends_at', '>', first)
     .where('starts_at', '<', last)
-    .where('user_id', 'is distinct from', exceptUserId ?? null)
     .execute();
   const watched = places.filter((place) =>
     watches.some((watch) => watch.sport === sportOf(place) && overlaps(watch, place)),
@@ -79,7 +84,10 @@ export async function fireWatches(tx: Write, freed: Place[], exceptUserId?: stri
   const fired: string[] = [];
   const notices = new Map<string, Notice>();
   for (const { user_id, ...watch } of watches) {
-    const [game] = bestOfferPerStart(games.filter((game) => suits(catalog, watch, game)));
+    const own = givenUp.filter(({ by }) => by === user_id);
+    const [game] = bestOfferPerStart(
+      games.filter((game) => suits(catalog, watch, game) && !touchesAny(own, game)),
+    );
     if (!game) continue;
     const { resource_id, starts_at, ends_at } = game;
     const text = `${game.resource_name} is free on ${formatSpan(catalog.calendar, game)}. Book it before someone else does.`;

@@ -1,3 +1,3 @@
-export { fireWatches } from './fire';
+export { type GivenUp, fireWatches } from './fire';
 export { watchesFeature } from './routes';
 export { listWatches, removeWatchesOf } from './watches';
