@@ -45,7 +45,7 @@ async function builtInReply(text) {
 }
 
 it("gives the model's words with the cards of its look-up", async () => {
-  const say = 'Tennis 1 is yours for the taking tomorrow at 6 pm.';
+  const say = 'Good news: Tennis 1 is free tomorrow at 6 pm.';
   const reply = await ask('fancy a hit on the clay at six tomorrow', SEARCH, { say });
   expect(reply).toMatchObject({
     text: say,

@@ -66,7 +66,13 @@ export function readChoice(clause: Clause, context: Context, about: string | nul
   const made = context.bookings.filter((booking) => cards.some((card) => isBookedAs(card, booking)));
   const index = chosenIndex(clause, context);
   if (made.length > 0 && index === null)
-    return [request('my_bookings', { about: 'check', which: { booking_ids: made.map(({ id }) => id) } })];
+    return [
+      request('my_bookings', {
+        about: 'check',
+        expects: true,
+        which: { booking_ids: made.map(({ id }) => id) },
+      }),
+    ];
   const reminder = about === 'insist' ? [request('talk', { about: 'only_you' })] : [];
   if (!offer)
     return [
