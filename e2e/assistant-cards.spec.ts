@@ -58,7 +58,7 @@ test('cards book with a friend, lengthen the game, change its players, open a sp
   await follow('we need one more player for friday', /^Find 1 player/, /^Save$/, /^Find 1 player.*Done/);
   expect((await game()).open_spots).toBe(1);
 
-  await follow('I want to pay for friday', /^Pay .*\$80/, /^Pay \$80$/, /Nothing left to pay/);
+  await follow('I want to pay for friday', /^Pay .*\$80/, 'Pay all · $80', /Nothing left to pay/);
   expect((await ana.call(accountRoutes.me)).credit_cents).toBe(12_000);
   await expectAccessible(page);
 });
