@@ -109,8 +109,11 @@ function termsAfter(
   to: Place,
 ): Partial<Pick<BookingColumns, 'cancel_notice_hours' | 'grace_until' | 'standing_id'>> {
   if (isLengthening(booking, to)) return {};
-  if (actor.role !== 'staff')
-    return { ...cancelTermsOf(catalog.rules, to.starts_at, booking.created_at), standing_id: null };
+  if (actor.role !== 'staff') {
+    const { cancel_notice_hours, grace_until: anew } = cancelTermsOf(catalog.rules, booking.created_at);
+    const had = booking.grace_until;
+    return { cancel_notice_hours, grace_until: had && anew && (had < anew ? had : anew), standing_id: null };
+  }
   return to.starts_at < booking.starts_at ? { grace_until: promisedDeadlineOf(booking) } : {};
 }
 

@@ -133,7 +133,7 @@ export function decide(
     status: held ? 'held' : 'confirmed',
     hold_expires_at: held ? toInstant(now + HOLD_MINUTES * MINUTE) : null,
     cancel_reason: null,
-    ...cancelTermsOf(catalog.rules, starts_at, created_at),
+    ...cancelTermsOf(catalog.rules, created_at),
     pay_method: booking.pay_method,
     price_cents,
     price_set_by_staff: booking.price_cents !== undefined,

@@ -3,10 +3,10 @@ import {
   DELETED_PLAYER_NAME,
   HOUR,
   type HouseRules,
+  MINUTE,
   type Player,
   type StaffBooking,
   bookingAsOf,
-  cancelUntil,
   equalShareOf,
   sharesOf,
   toInstant,
@@ -40,16 +40,16 @@ export type StoredBooking = StaffBooking & Omit<BookingRow, keyof StaffBooking>;
 
 type CancelTerms = Pick<BookingColumns, 'cancel_notice_hours' | 'grace_until'>;
 
-/** The terms of a booking that a member makes or moves. The minutes to undo run from when it was made. */
-export function cancelTermsOf(rules: HouseRules, startsAt: string, createdAt: string): CancelTerms {
-  const deadline = cancelUntil(rules, startsAt, Date.parse(createdAt));
+/** The terms of a new booking. The minutes to undo run from when it was made. */
+export function cancelTermsOf(rules: HouseRules, createdAt: string): CancelTerms {
+  const undoUntil = toInstant(Date.parse(createdAt) + rules.undo_minutes * MINUTE);
   return {
     cancel_notice_hours: rules.cancel_notice_hours,
-    grace_until: deadline > cancelUntil(rules, startsAt) ? deadline : null,
+    grace_until: rules.undo_minutes > 0 ? undoUntil : null,
   };
 }
 
-/** After a staff move to an earlier time, this can lie beyond the start. */
+/** With minutes to undo, or after a staff move to an earlier time, this can lie beyond the start. */
 export function promisedDeadlineOf(booking: CancelTerms & { starts_at: string }): string {
   const byNotice = toInstant(Date.parse(booking.starts_at) - booking.cancel_notice_hours * HOUR);
   return booking.grace_until && booking.grace_until > byNotice ? booking.grace_until : byNotice;

@@ -49,6 +49,13 @@ describe('the cancellation deadline', () => {
     expect((await moved.cancel(ana)).body.code).toBe('too_late');
   });
 
+  test('gains no minutes to undo from a move after staff have raised them', async () => {
+    const game = await book();
+    await setRules({ undo_minutes: 30 });
+    await game.move(ana, padel1, TODAY, '12:00', '13:00');
+    expect((await game.cancel(ana)).body.code).toBe('too_late');
+  });
+
   test('does not stop a game being lengthened until it ends', async () => {
     const [game, other] = [await book(AT_ONCE), await bookGame(ana, padel2, FRIDAY, '18:00', '19:00')];
     await server.setClock(at(FRIDAY, '18:55'));
