@@ -32,10 +32,11 @@ export async function openBill(tx: Write, { type, id }: BillKey): Promise<OpenBi
     };
   }
   const booking = await loadBooking(tx.db, id, tx.now);
+  const isSettled = booking.due_cents === 0 && booking.status !== 'held';
   return {
     bill: billOf(await catalogIn(tx), booking),
     checkPayable: () => checkNotCancelled(booking),
-    changed: (how) => paymentChanged(tx, booking, how),
+    changed: (how) => paymentChanged(tx, booking, isSettled ? undefined : how),
   };
 }
 

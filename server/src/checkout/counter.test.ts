@@ -69,6 +69,12 @@ describe('taking money', () => {
     expect(await billOf(game)).toMatchObject({ paid_cents: 4000, payments: [{ amount_cents: 4000 }] });
   });
 
+  test('with nothing due leaves a booking as paid in the app', async () => {
+    const game = await book({ user_id: club.ana.id, pay_method: 'app', paid_by: 'credit' });
+    const marked = await bodyOf(club.staff.post(`/admin/bookings/${game.id}/paid`, { paid: true }));
+    expect(marked).toMatchObject({ pay_method: 'app', paid_cents: 4000 });
+  });
+
   test('in part happens once for one retry key', async () => {
     const game = await book({ user_id: club.ana.id });
     const part = { booking_id: game.id, amount_cents: 1000, method: 'cash' };
