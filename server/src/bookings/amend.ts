@@ -7,6 +7,7 @@ import { moveBooking, staysPut } from './move';
 import { setPrice, switchToDesk } from './pay';
 import { changePlayers } from './players';
 import { readBooking } from './queries';
+import { checkAllowed } from './scene';
 import type { StoredBooking } from './stored-booking';
 
 export function placeIn({ resource_id, starts_at, ends_at }: BookingChanges): Place | null {
@@ -39,6 +40,8 @@ export async function amendBooking(
     throw refused('not_a_walk_in', "This is a member's booking. Change their name or phone under Members.");
   if (changes.pay_method) booking = await switchToDesk(tx, actor, booking);
   if (hasAny(players)) booking = await changePlayers(tx, actor, booking, players);
+  // A repeated move passes whatever the deadline, but only for whoever could still change the booking.
+  if (place && staysPut(booking, place)) checkAllowed('lengthen', booking, actor, tx.now);
   if (place && !staysPut(booking, place))
     booking = await moveBooking(tx, actor, booking, { ...place, price_cents, expected_price_cents });
   else if (asStaff && price_cents !== undefined) booking = await setPrice(tx, actor.id, booking, price_cents);

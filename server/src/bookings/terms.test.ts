@@ -170,6 +170,14 @@ describe('booking and paying at once', () => {
   });
 });
 
+test('a move to where it already is passes for the owner, but not for a player or once cancelled', async () => {
+  const game = await book({ player_ids: [bia.id] });
+  const stay = async (user) => (await game.move(user, padel1, FRIDAY, '18:00', '19:00')).status;
+  expect([await stay(ana), await stay(bia)]).toEqual([200, 403]);
+  await game.cancel(ana);
+  expect(await stay(ana)).toBe(422);
+});
+
 test('a hold that runs out is told to its players', async () => {
   await book({ pay_method: 'app', player_ids: [bia.id] });
   await server.setClock(at(TODAY, '09:10'));
