@@ -79,6 +79,16 @@ it('refuses a start in the future or before the last season, and an end before t
   expect(await tableOf(ana)).toEqual(['Ana 10', 'Bia 2']);
 });
 
+it('gives matches back when a start is put off beyond the day of opening', async () => {
+  const { body: autumn } = await open('2027-03-10');
+  await server.setClock(at('2027-03-14', '12:00'));
+  await confirm(await played('2027-03-11', '18'));
+  await edit(autumn, { starts_on: '2027-03-13' });
+  expect(await tables()).toEqual([['Ana 10', 'Bia 2'], []]);
+  expect((await confirm(await played('2027-03-12', '18'))).season_id).toBe(summer.id);
+  expect((await ana.get('/seasons')).body.items[1].ends_on).toBe('2027-03-12');
+});
+
 it('keeps a season active past its end, and changes only what is sent', async () => {
   expect((await edit(summer, { ends_on: '2027-02-01' })).body).toMatchObject({
     name: 'Summer',

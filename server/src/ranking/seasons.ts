@@ -104,12 +104,19 @@ export async function editSeason(tx: Write, id: string, changes: Partial<SeasonD
   if (!before) throw missing('season');
   const after = { ...before, ...changes };
   const { name, starts_on, ends_on } = after;
+  const { calendar } = await catalogIn(tx);
   if (ends_on < starts_on) throw malformed(SEASON_ORDER_MESSAGE, 'ends_on');
   if (starts_on !== before.starts_on) {
-    checkStart(starts_on, (await catalogIn(tx)).calendar.dateOf(tx.now), { previous, next });
+    checkStart(starts_on, calendar.dateOf(tx.now), { previous, next });
+    // Put off beyond the day on which it was opened, it starts as one opened now would.
+    if (starts_on > calendar.dateOf(before.opened_at)) after.opened_at = next?.opened_at ?? tx.instant;
     if (previous) await drawLine(tx, previous, after);
   }
-  await tx.db.updateTable('seasons').set({ name, starts_on, ends_on }).where('id', '=', id).execute();
+  await tx.db
+    .updateTable('seasons')
+    .set({ name, starts_on, ends_on, opened_at: after.opened_at })
+    .where('id', '=', id)
+    .execute();
   tx.outdate('everyone', 'ranking', 'matches');
   return after;
 }
