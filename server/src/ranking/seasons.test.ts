@@ -64,6 +64,12 @@ it('gives a season that is opened late the matches played since its start, and g
   expect((await ana.get('/seasons')).body.items[1].ends_on).toBe('2027-03-06');
 });
 
+it('lets a season start before a first one in which nothing has counted', async () => {
+  const { status, body: autumn } = await open('2026-09-01');
+  expect(status).toBe(200);
+  expect((await confirm(await played('2027-03-09', '18'))).season_id).toBe(autumn.id);
+});
+
 it('refuses a start in the future or before the last season, and an end before the start', async () => {
   await confirm(await played('2027-03-09', '18'));
   for (const reply of [

@@ -62,7 +62,17 @@ async function drawLine(tx: Write, earlier: StoredSeason, later: StoredSeason): 
   await moveMatches(tx, { earlier: earlier.id, later: later.id, line });
 }
 
+/** Set-up dates the first season, which makes way for an earlier start until a match has counted in it. */
+async function backdateUnusedSeason(tx: Write, starts_on: string): Promise<void> {
+  const [first, ...others] = await listSeasons(tx.db);
+  if (!first || others.length > 0 || first.starts_on <= starts_on) return;
+  const counted = tx.db.selectFrom('matches').select('id').where('season_id', '=', first.id).limit(1);
+  if (await counted.executeTakeFirst()) return;
+  await tx.db.updateTable('seasons').set({ starts_on }).where('id', '=', first.id).execute();
+}
+
 export async function openSeason(tx: Write, details: SeasonDetails): Promise<Season> {
+  await backdateUnusedSeason(tx, details.starts_on);
   const [previous] = await listSeasons(tx.db);
   checkStart(details.starts_on, (await catalogIn(tx)).calendar.dateOf(tx.now), { previous });
   await tx.db.updateTable('seasons').set({ active: false }).where('active', '=', true).execute();
