@@ -99,6 +99,15 @@ describe('a merge', () => {
     expect((await merge(nina, owner)).status).toBe(404);
   });
 
+  it("leaves no name in others' notices once the person is deleted", async () => {
+    const { id } = await recordWin(server, world.padel1, rival, nina);
+    await staff.post(`/admin/matches/${id}/confirm`);
+    expect((await latestNotice(rival)).text).toContain('Nina Paz');
+    await merge(nina, owner);
+    await staff.post(`/admin/deletion-requests/${(await owner.post('/deletion-requests')).body.id}/complete`);
+    expect(JSON.stringify((await rival.get('/notifications')).body)).not.toContain('Nina Paz');
+  });
+
   it('is refused for an account in use, and for two who played each other', async () => {
     expect((await merge(rival, owner)).body.code).toBe('already_claimed');
     expect((await merge(nina, nina)).body.code).toBe('same_account');

@@ -1,4 +1,5 @@
 import type { Member } from '@sports-complex/contract';
+import { sql } from 'kysely';
 import { forgetAccountOf, profileChanged } from '../accounts';
 import { mergeBookingsOf } from '../bookings';
 import { mergeChallengesOf } from '../challenges';
@@ -33,6 +34,10 @@ export async function mergeMember(
   await mergeMoney(tx, accounts, staffId);
   await tx.db.updateTable('imported_rows').set({ user_id: into.id }).where('user_id', '=', from.id).execute();
   await tx.db.deleteFrom('notifications').where('user_id', '=', from.id).execute();
+  // So that a later deletion finds the notices that name them.
+  await sql`
+    update notifications set named_user_ids = array_replace(named_user_ids, ${from.id}::uuid, ${into.id}::uuid)
+    where named_user_ids <> '{}' and named_user_ids @> array[${from.id}::uuid]`.execute(tx.db);
   const users = tx.db.updateTable('users');
   await users
     .set({ phone: into.phone ?? from.phone })
