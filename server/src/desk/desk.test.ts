@@ -38,6 +38,15 @@ test('a booking after midnight is on the desk of the day on which the complex op
   expect([await countOn(DAY), await countOn('2027-03-13')]).toEqual([1, 0]);
 });
 
+test('a game played after midnight stays on its day when the hours are cut that same night', async () => {
+  const { staff, padel1 } = await openComplex(server, { opens: '18:00', closes: '02:00' });
+  await staff.post('/bookings', slot(padel1, '2027-03-13', '00:00', '01:00', { walk_in_name: 'Zed' }));
+  await server.setClock(at('2027-03-13', '01:30'));
+  expect((await staff.put('/admin/hours', week({ opens: '18:00', closes: '23:00' }))).status).toBe(200);
+  const countOn = async (date) => (await staff.get(`/admin/desk?date=${date}`)).body.bookings.length;
+  expect([await countOn(DAY), await countOn('2027-03-13')]).toEqual([1, 0]);
+});
+
 test('money is taken on the day it changes hands, and a part payment leaves the rest owed', async () => {
   const { staff, padel1 } = await openComplex(server);
   const { body: booking } = await staff.post(

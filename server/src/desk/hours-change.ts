@@ -36,9 +36,11 @@ export async function followingHours<T>(tx: Write, change: () => Promise<T>): Pr
     update blocks set starts_at = refitted.starts_at, ends_at = refitted.ends_at
     from json_populate_recordset(null::blocks, ${JSON.stringify(refitted)}) as refitted
     where blocks.id = refitted.id`.execute(tx.db);
+  // After midnight, an earlier closing ends the day that was still running, which is then past too.
+  const [wasToday, isToday] = [openingDateOf(before, tx.now), openingDateOf(after, tx.now)];
   await tx.db
     .insertInto('past_hours')
-    .values({ last_date: shiftDate(openingDateOf(before, tx.now), -1), hours: oldHours })
+    .values({ last_date: shiftDate(isToday > wasToday ? isToday : wasToday, -1), hours: oldHours })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   return result;
