@@ -5,7 +5,7 @@ import type { FileRow, MemberFile } from './import-file';
 /** What people and programs write in place of leaving a cell empty. */
 const NO_VALUE = /^(\p{Pd}+|n\/?a|none|null|\?)$/iu;
 /** A row that sums the others up, whose "credit" is everyone's. */
-const TOTALS = /^((grand |sub-? ?)?totals?|sum|summe|gesamt|totale)\b/i;
+const TOTALS = /^((grand |sub-? ?)?totals?|sum(?=:|$| of )|summe|gesamt|totale)\b/i;
 
 /** Our own export, like a spreadsheet, puts an apostrophe before text that could be taken for a formula. */
 function cleaned(cell = ''): string {

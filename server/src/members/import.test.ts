@@ -52,6 +52,10 @@ it.each(
   expect(await preview(file)).toMatchObject(ADDED);
 });
 
+it('takes a member called Sum for a person, not a total', async () => {
+  expect(outcomesOf(await preview('Name,Credit\nSum Yee Chan,5\nSum,5'))).toEqual(['added', 'refused']);
+});
+
 it('names the line and cause of each refused row, and still adds the good ones', async () => {
   const causes = {
     ',nobody@example.com,,': 'no name',
