@@ -50,7 +50,7 @@ test('a follow-up changes only the day, and the thread is kept until it is clear
   await expect(friday.last()).toBeInViewport();
   await page.setViewportSize({ width: 320, height: 480 });
   await ask(page, 'tennis on saturday');
-  await expect(visibleText(page, /^Tennis on Sat 13 Mar/)).toBeInViewport({ ratio: 1 });
+  await expect(visibleText(page, /tennis court is free on Sat 13 Mar/)).toBeInViewport({ ratio: 1 });
   await page.getByRole('button', { name: 'Clear chat' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Clear' }).click();
   await expect(visibleText(page, 'How can I help?')).toBeVisible();

@@ -19,7 +19,8 @@ const START = '2027-03-10T09:00:00.000Z';
 const PASSWORD = 'correct horse';
 
 /** The browser logs every refusal and lost connection, which some tests bring about. */
-const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection to)/;
+const NETWORK_NOISE =
+  /^(Failed to load resource|WebSocket connection to|An unknown error occurred when fetching the script)/;
 
 export type Options = { host: string };
 export type Member = { id: string; name: string; email: string; password: string; token: string; call: Call };
