@@ -54,6 +54,9 @@ it.each([...ROUTES].filter(([, route]) => PARTS.some((part) => route[part])))(
         ? [route.access ? world.staff : world.owner]
         : [world.owner, world.staff];
 
+    const reads = [];
+    for (const read of route.body ? PLAIN_READS : []) reads.push([read, await goodRequest(world, read)]);
+
     const faults = [];
     for (const caller of callers) {
       for (const input of brokenInputs(good, changes)) {
@@ -61,9 +64,9 @@ it.each([...ROUTES].filter(([, route]) => PARTS.some((part) => route[part])))(
       }
     }
     // What was accepted must not break a later read.
-    for (const read of route.body ? PLAIN_READS : []) {
+    for (const [read, request] of reads) {
       const reader = ROUTES.get(read).access ? world.staff : world.owner;
-      if (!isWellAnswered(await send(reader, read, await goodRequest(world, read)))) faults.push(read);
+      if (!isWellAnswered(await send(reader, read, request))) faults.push(read);
     }
     expect(faults).toEqual([]);
   },

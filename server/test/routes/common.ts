@@ -11,7 +11,7 @@ export const PARTIES_ONLY = [401, 404, 404];
 export const tomorrow = (time) => at('2027-03-11', time);
 export const span = (from, to) => ({ starts_at: tomorrow(from), ends_at: tomorrow(to) });
 export const place = (w) => ({ resource_id: w.padel2.id, ...span('14:00', '15:00') });
-export const complex = { name: 'Club', time_zone: 'America/Sao_Paulo', currency: 'EUR' };
+export const complex = { name: 'Club', time_zone: 'America/Sao_Paulo', currency: 'USD' };
 
 export async function idOf(call) {
   const { status, body } = await call;

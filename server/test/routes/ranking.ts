@@ -8,7 +8,7 @@ const season = { name: 'Winter', starts_on: '2027-03-10', ends_on: '2027-09-01' 
 export const makers = {
   opponent: (w) => w.rival.id,
   season: (w) =>
-    idOf(w.staff.post('/admin/seasons', { name: 'Autumn', starts_on: '2027-03-01', ends_on: '2027-06-01' })),
+    idOf(w.staff.post('/admin/seasons', { name: 'Autumn', starts_on: '2027-03-10', ends_on: '2027-06-01' })),
   async match(w) {
     await w.id('season');
     const booking = await playedBooking(w.server, w.owner, w.padel2);
