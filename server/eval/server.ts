@@ -14,6 +14,8 @@ import { openInMemory } from '../src/db/embedded';
 /** The tables that talking to the assistant is meant to change. */
 const CHAT_TABLES = /^(chat_|sessions$|revision$|throttle)/;
 
+const NEVER = '2999-01-01T00:00:00.000Z';
+
 export type Chat = { say(text: string): Promise<ChatServerMessage>; clear(): Promise<void> };
 
 export type EvalServer = {
@@ -31,11 +33,13 @@ function nextMessage(
   socket: WebSocket,
   isWanted: (message: ServerMessage) => boolean,
 ): Promise<ServerMessage> {
-  return new Promise((resolve) => {
+  return new Promise((resolve, reject) => {
+    const fail = (): void => reject(new Error('The server closed the socket'));
+    socket.once('close', fail);
     socket.on('message', function listen(data) {
       const message = JSON.parse(String(data)) as ServerMessage;
       if (!isWanted(message)) return;
-      socket.off('message', listen);
+      socket.off('message', listen).off('close', fail);
       resolve(message);
     });
   });
@@ -65,7 +69,14 @@ export async function startEvalServer(now: string, { encoder }: { encoder: boole
 
   const tokens = new Map<string, string>();
   async function tokenOf(userId: string): Promise<string> {
-    if (!tokens.has(userId)) tokens.set(userId, await write(services, (tx) => openSession(tx, userId)));
+    if (!tokens.has(userId)) {
+      tokens.set(userId, await write(services, (tx) => openSession(tx, userId)));
+      // Date phrases move the clock by years.
+      await write(
+        services,
+        async (tx) => void (await tx.db.updateTable('sessions').set({ expires_at: NEVER }).execute()),
+      );
+    }
     return tokens.get(userId)!;
   }
 

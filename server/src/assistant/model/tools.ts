@@ -1,4 +1,4 @@
-import { type ToolSet, tool } from 'ai';
+import { type JSONSchema7, type ToolSet, jsonSchema, tool } from 'ai';
 import { z } from 'zod';
 import { ABILITIES } from '../abilities';
 import { type Intent, facetsOf } from '../request';
@@ -12,13 +12,21 @@ export function createTools(lookUp: (wanted: LookUp) => Promise<string>): ToolSe
   for (const [intent, { purpose }] of Object.entries(ABILITIES) as [Intent, { purpose?: string }][]) {
     if (!purpose) continue;
     const facets = facetsOf(intent);
+    const schema = z.object({
+      details: z.string().optional(),
+      ...(facets.length > 0 && { about: z.enum(facets).optional() }),
+    });
     tools[intent] = tool({
       description: purpose,
-      inputSchema: z.object({
-        details: z.string().optional(),
-        ...(facets.length > 0 && { about: z.enum(facets).optional() }),
+      // Only the properties are sent, since each further keyword costs tokens once for every tool.
+      inputSchema: jsonSchema({
+        type: 'object',
+        properties: z.toJSONSchema(schema).properties as JSONSchema7['properties'],
       }),
-      execute: ({ about, details = '' }) => lookUp({ intent, about: about ? String(about) : null, details }),
+      execute(input) {
+        const { about, details = '' } = schema.parse(input);
+        return lookUp({ intent, about: about ? String(about) : null, details });
+      },
     });
   }
   return tools;
