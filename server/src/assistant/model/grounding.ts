@@ -92,7 +92,10 @@ export function faultIn(reply: string, evidence: Evidence): string | null {
   const isSearch = understood !== null;
   if (isSearch && !keepsToOffers(words, evidence)) return 'names a court or time that was not offered';
   const everything = plain([told, ...cards.map(({ label }) => label)].join('\n'));
-  const [used, given] = [tellingWords(words), tellingWords(`${everything} ${evidence.question}`)];
+  const [used, given] = [
+    tellingWords(words.replace(TIME, ' ')),
+    tellingWords(`${everything} ${evidence.question}`),
+  ];
   if (used.filter((word) => !given.includes(word)).length > Math.max(2, used.length / 3))
     return 'strays from the look-up';
   if (
