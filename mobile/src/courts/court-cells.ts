@@ -7,7 +7,6 @@ import {
   type Span,
   type Watch,
   contains,
-  formatLength,
   formatShortLength,
   isTooLateToBook,
   lengthsOf,
@@ -51,13 +50,8 @@ function offerFace(
   const text = priceText(offer.price_cents, catalog.currency, moving);
   if (minutes === (moving ? minutesIn(moving) : (wanted ?? usual)))
     return { look: 'free', text, label: `free, ${text}`, offer };
-  return {
-    look: 'free',
-    text,
-    detail: formatShortLength(minutes),
-    label: `free, ${text} for ${formatLength(minutes)}`,
-    offer,
-  };
+  const detail = formatShortLength(minutes);
+  return { look: 'free', text, detail, label: `free, ${text}, ${detail}`, offer };
 }
 
 function takenFace(
@@ -116,7 +110,7 @@ function facesOf(scene: GridScene, court: Column): Face[] {
       return { look: 'idle', text: 'Past', label: 'past', disabled: true };
     if (status !== 'free') return takenFace(scene, court, slot, status);
     return gapStarts.some(({ starts_at }) => starts_at === slot.starts_at)
-      ? { look: 'idle', text: 'Leaves a gap', label: 'a game from here would leave a gap', disabled: true }
+      ? { look: 'idle', text: 'Leaves a gap', label: 'leaves a gap too short for a game', disabled: true }
       : { look: 'idle', text: 'Too short', label: 'too short for a game', disabled: true };
   });
 }
@@ -139,7 +133,7 @@ export function courtCells(scene: GridScene, court: Column): CourtCell[] {
     if (cell.rows === 1) continue;
     const until = scene.catalog.calendar.timeOf((cell.booking ?? cell.span).ends_at);
     cell.label += `, until ${until}`;
-    if (cell.look !== 'idle') cell.detail = `${time}–${until}`;
+    if (cell.look !== 'idle') cell.detail = `until ${until}`;
   }
   return cells;
 }

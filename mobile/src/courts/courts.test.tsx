@@ -156,8 +156,8 @@ describe('with lengths and prices', () => {
     await screen.findByLabelText('Padel 1, 18:00, booked, until 21:00');
     expect(screen.getByLabelText('Padel 1, 16:00, free, $70')).toBeEnabled();
     expect(screen.getByLabelText('Padel 1, 17:30, too short for a game')).toBeDisabled();
-    expect(screen.getByLabelText('Padel 2, 15:30, a game from here would leave a gap')).toBeDisabled();
-    fireEvent.press(screen.getByLabelText('Padel 1, 17:00, free, $60 for 1 hour'));
+    expect(screen.getByLabelText('Padel 2, 15:30, leaves a gap too short for a game')).toBeDisabled();
+    fireEvent.press(screen.getByLabelText('Padel 1, 17:00, free, $60, 1 h'));
     expectConfirm(place(PADEL_1, '17:00', '18:00'));
   });
 
@@ -172,7 +172,7 @@ describe('with lengths and prices', () => {
     fireEvent.press(screen.getByLabelText('Show as a list of times'));
     expect(await screen.findByText('Evening · Peak')).toBeVisible();
     expect(usePreferences.getState().courtsView).toBe('times');
-    fireEvent.press(screen.getByLabelText('Padel, 19:00, $90, Peak, last court'));
+    fireEvent.press(screen.getByLabelText('Padel, 19:00, $90, last court, Peak'));
     expectConfirm(place(PADEL_1, '19:00', '20:30'));
     await waitFor(() => {
       fireEvent.press(screen.getByLabelText('Padel, 15:00, $60'));

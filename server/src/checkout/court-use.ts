@@ -95,7 +95,8 @@ export async function readCourtUse(db: Db, catalog: Catalog, asked: DayRange): P
   const range = { from: firstDay > asked.from ? firstDay : asked.from, to: asked.to };
   const open = openWeekOf(catalog.hours);
   return (await readBooked(db, catalog, range))
-    .map((booked_minutes, hourOfWeek) => {
+    .map((minutes, hourOfWeek) => {
+      const booked_minutes = Math.round(minutes);
       const place = placeOf(catalog.hours, hourOfWeek);
       const eachDay = open[hourOfWeek] || (booked_minutes > 0 ? 60 : 0);
       const open_minutes = Math.max(booked_minutes, eachDay * courts * countWeekday(range, place.weekday));

@@ -84,8 +84,8 @@ export function TimeList({
                 SPORT_NAMES[sport],
                 time.offer.time,
                 priceOf(time),
-                time.label,
                 time.isLast && 'last court',
+                time.label,
               ];
               return (
                 <TimeTile

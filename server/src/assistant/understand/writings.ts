@@ -28,6 +28,8 @@ function termsIn(words: string[]): Term[] {
     .map((word) => ({ root: stem(word), kind: CLASSES.get(stem(word))?.replace('belonging', 'mislaying') }));
 }
 
+const isKindred = (a: Term, b: Term): boolean => a.kind === b.kind && isIn('kindred_classes', a.kind);
+
 /** "Can you restring my racket" isn't about hiring one. */
 function namesAnother(words: string[], { topic, text }: Pick<Passage, 'topic' | 'text'>): boolean {
   const written = termsIn(wordsOfName(`${topic} ${text}`));
@@ -45,10 +47,10 @@ function findKindred(words: string[], facts: Passage[], confidence: number, enou
   if (asked.length === 0) return null;
   const weight = (text: string): number => {
     const written = termsIn(wordsOfName(text));
-    const scores = asked.map(({ root, kind }) =>
-      written.some((term) => term.root === root)
+    const scores = asked.map((word) =>
+      written.some(({ root }) => root === word.root)
         ? 1.5
-        : Number(isIn('kindred_classes', kind) && written.some((term) => term.kind === kind)),
+        : Number(written.some((term) => isKindred(word, term))),
     );
     return scores.reduce((sum, score) => sum + score, 0);
   };
@@ -68,7 +70,10 @@ function findKindred(words: string[], facts: Passage[], confidence: number, enou
 
 type Question = Pick<Clause, 'words' | 'guesses'> & { text: string; strange: string[] };
 
-/** The encoder knows kinds of words better than the classes do, so with it a fact must hold the question's own words or be its first choice. */
+/**
+ * Where the handbook isn't sure, a fact must hold all of the question's own words. With no encoder, and a question
+ * that is surely about the complex, half of them are enough, or a topic with a word of the same kind.
+ */
 export async function findFact(
   handbook: Handbook,
   { text, words, strange, guesses }: Question,
@@ -83,16 +88,15 @@ export async function findFact(
     ({ intent, odds }) => odds > LIKELY_ENOUGH && ['facility', 'more_on', 'venue'].includes(intent),
   );
   const asked = termsIn(words);
-  const holdsItsWords = ({ topic, text: written }: Passage): boolean => {
+  const isLenient = isAboutComplex && !handbook.encoder;
+  const candidates = facts.filter(({ topic, text: written }) => {
     const roots = termsIn(wordsOfName(`${topic} ${written}`)).map(({ root }) => root);
+    const share = asked.filter(({ root }) => roots.includes(root)).length / asked.length;
+    if (!isLenient) return share === 1;
     return (
-      asked.filter(({ root }) => roots.includes(root)).length >= asked.length * (isAboutComplex ? 0.5 : 1)
+      share >= 0.5 || termsIn(wordsOfName(topic)).some((term) => asked.some((word) => isKindred(word, term)))
     );
-  };
-  const candidates =
-    isAboutComplex && !handbook.encoder
-      ? facts
-      : facts.filter((fact) => holdsItsWords(fact) || (isAboutComplex && fact === best));
+  });
   return (
     findKindred(strange, candidates, RARE_WORD_CONFIDENCE) ??
     findKindred(words, candidates, KINDRED_CONFIDENCE) ??
