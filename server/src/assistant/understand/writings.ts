@@ -70,10 +70,7 @@ function findKindred(words: string[], facts: Passage[], confidence: number, enou
 
 type Question = Pick<Clause, 'words' | 'guesses'> & { text: string; strange: string[] };
 
-/**
- * Where the handbook isn't sure, a fact must hold all of the question's own words. With no encoder, and a question
- * that is surely about the complex, half of them are enough, or a topic with a word of the same kind.
- */
+/** The encoder knows kinds of words better than the classes do, so with it a fact must hold all of the question's words. */
 export async function findFact(
   handbook: Handbook,
   { text, words, strange, guesses }: Question,
@@ -88,15 +85,11 @@ export async function findFact(
     ({ intent, odds }) => odds > LIKELY_ENOUGH && ['facility', 'more_on', 'venue'].includes(intent),
   );
   const asked = termsIn(words);
-  const isLenient = isAboutComplex && !handbook.encoder;
-  const candidates = facts.filter(({ topic, text: written }) => {
+  const holdsItsWords = ({ topic, text: written }: Passage): boolean => {
     const roots = termsIn(wordsOfName(`${topic} ${written}`)).map(({ root }) => root);
-    const share = asked.filter(({ root }) => roots.includes(root)).length / asked.length;
-    if (!isLenient) return share === 1;
-    return (
-      share >= 0.5 || termsIn(wordsOfName(topic)).some((term) => asked.some((word) => isKindred(word, term)))
-    );
-  });
+    return asked.every(({ root }) => roots.includes(root));
+  };
+  const candidates = isAboutComplex && !handbook.encoder ? facts : facts.filter(holdsItsWords);
   return (
     findKindred(strange, candidates, RARE_WORD_CONFIDENCE) ??
     findKindred(words, candidates, KINDRED_CONFIDENCE) ??
