@@ -111,3 +111,15 @@ test('the grid says that it is not live while the server is down, and catches up
   await expect(button(page, 'Padel 1, 12:00, booked')).toBeVisible({ timeout: 30_000 });
   await expect(shown(page, /^Live$/)).toBeVisible();
 });
+
+test("each court's name stands over its own cells", async ({ club }) => {
+  const names = ['Padel 1', 'Padel 2', 'Padel 3'];
+  for (const name of names) await club.court(name, { covered: name === 'Padel 2' });
+  const page = await club.open(await club.player('Ana Lima'), '/courts');
+  const grid = page.getByRole('group', { name: 'Courts by time' });
+  const middleOf = (locator) => locator.boundingBox().then(({ x, width }) => x + width / 2);
+  for (const name of names) {
+    const cell = await middleOf(button(page, `${name}, 12:00, free`));
+    expect(await middleOf(grid.getByText(name, { exact: true })), name).toBeCloseTo(cell, -1);
+  }
+});

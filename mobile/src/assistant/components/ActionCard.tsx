@@ -37,18 +37,18 @@ function JoinCard({ card }: Props<'join_game'>): ReactElement {
   const { catalog, upcoming } = usePresent();
   const money = useMoney();
   const games = useOpenGames();
+  const game = games?.find(({ id }) => id === card.booking_id);
+  const title = game && `Join ${formatInstant(catalog.calendar, game.starts_at)}`;
   function stateNow(): CardState | undefined {
     if (upcoming?.some(({ id }) => id === card.booking_id))
       return { stage: 'done', detail: "You're in this game", href: `/bookings/${card.booking_id}` };
-    const game = games?.find(({ id }) => id === card.booking_id);
     if (!game) return games && { stage: 'spent', detail: 'No longer open' };
-    const when = formatInstant(catalog.calendar, game.starts_at);
     return {
       stage: 'open',
-      detail: `${when} · ${countOf(game.open_spots, 'spot')} · ${money(game.share_cents)} each`,
+      detail: `${game.resource_name} · ${countOf(game.open_spots, 'spot')} · ${money(game.share_cents)} each`,
     };
   }
-  return <StatefulCard card={card} state={stateNow()} />;
+  return <StatefulCard card={card} title={title} state={stateNow()} />;
 }
 
 function PayCard({ card }: Props<'pay'>): ReactElement {

@@ -56,7 +56,7 @@ export function GridScroller({
         <div>
           <div style={{ ...PINNED, top: 0, zIndex: 2, display: 'flex' }}>
             <div style={PINNED_COLUMN} />
-            {heading}
+            <div style={{ position: 'relative', display: 'flex' }}>{heading}</div>
           </div>
           <div style={{ display: 'flex' }}>
             <div style={PINNED_COLUMN}>{times}</div>
