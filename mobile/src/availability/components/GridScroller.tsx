@@ -47,7 +47,7 @@ export function GridScroller({
       <View style={{ width: TIME_COLUMN_WIDTH + content.width + END_PADDING }}>
         <View className="flex-row">
           <Animated.View style={pinnedColumn} />
-          {heading}
+          <View className="flex-row">{heading}</View>
         </View>
         <ScrollView
           ref={rows}
