@@ -30,7 +30,6 @@ const { now, answers } = JSON.parse(textOf('1.0.0-answers.json.br'));
 
 /** What migrations have moved or reworded. The answers cover them. */
 const RESHAPED = [
-  'revision',
   'ledger',
   'unanswered_questions',
   'bookings.status',
@@ -80,8 +79,9 @@ test.each(readdirSync(released('')).filter((name) => name.endsWith('.tar.gz')))(
     const [old, current, again] = [scratchFolder(), scratchFolder(), join(scratchFolder(), 'again.tar.gz')];
     await writeBackup(services, again);
     const [before, after] = [await unpack(released(name), old), await unpack(again, current)];
-    const isKept = (what) =>
-      name !== '1.0.0.tar.gz' || !RESHAPED.some((reshaped) => what.startsWith(reshaped));
+    // Starting the server is a write, which the revision counts.
+    const changing = ['revision', ...(name === '1.0.0.tar.gz' ? RESHAPED : [])];
+    const isKept = (what) => !changing.some((changed) => what.startsWith(changed));
 
     expect(after.photos).toBe(before.photos);
     expect(after.sequences).toEqual(
